@@ -1,0 +1,65 @@
+import simplify from 'simplify-js';
+
+import { findFarthestPoint, measurePolyline, slicePath } from '../utils/polyline';
+
+const MAX_WAYPOINT_COUNT = 8;
+const INITIAL_TOLERANCE_DEG = 0.0001;
+const TOLERANCE_GROWTH_FACTOR = 1.2;
+// A round trip ends this far before its start, so that the destination never equals the origin.
+const ROUND_TRIP_END_GAP_M = 50;
+
+function formatPoint([lat, lon]) {
+  return `${lat.toFixed(5)},${lon.toFixed(5)}`;
+}
+
+/** Returns the at most 8 interior points that best preserve the polyline's shape. */
+function chooseWaypoints(polyline) {
+  const lonScale = Math.cos((polyline[0][0] * Math.PI) / 180);
+  const vertices = polyline.map((point) => ({ x: point[1] * lonScale, y: point[0], point }));
+  let toleranceDeg = INITIAL_TOLERANCE_DEG;
+  let interiorVertices;
+  do {
+    interiorVertices = simplify(vertices, toleranceDeg, true).slice(1, -1);
+    toleranceDeg *= TOLERANCE_GROWTH_FACTOR;
+  } while (interiorVertices.length > MAX_WAYPOINT_COUNT);
+  return interiorVertices.map(({ point }) => point);
+}
+
+// The Apple Maps link form that works on every iOS version takes no waypoints.
+function createAppleMapsLink({ polyline, routeType }) {
+  const isOneWay = routeType === 'oneWay';
+  const query = new URLSearchParams({
+    saddr: formatPoint(polyline[0]),
+    daddr: formatPoint(isOneWay ? polyline.at(-1) : findFarthestPoint(polyline)),
+    dirflg: 'w',
+  });
+  return {
+    url: `https://maps.apple.com/?${query}`,
+    scope: isOneWay ? 'endPoint' : 'farthestPoint',
+  };
+}
+
+function createGoogleMapsLink({ polyline, routeType }) {
+  const path = measurePolyline(polyline);
+  const points =
+    routeType === 'oneWay' ? polyline : slicePath(path, 0, path.lengthM - ROUND_TRIP_END_GAP_M);
+  const waypoints = chooseWaypoints(points).map(formatPoint).join('|');
+  const query = new URLSearchParams({
+    api: '1',
+    travelmode: 'walking',
+    origin: formatPoint(points[0]),
+    destination: formatPoint(points.at(-1)),
+    ...(waypoints && { waypoints }),
+  });
+  return { url: `https://www.google.com/maps/dir/?${query}`, scope: 'waypoints' };
+}
+
+/**
+ * Creates a walking-directions link for the system maps app of `platform`.
+ *
+ * @returns {{ url: string, scope: 'endPoint' | 'farthestPoint' | 'waypoints' }} `scope` is the
+ *   part of the route that the link carries.
+ */
+export function createDirectionsLink(route, platform) {
+  return platform === 'ios' ? createAppleMapsLink(route) : createGoogleMapsLink(route);
+}

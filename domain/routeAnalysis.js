@@ -1,0 +1,83 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+
+import { toPosition } from '../utils/geo';
+import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline';
+import { getAqiCategory, MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
+import { averageSegmentAqi } from './segments';
+
+// Neighbouring segments within this many points of an extreme belong to its range.
+const RANGE_AQI_TOLERANCE = 1;
+
+function listStreetRanges(streets, path) {
+  return streets.map(({ name, wayType, pointIndex }, index) => ({
+    name,
+    wayType,
+    startM: path.offsetsM[pointIndex],
+    endM: index + 1 < streets.length ? path.offsetsM[streets[index + 1].pointIndex] : path.lengthM,
+  }));
+}
+
+function listCategoryRanges(segments, path) {
+  const ranges = [];
+  for (const { startM, endM, estAqi } of segments) {
+    const category = getAqiCategory(estAqi);
+    if (ranges.at(-1)?.category === category) ranges.at(-1).endM = endM;
+    else ranges.push({ category, startM, endM });
+  }
+  return ranges.map((range) => ({ ...range, polyline: slicePath(path, range.startM, range.endM) }));
+}
+
+function findDominantStreetName(streetRanges, startM, endM) {
+  const getOverlapM = (street) => Math.min(endM, street.endM) - Math.max(startM, street.startM);
+  const namedStreets = streetRanges.filter((street) => street.name && getOverlapM(street) > 0);
+  return maxBy(namedStreets, getOverlapM)?.name ?? null;
+}
+
+function expandToSegmentRange(extremeSegment, { segments, streetRanges, path }) {
+  const isSimilar = (segment) =>
+    Number.isFinite(segment?.estAqi) &&
+    Math.abs(segment.estAqi - extremeSegment.estAqi) <= RANGE_AQI_TOLERANCE;
+  let firstIndex = segments.indexOf(extremeSegment);
+  let lastIndex = firstIndex;
+  while (isSimilar(segments[firstIndex - 1])) firstIndex -= 1;
+  while (isSimilar(segments[lastIndex + 1])) lastIndex += 1;
+
+  const { startM } = segments[firstIndex];
+  const { endM } = segments[lastIndex];
+  return {
+    startM,
+    endM,
+    estAqi: averageSegmentAqi(segments.slice(firstIndex, lastIndex + 1)).estAqi,
+    streetName: findDominantStreetName(streetRanges, startM, endM),
+    midpoint: toPosition(getPointAtOffset(path, (startM + endM) / 2)),
+  };
+}
+
+function findExtremeRanges(context) {
+  const highestSegment = maxBy(context.segments, 'estAqi');
+  const lowestSegment = minBy(context.segments, 'estAqi');
+  if (!highestSegment) return null;
+  if (highestSegment.estAqi - lowestSegment.estAqi < MIN_SIGNIFICANT_AQI_DIFFERENCE) return null;
+  return {
+    highest: expandToSegmentRange(highestSegment, context),
+    lowest: expandToSegmentRange(lowestSegment, context),
+  };
+}
+
+/**
+ * Divides a route by street, by AQI category and by its extremes. `segments` is the result of
+ * `getSegmentEstimates`. `extremeRanges` is `{ highest, lowest }`, or null when the segments with
+ * a value differ by less than 3 points. Every range has offsets `startM` and `endM`.
+ */
+export function analyzeRoute({ polyline, streets }, segments) {
+  const path = measurePolyline(polyline);
+  const streetRanges = listStreetRanges(streets, path);
+  return {
+    path,
+    segments,
+    streetRanges,
+    categoryRanges: listCategoryRanges(segments, path),
+    extremeRanges: findExtremeRanges({ segments, streetRanges, path }),
+  };
+}

@@ -1,0 +1,66 @@
+// A polyline is an array of `[lat, lon]` points. An offset is a distance along it from its start.
+import clamp from 'lodash/clamp';
+import maxBy from 'lodash/maxBy';
+import sortedLastIndex from 'lodash/sortedLastIndex';
+
+import { createRuler, getBearingDeg, getDistanceM, toPosition } from './geo';
+
+const COMPASS_DIRECTIONS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+];
+
+/** Returns `{ polyline, offsetsM, lengthM }`, where `offsetsM[i]` is the offset of point `i`. */
+export function measurePolyline(polyline) {
+  const ruler = createRuler(polyline[0][0]);
+  const offsetsM = [0];
+  for (let index = 1; index < polyline.length; index += 1) {
+    const [fromLat, fromLon] = polyline[index - 1];
+    const [toLat, toLon] = polyline[index];
+    offsetsM.push(offsetsM[index - 1] + ruler.distance([fromLon, fromLat], [toLon, toLat]));
+  }
+  return { polyline, offsetsM, lengthM: offsetsM.at(-1) };
+}
+
+/** Returns the index of the first point of the edge that contains `offsetM`. */
+export function getEdgeIndex({ offsetsM }, offsetM) {
+  return clamp(sortedLastIndex(offsetsM, offsetM) - 1, 0, offsetsM.length - 2);
+}
+
+/** Returns the `[lat, lon]` point at `offsetM`. `path` is a result of `measurePolyline`. */
+export function getPointAtOffset(path, offsetM) {
+  const index = getEdgeIndex(path, offsetM);
+  const edgeLengthM = path.offsetsM[index + 1] - path.offsetsM[index];
+  const fraction = edgeLengthM && clamp((offsetM - path.offsetsM[index]) / edgeLengthM, 0, 1);
+  const [fromLat, fromLon] = path.polyline[index];
+  const [toLat, toLon] = path.polyline[index + 1];
+  return [fromLat + (toLat - fromLat) * fraction, fromLon + (toLon - fromLon) * fraction];
+}
+
+/** Returns the polyline between two offsets. `path` is a result of `measurePolyline`. */
+export function slicePath(path, startM, endM) {
+  return [
+    getPointAtOffset(path, startM),
+    ...path.polyline.slice(getEdgeIndex(path, startM) + 1, getEdgeIndex(path, endM) + 1),
+    getPointAtOffset(path, endM),
+  ];
+}
+
+/** Returns the point with the greatest straight-line distance from the first point. */
+export function findFarthestPoint(polyline) {
+  const start = toPosition(polyline[0]);
+  return maxBy(polyline, (point) => getDistanceM(start, toPosition(point)));
+}
+
+/** Returns one of eight compass directions, from the first point to the farthest point. */
+export function getCompassDirection(polyline) {
+  const farthest = toPosition(findFarthestPoint(polyline));
+  const bearingDeg = getBearingDeg(toPosition(polyline[0]), farthest);
+  return COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
+}

@@ -1,0 +1,32 @@
+import { format } from 'date-fns/format';
+import { set } from 'date-fns/set';
+
+import { MINUTE_MS } from '../constants/time';
+
+/** Returns the ISO date, `YYYY-MM-DD`, of `timeMs` in the device's time zone. */
+export function getLocalDate(timeMs) {
+  return format(timeMs, 'yyyy-MM-dd');
+}
+
+/** Returns the wall-clock time, `HH:MM`, of `timeMs` in the device's time zone. */
+export function getClockTime(timeMs) {
+  return format(timeMs, 'HH:mm');
+}
+
+/** Returns the timestamp at which the local day of `day` reaches `clockTime` (`HH:MM`). */
+export function getTimeOnDayMs(day, clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return set(day, { hours, minutes, seconds: 0, milliseconds: 0 }).getTime();
+}
+
+/**
+ * Returns the start of the local clock hour that contains `timeMs`. date-fns's `startOfHour` is
+ * unsuitable: it maps the second occurrence of a repeated daylight-saving hour to the first.
+ */
+export function getHourStartMs(timeMs) {
+  return timeMs - new Date(timeMs).getMinutes() * MINUTE_MS - (timeMs % MINUTE_MS);
+}
+
+export function toIsoString(timeMs) {
+  return new Date(timeMs).toISOString();
+}
