@@ -10,6 +10,10 @@ const BIAS_SHARES = Float64Array.from(
   (_, hourDistance) => 0.5 ** (hourDistance / BIAS_HALF_LIFE_HOURS),
 );
 
+// A corrected value keeps this share of the lower of its forecast and the observation. Otherwise
+// subtracting a large overestimate from a falling forecast would invent an hour with AQI 0.
+const MIN_CORRECTED_SHARE = 0.5;
+
 /** The concentration added at a road proximity of 1, which is beside a motorway. */
 const ROAD_INCREMENTS = { pm25: 1, pm10: 0, o3: 0, no2: 7 };
 
@@ -33,7 +37,11 @@ function findReferenceValue(series) {
 function applyObservation(series, observedValue) {
   const bias = observedValue - findReferenceValue(series);
   for (let hourIndex = 0; hourIndex < series.length; hourIndex++) {
-    series[hourIndex] += bias * BIAS_SHARES[Math.abs(hourIndex - PAST_HOUR_COUNT)];
+    const forecastValue = series[hourIndex];
+    series[hourIndex] = Math.max(
+      forecastValue + bias * BIAS_SHARES[Math.abs(hourIndex - PAST_HOUR_COUNT)],
+      MIN_CORRECTED_SHARE * Math.min(forecastValue, observedValue),
+    );
   }
   series[PAST_HOUR_COUNT] = observedValue;
 }

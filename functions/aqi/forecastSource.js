@@ -28,6 +28,7 @@ function buildRequestUrl(forecastUrl, latticePoints) {
     past_hours: PAST_HOUR_COUNT,
     forecast_hours: FORECAST_HOUR_COUNT,
     timeformat: 'unixtime',
+    timezone: 'GMT',
   };
   for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
   return url;

@@ -13,10 +13,16 @@ const MAX_OBSERVED_AGE_MS = 90 * MINUTE_MS;
  */
 function computeLayer(pollutant, { grid, roadProximities, forecast, readings, timesMs }) {
   const pointSeries = forecast.points.map((point) =>
-    Float64Array.from(timesMs, (timeMs) => point[pollutant].get(timeMs) ?? NaN),
+    timesMs.map((timeMs) => point[pollutant].get(timeMs) ?? NaN),
   );
   const { latticeCenter } = forecast;
   const background = { pollutant, pointSeries, latticeCenter, readings: readings[pollutant] };
+
+  const inputConcentrations = [
+    ...pointSeries.flat().filter(Number.isFinite),
+    ...background.readings.map((reading) => reading.concentration),
+  ];
+  let peakSubIndex = computeSubIndex(pollutant, Math.max(0, ...inputConcentrations));
 
   const sampleCount = grid.positions.length;
   const subIndices = new Float32Array(timesMs.length * sampleCount);
@@ -25,16 +31,10 @@ function computeLayer(pollutant, { grid, roadProximities, forecast, readings, ti
     for (let hourIndex = 0; hourIndex < series.length; hourIndex++) {
       const subIndex = computeSubIndex(pollutant, series[hourIndex]);
       subIndices[hourIndex * sampleCount + sampleIndex] = subIndex;
+      if (subIndex > peakSubIndex) peakSubIndex = subIndex;
     }
   });
-
-  const peakConcentration = Math.max(
-    0,
-    ...pointSeries.flatMap((series) => [...series].filter(Number.isFinite)),
-    ...background.readings.map((reading) => reading.concentration),
-  );
-  const gapBound = pollutant === 'pm25' ? Infinity : computeSubIndex(pollutant, peakConcentration);
-  return { pollutant, subIndices, gapBound };
+  return { pollutant, subIndices, gapBound: pollutant === 'pm25' ? Infinity : peakSubIndex };
 }
 
 /** Returns the highest sub-index, or null where a missing pollutant could have been higher. */
