@@ -7,8 +7,9 @@ import { createRegionStore, DEFAULT_REGION_DIRECTORY } from './regions/regionSto
 const TIMEOUT_SECONDS = 15;
 
 const aqiForecastUrl = defineSecret('AQI_FORECAST_URL');
-const directory = process.env.COMPILED_REGION_DIRECTORY || DEFAULT_REGION_DIRECTORY;
-const regionStore = createRegionStore({ directory });
+const regionStore = createRegionStore({
+  directory: process.env.COMPILED_REGION_DIRECTORY || DEFAULT_REGION_DIRECTORY,
+});
 
 /**
  * Defines a callable whose handler is created on its first call. Each callable is deployed as its
@@ -50,6 +51,6 @@ export const searchPlace = defineCallable(
   { maxInstances: 2, memory: '512MiB', concurrency: 16 },
   async () => {
     const { createSearchPlace } = await import('./search/searchPlace.js');
-    return createSearchPlace({ regionStore, directory });
+    return createSearchPlace({ regionStore });
   },
 );

@@ -1,0 +1,54 @@
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+/** Captures the sign, degrees, minutes and seconds. */
+const ANGLE = String.raw`([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?)?`;
+const SEPARATOR = '(?: ?[,;/] ?| |(?<=[NSEW])|(?=[NSEW]))';
+const PAIR_PATTERNS = [`${ANGLE}(?: ?[NSEW])?`, `[NSEW] ?${ANGLE}`].map(
+  (component) => new RegExp(`^(?<first>${component})${SEPARATOR}(?<second>${component})$`),
+);
+const ANGLE_PATTERN = new RegExp(ANGLE);
+const DECIMAL_COMMA = /(\d+),(\d+)/g;
+const SUBDIVISION_COUNT = 60;
+
+function normalizeNotation(text) {
+  const normalizedText = text
+    .toUpperCase()
+    .replace(/[−–]/g, '-')
+    .replace(/[º˚]/g, '°')
+    .replace(/[′’‘]/g, "'")
+    .replace(/[″”“]|''/g, '"')
+    .normalize('NFKC')
+    .replace(/GEO:|(?:LAT(?:ITUDE)?|LONGITUDE|LONG?|LNG) ?[:=]?|[()[\]\p{Cf}]/gu, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+  const hasDecimalCommas =
+    !normalizedText.includes('.') && normalizedText.match(DECIMAL_COMMA)?.length === 2;
+  return hasDecimalCommas ? normalizedText.replace(DECIMAL_COMMA, '$1.$2') : normalizedText;
+}
+
+/** Returns signed degrees, or NaN if the minutes or the seconds are 60 or more. */
+function parseComponent(component) {
+  const [, sign, ...parts] = component.match(ANGLE_PATTERN);
+  const [degrees, minutes, seconds] = parts.map((part) => Number(part ?? 0));
+  if (Math.max(minutes, seconds) >= SUBDIVISION_COUNT) return NaN;
+  const magnitude = degrees + (minutes + seconds / SUBDIVISION_COUNT) / SUBDIVISION_COUNT;
+  return sign === '-' || /[SW]/.test(component) ? -magnitude : magnitude;
+}
+
+/**
+ * Returns the `{ lat, lon }` that `text` states in decimal degrees or in degrees, minutes and
+ * seconds, or null. The latitude comes first unless hemisphere letters or labels say otherwise.
+ */
+export function parseCoordinates(text) {
+  const normalizedText = normalizeNotation(text);
+  const match = PAIR_PATTERNS.map((pattern) => normalizedText.match(pattern)).find(Boolean);
+  if (!match) return null;
+
+  const { first, second } = match.groups;
+  const isLonFirst = /[EW]/.test(first) || /[NS]/.test(second) || /^\W*(?:lon|lng)/i.test(text);
+  const [latComponent, lonComponent] = isLonFirst ? [second, first] : [first, second];
+  if (/[EW]/.test(latComponent) || /[NS]/.test(lonComponent)) return null;
+
+  const lat = parseComponent(latComponent);
+  const lon = parseComponent(lonComponent);
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+}

@@ -1,0 +1,59 @@
+import { tokenizeText } from './tokenize.js';
+import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
+
+const MAX_TERM_COUNT = 16;
+const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
+const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
+const MAX_CORRECTED_TERM_COUNT = 2;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/**
+ * @typedef {object} QueryTerm
+ * @property {string} text Matches every token that starts with it.
+ * @property {string[]} alternatives Match only whole tokens. Includes `text`.
+ * @property {'word' | 'number' | 'streetType' | 'stopWord'} kind
+ */
+
+function getTermKind(text) {
+  if (NUMBER_PATTERN.test(text)) return 'number';
+  if (STREET_TYPES.has(text)) return 'streetType';
+  return STOP_WORDS.has(text) ? 'stopWord' : 'word';
+}
+
+/**
+ * Returns the longest MAX_TERM_COUNT terms of `query`, longest first. The order does not depend on
+ * the order of the words, and it keeps a short prefix from taking a token that a longer term needs.
+ * @returns {QueryTerm[]}
+ */
+export function parseQueryTerms(query) {
+  return tokenizeText(query)
+    .sort()
+    .sort((left, right) => right.length - left.length)
+    .slice(0, MAX_TERM_COUNT)
+    .map((text) => ({ text, alternatives: listSynonyms(text), kind: getTermKind(text) }));
+}
+
+/** Returns every string one deletion, transposition, substitution or insertion from `text`. */
+function listSingleEdits(text) {
+  const edits = new Set();
+  for (let index = 1; index <= text.length; index++) {
+    const head = text.slice(0, index);
+    const tail = text.slice(index);
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of ALPHABET) {
+      edits.add(head + letter + tail.slice(1));
+      edits.add(head + letter + tail);
+    }
+  }
+  return [...edits];
+}
+
+/** Returns `terms` with the longest ones also matching a typo after their first letter. */
+export function addTypoAlternatives(terms) {
+  return terms.map((term, index) =>
+    index < MAX_CORRECTED_TERM_COUNT && CORRECTABLE_PATTERN.test(term.text)
+      ? { ...term, alternatives: [...term.alternatives, ...listSingleEdits(term.text)] }
+      : term,
+  );
+}

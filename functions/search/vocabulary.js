@@ -1,0 +1,83 @@
+// Each string lists interchangeable tokens, in the form that tokenizeText returns.
+const STREET_TYPE_GROUPS = [
+  'avenue avenida ave av avda',
+  'boulevard bulevar blvd bvar blvr bvd bv br',
+  'calle',
+  'camino cno',
+  'court ct',
+  'crescent cres',
+  'drive dr',
+  'highway hwy',
+  'lane ln',
+  'parade pde',
+  'parkway pkwy',
+  'pasaje pje psje',
+  'place pl',
+  'rambla rbla',
+  'road rd',
+  'route rte rt',
+  'strasse str',
+  'street st',
+  'terrace tce',
+];
+
+const OTHER_SYNONYM_GROUPS = [
+  'centre center ctr',
+  'coronel cnel',
+  'doctor dr',
+  'fort ft',
+  'general gral',
+  'harbour harbor',
+  'heights hts',
+  'junior jr',
+  'mount mountain mt mtn',
+  'park pk',
+  'parque pque',
+  'plaza pza',
+  'point port pt',
+  'presidente pte',
+  'punta pta',
+  'saint sankt st',
+  'sainte ste',
+  'santa sta',
+  'santo sto',
+  'square sq',
+  'station stn',
+  'north n nth',
+  'south s sth',
+  'east e',
+  'west w',
+  'northeast ne',
+  'northwest nw',
+  'southeast se',
+  'southwest sw',
+  'first 1st',
+  'second 2nd',
+  'third 3rd',
+  'fourth 4th',
+  'fifth 5th',
+  'sixth 6th',
+  'seventh 7th',
+  'eighth 8th',
+  'ninth 9th',
+  'tenth 10th',
+];
+
+const splitGroup = (group) => group.split(' ');
+const SYNONYM_GROUPS = [...STREET_TYPE_GROUPS, ...OTHER_SYNONYM_GROUPS].map(splitGroup);
+
+export const STREET_TYPES = new Set(STREET_TYPE_GROUPS.flatMap(splitGroup));
+
+/** Tokens that people add to a name or leave out of it without meaning another place. */
+export const STOP_WORDS = new Set(
+  [
+    'the of and at in near city district neighborhood neighbourhood',
+    'el la las los de del y en barrio',
+    'am an der',
+  ].flatMap(splitGroup),
+);
+
+/** Returns `token` and every token that is interchangeable with it. */
+export function listSynonyms(token) {
+  return [...new Set([token, ...SYNONYM_GROUPS.filter((group) => group.includes(token)).flat()])];
+}

@@ -1,0 +1,86 @@
+// Importance is on the scale of log10(population), so that map features rank among world cities.
+import { getPopulationImportance } from './worldPlaces.mjs';
+
+const SETTLEMENT_IMPORTANCES = new Map([
+  ['city', 5],
+  ['borough', 4.9],
+  ['suburb', 4.8],
+  ['quarter', 4.7],
+  ['neighbourhood', 4.6],
+  ['town', 4.5],
+  ['village', 4.2],
+  ['hamlet', 3.8],
+]);
+
+const STREET_IMPORTANCES = new Map([
+  ['trunk', 3.9],
+  ['primary', 3.9],
+  ['secondary', 3.7],
+  ['pedestrian', 3.6],
+  ['tertiary', 3.5],
+  ['residential', 3.2],
+  ['living_street', 3.2],
+  ['unclassified', 3.2],
+  ['cycleway', 3],
+  ['footway', 3],
+  ['path', 3],
+  ['bridleway', 2.8],
+  ['steps', 2.8],
+  ['track', 2.8],
+  ['service', 2.8],
+]);
+
+/** `[key, values, importance]`, where '*' is any value. The first rule that matches applies. */
+const LANDMARK_RULES = [
+  ['leisure', 'park nature_reserve', 3.7],
+  ['natural', 'beach', 3.7],
+  ['boundary', 'national_park protected_area', 3.5],
+  ['landuse', 'recreation_ground village_green', 3.5],
+  ['place', 'square island', 3.5],
+  ['tourism', 'attraction zoo aquarium theme_park', 3.5],
+  ['railway', 'station halt', 3.4],
+  ['amenity', 'university hospital bus_station ferry_terminal marketplace townhall', 3.3],
+  ['aeroway', 'aerodrome', 3.3],
+  ['historic', 'castle fort', 3.3],
+  ['leisure', 'stadium garden common marina', 3.3],
+  ['man_made', 'bridge lighthouse pier tower', 3.3],
+  ['natural', 'peak water wood cape', 3.3],
+  ['shop', 'mall', 3.3],
+  ['tourism', 'museum viewpoint', 3.3],
+  ['landuse', 'forest grass meadow cemetery residential retail', 3],
+  ['place', 'locality islet', 3],
+  ['amenity', 'college school library theatre place_of_worship community_centre', 2.7],
+  ['tourism', 'hotel hostel motel camp_site', 2.5],
+  ['leisure', '*', 2.5],
+  ['historic', '*', 2.3],
+  ['building', '*', 2],
+  ['amenity', 'cafe restaurant pub bar cinema', 1.5],
+  ['shop', 'supermarket', 1.5],
+].map(([key, values, importance]) => ({ key, values: new Set(values.split(' ')), importance }));
+
+const WIKIPEDIA_BONUS = 0.4;
+const MAX_SIZE_BONUS = 0.4;
+const FULL_BONUS_SIZE_M = 2000;
+
+/** Returns the bonus that ranks the larger of two namesakes first. */
+export const getSizeBonus = (sizeM) =>
+  MAX_SIZE_BONUS * Math.sqrt(Math.min(sizeM / FULL_BONUS_SIZE_M, 1));
+
+/** Returns the importance of a street or path, or undefined for any other feature. */
+export const getStreetImportance = ({ tags, isNode }) =>
+  isNode ? undefined : STREET_IMPORTANCES.get(tags.highway);
+
+export const isSettlement = ({ tags }) => SETTLEMENT_IMPORTANCES.has(tags.place);
+
+/** Returns the importance of a settlement or a landmark, or undefined for any other feature. */
+export function getLandmarkImportance({ tags, sizeM }) {
+  if (isSettlement({ tags })) {
+    const populationImportance = getPopulationImportance(Number(tags.population) || 0);
+    return Math.max(SETTLEMENT_IMPORTANCES.get(tags.place), populationImportance);
+  }
+  const rule = LANDMARK_RULES.find(
+    ({ key, values }) => tags[key] && (values.has('*') || values.has(tags[key])),
+  );
+  if (!rule) return undefined;
+  return rule.importance + getSizeBonus(sizeM) + (tags.wikipedia ? WIKIPEDIA_BONUS : 0);
+}
