@@ -13,3 +13,12 @@ export function createEmulatorApi({ host, port }) {
   connectFunctionsEmulator(functions, host, Number(port));
   return createApi(functions);
 }
+
+/** Reads the emulator's port, which `npm run dev` passes to the dev bundles. */
+export function readEmulatorPort() {
+  const port = process.env.EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT;
+  if (!port) {
+    throw new Error('EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT is not set. Start with `npm run dev`.');
+  }
+  return port;
+}

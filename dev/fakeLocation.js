@@ -33,8 +33,9 @@ export function createFakeLocation() {
     setPosition(value) {
       position = value;
     },
-    /** Delivers samples while tracking. Only `lat` and `lon` are required. */
+    /** Moves to the last sample, and delivers all while tracking. Each needs `lat` and `lon`. */
     emitSamples(samples) {
+      for (const { lat, lon } of samples) position = { lat, lon };
       sampleListener?.(
         samples.map((sample) => ({ timeMs: Date.now(), ...UNKNOWN_SAMPLE_FIELDS, ...sample })),
       );

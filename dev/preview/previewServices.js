@@ -1,0 +1,68 @@
+import { createStorage } from '../../services/storage';
+import { createEmulatorApi, readEmulatorPort } from '../emulatorApi';
+import { createFakeBackgroundTask } from '../fakeBackgroundTask';
+import { createFakeBilling } from '../fakeBilling';
+import { createFakeCalendar } from '../fakeCalendar';
+import { createFakeDevice } from '../fakeDevice';
+import { createFakeHealth } from '../fakeHealth';
+import { createFakeLocation } from '../fakeLocation';
+import { createFakeNetwork } from '../fakeNetwork';
+import { createFakeNotifications } from '../fakeNotifications';
+
+const BANNER_STYLE =
+  'position: fixed; inset: 8px 8px auto; z-index: 10000; padding: 14px; border: 0;' +
+  'border-radius: 16px; font: 15px system-ui; text-align: left; white-space: pre-line';
+
+function createBrowserNetwork() {
+  const network = createFakeNetwork();
+  const updateConnectivity = () => network.setIsConnected(navigator.onLine);
+  window.addEventListener('online', updateConnectivity);
+  window.addEventListener('offline', updateConnectivity);
+  updateConnectivity();
+  return network;
+}
+
+/** Shows each fired reminder as a banner until it is clicked. */
+function createBrowserNotifications() {
+  const notifications = createFakeNotifications({
+    onReminderFired({ id, title, body }) {
+      const banner = document.createElement('button');
+      banner.textContent = `${title}\n${body}`;
+      banner.style.cssText = BANNER_STYLE;
+      banner.addEventListener('click', () => {
+        banner.remove();
+        notifications.tapReminder(id);
+      });
+      document.body.append(banner);
+    },
+  });
+  return notifications;
+}
+
+async function downloadFile({ fileName, contents, mimeType }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([contents], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+export function createPreviewServices() {
+  return {
+    api: createEmulatorApi({ host: window.location.hostname, port: readEmulatorPort() }),
+    backgroundTask: createFakeBackgroundTask(),
+    billing: createFakeBilling(),
+    calendar: createFakeCalendar(),
+    device: {
+      ...createFakeDevice(),
+      openUrl: async (url) => window.open(url, '_blank', 'noopener'),
+      restartApp: async () => window.location.reload(),
+    },
+    health: createFakeHealth(),
+    location: createFakeLocation(),
+    network: createBrowserNetwork(),
+    notifications: createBrowserNotifications(),
+    sharing: { shareFile: downloadFile },
+    storage: createStorage(),
+  };
+}
