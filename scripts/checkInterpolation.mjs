@@ -1,12 +1,12 @@
 // Leave-one-out cross-validation: predicts each monitor's hourly PM2.5 from the other monitors.
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { group, mean, minIndex } from 'd3-array';
+import { group, least, mean } from 'd3-array';
 import { z } from 'zod';
 import {
+  createDistanceMeasurer,
   filterNearbyReadings,
   interpolateReadings,
-  measureDistancesM,
 } from '../functions/aqi/monitorInterpolation.js';
 import { computeSubIndex } from '../functions/aqi/subIndex.js';
 import { csvNumberSchema, readCsvRows } from './readCsvRows.mjs';
@@ -46,7 +46,7 @@ function predictEachReading(readings) {
     return {
       actual: heldOut.concentration,
       interpolated: interpolateReadings(neighbors, heldOut),
-      nearest: neighbors[minIndex(measureDistancesM(neighbors, heldOut))].concentration,
+      nearest: least(neighbors, createDistanceMeasurer(heldOut)).concentration,
     };
   });
 }

@@ -21,7 +21,7 @@ function buildRow({ siteId, name = '', lat, lon, pm25, pm10, o3, no2 }, hourStar
   };
   const values = { OZONE: o3, PM10: pm10, PM25: pm25, NO2: no2 };
   const units = { PM25: 'UG/M3', OZONE: 'PPB', NO2: 'PPB', CO: 'PPM', SO2: 'PPB', PM10: 'UG/M3' };
-  const isMeasured = (column) => values[column] !== undefined;
+  const isMeasured = (column) => Number.isFinite(values[column]);
   for (const column of Object.keys(values)) row[`${column}_AQI`] = '';
   for (const column of Object.keys(values)) row[`${column}_Measured`] = isMeasured(column) ? 1 : 0;
   for (const [column, unit] of Object.entries(units)) {

@@ -1,4 +1,4 @@
-import { interpolateSeries } from './forecastLattice.js';
+import { addInterpolatedSeries } from './forecastLattice.js';
 import { interpolateReadings } from './monitorInterpolation.js';
 import { MAX_FUTURE_HOUR_COUNT, PAST_HOUR_COUNT } from './time.js';
 
@@ -47,16 +47,23 @@ function applyObservation(series, observedValue) {
 }
 
 /**
- * Returns one pollutant's hourly concentrations at `position`: the forecast, corrected by the
- * monitors' `readings`, plus the road increment for `roadProximity` (0 to 1).
+ * Returns one pollutant's `concentrations[sampleIndex * hourCount + hourIndex]` at `positions`:
+ * the forecast, corrected by the monitors' `readings`, plus the road increment for each sample's
+ * entry in `roadProximities` (0 to 1).
  */
-export function estimateConcentrations(background, position, roadProximity) {
+export function estimateConcentrations(background, positions, roadProximities) {
   const { pollutant, pointSeries, latticeCenter, readings } = background;
-  const series = interpolateSeries(pointSeries, latticeCenter, position);
-  if (readings.length > 0) applyObservation(series, interpolateReadings(readings, position));
-  const roadIncrement = ROAD_INCREMENTS[pollutant] * roadProximity;
-  for (let hourIndex = 0; hourIndex < series.length; hourIndex++) {
-    series[hourIndex] += roadIncrement;
-  }
-  return series;
+  const hourCount = pointSeries[0].length;
+  const concentrations = new Float64Array(positions.length * hourCount);
+  const series = new Float64Array(hourCount);
+
+  positions.forEach((position, sampleIndex) => {
+    addInterpolatedSeries(series.fill(0), pointSeries, latticeCenter, position);
+    if (readings.length > 0) applyObservation(series, interpolateReadings(readings, position));
+    const roadIncrement = ROAD_INCREMENTS[pollutant] * roadProximities[sampleIndex];
+    for (let hourIndex = 0; hourIndex < hourCount; hourIndex++) {
+      concentrations[sampleIndex * hourCount + hourIndex] = series[hourIndex] + roadIncrement;
+    }
+  });
+  return concentrations;
 }

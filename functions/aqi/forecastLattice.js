@@ -37,15 +37,14 @@ function getAxisWeights(degrees, centerIndex) {
 }
 
 /**
- * Interpolates an hourly series bilinearly at `position`, clamped to the edges of the 3 × 3
- * points. An hour is NaN where any contributing point is.
+ * Adds to `series` the bilinear interpolation at `position`, clamped to the edges of the 3 × 3
+ * points. An hour becomes NaN where any contributing point is.
  *
  * @param pointSeries One series per point, in the order of `listLatticePoints`.
  */
-export function interpolateSeries(pointSeries, latticeCenter, position) {
+export function addInterpolatedSeries(series, pointSeries, latticeCenter, position) {
   const rowWeights = getAxisWeights(position.lat, latticeCenter.latIndex);
   const columnWeights = getAxisWeights(position.lon, latticeCenter.lonIndex);
-  const series = new Array(pointSeries[0].length).fill(0);
   pointSeries.forEach((values, pointIndex) => {
     const weight = rowWeights[Math.floor(pointIndex / 3)] * columnWeights[pointIndex % 3];
     if (weight < MIN_WEIGHT) return;
@@ -53,5 +52,4 @@ export function interpolateSeries(pointSeries, latticeCenter, position) {
       series[hourIndex] += weight * values[hourIndex];
     }
   });
-  return series;
 }

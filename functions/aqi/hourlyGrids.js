@@ -1,40 +1,46 @@
 import { estimateConcentrations } from './concentrations.js';
 import { getMedianObservedAtMs } from './monitorInterpolation.js';
 import { POLLUTANTS } from './pollutants.js';
-import { computeSubIndex } from './subIndex.js';
+import { computeSubIndex, computeSubIndices } from './subIndex.js';
 import { listHourStartsMs, MINUTE_MS, PAST_HOUR_COUNT } from './time.js';
 
 const MAX_OBSERVED_AGE_MS = 90 * MINUTE_MS;
 
+/** Unlike Math.max, skips NaN. */
+function findPeak(values) {
+  let peak = 0;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] > peak) peak = values[index];
+  }
+  return peak;
+}
+
 /**
- * Returns one pollutant's `subIndices[hourIndex * sampleCount + sampleIndex]`, and `gapBound`, the
- * highest sub-index that a missing value is assumed to hide: the pollutant's peak in the area at
- * any hour, and unbounded for PM2.5.
+ * Returns the highest sub-index that a missing value is assumed to hide: unbounded for PM2.5, and
+ * otherwise the pollutant's peak in the area at any hour.
  */
-function computeLayer(pollutant, { grid, roadProximities, forecast, readings, timesMs }) {
-  const pointSeries = forecast.points.map((point) =>
-    timesMs.map((timeMs) => point[pollutant].get(timeMs) ?? NaN),
+function computeGapBound({ pollutant, pointSeries, readings }, subIndices) {
+  if (pollutant === 'pm25') return Infinity;
+  const inputs = Float64Array.of(
+    ...pointSeries.flat(),
+    ...readings.map((reading) => reading.concentration),
   );
-  const { latticeCenter } = forecast;
-  const background = { pollutant, pointSeries, latticeCenter, readings: readings[pollutant] };
+  return Math.max(computeSubIndex(pollutant, findPeak(inputs)), findPeak(subIndices));
+}
 
-  const inputConcentrations = [
-    ...pointSeries.flat().filter(Number.isFinite),
-    ...background.readings.map((reading) => reading.concentration),
-  ];
-  let peakSubIndex = computeSubIndex(pollutant, Math.max(0, ...inputConcentrations));
-
-  const sampleCount = grid.positions.length;
-  const subIndices = new Float32Array(timesMs.length * sampleCount);
-  grid.positions.forEach((position, sampleIndex) => {
-    const series = estimateConcentrations(background, position, roadProximities[sampleIndex]);
-    for (let hourIndex = 0; hourIndex < series.length; hourIndex++) {
-      const subIndex = computeSubIndex(pollutant, series[hourIndex]);
-      subIndices[hourIndex * sampleCount + sampleIndex] = subIndex;
-      if (subIndex > peakSubIndex) peakSubIndex = subIndex;
-    }
-  });
-  return { pollutant, subIndices, gapBound: pollutant === 'pm25' ? Infinity : peakSubIndex };
+/** Returns one pollutant's `gapBound` and `subIndices[sampleIndex * hourCount + hourIndex]`. */
+function computeLayer(pollutant, { grid, roadProximities, forecast, readings, timesMs }) {
+  const background = {
+    pollutant,
+    pointSeries: forecast.points.map((point) =>
+      timesMs.map((timeMs) => point[pollutant].get(timeMs) ?? NaN),
+    ),
+    latticeCenter: forecast.latticeCenter,
+    readings: readings[pollutant],
+  };
+  const concentrations = estimateConcentrations(background, grid.positions, roadProximities);
+  const subIndices = computeSubIndices(pollutant, concentrations);
+  return { pollutant, subIndices, gapBound: computeGapBound(background, subIndices) };
 }
 
 /** Returns the highest sub-index, or null where a missing pollutant could have been higher. */
@@ -81,8 +87,8 @@ export function buildHourlyGrids({ grid, roadProximities, forecast, readings, ho
   const center = grid.positions[grid.centerIndex];
 
   return timesMs.map((timeMs, hourIndex) => {
-    const offset = hourIndex * grid.positions.length;
-    const dominantPollutant = findDominantPollutant(layers, offset + grid.centerIndex);
+    const getValueIndex = (sampleIndex) => sampleIndex * timesMs.length + hourIndex;
+    const dominantPollutant = findDominantPollutant(layers, getValueIndex(grid.centerIndex));
     const isCurrentHour = hourIndex === PAST_HOUR_COUNT;
     return {
       time: new Date(timeMs).toISOString(),
@@ -90,7 +96,7 @@ export function buildHourlyGrids({ grid, roadProximities, forecast, readings, ho
       observedAt: null,
       ...(isCurrentHour && describeObservation({ readings, dominantPollutant, center, nowMs })),
       dominantPollutant,
-      aqiValues: grid.positions.map((_, index) => combineLayers(layers, offset + index)),
+      aqiValues: grid.positions.map((_, index) => combineLayers(layers, getValueIndex(index))),
     };
   });
 }

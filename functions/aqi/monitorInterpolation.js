@@ -5,26 +5,29 @@ const MAX_MONITOR_DISTANCE_M = 40_000;
 // Keeps the weight finite at a monitor's own position.
 const MIN_MONITOR_DISTANCE_M = 1;
 
-/** Returns the distance from `position` to each reading's monitor, across the antimeridian too. */
-export function measureDistancesM(readings, position) {
+/** Returns a function for the distance from `position` to `{ lat, lon }`, across ±180° too. */
+export function createDistanceMeasurer(position) {
   const ruler = new CheapRuler(position.lat, 'meters');
-  return readings.map(({ lat, lon }) => ruler.distance([position.lon, position.lat], [lon, lat]));
+  const origin = [position.lon, position.lat];
+  return ({ lat, lon }) => ruler.distance(origin, [lon, lat]);
 }
 
 /** Keeps the readings of monitors within 40 km of `position`. */
 export function filterNearbyReadings(readings, position) {
-  const distancesM = measureDistancesM(readings, position);
-  return readings.filter((_, index) => distancesM[index] <= MAX_MONITOR_DISTANCE_M);
+  const measureDistanceM = createDistanceMeasurer(position);
+  return readings.filter((reading) => measureDistanceM(reading) <= MAX_MONITOR_DISTANCE_M);
 }
 
 function computeWeightedMean(readings, position, getValue) {
+  const measureDistanceM = createDistanceMeasurer(position);
   let weightedSum = 0;
   let weightSum = 0;
-  measureDistancesM(readings, position).forEach((distanceM, index) => {
-    const weight = 1 / Math.max(distanceM, MIN_MONITOR_DISTANCE_M) ** 2;
-    weightedSum += weight * getValue(readings[index]);
+  for (const reading of readings) {
+    const distanceM = Math.max(measureDistanceM(reading), MIN_MONITOR_DISTANCE_M);
+    const weight = 1 / (distanceM * distanceM);
+    weightedSum += weight * getValue(reading);
     weightSum += weight;
-  });
+  }
   return weightedSum / weightSum;
 }
 

@@ -80,7 +80,10 @@ function findColumnIndices(header) {
  *   readings.
  */
 export function parseObservations(text) {
-  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), { skipEmptyLines: 'greedy' });
+  const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  });
   if (data.length === 0) throw new UpstreamError('file is empty');
   const [header, ...rows] = data;
   const columnIndices = findColumnIndices(header);

@@ -24,15 +24,28 @@ const BREAKPOINT_TABLES = {
   no2: createTable({ stepsPerUnit: 1, maxConcentrations: [53, 100, 360, 649, 1249, 2049] }),
 };
 
-/**
- * Returns the integer US AQI of one pollutant's concentration, or NaN for NaN. Above the table,
- * the last row's slope continues.
- */
-export function computeSubIndex(pollutant, concentration) {
-  const { stepsPerUnit, rows } = BREAKPOINT_TABLES[pollutant];
+function applyTable({ stepsPerUnit, rows }, concentration) {
   const step = Math.max(0, Math.floor(concentration * stepsPerUnit + TRUNCATION_TOLERANCE));
   let rowIndex = 0;
   while (rowIndex < rows.length - 1 && step > rows[rowIndex].highStep) rowIndex++;
   const { lowStep, highStep, lowAqi, highAqi } = rows[rowIndex];
   return Math.round(lowAqi + ((highAqi - lowAqi) * (step - lowStep)) / (highStep - lowStep));
+}
+
+/**
+ * Returns the integer US AQI of one pollutant's concentration, or NaN for NaN. Above the table,
+ * the last row's slope continues.
+ */
+export function computeSubIndex(pollutant, concentration) {
+  return applyTable(BREAKPOINT_TABLES[pollutant], concentration);
+}
+
+/** Returns `computeSubIndex` of each concentration as a Float32Array. */
+export function computeSubIndices(pollutant, concentrations) {
+  const table = BREAKPOINT_TABLES[pollutant];
+  const subIndices = new Float32Array(concentrations.length);
+  for (let index = 0; index < subIndices.length; index++) {
+    subIndices[index] = applyTable(table, concentrations[index]);
+  }
+  return subIndices;
 }
