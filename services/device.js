@@ -1,0 +1,33 @@
+import { reloadAppAsync } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import * as Device from 'expo-device';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+
+// The United Kingdom also measures walking distances in miles.
+const IMPERIAL_MEASUREMENT_SYSTEMS = ['us', 'uk'];
+
+function getDeviceType() {
+  if (Device.deviceType === Device.DeviceType.DESKTOP) return 'desktop';
+  return Device.deviceType === Device.DeviceType.TABLET ? 'tablet' : 'phone';
+}
+
+function getLocalePreferences() {
+  const [{ measurementSystem }] = getLocales();
+  const [{ uses24hourClock }] = getCalendars();
+  return {
+    units: IMPERIAL_MEASUREMENT_SYSTEMS.includes(measurementSystem) ? 'imperial' : 'metric',
+    uses24HourClock: uses24hourClock ?? true,
+  };
+}
+
+export function createDevice() {
+  return {
+    getDeviceType,
+    getLocalePreferences,
+    createId: () => randomUUID(),
+    openUrl: (url) => Linking.openURL(url),
+    openSystemSettings: () => Linking.openSettings(),
+    restartApp: () => reloadAppAsync(),
+  };
+}

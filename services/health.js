@@ -1,0 +1,35 @@
+import { getPermission, requestPermission, writeWalk } from './healthStore';
+import { clearWatchStatus, showWatchStatus, subscribeToWatchEnd } from './watchStatus';
+
+/**
+ * Keeps the samples in [start, end), at strictly increasing times. Health Connect rejects the whole
+ * workout otherwise, and a provider's first sample is often a cached one from before `start`.
+ */
+function selectValidSamples({ route, start, end }) {
+  return route
+    .filter(({ timeMs }) => timeMs >= start.getTime() && timeMs < end.getTime())
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .filter(({ timeMs }, index, samples) => timeMs !== samples[index - 1]?.timeMs);
+}
+
+/** Saves a walking workout. Rejects with `error.code` 'denied' without the permission. */
+async function saveWalk(walk) {
+  const permission = await getPermission();
+  if (permission !== 'granted') {
+    const message = `saveWalk requires the health permission, which is "${permission}".`;
+    throw Object.assign(new Error(message), { code: 'denied' });
+  }
+  await writeWalk({ ...walk, route: selectValidSamples(walk) });
+}
+
+/** The `Health` interface. Its native modules are absent from Expo Go. */
+export function createHealth() {
+  return {
+    getPermission,
+    requestPermission,
+    saveWalk,
+    showWatchStatus,
+    clearWatchStatus,
+    subscribeToWatchEnd,
+  };
+}

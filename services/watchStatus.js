@@ -1,0 +1,41 @@
+// A paired watch mirrors the phone's notifications while the phone is locked.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+// Identifies the notification, its channel and its category. A category id allows no ":" or "-".
+const WATCH_STATUS_ID = 'guidedWalk';
+const END_ACTION_ID = 'endGuidedWalk';
+
+/** Replaces the previous status. Each call alerts the wrist. */
+export async function showWatchStatus({ title, body, channelName, endActionLabel }) {
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(WATCH_STATUS_ID, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  await Notifications.setNotificationCategoryAsync(WATCH_STATUS_ID, [
+    {
+      identifier: END_ACTION_ID,
+      buttonTitle: endActionLabel,
+      options: { opensAppToForeground: false },
+    },
+  ]);
+  await Notifications.scheduleNotificationAsync({
+    identifier: WATCH_STATUS_ID,
+    // Wear OS does not mirror a sticky notification.
+    content: { title, body, sound: true, sticky: false, categoryIdentifier: WATCH_STATUS_ID },
+    trigger: { channelId: WATCH_STATUS_ID },
+  });
+}
+
+export function clearWatchStatus() {
+  return Notifications.dismissNotificationAsync(WATCH_STATUS_ID);
+}
+
+export function subscribeToWatchEnd(listener) {
+  const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+    if (response.actionIdentifier === END_ACTION_ID) listener();
+  });
+  return () => subscription.remove();
+}
