@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import { test } from 'node:test';
+
+const output = execSync('npx expo config --type introspect --json', {
+  cwd: new URL('../..', import.meta.url),
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    GOOGLE_MAPS_ANDROID_API_KEY: 'test-maps-key',
+  },
+});
+const appConfig = JSON.parse(output);
+const { ios, android } = appConfig._internal.modResults;
+const { manifest } = android.manifest;
+
+const usageDescriptionKeys = Object.keys(ios.infoPlist).filter((key) =>
+  key.endsWith('UsageDescription'),
+);
+
+test('iOS declares only the calendar, health and foreground location permissions', () => {
+  assert.deepEqual(usageDescriptionKeys.toSorted(), [
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
+    'NSHealthShareUsageDescription',
+    'NSHealthUpdateUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+  ]);
+});
+
+test("no iOS permission text is a plugin's default", () => {
+  for (const key of usageDescriptionKeys) {
+    assert.match(ios.infoPlist[key], /^Breezeway .*(route|walk)/);
+  }
+});
+
+test('iOS declares only the location and processing background modes', () => {
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes.toSorted(), ['location', 'processing']);
+});
+
+test('iOS has only the HealthKit entitlement', () => {
+  assert.deepEqual(ios.entitlements, { 'com.apple.developer.healthkit': true });
+});
+
+test('Android requests only the permissions that the app uses', () => {
+  const permissionNames = manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+  assert.deepEqual(permissionNames.toSorted(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_CALENDAR',
+    'health.WRITE_EXERCISE',
+    'health.WRITE_EXERCISE_ROUTE',
+  ]);
+});
+
+test('the Android manifest takes the Maps key from the environment', () => {
+  const entry = manifest.application[0]['meta-data'].find(
+    ({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY',
+  );
+
+  assert.equal(entry.$['android:value'], 'test-maps-key');
+});
+
+test("Android's minSdkVersion is Health Connect's minimum", () => {
+  const property = android.gradleProperties.find(({ key }) => key === 'android.minSdkVersion');
+
+  assert.equal(property.value, '26');
+});
+
+test('the theme follows the system', () => {
+  assert.equal(ios.infoPlist.UIUserInterfaceStyle, 'Automatic');
+});
+
+test('tablets are supported', () => {
+  assert.equal(appConfig.ios.supportsTablet, true);
+});
