@@ -31,6 +31,20 @@ for (const { title, expectedAqis, ...options } of [
     expectedAqis: [28, 28, 28],
   },
   {
+    title: 'an hour without NO2 is null where NO2 dominates only with the road increment',
+    getValues: ({ hourOffset }) => ({
+      pm2_5: 7.5,
+      nitrogen_dioxide: hourOffset === 1 ? null : 47 * 1.88,
+    }),
+    roadProximity: 1,
+    expectedAqis: [51, null, 51],
+  },
+  {
+    title: 'a lattice point that never has ozone gives null where ozone dominates its neighbors',
+    getValues: ({ lat, lon }) => ({ ozone: lat === 45.5 && lon === -122.6 ? null : 70 * 1.96 }),
+    expectedAqis: [null, null, null],
+  },
+  {
     title: 'a forecast of PM2.5 alone gives values',
     getValues: () => ({ pm10: null, ozone: null, nitrogen_dioxide: null }),
     expectedAqis: [28, 28, 28],
