@@ -1,0 +1,60 @@
+import { addAlternatives } from './alternatives.js';
+import { CandidateSet } from './CandidateSet.js';
+import { findMinimum } from './findMinimum.js';
+import { addLoops } from './loops.js';
+import { addOpenPaths } from './openPaths.js';
+import { createSearchContext } from './searchContext.js';
+import { findSnaps } from './snapping.js';
+
+function planToDestination(context, request) {
+  const startSnaps = [...findSnaps(context.graph, request, request)];
+  const endSnaps = [...findSnaps(context.graph, request.destination, request)];
+  if (startSnaps.length === 0 || endSnaps.length === 0) return null;
+
+  const connectedPairs = startSnaps.flatMap((startSnap) =>
+    endSnaps
+      .filter(({ component }) => component === startSnap.component)
+      .map((endSnap) => ({ startSnap, endSnap })),
+  );
+  const nearestPair = findMinimum(
+    connectedPairs,
+    ({ startSnap, endSnap }) => startSnap.distanceM + endSnap.distanceM,
+  );
+  const candidates = new CandidateSet(context);
+  if (nearestPair) addAlternatives(context, nearestPair, candidates);
+  return candidates.selectRoutes();
+}
+
+function planFromSnap(context, { loop, targetM }, snap) {
+  const candidates = new CandidateSet(context);
+  if (loop) {
+    addLoops(context, { snap, targetM }, candidates);
+    if (!candidates.isComplete()) {
+      addOpenPaths(context, { snap, lengthM: targetM / 2, routeType: 'outAndBack' }, candidates);
+    }
+  } else {
+    addOpenPaths(context, { snap, lengthM: targetM, routeType: 'oneWay' }, candidates);
+  }
+  return candidates.selectRoutes();
+}
+
+/** Plans from the nearest component that is large enough for the target. */
+function planToLength(context, request) {
+  let routes = null;
+  for (const snap of findSnaps(context.graph, request, request)) {
+    routes = planFromSnap(context, request, snap);
+    if (routes.length > 0) break;
+  }
+  return routes;
+}
+
+/**
+ * @param {import('./StreetGraph.js').StreetGraph} graph
+ * @param {import('./routeRequest.js').RouteRequest} request
+ * @returns {import('./CandidateSet.js').Candidate[] | null} Up to four distinct routes, best
+ *   first, or null if the start or the destination has no usable way within snapping distance.
+ */
+export function planRoutes(graph, request) {
+  const context = createSearchContext(graph, request);
+  return request.destination ? planToDestination(context, request) : planToLength(context, request);
+}

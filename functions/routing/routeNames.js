@@ -1,0 +1,44 @@
+import { getTrimmedLength } from './paths.js';
+
+/** A park or a waterside describes a route better than a street of the same length. */
+const OUTDOOR_PLACE_WEIGHT = 2;
+const MIN_NAME_WEIGHT = 0.05;
+/** How much of a name's weight in another route is held against it. */
+const SHARED_NAME_DISCOUNT = 0.7;
+
+/** Maps each name along a candidate to its weighted share of the length. */
+function getNameWeights(graph, { path, lengthM }) {
+  const weights = new Map();
+  const addWeight = (name, weight) => name && weights.set(name, (weights.get(name) ?? 0) + weight);
+  path.arcs.forEach((arc, arcIndex) => {
+    const share = getTrimmedLength(graph, path, arcIndex) / lengthM;
+    const outdoorPlaceName = graph.getOutdoorPlaceName(arc);
+    addWeight(outdoorPlaceName, share * OUTDOOR_PLACE_WEIGHT);
+    if (graph.getStreetName(arc) !== outdoorPlaceName) addWeight(graph.getStreetName(arc), share);
+  });
+  return weights;
+}
+
+/**
+ * Names each candidate after the park or street that makes up much of it and little of the others.
+ * @param {import('./CandidateSet.js').Candidate[]} candidates
+ * @returns {(string | null)[]} No name occurs twice.
+ */
+export function chooseRouteNames(graph, candidates) {
+  const weightsByRoute = candidates.map((candidate) => getNameWeights(graph, candidate));
+  const options = [];
+  weightsByRoute.forEach((weights, routeIndex) => {
+    const otherRoutes = weightsByRoute.filter((other) => other !== weights);
+    weights.forEach((weight, name) => {
+      if (weight < MIN_NAME_WEIGHT) return;
+      const sharedWeight = Math.max(0, ...otherRoutes.map((other) => other.get(name) ?? 0));
+      options.push({ routeIndex, name, merit: weight - SHARED_NAME_DISCOUNT * sharedWeight });
+    });
+  });
+
+  const names = candidates.map(() => null);
+  for (const { routeIndex, name } of options.sort((a, b) => b.merit - a.merit)) {
+    if (!names.includes(name)) names[routeIndex] ??= name;
+  }
+  return names;
+}

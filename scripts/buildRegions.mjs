@@ -1,0 +1,22 @@
+import { parseArgs } from 'node:util';
+import { DEFAULT_REGION_DIRECTORY } from '../functions/regions/regionStore.js';
+import { buildRegions } from './regions/buildRegions.mjs';
+import { DEFAULT_EXTRACT_DIRECTORY } from './regions/extractFiles.mjs';
+
+const USAGE = 'Usage: npm run regions:build [-- --input <file or directory> --output <directory>]';
+
+try {
+  const { values } = parseArgs({
+    options: {
+      input: { type: 'string', default: DEFAULT_EXTRACT_DIRECTORY },
+      output: { type: 'string', default: DEFAULT_REGION_DIRECTORY },
+      help: { type: 'boolean' },
+    },
+  });
+  if (values.help) console.log(USAGE);
+  else await buildRegions({ inputPath: values.input, outputDirectory: values.output });
+} catch (error) {
+  console.error(`Region build failed: ${error.message}`);
+  if (error.code?.startsWith('ERR_PARSE_ARGS')) console.error(USAGE);
+  process.exitCode = 1;
+}

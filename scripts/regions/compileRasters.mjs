@@ -1,0 +1,70 @@
+import CheapRuler from 'cheap-ruler';
+import { pairs } from 'd3-array';
+import { MAX_CELL_VALUE } from '../../functions/regions/Raster.js';
+import { MAX_SNAP_DISTANCE_M } from '../../functions/routing/snapping.js';
+import { getBoundingBox, getDistanceToSegment, getLonLat } from './planarGeometry.mjs';
+
+const ROAD_PROXIMITY_CELL_SIZE_M = 20;
+const COVERAGE_CELL_SIZE_M = 100;
+/** A region too large for this many cells gets larger cells. */
+const MAX_CELL_COUNT = 16_000_000;
+
+/** Creates a zeroed raster over `bounds`: the file `contents` and a function that draws on them. */
+function createRaster({ south, west, north, east }, minCellSizeM) {
+  const ruler = new CheapRuler((south + north) / 2, 'meters');
+  const metersPerDegreeLon = ruler.distance([0, 0], [1, 0]);
+  const metersPerDegreeLat = ruler.distance([0, 0], [0, 1]);
+  const projectPosition = ([lon, lat]) => ({
+    x: (lon - west) * metersPerDegreeLon,
+    y: (lat - south) * metersPerDegreeLat,
+  });
+  const { x: widthM, y: heightM } = projectPosition([east, north]);
+  const cellSizeM = Math.max(minCellSizeM, Math.sqrt((widthM * heightM) / MAX_CELL_COUNT));
+  const rowCount = Math.ceil(heightM / cellSizeM);
+  const columnCount = Math.ceil(widthM / cellSizeM);
+  const cells = new Uint8Array(rowCount * columnCount);
+
+  /** Raises each cell within `radiusM` of the line to at least `getValue(distanceM)`. */
+  function drawLine(vertices, radiusM, getValue) {
+    for (const [from, to] of pairs(vertices.map(getLonLat).map(projectPosition))) {
+      const [minColumn, minRow, maxColumn, maxRow] = getBoundingBox([from, to], radiusM).map(
+        (offsetM) => Math.floor(offsetM / cellSizeM),
+      );
+      const lastRow = Math.min(maxRow, rowCount - 1);
+      const lastColumn = Math.min(maxColumn, columnCount - 1);
+      for (let row = Math.max(minRow, 0); row <= lastRow; row++) {
+        for (let column = Math.max(minColumn, 0); column <= lastColumn; column++) {
+          const center = { x: (column + 0.5) * cellSizeM, y: (row + 0.5) * cellSizeM };
+          const distanceM = getDistanceToSegment(center, { from, to });
+          if (distanceM > radiusM) continue;
+          const index = row * columnCount + column;
+          cells[index] = Math.max(cells[index], Math.round(getValue(distanceM) * MAX_CELL_VALUE));
+        }
+      }
+    }
+  }
+
+  const latStepDeg = cellSizeM / metersPerDegreeLat;
+  const lonStepDeg = cellSizeM / metersPerDegreeLon;
+  const metadata = { south, west, latStepDeg, lonStepDeg, rowCount, columnCount };
+  return { contents: { metadata, arrays: { cells } }, drawLine };
+}
+
+/** Returns the contents of a raster of each cell's greatest proximity to one of `majorRoads`. */
+export function compileRoadProximityRaster(majorRoads, bounds) {
+  const { contents, drawLine } = createRaster(bounds, ROAD_PROXIMITY_CELL_SIZE_M);
+  for (const { vertices, weight, decayM } of majorRoads) {
+    // Beyond this radius the proximity rounds to a cell value of 0.
+    const radiusM = decayM * Math.log(2 * weight * MAX_CELL_VALUE);
+    drawLine(vertices, radiusM, (distanceM) => weight * Math.exp(-distanceM / decayM));
+  }
+  return contents;
+}
+
+/** Returns the contents of a raster that is 1 where all of a cell can snap to one of `edges`. */
+export function compileCoverageRaster(edges, bounds) {
+  const { contents, drawLine } = createRaster(bounds, COVERAGE_CELL_SIZE_M);
+  const radiusM = MAX_SNAP_DISTANCE_M - COVERAGE_CELL_SIZE_M * Math.SQRT1_2;
+  for (const { vertices } of edges) drawLine(vertices, radiusM, () => 1);
+  return contents;
+}

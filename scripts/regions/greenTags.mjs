@@ -1,0 +1,41 @@
+import { getFootAccess, isTunnel } from './footAccess.mjs';
+
+const PARK_TAGS = {
+  leisure: ['park', 'garden', 'nature_reserve', 'recreation_ground', 'common', 'dog_park'],
+  landuse: ['forest', 'grass', 'meadow', 'recreation_ground', 'village_green'],
+  natural: ['wood', 'beach', 'grassland', 'heath'],
+};
+const WATER_AREA_TAGS = { natural: ['water'], landuse: ['reservoir'], waterway: ['riverbank'] };
+const WATER_LINE_TAGS = { natural: ['coastline'], waterway: ['river', 'canal'] };
+const UNATTRACTIVE_WATER_TAGS = {
+  water: ['wastewater'],
+  reservoir_type: ['sewage', 'tailings'],
+  covered: ['yes'],
+  location: ['underground'],
+};
+const EXCLUDED_AREA_TAGS = {
+  landuse: ['cemetery'],
+  amenity: ['grave_yard'],
+  leisure: ['golf_course'],
+  golf: ['fairway', 'green', 'rough', 'tee', 'driving_range'],
+  'garden:type': ['residential', 'private'],
+};
+
+function matchesAnyTag(tags, valuesByKey) {
+  return Object.keys(valuesByKey).some((key) => valuesByKey[key].includes(tags[key]));
+}
+
+const isOpenWater = (tags) => !isTunnel(tags) && !matchesAnyTag(tags, UNATTRACTIVE_WATER_TAGS);
+
+/**
+ * Classifies a way or multipolygon. Nothing inside an 'excluded' area is green, whatever else is
+ * mapped there.
+ * @returns {'excluded' | 'park' | 'water' | 'waterLine' | null}
+ */
+export function getGreenKind(tags) {
+  if (matchesAnyTag(tags, EXCLUDED_AREA_TAGS)) return 'excluded';
+  if (matchesAnyTag(tags, PARK_TAGS)) return getFootAccess(tags) === 'denied' ? 'excluded' : 'park';
+  if (matchesAnyTag(tags, WATER_AREA_TAGS) && isOpenWater(tags)) return 'water';
+  if (matchesAnyTag(tags, WATER_LINE_TAGS) && isOpenWater(tags)) return 'waterLine';
+  return null;
+}

@@ -1,0 +1,83 @@
+// Graph operations on lines, which are objects with a `vertices` array. Two lines are connected
+// where they end on the same vertex object.
+
+export const getEndVertices = ({ vertices }) => [vertices[0], vertices.at(-1)];
+
+export const getOppositeVertex = ({ vertices }, vertex) =>
+  vertices[0] === vertex ? vertices.at(-1) : vertices[0];
+
+/** Maps each end vertex to its lines. A closed line is listed twice at its vertex. */
+export function groupByEndVertex(lines) {
+  const linesByVertex = new Map();
+  for (const line of lines) {
+    for (const vertex of getEndVertices(line)) {
+      linesByVertex.set(vertex, (linesByVertex.get(vertex) ?? []).concat(line));
+    }
+  }
+  return linesByVertex;
+}
+
+/**
+ * Joins lines end to end wherever `canJoin(linesAtVertex)` holds.
+ * @returns {{ vertices: object[], lines: object[] }[]} Each chain's vertices, and its lines.
+ */
+export function joinLines(lines, canJoin) {
+  const linesByVertex = groupByEndVertex(lines);
+  const unjoinedLines = new Set(lines);
+
+  const extendChain = (chain) => {
+    for (let end = chain.vertices.at(-1); end !== chain.vertices[0]; end = chain.vertices.at(-1)) {
+      const linesAtEnd = linesByVertex.get(end);
+      const next = linesAtEnd.find((line) => unjoinedLines.has(line));
+      if (!next || !canJoin(linesAtEnd)) return;
+      unjoinedLines.delete(next);
+      chain.lines.push(next);
+      const vertices = next.vertices[0] === end ? next.vertices : next.vertices.toReversed();
+      chain.vertices.push(...vertices.slice(1));
+    }
+  };
+
+  const chains = [];
+  for (const line of unjoinedLines) {
+    unjoinedLines.delete(line);
+    const chain = { vertices: line.vertices.toReversed(), lines: [line] };
+    extendChain(chain);
+    chain.vertices.reverse();
+    extendChain(chain);
+    chains.push(chain);
+  }
+  return chains;
+}
+
+/** Partitions lines into arrays of connected lines. */
+export function findComponents(lines) {
+  const linesByVertex = groupByEndVertex(lines);
+  const unvisitedLines = new Set(lines);
+  const components = [];
+  for (const firstLine of unvisitedLines) {
+    unvisitedLines.delete(firstLine);
+    const component = [firstLine];
+    for (const line of component) {
+      for (const vertex of getEndVertices(line)) {
+        component.push(...linesByVertex.get(vertex).filter((next) => unvisitedLines.delete(next)));
+      }
+    }
+    components.push(component);
+  }
+  return components;
+}
+
+/** Maps each line that leads only to dead ends to the vertex from which it does so. */
+export function findDeadEndEntrances(lines) {
+  const linesByVertex = groupByEndVertex(lines);
+  const entrancesByLine = new Map();
+  const pendingVertices = [...linesByVertex.keys()];
+  for (const vertex of pendingVertices) {
+    const remainingLines = linesByVertex.get(vertex).filter((line) => !entrancesByLine.has(line));
+    if (remainingLines.length !== 1) continue;
+    const entrance = getOppositeVertex(remainingLines[0], vertex);
+    entrancesByLine.set(remainingLines[0], entrance);
+    pendingVertices.push(entrance);
+  }
+  return entrancesByLine;
+}

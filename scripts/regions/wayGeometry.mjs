@@ -1,0 +1,39 @@
+import { median } from 'd3-array';
+import { MISSING_NODE } from './osmData.mjs';
+import { createProjection } from './planarGeometry.mjs';
+
+/** Projects an extract's ways into metres, creating each node's vertex once. */
+export class WayGeometry {
+  #osmData;
+  #verticesByNodeIndex = new Map();
+
+  /** @param {import('./osmData.mjs').OsmData} osmData */
+  constructor(osmData) {
+    const firstNodeIndices = osmData.ways.map(({ nodeIndices }) => nodeIndices[0]);
+    this.#osmData = osmData;
+    this.createVertex = createProjection(
+      median(firstNodeIndices, (nodeIndex) => osmData.nodeLats[nodeIndex]) ?? 0,
+      median(firstNodeIndices, (nodeIndex) => osmData.nodeLons[nodeIndex]) ?? 0,
+    );
+  }
+
+  getVertex(nodeIndex) {
+    let vertex = this.#verticesByNodeIndex.get(nodeIndex);
+    if (!vertex) {
+      const { nodeLats, nodeLons } = this.#osmData;
+      vertex = this.createVertex(nodeLats[nodeIndex], nodeLons[nodeIndex]);
+      this.#verticesByNodeIndex.set(nodeIndex, vertex);
+    }
+    return vertex;
+  }
+
+  /** Returns the way as arrays of vertices, split wherever the extract lacks a node. */
+  getLines({ nodeIndices }) {
+    const lines = [[]];
+    nodeIndices.forEach((nodeIndex, i) => {
+      if (nodeIndex === MISSING_NODE) lines.push([]);
+      else if (nodeIndex !== nodeIndices[i - 1]) lines.at(-1).push(this.getVertex(nodeIndex));
+    });
+    return lines.filter((vertices) => vertices.length > 1);
+  }
+}
