@@ -1,4 +1,4 @@
-export const GAZETTEER_FORMAT = { kind: 'gazetteer', version: 1 };
+export const GAZETTEER_FORMAT = { kind: 'gazetteer', version: 2 };
 export const WORLD_GAZETTEER_FILE_NAME = 'world-cities.bin';
 
 /** Coordinates are stored as integer multiples of 1 / COORDINATE_SCALE degrees, about 1 m. */
@@ -10,17 +10,19 @@ const ADDRESS_STRIDE = 3;
 /**
  * A read-only inverted index of place names, on the typed arrays of a compiled file.
  *
- * A place has one variant for each of its names. Tokens are sorted, so the tokens with a common
- * prefix have consecutive indices, and each token's postings are the variants that contain it. A
- * place's context is the tokens of the areas around it. A table `x` of variable-length rows is
- * stored as `xOffsets` and `xValues`.
+ * A place has one variant for each of its names, and one context: the tokens of the areas that
+ * contain it, then of the areas next to it. Tokens are sorted, so those with a common prefix have
+ * consecutive indices. A token's postings are the variants, or the contexts, that contain it. A
+ * table `x` of variable-length rows is stored as `xOffsets` and `xValues`.
  */
 export class Gazetteer {
   #isHouseNumberFirst;
+  #tokenCount;
 
   constructor({ metadata, arrays }) {
     this.#isHouseNumberFirst = metadata.isHouseNumberFirst;
     this.arrays = arrays;
+    this.#tokenCount = this.getRowCount('token');
   }
 
   /** Returns the half-open index range of the tokens that start with `prefix`. */
@@ -39,15 +41,22 @@ export class Gazetteer {
     return tokenIndices;
   }
 
-  /** Returns the indices of the variants that contain a token in the half-open index range. */
-  getPostings({ start, end }) {
-    const { postingOffsets, postingValues } = this.arrays;
-    return postingValues.subarray(postingOffsets[start], postingOffsets[end]);
+  /** Returns the rows of the table 'variant' or 'context' with a token in the half-open range. */
+  getPostings(tableName, { start, end }) {
+    return this.#getRows(`${tableName}Posting`, start, end);
+  }
+
+  getRowCount(tableName) {
+    return this.arrays[`${tableName}Offsets`].length - 1;
+  }
+
+  getName(placeIndex) {
+    return this.#getString('name', placeIndex);
   }
 
   /** Returns the street's `{ houseNumber, lat, lon }` numerically nearest `houseNumber`, or null. */
   findNearestAddress(placeIndex, houseNumber) {
-    const row = this.#getRow('address', placeIndex);
+    const row = this.#getRows('address', placeIndex);
     if (row.length === 0) return null;
     let nearestOffset = 0;
     for (let offset = 0; offset < row.length; offset += ADDRESS_STRIDE) {
@@ -65,7 +74,7 @@ export class Gazetteer {
   /** Returns `{ name, description, lat, lon }` of a place, or of `address` on that street. */
   getPlace(placeIndex, address) {
     const { placeDescriptionIndices, placeLats, placeLons } = this.arrays;
-    const name = this.#getString('name', placeIndex);
+    const name = this.getName(placeIndex);
     const description = this.#getString('description', placeDescriptionIndices[placeIndex]);
     if (!address) {
       const lat = placeLats[placeIndex] / COORDINATE_SCALE;
@@ -77,17 +86,13 @@ export class Gazetteer {
     return { name: parts.join(' '), description, lat, lon };
   }
 
-  get #tokenCount() {
-    return this.arrays.tokenOffsets.length - 1;
-  }
-
-  #getRow(tableName, rowIndex) {
+  #getRows(tableName, start, end = start + 1) {
     const offsets = this.arrays[`${tableName}Offsets`];
-    return this.arrays[`${tableName}Values`].subarray(offsets[rowIndex], offsets[rowIndex + 1]);
+    return this.arrays[`${tableName}Values`].subarray(offsets[start], offsets[end]);
   }
 
   #getString(tableName, rowIndex) {
-    return String.fromCharCode(...this.#getRow(tableName, rowIndex));
+    return String.fromCharCode(...this.#getRows(tableName, rowIndex));
   }
 
   /** Compares a stored token with `text` by UTF-16 code unit, without creating a string. */

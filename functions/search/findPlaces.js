@@ -3,6 +3,7 @@ import FlatQueue from 'flatqueue';
 
 import { NAME_COVERAGE_SCORE, scoreVariant } from './scoreVariant.js';
 import { tokenizeText } from './tokenize.js';
+import { listSynonyms } from './vocabulary.js';
 
 /** More than are returned, because several matches can be one place. */
 const MAX_MATCH_COUNT = 48;
@@ -17,41 +18,49 @@ function resolveTerm(gazetteer, { text, kind, alternatives }) {
   };
 }
 
-/**
- * Returns the token ranges whose postings are the candidates. A single letter is a prefix of too
- * many names to be worth expanding, unless it is the longest term.
- */
-function listCandidateRanges(terms) {
-  return terms.flatMap(({ text, prefixRange, tokenIndices }, termIndex) => {
-    if (text === terms[termIndex - 1]?.text) return [];
-    const wholeTokenRanges = tokenIndices.map((start) => ({ start, end: start + 1 }));
-    const isExpanded = termIndex === 0 || text.length > 1;
-    return isExpanded ? [...wholeTokenRanges, prefixRange] : wholeTokenRanges;
+/** Returns, for each row of a table, the mask whose bit `i` is set if `terms[i]` occurs in it. */
+function createTermMasks(gazetteer, tableName, terms) {
+  const masks = new Uint16Array(gazetteer.getRowCount(tableName));
+  terms.forEach(({ prefixRange, tokenIndices }, termIndex) => {
+    const ranges = [prefixRange, ...tokenIndices.map((start) => ({ start, end: start + 1 }))];
+    for (const range of ranges) {
+      const rowIndices = gazetteer.getPostings(tableName, range);
+      for (let offset = 0; offset < rowIndices.length; offset++) {
+        masks[rowIndices[offset]] |= 1 << termIndex;
+      }
+    }
   });
+  return masks;
 }
 
 /** Adds the matches in `gazetteer` to the min-heap `queue`, keeping the best MAX_MATCH_COUNT. */
 function collectMatches(gazetteer, queryTerms, queue) {
+  const { placeContextIndices, placeImportances, variantPlaceIndices } = gazetteer.arrays;
   const terms = queryTerms.map((term) => resolveTerm(gazetteer, term));
-  const { variantImportances } = gazetteer.arrays;
-  const visitedFlags = new Uint8Array(variantImportances.length);
+  const nameMasks = createTermMasks(gazetteer, 'variant', terms);
+  const contextMasks = createTermMasks(gazetteer, 'context', terms);
+  const requiredMask = terms.reduce(
+    (mask, { kind }, termIndex) => (kind === 'word' ? mask | (1 << termIndex) : mask),
+    0,
+  );
 
-  for (const range of listCandidateRanges(terms)) {
-    for (const variantIndex of gazetteer.getPostings(range)) {
-      if (visitedFlags[variantIndex]) continue;
-      visitedFlags[variantIndex] = 1;
+  for (let variantIndex = 0; variantIndex < nameMasks.length; variantIndex++) {
+    if (nameMasks[variantIndex] === 0) continue;
+    const placeIndex = variantPlaceIndices[variantIndex];
+    const termMask = nameMasks[variantIndex] | contextMasks[placeContextIndices[placeIndex]];
+    if ((termMask & requiredMask) !== requiredMask) continue;
 
-      const minScore = queue.length < MAX_MATCH_COUNT ? -Infinity : queue.peekValue();
-      if (variantImportances[variantIndex] + NAME_COVERAGE_SCORE <= minScore) continue;
-      const match = scoreVariant(gazetteer, variantIndex, terms);
-      if (!match || match.score <= minScore) continue;
+    const minScore = queue.length < MAX_MATCH_COUNT ? -Infinity : queue.peekValue();
+    if (placeImportances[placeIndex] + NAME_COVERAGE_SCORE <= minScore) continue;
+    const match = scoreVariant(gazetteer, variantIndex, terms);
+    if (!match || match.score <= minScore) continue;
 
-      queue.push({ ...match, gazetteer }, match.score);
-      if (queue.length > MAX_MATCH_COUNT) queue.pop();
-    }
+    queue.push({ ...match, gazetteer }, match.score);
+    if (queue.length > MAX_MATCH_COUNT) queue.pop();
   }
 }
 
+/** Returns the matches, best first, without those that ignore more terms than the best does. */
 function findMatches(gazetteers, terms) {
   const queue = new FlatQueue();
   for (const gazetteer of gazetteers) collectMatches(gazetteer, terms, queue);
@@ -59,11 +68,18 @@ function findMatches(gazetteers, terms) {
   return matches.filter((match) => match.ignoredTermCount <= matches[0].ignoredTermCount);
 }
 
+function isSameName(leftTokens, rightTokens) {
+  return (
+    leftTokens.length === rightTokens.length &&
+    leftTokens.every((token, index) => listSynonyms(token).includes(rightTokens[index]))
+  );
+}
+
 /** Whether two places of the same name are one place, or could not be told apart in a list. */
-function isDuplicate(place, namesake) {
-  if (place.description === namesake.description) return true;
-  const ruler = new CheapRuler(place.lat, 'meters');
-  return ruler.distance([place.lon, place.lat], [namesake.lon, namesake.lat]) < DUPLICATE_RADIUS_M;
+function isSameLocation(left, right) {
+  if (left.description === right.description) return true;
+  const ruler = new CheapRuler(left.lat, 'meters');
+  return ruler.distance([left.lon, left.lat], [right.lon, right.lat]) < DUPLICATE_RADIUS_M;
 }
 
 /**
@@ -75,11 +91,11 @@ export function findPlaces(gazetteers, terms, maxCount) {
   const results = [];
   for (const { gazetteer, placeIndex, address } of findMatches(gazetteers, terms)) {
     const place = gazetteer.getPlace(placeIndex, address);
-    const nameKey = tokenizeText(place.name).join(' ');
-    if (results.some((result) => result.nameKey === nameKey && isDuplicate(place, result.place))) {
-      continue;
-    }
-    results.push({ nameKey, place });
+    const nameTokens = tokenizeText(gazetteer.getName(placeIndex));
+    const isDuplicate = results.some(
+      (result) => isSameName(nameTokens, result.nameTokens) && isSameLocation(place, result.place),
+    );
+    if (!isDuplicate) results.push({ nameTokens, place });
     if (results.length === maxCount) break;
   }
   return results.map(({ place }) => place);

@@ -1,10 +1,14 @@
 import { tokenizeText } from './tokenize.js';
 import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
 
+/** The terms that a name contains are tracked in one 16-bit mask. */
 const MAX_TERM_COUNT = 16;
+/** "Walla Walla" and "New York, New York" need two; more only add work. */
+const MAX_REPEAT_COUNT = 2;
 const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
 const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
 const MAX_CORRECTED_TERM_COUNT = 2;
+const QUALIFIER_SEPARATOR = /[,&]| (?:and|y|esq\.?|esquina) /i;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /**
@@ -25,9 +29,10 @@ function getTermKind(text) {
  * the order of the words, and it keeps a short prefix from taking a token that a longer term needs.
  * @returns {QueryTerm[]}
  */
-export function parseQueryTerms(query) {
+function parseQueryTerms(query) {
   return tokenizeText(query)
     .sort()
+    .filter((token, index, tokens) => token !== tokens[index - MAX_REPEAT_COUNT])
     .sort((left, right) => right.length - left.length)
     .slice(0, MAX_TERM_COUNT)
     .map((text) => ({ text, alternatives: listSynonyms(text), kind: getTermKind(text) }));
@@ -50,10 +55,24 @@ function listSingleEdits(text) {
 }
 
 /** Returns `terms` with the longest ones also matching a typo after their first letter. */
-export function addTypoAlternatives(terms) {
+function addTypoAlternatives(terms) {
   return terms.map((term, index) =>
     index < MAX_CORRECTED_TERM_COUNT && CORRECTABLE_PATTERN.test(term.text)
       ? { ...term, alternatives: [...term.alternatives, ...listSingleEdits(term.text)] }
       : term,
   );
+}
+
+/**
+ * Yields the readings of `query`, strictest first: as typed, with typos, and without what follows
+ * its first comma or names a cross street.
+ * @returns {Generator<QueryTerm[]>}
+ */
+export function* generateTermLists(query) {
+  const terms = parseQueryTerms(query);
+  yield terms;
+  if (terms.some(({ text }) => CORRECTABLE_PATTERN.test(text))) yield addTypoAlternatives(terms);
+
+  const [firstPart] = query.split(QUALIFIER_SEPARATOR);
+  if (firstPart !== query && /\p{L}/u.test(firstPart)) yield parseQueryTerms(firstPart);
 }

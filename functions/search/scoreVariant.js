@@ -1,4 +1,4 @@
-// A score is the variant's importance (log10 of a population, or its equivalent), plus
+// A score is the place's importance (log10 of a population, or its equivalent), plus
 // NAME_COVERAGE_SCORE × the weighted share of the name that the query covers, minus penalties.
 export const NAME_COVERAGE_SCORE = 4;
 
@@ -6,14 +6,21 @@ export const NAME_COVERAGE_SCORE = 4;
 export const MAX_VARIANT_TOKEN_COUNT = 32;
 
 const PREFIX_COVERAGE = 0.65;
+const ALIAS_PENALTY = 0.3;
 const CONTEXT_PREFIX_PENALTY = 1.5;
+const ADJACENT_AREA_PENALTY = 0.8;
 const MAX_HOUSE_NUMBER_DIFFERENCE = 100;
 const MIN_POSTAL_CODE_LENGTH = 4;
-const POSTAL_CODE_PENALTY = 4;
 
-/** The penalty, by term kind, for a term that matches nothing. Other kinds must match. */
-const IGNORED_TERM_PENALTIES = { stopWord: 1.5 };
-const IGNORED_STREET_TERM_PENALTIES = { ...IGNORED_TERM_PENALTIES, streetType: 1, number: 2 };
+/** The penalties for a term that is in neither the name nor the context. */
+const IGNORED_TERM_PENALTIES = {
+  stopWord: 0.3,
+  // "in", "la" and "de" may be meant as the code of another state or country.
+  twoLetterStopWord: 1.5,
+  streetType: 1,
+  houseNumber: 2,
+  postalCode: 2.5,
+};
 
 /** Returns 1 if `term` matches the whole token, PREFIX_COVERAGE if it is a prefix, and else 0. */
 function getTokenCoverage({ tokenIndices, prefixRange }, tokenIndex) {
@@ -21,21 +28,39 @@ function getTokenCoverage({ tokenIndices, prefixRange }, tokenIndex) {
   return tokenIndex >= prefixRange.start && tokenIndex < prefixRange.end ? PREFIX_COVERAGE : 0;
 }
 
-function getContextCoverage(arrays, placeIndex, term) {
-  const { contextOffsets, contextValues, placeContextIndices } = arrays;
+/** Returns the lowest penalty at which `term` matches the place's context, or Infinity. */
+function getContextPenalty(arrays, placeIndex, term) {
+  const { contextOffsets, contextValues, contextEnclosingCounts, placeContextIndices } = arrays;
   const contextIndex = placeContextIndices[placeIndex];
-  const end = contextOffsets[contextIndex + 1];
-  let coverage = 0;
-  for (let offset = contextOffsets[contextIndex]; offset < end; offset++) {
-    coverage = Math.max(coverage, getTokenCoverage(term, contextValues[offset]));
+  const start = contextOffsets[contextIndex];
+  let minPenalty = Infinity;
+  for (let offset = start; offset < contextOffsets[contextIndex + 1]; offset++) {
+    const coverage = getTokenCoverage(term, contextValues[offset]);
+    if (coverage === 0) continue;
+    const isEnclosing = offset - start < contextEnclosingCounts[contextIndex];
+    const penalty =
+      (coverage < 1 ? CONTEXT_PREFIX_PENALTY : 0) + (isEnclosing ? 0 : ADJACENT_AREA_PENALTY);
+    minPenalty = Math.min(minPenalty, penalty);
   }
-  return coverage;
+  return minPenalty;
 }
 
+/** Returns the penalty for ignoring a term, or Infinity if the term must match. */
 function getIgnoredTermPenalty({ kind, text }, isStreet) {
-  if (isStreet) return IGNORED_STREET_TERM_PENALTIES[kind];
-  const isPostalCode = kind === 'number' && text.length >= MIN_POSTAL_CODE_LENGTH;
-  return isPostalCode ? POSTAL_CODE_PENALTY : IGNORED_TERM_PENALTIES[kind];
+  const penalties = IGNORED_TERM_PENALTIES;
+  if (kind === 'stopWord') {
+    return text.length === 2 ? penalties.twoLetterStopWord : penalties.stopWord;
+  }
+  if (kind === 'streetType' && isStreet) return penalties.streetType;
+  if (kind === 'number' && isStreet) return penalties.houseNumber;
+  if (kind === 'number' && text.length >= MIN_POSTAL_CODE_LENGTH) return penalties.postalCode;
+  return Infinity;
+}
+
+/** A partial match counts less for an alias, so that "p" does not find Beijing by "Peking". */
+function getNameScore(nameCoverage, isAlias) {
+  if (!isAlias) return NAME_COVERAGE_SCORE * nameCoverage;
+  return NAME_COVERAGE_SCORE * nameCoverage ** 2 - ALIAS_PENALTY;
 }
 
 /** Assigns each term to the unassigned name token that it covers best. */
@@ -83,7 +108,8 @@ export function scoreVariant(gazetteer, variantIndex, terms) {
   const { arrays } = gazetteer;
   const placeIndex = arrays.variantPlaceIndices[variantIndex];
   const { nameCoverage, remainingTerms } = matchName(arrays, variantIndex, terms);
-  let score = arrays.variantImportances[variantIndex] + NAME_COVERAGE_SCORE * nameCoverage;
+  const nameScore = getNameScore(nameCoverage, arrays.variantAliasFlags[variantIndex]);
+  let score = arrays.placeImportances[placeIndex] + nameScore;
   let address = null;
   let ignoredTermCount = 0;
 
@@ -99,16 +125,11 @@ export function scoreVariant(gazetteer, variantIndex, terms) {
       }
     }
 
-    const contextCoverage = getContextCoverage(arrays, placeIndex, term);
-    if (contextCoverage > 0) {
-      if (contextCoverage < 1) score -= CONTEXT_PREFIX_PENALTY;
-      continue;
-    }
-
-    const penalty = getIgnoredTermPenalty(term, arrays.placeStreetFlags[placeIndex]);
-    if (penalty === undefined) return null;
-    score -= penalty;
-    ignoredTermCount += 1;
+    const contextPenalty = getContextPenalty(arrays, placeIndex, term);
+    const ignoredPenalty = getIgnoredTermPenalty(term, arrays.placeStreetFlags[placeIndex]);
+    score -= Math.min(contextPenalty, ignoredPenalty);
+    if (score === -Infinity) return null;
+    if (ignoredPenalty < contextPenalty && term.kind !== 'stopWord') ignoredTermCount += 1;
   }
   return { score, placeIndex, address, ignoredTermCount };
 }

@@ -10,7 +10,7 @@ import {
   WORLD_GAZETTEER_FILE_NAME,
 } from './Gazetteer.js';
 import { parseCoordinates } from './parseCoordinates.js';
-import { addTypoAlternatives, parseQueryTerms } from './queryTerms.js';
+import { generateTermLists } from './queryTerms.js';
 
 const MAX_QUERY_LENGTH = 200;
 const MAX_RESULT_COUNT = 8;
@@ -46,13 +46,15 @@ export function createSearchPlace({ regionStore }) {
     const position = parseCoordinates(query);
     if (position) return [createCoordinatePlace(position)];
 
-    const gazetteers = (
-      await Promise.all([loadRegionGazetteers(), loadGazetteer(WORLD_GAZETTEER_FILE_NAME)])
-    ).flat();
-    const terms = parseQueryTerms(query);
-    const places = findPlaces(gazetteers, terms, MAX_RESULT_COUNT);
-    if (places.length > 0) return places;
-    return findPlaces(gazetteers, addTypoAlternatives(terms), MAX_RESULT_COUNT);
+    const gazetteers = [
+      await loadGazetteer(WORLD_GAZETTEER_FILE_NAME),
+      ...(await loadRegionGazetteers()),
+    ];
+    for (const terms of generateTermLists(query)) {
+      const places = findPlaces(gazetteers, terms, MAX_RESULT_COUNT);
+      if (places.length > 0) return places;
+    }
+    return [];
   }
 
   const addRouteCoverage = async (place) => ({

@@ -64,14 +64,20 @@ const OTHER_SYNONYM_GROUPS = [
 ];
 
 const splitGroup = (group) => group.split(' ');
-const SYNONYM_GROUPS = [...STREET_TYPE_GROUPS, ...OTHER_SYNONYM_GROUPS].map(splitGroup);
+
+const synonymsByToken = new Map();
+for (const group of [...STREET_TYPE_GROUPS, ...OTHER_SYNONYM_GROUPS].map(splitGroup)) {
+  for (const token of group) {
+    synonymsByToken.set(token, [...(synonymsByToken.get(token) ?? []), ...group]);
+  }
+}
 
 export const STREET_TYPES = new Set(STREET_TYPE_GROUPS.flatMap(splitGroup));
 
 /** Tokens that people add to a name or leave out of it without meaning another place. */
 export const STOP_WORDS = new Set(
   [
-    'the of and at in near city district neighborhood neighbourhood',
+    'the of and at in near cbd city district downtown neighborhood neighbourhood',
     'el la las los de del y en barrio',
     'am an der',
   ].flatMap(splitGroup),
@@ -79,5 +85,5 @@ export const STOP_WORDS = new Set(
 
 /** Returns `token` and every token that is interchangeable with it. */
 export function listSynonyms(token) {
-  return [...new Set([token, ...SYNONYM_GROUPS.filter((group) => group.includes(token)).flat()])];
+  return synonymsByToken.get(token) ?? [token];
 }

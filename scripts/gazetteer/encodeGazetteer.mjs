@@ -4,9 +4,8 @@ import { MAX_VARIANT_TOKEN_COUNT } from '../../functions/search/scoreVariant.js'
 import { tokenizeText } from '../../functions/search/tokenize.js';
 import { STOP_WORDS, STREET_TYPES } from '../../functions/search/vocabulary.js';
 
-const ALIAS_PENALTY = 0.3;
 /** The weight of a stop word or a street type in a name, where any other token weighs 1. */
-const GENERIC_TOKEN_WEIGHT = 0.15;
+const GENERIC_TOKEN_WEIGHT = 0.1;
 
 /** Each returns another common way to type a name. */
 const SPELLING_RULES = [
@@ -25,7 +24,8 @@ const SPELLING_RULES = [
  * @property {string} name
  * @property {string[]} aliases Other names that find the place.
  * @property {string} description
- * @property {string[]} contextNames Names and codes of the areas around the place.
+ * @property {string[]} contextNames Names and codes of the areas that contain the place.
+ * @property {string[]} [adjacentNames] Names of the areas next to it.
  * @property {number} importance log10 of a population, or its equivalent.
  * @property {number} lat
  * @property {number} lon
@@ -38,13 +38,13 @@ const getTokenWeight = (token) =>
   STOP_WORDS.has(token) || STREET_TYPES.has(token) ? GENERIC_TOKEN_WEIGHT : 1;
 const createIndexMap = (values) => new Map(values.map((value, index) => [value, index]));
 
-function listVariants({ name, aliases, importance }, placeIndex) {
+function listVariants({ name, aliases }, placeIndex) {
   return [...new Set([name, ...aliases])].flatMap((variantName) =>
     [...new Set([variantName, ...SPELLING_RULES.map((applyRule) => applyRule(variantName))])].map(
       (spelling) => ({
         placeIndex,
         tokens: tokenizeText(spelling).slice(0, MAX_VARIANT_TOKEN_COUNT),
-        importance: variantName === name ? importance : importance - ALIAS_PENALTY,
+        isAlias: variantName !== name,
       }),
     ),
   );
@@ -70,6 +70,30 @@ function internStrings(strings) {
   return { distinctStrings, indices: Uint32Array.from(strings, (text) => indexByString.get(text)) };
 }
 
+/** Encodes rows of tokens as a table of token indices, and its inverse as `<tableName>Posting`. */
+function encodeTokenTable(tableName, tokenRows, indexByToken) {
+  const rows = tokenRows.map((tokens) => tokens.map((token) => indexByToken.get(token)));
+  const postingRows = Array.from({ length: indexByToken.size }, () => []);
+  rows.forEach((row, rowIndex) => {
+    for (const tokenIndex of row) postingRows[tokenIndex].push(rowIndex);
+  });
+  return {
+    ...encodeTable(tableName, Uint32Array, rows),
+    ...encodeTable(`${tableName}Posting`, Uint32Array, postingRows),
+  };
+}
+
+const serializeContext = ({ contextNames, adjacentNames = [] }) =>
+  JSON.stringify([contextNames.join(' '), adjacentNames.join(' ')]);
+
+function parseContext(serializedContext) {
+  const [enclosingTokens, adjacentTokens] = JSON.parse(serializedContext).map(tokenizeText);
+  return {
+    tokens: [...new Set([...enclosingTokens, ...adjacentTokens])],
+    enclosingCount: new Set(enclosingTokens).size,
+  };
+}
+
 function encodeAddresses({ addresses = [] }) {
   return addresses.flatMap(({ houseNumber, lat, lon }) => [
     houseNumber,
@@ -86,39 +110,30 @@ function encodeAddresses({ addresses = [] }) {
 export function encodeGazetteer(places, metadata) {
   const variants = places.flatMap(listVariants);
   const descriptions = internStrings(places.map(({ description }) => description));
-  const contexts = internStrings(places.map(({ contextNames }) => contextNames.join(' ')));
-  const contextTokenRows = contexts.distinctStrings.map((text) => [...new Set(tokenizeText(text))]);
-  const variantTokenRows = variants.map((variant) => variant.tokens);
-
-  const tokens = [...new Set([...variantTokenRows, ...contextTokenRows].flat())].sort();
+  const serializedContexts = internStrings(places.map(serializeContext));
+  const contexts = serializedContexts.distinctStrings.map(parseContext);
+  const getTokens = (row) => row.tokens;
+  const tokens = [...new Set([...variants, ...contexts].flatMap(getTokens))].sort();
   const indexByToken = createIndexMap(tokens);
-  const getTokenIndices = (row) => row.map((token) => indexByToken.get(token));
-
-  const variantRows = variantTokenRows.map(getTokenIndices);
-  const postingRows = tokens.map(() => []);
-  variantRows.forEach((row, variantIndex) => {
-    for (const tokenIndex of row) postingRows[tokenIndex].push(variantIndex);
-  });
+  const names = places.map(({ name }) => name);
 
   const arrays = {
     ...encodeStringTable('token', tokens),
     tokenWeights: Float32Array.from(tokens, getTokenWeight),
-    ...encodeTable('posting', Uint32Array, postingRows),
-    ...encodeTable('variant', Uint32Array, variantRows),
+    ...encodeTokenTable('variant', variants.map(getTokens), indexByToken),
     variantPlaceIndices: Uint32Array.from(variants, ({ placeIndex }) => placeIndex),
-    variantImportances: Float32Array.from(variants, ({ importance }) => importance),
-    ...encodeStringTable(
-      'name',
-      places.map(({ name }) => name),
-    ),
+    variantAliasFlags: Uint8Array.from(variants, ({ isAlias }) => (isAlias ? 1 : 0)),
+    ...encodeTokenTable('context', contexts.map(getTokens), indexByToken),
+    contextEnclosingCounts: Uint16Array.from(contexts, ({ enclosingCount }) => enclosingCount),
+    ...encodeStringTable('description', descriptions.distinctStrings),
+    ...encodeStringTable('name', names),
     ...encodeTable('address', Int32Array, places.map(encodeAddresses)),
     placeLats: Int32Array.from(places, ({ lat }) => scaleCoordinate(lat)),
     placeLons: Int32Array.from(places, ({ lon }) => scaleCoordinate(lon)),
     placeStreetFlags: Uint8Array.from(places, ({ isStreet }) => (isStreet ? 1 : 0)),
+    placeImportances: Float32Array.from(places, ({ importance }) => importance),
     placeDescriptionIndices: descriptions.indices,
-    ...encodeStringTable('description', descriptions.distinctStrings),
-    placeContextIndices: contexts.indices,
-    ...encodeTable('context', Uint32Array, contextTokenRows.map(getTokenIndices)),
+    placeContextIndices: serializedContexts.indices,
   };
   return encodeCompiledFile(GAZETTEER_FORMAT, { metadata, arrays });
 }

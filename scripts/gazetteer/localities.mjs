@@ -12,8 +12,21 @@ const CITY_RADIUS_M = 50_000;
 const ADDRESS_RADIUS_M = 600;
 const SUBURB_COUNT = 4;
 const CITY_COUNT = 2;
-/** Positions in one cell of about 100 m share a lookup. */
-const CELLS_PER_DEGREE = 1000;
+const CANDIDATE_CITY_COUNT = 10;
+const SMALL_PLACE_TYPES = new Set(['hamlet', 'neighbourhood']);
+const SUBURB_CELL_DEG = 0.001;
+const CITY_CELL_DEG = 0.005;
+
+/** Memoizes a function of a position, so that all positions in one grid cell share a result. */
+function memoizeByCell(cellSizeDeg, getValue) {
+  return memoize(getValue, ({ lat, lon }) =>
+    [Math.round(lat / cellSizeDeg), Math.round(lon / cellSizeDeg)].join(),
+  );
+}
+
+/** A hamlet or a neighbourhood extends about half as far as a village or a suburb. */
+const getScaledDistance = ({ point, distanceM }) =>
+  SMALL_PLACE_TYPES.has(point.tags.place) ? 2 * distanceM : distanceM;
 
 const listWholeCities = once(() => loadCities().filter(({ isSection }) => !isSection));
 const getCityIndex = once(() => createPointIndex(listWholeCities()));
@@ -43,18 +56,18 @@ export function createLocalityFinder(features) {
     namedFeatures.filter((feature) => isSettlement(feature) && feature.tags.place !== 'city'),
   );
   const findAddresses = createPointIndex(namedFeatures.filter(({ tags }) => tags['addr:city']));
+  const findCities = memoizeByCell(CITY_CELL_DEG, (position) =>
+    findSurroundingCities(position).slice(0, CANDIDATE_CITY_COUNT),
+  );
 
-  function findLocality(position) {
-    const suburbNames = findSuburbs(position, SUBURB_RADIUS_M).map(({ point }) => point.tags.name);
+  return memoizeByCell(SUBURB_CELL_DEG, (position) => {
+    const suburbs = sort(findSuburbs(position, SUBURB_RADIUS_M), getScaledDistance);
+    const suburbNames = suburbs.map(({ point }) => point.tags.name);
     const postalCityName = findAddresses(position, ADDRESS_RADIUS_M)[0]?.point.tags['addr:city'];
-    const cities = sort(findSurroundingCities(position), ({ name }) => name !== postalCityName);
+    const cities = sort(findCities(position), ({ name }) => name !== postalCityName);
     return {
       suburbNames: [...new Set(suburbNames)].slice(0, SUBURB_COUNT),
       cities: cities.slice(0, CITY_COUNT),
     };
-  }
-
-  return memoize(findLocality, ({ lat, lon }) =>
-    [lat, lon].map((degrees) => Math.round(degrees * CELLS_PER_DEGREE)).join(),
-  );
+  });
 }

@@ -9,7 +9,12 @@ import {
 } from './featureImportance.mjs';
 import { createLocalityFinder, findSurroundingCities } from './localities.mjs';
 import { hasAddress, listAliases, listFeatures } from './osmFeatures.mjs';
-import { createCityPlace, joinDistinctNames } from './worldPlaces.mjs';
+import {
+  createCityPlace,
+  joinDistinctNames,
+  listCityAliases,
+  listEnclosingNames,
+} from './worldPlaces.mjs';
 
 const MIN_REGION_IMPORTANCE = 5;
 /** Ranks a region just above the same city in the world gazetteer, which then is its duplicate. */
@@ -27,7 +32,8 @@ function createRegionPlace({ name, lat, lon }, namesakeFeatures) {
     ...cityPlace,
     name,
     aliases: [
-      ...(sameCity ? cityPlace.aliases : []),
+      // A region that is not one city is also found by the name of its state.
+      ...(sameCity ? cityPlace.aliases : listEnclosingNames(cities[0]).slice(0, 1)),
       ...namesakeFeatures.flatMap(({ tags }) => listAliases(tags)),
     ],
     importance: Math.max(sameCity ? cityPlace.importance + REGION_BONUS : 0, MIN_REGION_IMPORTANCE),
@@ -36,20 +42,23 @@ function createRegionPlace({ name, lat, lon }, namesakeFeatures) {
   };
 }
 
-/** Returns the `description` (the two smallest enclosing areas) and `contextNames` of a feature. */
-function describeFeature(feature, { suburbNames, cities }) {
-  const [city] = cities;
-  const area = getAdministrativeArea(city.countryCode, city.adminCode);
+/** Returns the fields that locate a feature; its description is the two smallest enclosing areas. */
+function describeFeature({ tags }, { suburbNames, cities }) {
+  const [suburbName, ...adjacentSuburbNames] = suburbNames;
+  const [city, ...adjacentCities] = cities;
   const enclosingNames = new Set([
-    !isSettlement(feature) && suburbNames[0],
-    !TOWN_PLACE_TYPES.has(feature.tags.place) && city.name,
-    area.stateName,
-    area.countryName,
+    !isSettlement({ tags }) && suburbName,
+    !TOWN_PLACE_TYPES.has(tags.place) && city.name,
+    ...listEnclosingNames(city),
   ]);
-  const describingNames = [...enclosingNames].filter((name) => name && name !== feature.tags.name);
+  const describingNames = [...enclosingNames].filter((name) => name && name !== tags.name);
+  const { contextNames } = getAdministrativeArea(city.countryCode, city.adminCode);
   return {
     description: joinDistinctNames(describingNames.slice(0, 2)),
-    contextNames: [...suburbNames, ...cities.map(({ name }) => name), ...area.contextNames],
+    contextNames: [suburbName, city.name, ...listCityAliases(city), ...contextNames].filter(
+      Boolean,
+    ),
+    adjacentNames: [...adjacentSuburbNames, ...adjacentCities.map(({ name }) => name)],
   };
 }
 

@@ -1,9 +1,9 @@
 import { createRequire } from 'node:module';
 
-import { greatest, rollup } from 'd3-array';
+import { greatest, rollup, sort } from 'd3-array';
 import once from 'lodash/once.js';
 
-import { getAdministrativeArea } from './administrativeAreas.mjs';
+import { getAdministrativeArea, getNameKey } from './administrativeAreas.mjs';
 import { createPointIndex } from './pointIndex.mjs';
 
 const require = createRequire(import.meta.url);
@@ -14,6 +14,7 @@ const CITY_ALIASES = require('./cityAliases.json');
 /** GeoNames feature codes of historical, abandoned and destroyed places. */
 const FORMER_PLACE_CODES = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
 const CAPITAL_CODE = 'PPLC';
+const STATE_SEAT_CODE = 'PPLA';
 const CITY_SECTION_CODE = 'PPLX';
 const MIN_POPULATION = 100;
 const MIN_METROPOLIS_POPULATION = 200_000;
@@ -37,6 +38,7 @@ export const loadCities = once(() =>
       adminCode,
       population,
       isCapital: featureCode === CAPITAL_CODE,
+      isStateSeat: featureCode === STATE_SEAT_CODE,
       isSection: featureCode === CITY_SECTION_CODE,
       lat: loc.coordinates[1],
       lon: loc.coordinates[0],
@@ -54,22 +56,38 @@ const getAliasedCities = once(() =>
   ),
 );
 
+export function listCityAliases(city) {
+  const aliasKey = getAliasKey(city);
+  return getAliasedCities().get(aliasKey) === city ? CITY_ALIASES[aliasKey] : [];
+}
+
+/** Returns the names of a city's state and country, without a state that is named after it. */
+export function listEnclosingNames({ name, countryCode, adminCode, isCapital, isStateSeat }) {
+  const { stateName, countryName } = getAdministrativeArea(countryCode, adminCode);
+  const isStateOmitted =
+    !stateName || ((isCapital || isStateSeat) && getNameKey(stateName).includes(getNameKey(name)));
+  return isStateOmitted ? [countryName] : [stateName, countryName];
+}
+
 /**
  * @param {object[]} [metropolises] The larger cities that `city` is a suburb of, nearest first.
  * @returns {import('./encodeGazetteer.mjs').GazetteerPlace}
  */
 export function createCityPlace(city, metropolises = []) {
   const { name, countryCode, adminCode, population, isCapital, isSection, lat, lon } = city;
-  const { stateName, countryName, contextNames } = getAdministrativeArea(countryCode, adminCode);
-  const aliasKey = getAliasKey(city);
-  const aliases = getAliasedCities().get(aliasKey) === city ? CITY_ALIASES[aliasKey] : [];
+  const { countryName, contextNames } = getAdministrativeArea(countryCode, adminCode);
+  const aliases = listCityAliases(city);
   const parentCity = isSection && greatest(metropolises, (metropolis) => metropolis.population);
+  const metropolisNames = metropolises.flatMap((metropolis) => [
+    metropolis.name,
+    ...listCityAliases(metropolis),
+  ]);
   return {
     name,
     // A country's name finds its capital.
     aliases: isCapital ? [...aliases, countryName] : aliases,
-    description: joinDistinctNames([parentCity?.name, stateName, countryName]),
-    contextNames: [...metropolises.map((metropolis) => metropolis.name), ...contextNames],
+    description: joinDistinctNames([parentCity?.name, ...listEnclosingNames(parentCity || city)]),
+    contextNames: [...metropolisNames, ...contextNames],
     importance: getPopulationImportance(population),
     lat,
     lon,
@@ -81,7 +99,8 @@ export function listWorldPlaces() {
   const findMetropolises = createPointIndex(
     loadCities().filter((city) => !city.isSection && city.population >= MIN_METROPOLIS_POPULATION),
   );
-  return loadCities().map((city) => {
+  // With the largest first, a search can skip most smaller cities without scoring them.
+  return sort(loadCities(), ({ population }) => -population).map((city) => {
     const metropolises = findMetropolises(city, MAX_METROPOLIS_RADIUS_M)
       .filter(({ point, distanceM }) => distanceM <= getUrbanRadiusM(point))
       .map(({ point }) => point)
