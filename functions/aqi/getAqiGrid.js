@@ -14,8 +14,10 @@ const DEFAULT_RADIUS_M = 2500;
 const MAX_RADIUS_M = 30_000;
 const MAX_REPLY_BYTES = 150_000;
 
-// The largest grids that fit MAX_REPLY_BYTES with values of 3, 4 (as "null" has) and 5 characters.
-const SAMPLES_PER_SIDE_OPTIONS = [25, 21, 19];
+// The fine grid fits MAX_REPLY_BYTES with three-digit values. The coarse one fits with any, and
+// serves when many values are longer, as "null" is.
+const FINE_SAMPLES_PER_SIDE = 25;
+const COARSE_SAMPLES_PER_SIDE = 13;
 
 const requestSchema = z.object({
   lat: latSchema,
@@ -54,7 +56,8 @@ export function createGetAqiGrid({ regionStore, forecastUrl, observationsBaseUrl
   const forecastSource = createForecastSource(forecastUrl);
   const observationSource = createObservationSource(observationsBaseUrl);
 
-  async function buildReply({ grid, forecast, readings, hours }) {
+  async function buildReply({ lat, lon, hours, radiusM, forecast, readings }, maxSamplesPerSide) {
+    const grid = createGrid({ lat, lon, radiusM, maxSamplesPerSide });
     const roadProximities = await regionStore.getRoadProximityGrid(grid.geometry);
     const nowMs = Date.now();
     return {
@@ -66,19 +69,16 @@ export function createGetAqiGrid({ regionStore, forecastUrl, observationsBaseUrl
   }
 
   return async function getAqiGrid(data) {
-    const { lat, lon, hours, radiusM } = parseRequest(requestSchema, data);
+    const request = parseRequest(requestSchema, data);
     assertForecastUrl(forecastUrl);
     const [forecast, readings] = await Promise.all([
-      forecastSource.getForecast({ lat, lon }).catch(rethrowAsUnavailable),
-      observationSource.getNearbyReadings({ lat, lon }),
+      forecastSource.getForecast(request).catch(rethrowAsUnavailable),
+      observationSource.getNearbyReadings(request),
     ]);
 
-    let reply;
-    for (const maxSamplesPerSide of SAMPLES_PER_SIDE_OPTIONS) {
-      const grid = createGrid({ lat, lon, radiusM, maxSamplesPerSide });
-      reply = await buildReply({ grid, forecast, readings, hours });
-      if (Buffer.byteLength(JSON.stringify(reply)) <= MAX_REPLY_BYTES) break;
-    }
-    return reply;
+    const inputs = { ...request, forecast, readings };
+    const reply = await buildReply(inputs, FINE_SAMPLES_PER_SIDE);
+    if (Buffer.byteLength(JSON.stringify(reply)) <= MAX_REPLY_BYTES) return reply;
+    return buildReply(inputs, COARSE_SAMPLES_PER_SIDE);
   };
 }

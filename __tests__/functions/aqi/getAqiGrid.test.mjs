@@ -117,9 +117,9 @@ for (const lat of [-90, 90]) {
 
 for (const [description, pm25, expectedRowCount] of [
   ['three-digit values', 300, 25],
-  ['nulls', null, 21],
-  ['four-digit values', 900, 21],
-  ['five-digit values', 50_000, 19],
+  ['nulls', null, 13],
+  ['four-digit values', 900, 13],
+  ['five-digit values', 50_000, 13],
 ]) {
   test(`a reply of ${description} fits 150 KB with ${expectedRowCount} rows`, async (context) => {
     const { getAqiGrid } = await startHarness(context, { getValues: () => ({ pm2_5: pm25 }) });
