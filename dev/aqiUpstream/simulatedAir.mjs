@@ -8,13 +8,13 @@ const WEATHER_CYCLE_HOURS = 113;
  * tend to do against a coarse model.
  */
 export const MONITORS = [
-  { name: 'Playa Pocitos', lat: -34.9135, lon: -56.1435, excess: 1 },
+  { name: 'Playa Pocitos', lat: -34.9135, lon: -56.1435, excess: 1.5 },
   { name: 'Punta Carretas', lat: -34.9245, lon: -56.1575, excess: 1 },
-  { name: 'Bulevar España', lat: -34.9095, lon: -56.1615, excess: 8.5 },
-  { name: 'Avenida Rivera', lat: -34.9025, lon: -56.1505, excess: 6 },
+  { name: 'Avenida Brasil', lat: -34.909, lon: -56.154, excess: 8 },
+  { name: 'Avenida Rivera', lat: -34.9025, lon: -56.1455, excess: 10.5 },
   { name: 'Tres Cruces', lat: -34.894, lon: -56.166, excess: 9 },
   { name: 'Parque Rodó', lat: -34.9165, lon: -56.17, excess: 2 },
-  { name: 'Buceo', lat: -34.902, lon: -56.128, excess: 2.5 },
+  { name: 'Puerto del Buceo', lat: -34.909, lon: -56.135, excess: 2 },
   { name: 'Centro', lat: -34.9055, lon: -56.19, excess: 7 },
   { name: 'Ciudad Vieja', lat: -34.907, lon: -56.208, excess: 4 },
   { name: 'Prado', lat: -34.86, lon: -56.203, excess: 3 },
@@ -40,9 +40,9 @@ export function simulateForecast({ lat, lon, timeMs }) {
   const epochHour = timeMs / HOUR_MS;
   const solarHour = (epochHour + lon / 15) % 24;
   const traffic = computeDailyPeak(solarHour, 7.3, 1.6) + computeDailyPeak(solarHour, 18.3, 1.9);
-  const afternoon = computeDailyPeak(solarHour, 13, 2.6);
+  const afternoon = computeDailyPeak(solarHour, 13.5, 2.6);
   const weather = 1 + 0.08 * Math.sin((2 * Math.PI * epochHour) / WEATHER_CYCLE_HOURS + lat);
-  const pm25 = weather * (6.5 + 8 * traffic - 2.5 * afternoon);
+  const pm25 = weather * (6.5 + 8 * traffic - 3.2 * afternoon);
   return { pm25, pm10: 1.8 * pm25, o3: 12 + 9 * afternoon - 4 * traffic, no2: 6 + 16 * traffic };
 }
 

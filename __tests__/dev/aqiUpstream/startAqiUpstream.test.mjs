@@ -9,7 +9,7 @@ import {
   getHourlyGrid,
 } from '../../functions/aqi/aqiHarness.mjs';
 
-const POCITOS = { lat: -34.911, lon: -56.151 };
+const POCITOS = { lat: -34.907, lon: -56.146 };
 
 const upstream = await startAqiUpstream();
 after(upstream.close);
