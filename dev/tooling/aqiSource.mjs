@@ -1,3 +1,4 @@
+import { isUpstreamUrl, UPSTREAM_URL_REQUIREMENT } from '../../functions/aqi/upstreamClient.js';
 import { startAqiUpstream } from '../aqiUpstream/startAqiUpstream.mjs';
 
 /** Starts the simulated AQI upstream and returns the functions' configuration for it. */
@@ -11,8 +12,8 @@ export async function startSimulatedAqiSource(addCleanup) {
 export function readConfiguredAqiSource() {
   const forecastUrl = process.env.AQI_FORECAST_URL?.trim();
   if (!forecastUrl) return null;
-  if (!/^https?:\/\//i.test(forecastUrl) || !URL.canParse(forecastUrl)) {
-    throw new Error('AQI_FORECAST_URL must be an absolute http or https URL.');
+  if (!isUpstreamUrl(forecastUrl)) {
+    throw new Error(`AQI_FORECAST_URL must be ${UPSTREAM_URL_REQUIREMENT}.`);
   }
   return {
     forecastUrl,

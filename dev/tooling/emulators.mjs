@@ -36,7 +36,12 @@ async function createFirebaseConfig(functionsAddress) {
  * secrets only from the package's `.secret.local`, again for each worker, so concurrent runs with
  * different values of `forecastUrl` cannot share one package directory.
  */
-async function writeProject({ projectDirectory, config, forecastUrl }) {
+async function writeProject(projectDirectory, config, options) {
+  const {
+    aqiSource: { forecastUrl },
+    functionsDirectory = path.join(ROOT_DIRECTORY, 'functions'),
+    modulesDirectory = path.join(ROOT_DIRECTORY, 'node_modules'),
+  } = options;
   const resolvePath = (relativePath) => path.join(projectDirectory, relativePath);
   const manifest = await readJson('functions/package.json');
 
@@ -51,8 +56,8 @@ async function writeProject({ projectDirectory, config, forecastUrl }) {
       resolvePath('functions/.secret.local'),
       `AQI_FORECAST_URL=${JSON.stringify(forecastUrl)}\n`,
     ),
-    symlink(path.join(ROOT_DIRECTORY, 'functions'), resolvePath('functions/source'), 'junction'),
-    symlink(path.join(ROOT_DIRECTORY, 'node_modules'), resolvePath('node_modules'), 'junction'),
+    symlink(functionsDirectory, resolvePath('functions/source'), 'junction'),
+    symlink(modulesDirectory, resolvePath('node_modules'), 'junction'),
   ]);
 }
 
@@ -64,14 +69,14 @@ async function writeProject({ projectDirectory, config, forecastUrl }) {
  * @param {string[]} [options.emulatorNames]
  * @param {{ host, port }} [options.functionsAddress] Defaults to a free loopback port.
  * @param {object} [options.env] Further environment variables for the functions.
+ * @param {string} [options.functionsDirectory] Defaults to this checkout's functions/.
+ * @param {string} [options.modulesDirectory] The node_modules of `functionsDirectory`.
  */
-export async function startEmulators(
-  addCleanup,
-  { aqiSource, emulatorNames = ['functions'], functionsAddress, env },
-) {
+export async function startEmulators(addCleanup, options) {
+  const { aqiSource, emulatorNames = ['functions'], functionsAddress, env } = options;
   const config = await createFirebaseConfig(functionsAddress);
   const projectDirectory = await createTemporaryDirectory(addCleanup);
-  await writeProject({ projectDirectory, config, forecastUrl: aqiSource.forecastUrl });
+  await writeProject(projectDirectory, config, options);
 
   const subprocess = startSubprocess(
     addCleanup,

@@ -24,7 +24,7 @@ export async function startMetro(
       ...stdioOptions,
       env: {
         EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT: String(functionsPort),
-        EXPO_UNSTABLE_HEADLESS: isInteractive ? '0' : '1',
+        ...(!isInteractive && { EXPO_UNSTABLE_HEADLESS: '1' }),
       },
     },
   );
@@ -40,8 +40,8 @@ export async function startMetro(
   return { subprocess, origin, previewUrl: `${origin}/preview.html` };
 }
 
-async function fetchText(url, headers) {
-  const response = await fetch(url, { headers });
+async function fetchText(url) {
+  const response = await fetch(url);
   const text = await response.text();
   if (!response.ok) throw new Error(`Metro returned ${response.status} for ${url}: ${text}`);
   return text;
@@ -55,7 +55,6 @@ export async function buildPreviewBundle(previewUrl) {
 
 /** Returns the URL that opens the project in Expo Go. */
 export async function fetchExpoGoUrl(origin) {
-  const headers = { accept: 'application/expo+json', 'expo-platform': 'ios' };
-  const manifest = JSON.parse(await fetchText(origin, headers));
-  return `exp://${manifest.extra.expoClient.hostUri}`;
+  const response = await fetch(`${origin}/_expo/link?platform=ios`, { redirect: 'manual' });
+  return response.headers.get('location');
 }

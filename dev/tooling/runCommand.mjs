@@ -2,6 +2,17 @@ import { constants } from 'node:os';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
+/** `runCleanups()` awaits each callback that was passed to `addCleanup`, last first. */
+export function createCleanupStack() {
+  const cleanups = [];
+  return {
+    addCleanup: (cleanup) => cleanups.push(cleanup),
+    async runCleanups() {
+      while (cleanups.length > 0) await cleanups.pop()();
+    },
+  };
+}
+
 /**
  * Runs a command-line program that starts servers, and exits with the code that `main` returns.
  *
@@ -9,7 +20,7 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
  * a stop signal arrives. An error from `main` is printed as its message alone, with exit code 1.
  */
 export async function runCommand(main) {
-  const cleanups = [];
+  const { addCleanup, runCleanups } = createCleanupStack();
   const signalExitCode = new Promise((resolve) => {
     for (const signal of STOP_SIGNALS) {
       process.on(signal, () => resolve(128 + constants.signals[signal]));
@@ -18,12 +29,12 @@ export async function runCommand(main) {
 
   let exitCode;
   try {
-    exitCode = await Promise.race([main((cleanup) => cleanups.push(cleanup)), signalExitCode]);
+    exitCode = await Promise.race([main(addCleanup), signalExitCode]);
   } catch (error) {
     console.error(error.message);
     exitCode = 1;
   }
 
-  while (cleanups.length > 0) await cleanups.pop()();
+  await runCleanups();
   process.exit(exitCode);
 }

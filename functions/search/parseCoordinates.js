@@ -1,6 +1,6 @@
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 /** Captures the sign, degrees, minutes and seconds. */
-const ANGLE = String.raw`([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER}) ?'(?: ?(${NUMBER}) ?")?)?)?`;
+const ANGLE = `([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER})(?: ?'(?: ?(${NUMBER})(?: ?")?)?)?)?)?`;
 const SEPARATOR = '(?: ?[,;/] ?| |(?<=[NSEW])|(?=[NSEW]))';
 const PAIR_PATTERNS = [`${ANGLE}(?: ?[NSEW])?`, `[NSEW] ?${ANGLE}`].map(
   (component) => new RegExp(`^(?<first>${component})${SEPARATOR}(?<second>${component})$`),
@@ -25,6 +25,11 @@ function normalizeNotation(text) {
   return hasDecimalCommas ? normalizedText.replace(DECIMAL_COMMA, '$1.$2') : normalizedText;
 }
 
+function getAxis(component) {
+  if (/[NS]/.test(component)) return 'lat';
+  return /[EW]/.test(component) ? 'lon' : 'unknown';
+}
+
 /** Returns signed degrees, or NaN if the minutes or the seconds are 60 or more. */
 function parseComponent(component) {
   const [, sign, ...parts] = component.match(ANGLE_PATTERN);
@@ -44,10 +49,12 @@ export function parseCoordinates(text) {
   if (!match) return null;
 
   const { first, second } = match.groups;
-  const isLonFirst = /[EW]/.test(first) || /[NS]/.test(second) || /^\W*(?:lon|lng)/i.test(text);
-  const [latComponent, lonComponent] = isLonFirst ? [second, first] : [first, second];
-  if (/[EW]/.test(latComponent) || /[NS]/.test(lonComponent)) return null;
+  const axes = [first, second].map(getAxis).join();
+  // Either both components have a hemisphere letter or neither has: "12 E 45" is an address.
+  if (!['lat,lon', 'lon,lat', 'unknown,unknown'].includes(axes)) return null;
 
+  const isLonFirst = axes === 'lon,lat' || /^\W*(?:lon|lng)/i.test(text);
+  const [latComponent, lonComponent] = isLonFirst ? [second, first] : [first, second];
   const lat = parseComponent(latComponent);
   const lon = parseComponent(lonComponent);
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;

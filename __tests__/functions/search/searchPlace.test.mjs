@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { before, test } from 'node:test';
+
+import { createRegionStore } from '../../../functions/regions/regionStore.js';
+import { createSearchPlace } from '../../../functions/search/searchPlace.js';
+import { buildStaleRegions } from '../../../scripts/regions/buildStaleRegions.mjs';
+
+const searchPlace = createSearchPlace({ regionStore: createRegionStore() });
+const findPlaces = async (q) => (await searchPlace({ q })).places;
+const findLabels = async (q) =>
+  (await findPlaces(q)).map(({ name, description }) => `${name} (${description})`);
+
+before(() => buildStaleRegions());
+
+const POCITOS = 'Pocitos (Montevideo, Uruguay)';
+
+const FIRST_RESULT_CASES = [
+  ['a prefix', 'poci', POCITOS],
+  ['a name in capitals with spaces around it', '  POCITOS ', POCITOS],
+  ['a name with emoji', 'pocitos 🏃‍♀️', POCITOS],
+  ['a name with a typo', 'pocitso', POCITOS],
+  ['"suburb, city"', 'Pocitos, Montevideo', POCITOS],
+  ['words in reverse order', 'montevideo pocitos', POCITOS],
+  ['"suburb, country"', 'pocitos, mexico', 'Pocitos (Aguascalientes, Mexico)'],
+  ['a name without its accent', 'malvin', 'Malvín (Montevideo, Uruguay)'],
+  ['an abbreviated word', 'pta. carretas', 'Punta Carretas (Montevideo, Uruguay)'],
+  ['a landmark', 'estadio centenario', 'Estadio Centenario (Parque Batlle, Montevideo)'],
+  ['"suburb, city" outside the regions', 'kreuzberg, berlin', 'Kreuzberg (Berlin, Germany)'],
+  ['"city, region"', 'london, ontario', 'London (Ontario, Canada)'],
+  ['"city, state code"', 'Portland, ME', 'Portland (Maine, United States)'],
+  ['a state code that is also a word', 'lafayette, in', 'Lafayette (Indiana, United States)'],
+  ['"city, country"', 'cordoba, spain', 'Córdoba (Andalusia, Spain)'],
+  ['a country in its own language', 'cordoba españa', 'Córdoba (Andalusia, Spain)'],
+  ['a city with a postal code', '69001 Lyon, France', 'Lyon (Auvergne-Rhône-Alpes, France)'],
+  ['a city with an unknown qualifier', 'münchen, oberbayern', 'Munich (Bavaria, Germany)'],
+  ['a whole name before a larger partial match', 'york', 'York (England, United Kingdom)'],
+  ['a name in Japanese', '東京', 'Tokyo (Japan)'],
+  ['a name in Cyrillic', 'москва', 'Moscow (Russia)'],
+  ['the capital for a country', 'uruguay', 'Montevideo (Uruguay)'],
+];
+
+for (const [behaviour, query, expectedLabel] of FIRST_RESULT_CASES) {
+  test(`searchPlace finds ${behaviour}`, async () => {
+    assert.equal((await findLabels(query))[0], expectedLabel);
+  });
+}
+
+test('searchPlace puts the Montevideo suburb first for "pocitos"', async () => {
+  assert.deepEqual((await findPlaces('pocitos'))[0], {
+    name: 'Pocitos',
+    description: 'Montevideo, Uruguay',
+    lat: -34.90744,
+    lon: -56.14618,
+    hasRouteCoverage: true,
+  });
+});
+
+test('searchPlace puts the larger namesake first', async () => {
+  assert.deepEqual((await findLabels('cordoba')).slice(0, 2), [
+    'Córdoba (Argentina)',
+    'Córdoba (Andalusia, Spain)',
+  ]);
+});
+
+test('searchPlace lists a covered city once', async () => {
+  const labels = await findLabels('montevideo');
+  assert.equal(labels.filter((label) => /^Montevideo \(.*Uruguay/.test(label)).length, 1);
+});
+
+test('searchPlace marks a place outside the regions as having no route coverage', async () => {
+  assert.equal((await findPlaces('montevideo, mn'))[0].hasRouteCoverage, false);
+});
+
+test('searchPlace returns 8 results for one letter', async () => {
+  assert.equal((await findPlaces('s')).length, 8);
+});
+
+test('searchPlace lists the covered regions for a blank query', async () => {
+  assert.ok((await findLabels(' ')).includes('Montevideo (Uruguay)'));
+});
+
+test('searchPlace returns a typed coordinate pair as the only result', async () => {
+  assert.deepEqual(await findPlaces('34.91 S, 56.15 W'), [
+    { name: '-34.91, -56.15', description: '', lat: -34.91, lon: -56.15, hasRouteCoverage: true },
+  ]);
+});
+
+for (const query of ['🏃', '?!', 'zzzzqqq', 'x'.repeat(200)]) {
+  test(`searchPlace returns no result for "${query.slice(0, 10)}"`, async () => {
+    assert.deepEqual(await findPlaces(query), []);
+  });
+}
+
+const INVALID_QUERIES = { missing: undefined, 'a number': 5, '201 characters': 'x'.repeat(201) };
+
+for (const [problem, q] of Object.entries(INVALID_QUERIES)) {
+  test(`searchPlace refuses a q that is ${problem}`, async () => {
+    await assert.rejects(searchPlace({ q }), {
+      code: 'invalid-argument',
+      message: 'q: must be a string of 0 to 200 characters',
+    });
+  });
+}
