@@ -39,9 +39,9 @@ function computeDailyPeak(solarHour, peakHour, widthHours) {
 export function simulateForecast({ lat, lon, timeMs }) {
   const epochHour = timeMs / HOUR_MS;
   const solarHour = (epochHour + lon / 15) % 24;
-  const traffic = computeDailyPeak(solarHour, 7.7, 1.7) + computeDailyPeak(solarHour, 18.3, 1.9);
+  const traffic = computeDailyPeak(solarHour, 7.6, 1.7) + computeDailyPeak(solarHour, 18.3, 1.9);
   const afternoon = computeDailyPeak(solarHour, 13.5, 2.6);
-  const weather = 1 + 0.08 * Math.sin((2 * Math.PI * epochHour) / WEATHER_CYCLE_HOURS + lat);
+  const weather = 1 + 0.05 * Math.sin((2 * Math.PI * epochHour) / WEATHER_CYCLE_HOURS + lat);
   const pm25 = weather * (6.5 + 8 * traffic - 3.5 * afternoon);
   return { pm25, pm10: 1.8 * pm25, o3: 12 + 9 * afternoon - 4 * traffic, no2: 6 + 16 * traffic };
 }
