@@ -2,9 +2,11 @@ import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises
 import path from 'node:path';
 import { encodeCompiledFile } from '../../functions/regions/compiledFile.js';
 import {
+  getRegionFileName,
   REGION_INDEX_FILE_NAME,
   REGION_INDEX_FORMAT,
 } from '../../functions/regions/regionFiles.js';
+import { GAZETTEER_FORMAT, WORLD_GAZETTEER_FILE_NAME } from '../../functions/search/Gazetteer.js';
 import { compileRegionGazetteer, compileWorldGazetteer } from '../gazetteer/compileGazetteer.mjs';
 import { getBuildFingerprint } from './buildFingerprint.mjs';
 import { compileRegion } from './compileRegion.mjs';
@@ -24,7 +26,7 @@ async function compileExtract(extractPath, reportProgress) {
 
   reportProgress('indexing place names');
   const { region, files } = compiled;
-  files.set(`${id}.gazetteer.bin`, compileRegionGazetteer({ osmData, region }));
+  files.set(getRegionFileName(id, GAZETTEER_FORMAT), compileRegionGazetteer({ osmData, region }));
   return { region, files };
 }
 
@@ -73,7 +75,7 @@ export async function buildRegions({ inputPath, outputDirectory, log = console.l
   }
 
   log('Indexing world cities');
-  files.set('world-cities.bin', compileWorldGazetteer());
+  files.set(WORLD_GAZETTEER_FILE_NAME, compileWorldGazetteer());
 
   // The index comes last, so that it never lists a region whose files are not yet in place.
   const metadata = { regions, fingerprint, fileNames: [...files.keys()] };

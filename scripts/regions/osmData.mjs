@@ -16,13 +16,14 @@ const NO_TAGS = Object.freeze({});
  * @typedef {object} OsmData
  * @property {Float64Array} nodeLats Latitude of every node, by node index.
  * @property {Float64Array} nodeLons Longitude of every node, by node index.
- * @property {OsmNode[]} nodes The nodes with a `name`, `place` or `barrier` tag, with all tags.
- * @property {OsmWay[]} ways Every way except unnamed buildings.
+ * @property {OsmNode[]} nodes The named nodes, places, addresses and barriers, with all tags.
+ * @property {OsmWay[]} ways Every way except buildings with no name and no address.
  * @property {OsmRelation[]} relations Named relations and multipolygons.
  */
 
-const isRetainedNode = (tags) => tags.name || tags.place || tags.barrier;
-const isRetainedWay = (tags) => !tags.building || tags.name || tags.highway;
+const isSearchable = (tags) => tags.name || tags.place || tags['addr:housenumber'];
+const isRetainedNode = (tags) => isSearchable(tags) || tags.barrier;
+const isRetainedWay = (tags) => isSearchable(tags) || tags.highway || !tags.building;
 const isRetainedRelation = (tags) => tags.name || tags.type === 'multipolygon';
 
 async function collectElements(elementBatches) {
