@@ -1,8 +1,8 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
-import { getDistanceM } from '../utils/geo';
 import { TIER_LIMITS } from './tiers';
+import { getDistanceM } from '../utils/geo';
 
 const SAME_PLACE_RADIUS_M = 250;
 

@@ -1,6 +1,6 @@
 // An AQI series holds the estimates of one route, or one position, for every hour of a grid.
-import { HOUR_MS } from '../constants/time';
 import { averageSegmentAqi, splitIntoSegments } from './segments';
+import { HOUR_MS } from '../constants/time';
 
 const MISSING_ESTIMATE = {
   meanAqi: null,

@@ -12,14 +12,15 @@ export function getAgeMs(isoTime, nowMs) {
 }
 
 /**
- * Classifies an estimate. `fetchedAt` is when the device received the grid, and `isCached` is true
- * when the device is offline or the last refresh failed. `ageMs` is the age of the observation
- * for `recent`, and of the grid otherwise.
+ * Classifies an estimate. `fetchedAt` is when the device received the grid (null without one), and
+ * `isCached` is true when the device is offline or the last refresh failed. `ageMs` is the age of
+ * the observation for `recent`, and of the grid otherwise.
  *
  * @returns {{ dataState: 'recent' | 'forecast' | 'cached' | 'limited', ageMs: number,
- *   limitedCause?: 'age' | 'coverage' }}
+ *   limitedCause?: 'noData' | 'age' | 'coverage' }}
  */
 export function getFreshness({ estimate, fetchedAt, isCached, nowMs }) {
+  if (fetchedAt === null) return { dataState: 'limited', limitedCause: 'noData', ageMs: Infinity };
   const ageMs = getAgeMs(fetchedAt, nowMs);
   if (ageMs > MAX_DATA_AGE_MS) return { dataState: 'limited', limitedCause: 'age', ageMs };
   if (estimate.missingShare > MAX_MISSING_SHARE) {

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { findFarthestPoint, measurePolyline, slicePath } from '../utils/polyline';
+import { findFarthestPoint, measurePolyline, projectPolyline, slicePath } from '../utils/polyline';
 
 const MAX_WAYPOINT_COUNT = 8;
 const INITIAL_TOLERANCE_DEG = 0.0001;
@@ -14,8 +14,7 @@ function formatPoint([lat, lon]) {
 
 /** Returns the at most 8 interior points that best preserve the polyline's shape. */
 function chooseWaypoints(polyline) {
-  const lonScale = Math.cos((polyline[0][0] * Math.PI) / 180);
-  const vertices = polyline.map((point) => ({ x: point[1] * lonScale, y: point[0], point }));
+  const vertices = projectPolyline(polyline);
   let toleranceDeg = INITIAL_TOLERANCE_DEG;
   let interiorVertices;
   do {

@@ -2,12 +2,14 @@
 // the start of the local clock hour that contains it.
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { getPosition as getSunPosition } from 'suncalc';
 
-import { HOUR_MS } from '../constants/time';
-import { getHourStartMs, getLocalDate } from '../utils/time';
+import { getAqiCategory } from './aqi';
 import { getEstimate } from './aqiSeries';
 import { findNextOccurrence } from './windows';
+import { HOUR_MS } from '../constants/time';
+import { getHourStartMs, getLocalDate } from '../utils/time';
 
 export const FORECAST_HOUR_COUNT = 48;
 export const VISIBLE_HOUR_COUNT = 24;
@@ -84,8 +86,8 @@ function estimateBaseline(baseline, aqiSeries, nowMs) {
 }
 
 /**
- * Adds `estAqi` and `isCleaner` to the result of `listHours`. Each `baseline` gains its own
- * `estAqi`, and becomes null when the hour cannot be compared.
+ * Adds `estAqi`, `category` and `isCleaner` to the result of `listHours`. Each `baseline` gains its
+ * own `estAqi`, and becomes null when the hour cannot be compared.
  */
 export function estimateHours({ hours, aqiSeries, nowMs }) {
   return hours.map((hour) => {
@@ -93,7 +95,7 @@ export function estimateHours({ hours, aqiSeries, nowMs }) {
     const isComparable = hour.baseline !== null && estAqi !== null;
     const baseline = isComparable ? estimateBaseline(hour.baseline, aqiSeries, nowMs) : null;
     const isCleaner = baseline !== null && baseline.estAqi - estAqi >= MIN_CLEANER_AQI_DECREASE;
-    return { ...hour, estAqi, baseline, isCleaner };
+    return { ...hour, estAqi, category: getAqiCategory(estAqi), baseline, isCleaner };
   });
 }
 
@@ -113,4 +115,12 @@ export function findHour(hours, startMs) {
 export function findCleanestHour(estimatedHours) {
   const cleanerHours = estimatedHours.filter(({ isCleaner }) => isCleaner);
   return minBy(cleanerHours, 'estAqi') ?? null;
+}
+
+/** Returns the cleaner hours after the current one, lowest AQI first and earliest on a tie. */
+export function listCleanerLaterHours(estimatedHours) {
+  return sortBy(
+    estimatedHours.filter(({ isCleaner, isNow }) => isCleaner && !isNow),
+    'estAqi',
+  );
 }

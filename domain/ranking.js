@@ -3,8 +3,8 @@ import min from 'lodash/min';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
-import { SECOND_MS } from '../constants/time';
 import { getTimeFit } from './windows';
+import { SECOND_MS } from '../constants/time';
 
 export const SCORE_WEIGHTS = { normAqi: 0.6, distanceFit: 0.25, timeFit: 0.15 };
 export const SCORE_TERMS = Object.keys(SCORE_WEIGHTS);

@@ -1,18 +1,28 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
-import { toPosition } from '../utils/geo';
-import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline';
 import { getAqiCategory, MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
 import { averageSegmentAqi } from './segments';
+import { toPosition } from '../utils/geo';
+import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline';
 
 // Neighbouring segments within this many points of an extreme belong to its range.
 const RANGE_AQI_TOLERANCE = 1;
+// A turn cue this close to the start of a street is the turn into that street.
+const MAX_CUE_GAP_M = 25;
 
-function listStreetRanges(streets, path) {
+function findTurnDirection(turnCues, pointIndex, { offsetsM }) {
+  const getGapM = (cue) => Math.abs(offsetsM[cue.pointIndex] - offsetsM[pointIndex]);
+  const nearestCue = minBy(turnCues, getGapM);
+  const isAtStreetStart = pointIndex > 0 && nearestCue && getGapM(nearestCue) <= MAX_CUE_GAP_M;
+  return isAtStreetStart ? nearestCue.turnDirection : null;
+}
+
+function listStreetRanges({ streets, turnCues }, path) {
   return streets.map(({ name, wayType, pointIndex }, index) => ({
     name,
     wayType,
+    turnDirection: findTurnDirection(turnCues, pointIndex, path),
     startM: path.offsetsM[pointIndex],
     endM: index + 1 < streets.length ? path.offsetsM[streets[index + 1].pointIndex] : path.lengthM,
   }));
@@ -70,9 +80,9 @@ function findExtremeRanges(context) {
  * `getSegmentEstimates`. `extremeRanges` is `{ highest, lowest }`, or null when the segments with
  * a value differ by less than 3 points. Every range has offsets `startM` and `endM`.
  */
-export function analyzeRoute({ polyline, streets }, segments) {
-  const path = measurePolyline(polyline);
-  const streetRanges = listStreetRanges(streets, path);
+export function analyzeRoute(route, segments) {
+  const path = measurePolyline(route.polyline);
+  const streetRanges = listStreetRanges(route, path);
   return {
     path,
     segments,

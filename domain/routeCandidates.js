@@ -1,17 +1,18 @@
 import minBy from 'lodash/minBy';
 
-import { getCompassDirection } from '../utils/polyline';
 import { getAqiCategory } from './aqi';
 import { createRouteAqiSeries, getEstimate } from './aqiSeries';
 import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
 import { getTargetDistanceM } from './routeRequest';
 import { TIER_LIMITS } from './tiers';
+import { findFarthestPoint, getCompassDirection } from '../utils/polyline';
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
 export function createCandidates(routes, grid) {
   return routes.map((route) => ({
     ...route,
+    farthestPoint: findFarthestPoint(route.polyline),
     compassDirection: getCompassDirection(route.polyline),
     aqiSeries: createRouteAqiSeries(route.polyline, grid),
   }));

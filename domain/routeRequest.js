@@ -1,8 +1,8 @@
 // A request is `{ mode, targetDistanceM | targetDurationS, loop, avoidStairs, destination? }`.
 import clamp from 'lodash/clamp';
 
-import { getDistanceM, roundPosition } from '../utils/geo';
 import { FORECAST_HOUR_COUNT } from './hours';
+import { getDistanceM, roundPosition } from '../utils/geo';
 
 export const DEFAULT_REQUEST = {
   mode: 'walk',
@@ -13,10 +13,13 @@ export const DEFAULT_REQUEST = {
 
 export const DESTINATION_RANGE_M = { min: 100, max: 15_000 };
 
+/** The server moves a start to a path at most this far away. */
+export const MAX_START_SNAP_M = 500;
+
 const SPEEDS_M_PER_S = { walk: 5000 / 3600, jog: 9000 / 3600 };
 const ROUTE_DECIMAL_COUNT = 4;
 const AQI_DECIMAL_COUNT = 3;
-const MAX_START_SNAP_M = 500;
+const NEARBY_REGION_DISTANCE_M = 50_000;
 const RADIUS_STEP_M = 500;
 const MAX_RADIUS_M = 30_000;
 // Alternatives to a destination stay within this multiple of the straight-line distance.
@@ -35,6 +38,12 @@ export function getDestinationError(start, destination) {
   const distanceM = getDistanceM(start, destination);
   if (distanceM < DESTINATION_RANGE_M.min) return 'tooNear';
   return distanceM > DESTINATION_RANGE_M.max ? 'tooFar' : null;
+}
+
+/** Returns a `no-coverage` reply's `nearestRegion` if it is within 50 km of `start`, else null. */
+export function findNearbyRegion(start, nearestRegion) {
+  const isNearby = nearestRegion && getDistanceM(start, nearestRegion) <= NEARBY_REGION_DISTANCE_M;
+  return isNearby ? nearestRegion : null;
 }
 
 /** Builds the `getRoutes` parameters: rounded coordinates, and no name or identifier. */

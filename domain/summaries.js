@@ -2,10 +2,10 @@ import isEqual from 'lodash/isEqual';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 
-import { HOUR_MS, MINUTE_MS } from '../constants/time';
-import { getHourStartMs } from '../utils/time';
 import { createPositionAqiSeries, getEstimate } from './aqiSeries';
 import { createCandidates, rankCandidates } from './routeCandidates';
+import { HOUR_MS, MINUTE_MS } from '../constants/time';
+import { getHourStartMs } from '../utils/time';
 
 const PREPARATION_LEAD_MS = 12 * HOUR_MS;
 const REFRESH_MARGIN_MS = 30 * MINUTE_MS;

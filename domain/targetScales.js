@@ -3,8 +3,8 @@
 import clamp from 'lodash/clamp';
 import omit from 'lodash/omit';
 
-import { METRES_PER_DISTANCE_UNIT } from '../constants/units';
 import { getTargetDistanceM, getTargetDurationS } from './routeRequest';
+import { METRES_PER_DISTANCE_UNIT } from '../constants/units';
 
 const DISTANCE_SCALE = { field: 'targetDistanceM', step: 0.5, min: 0.5 };
 const DISTANCE_SCALES = {

@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../constants/time';
 import { getAgeMs } from './dataState';
+import { HOUR_MS } from '../constants/time';
 
 /** A guided walk must be shorter than this. */
 export const WALK_DISTANCE_LIMIT_M = 15_000;

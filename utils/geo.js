@@ -34,3 +34,8 @@ export function toMapCoordinate({ lat, lon }) {
 export function toMapCoordinates(polyline) {
   return polyline.map(([latitude, longitude]) => ({ latitude, longitude }));
 }
+
+/** Returns a react-native-maps region about 2 km across, centred on a `{ lat, lon }` position. */
+export function toMapRegion(position) {
+  return { ...toMapCoordinate(position), latitudeDelta: 0.02, longitudeDelta: 0.02 };
+}

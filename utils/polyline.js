@@ -52,6 +52,12 @@ export function slicePath(path, startM, endM) {
   ];
 }
 
+/** Returns `{ x, y, point }` per point, on a plane whose unit is one degree of latitude. */
+export function projectPolyline(polyline) {
+  const lonScale = Math.cos((polyline[0][0] * Math.PI) / 180);
+  return polyline.map((point) => ({ x: point[1] * lonScale, y: point[0], point }));
+}
+
 /** Returns the point with the greatest straight-line distance from the first point. */
 export function findFarthestPoint(polyline) {
   const start = toPosition(polyline[0]);

@@ -19,6 +19,11 @@ export function getTimeOnDayMs(day, clockTime) {
   return set(day, { hours, minutes, seconds: 0, milliseconds: 0 }).getTime();
 }
 
+/** Returns `clockTime` (`HH:MM`) on a fixed day without a clock change, for pickers and labels. */
+export function toReferenceTimeMs(clockTime) {
+  return getTimeOnDayMs(new Date(2024, 0, 10), clockTime);
+}
+
 /**
  * Returns the start of the local clock hour that contains `timeMs`. date-fns's `startOfHour` is
  * unsuitable: it maps the second occurrence of a repeated daylight-saving hour to the first.

@@ -1,0 +1,10 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+
+/**
+ * A `createSelector` that keeps its last two results: Plan's and Route Detail's. The default
+ * memoizer keeps one result per distinct primitive input, so it would grow with every `nowMs`.
+ */
+export const createLruSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: { maxSize: 2 },
+});

@@ -1,0 +1,14 @@
+import { KEY_PREFIX } from 'redux-persist';
+
+export function restartApp() {
+  return (dispatch, getState, { device }) => device.restartApp();
+}
+
+/** Removes only the stored values that could not be read, then restarts. */
+export function eraseUnreadableData() {
+  return async (dispatch, getState, { storage }) => {
+    const { unreadableKeys } = getState().storageStatus;
+    await Promise.allSettled(unreadableKeys.map((key) => storage.removeItem(KEY_PREFIX + key)));
+    await dispatch(restartApp());
+  };
+}

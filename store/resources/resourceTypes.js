@@ -1,0 +1,47 @@
+// A resource is one cached callable reply: a route set or an AQI grid.
+import { aqiGridSchema, routeSetSchema } from './schemas';
+import { createAqiGridParams, createRouteParams } from '../../domain/routeRequest';
+import { toIsoString } from '../../utils/time';
+
+// In both fetch functions, `fetchedAt` is when the device received the reply.
+async function fetchRouteSet(api, params) {
+  try {
+    const { routes } = await api.getRoutes(params);
+    const fetchedAt = toIsoString(Date.now());
+    return { routes: routes.map((route) => ({ ...route, fetchedAt })), notFound: null };
+  } catch (error) {
+    if (error.code !== 'functions/not-found' || !error.details) throw error;
+    return { routes: [], notFound: error.details };
+  }
+}
+
+async function fetchAqiGrid(api, params) {
+  const grid = await api.getAqiGrid(params);
+  return { ...grid, fetchedAt: toIsoString(Date.now()) };
+}
+
+export const RESOURCE_TYPES = {
+  routeSets: {
+    createParams: createRouteParams,
+    fetchData: fetchRouteSet,
+    schema: routeSetSchema,
+    maxEntryCount: 20,
+  },
+  aqiGrids: {
+    createParams: createAqiGridParams,
+    fetchData: fetchAqiGrid,
+    schema: aqiGridSchema,
+    maxEntryCount: 12,
+  },
+};
+
+/** Returns the callable's parameters for a place's `lastRequest`, and their cache key. */
+export function describeResource(type, place) {
+  const params = RESOURCE_TYPES[type].createParams(place, place.lastRequest);
+  return { params, key: JSON.stringify(params) };
+}
+
+/** Validates a reply or a cache entry. Freezing it stops Immer from traversing its large arrays. */
+export function parseResource(type, value) {
+  return Object.freeze(RESOURCE_TYPES[type].schema.parse(value));
+}

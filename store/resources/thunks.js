@@ -1,0 +1,81 @@
+import pTimeout from 'p-timeout';
+
+import { SECOND_MS } from '../../constants/time';
+import { deduplicateThunk } from '../deduplication';
+import { selectCacheIndex } from './cacheIndexSlice';
+import { pruneCache, readCacheEntry, writeCacheEntry } from './cacheStorage';
+import { describeResource, parseResource, RESOURCE_TYPES } from './resourceTypes';
+import {
+  resourceFailed,
+  resourceReceived,
+  resourceRequested,
+  resourceRestored,
+  resourcesPruned,
+} from './slice';
+import { selectIsOffline, syncClock } from '../device/slice';
+import { selectIsPlanningBlocked } from '../entitlement/selectors';
+import { cacheWriteSettled } from '../persistence/slice';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const CACHE_READ_TIMEOUT_MS = 3 * SECOND_MS;
+
+function restoreResource(type, key) {
+  return async (dispatch, getState, { storage }) => {
+    if (getState().resources[type][key].data) return;
+    const data = await readCacheEntry(storage, type, key);
+    if (data) dispatch(resourceRestored({ type, key, data }));
+  };
+}
+
+function storeResource({ type, key, data }) {
+  return async (dispatch, getState, { storage }) => {
+    dispatch(resourcesPruned({ type, retainedKeys: selectCacheIndex(getState())[type] }));
+    try {
+      await pruneCache(storage, () => selectCacheIndex(getState()));
+      await writeCacheEntry(storage, { type, key, data });
+      dispatch(cacheWriteSettled({ hasFailed: false }));
+    } catch {
+      dispatch(cacheWriteSettled({ hasFailed: true }));
+    }
+  };
+}
+
+/** Shows the stored entry at once and replaces it with the reply. It never rejects. */
+function loadResource(type, place) {
+  const { params, key } = describeResource(type, place);
+  return deduplicateThunk(`${type}:${key}`, async (dispatch, getState, { api }) => {
+    const isOffline = selectIsOffline(getState());
+    dispatch(resourceRequested({ type, key, isOffline, requestedAtMs: Date.now() }));
+    const restoration = dispatch(restoreResource(type, key));
+    try {
+      const reply = await pTimeout(RESOURCE_TYPES[type].fetchData(api, params), {
+        milliseconds: REQUEST_TIMEOUT_MS,
+      });
+      const resource = { type, key, data: parseResource(type, reply) };
+      dispatch(syncClock());
+      dispatch(resourceReceived(resource));
+      dispatch(storeResource(resource));
+    } catch {
+      await pTimeout(restoration, { milliseconds: CACHE_READ_TIMEOUT_MS, message: false });
+      dispatch(resourceFailed({ type, key }));
+    }
+  });
+}
+
+/** Loads the routes and the grid of a place's `lastRequest`, in parallel and independently. */
+export function loadPlanResources(place) {
+  return async (dispatch, getState) => {
+    if (selectIsPlanningBlocked(getState())) return;
+    const types = Object.keys(RESOURCE_TYPES);
+    await Promise.all(types.map((type) => dispatch(loadResource(type, place))));
+  };
+}
+
+/** Resolves to the matching places, or to null on failure. An empty query lists covered regions. */
+export function searchPlaces(query) {
+  return (dispatch, getState, { api }) =>
+    pTimeout(api.searchPlace({ q: query }), { milliseconds: REQUEST_TIMEOUT_MS }).then(
+      ({ places }) => places,
+      () => null,
+    );
+}

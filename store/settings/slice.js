@@ -1,0 +1,37 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { DEFAULT_TARGET_AQI } from '../../domain/tiers';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    targetAqi: DEFAULT_TARGET_AQI,
+    units: 'metric',
+    // Each also needs its system permission.
+    healthEnabled: true,
+    calendarEnabled: false,
+    isWatchPaired: false,
+  },
+  reducers: {
+    settingsChanged(state, { payload: changes }) {
+      Object.assign(state, changes);
+    },
+  },
+  selectors: { selectSettings: (state) => state },
+});
+
+export const onboardingSlice = createSlice({
+  name: 'onboarding',
+  initialState: { isComplete: false },
+  reducers: {
+    onboardingCompleted(state) {
+      state.isComplete = true;
+    },
+  },
+  selectors: { selectIsOnboarded: (state) => state.isComplete },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const { selectSettings } = settingsSlice.selectors;
+export const { onboardingCompleted } = onboardingSlice.actions;
+export const { selectIsOnboarded } = onboardingSlice.selectors;
