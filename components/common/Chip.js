@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { createCardStyle } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { useStyles } from '../../hooks/useTheme';
+
+/** A compact button. `hasMenu` adds a chevron. Other props go to the Touchable. */
+export function Chip({ label, isSelected, hasMenu, ...props }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable aria-selected={isSelected} {...props} style={styles.target}>
+      <Row gap={4} style={[styles.chip, isSelected && styles.selected]}>
+        <AppText
+          variant="label"
+          tone={isSelected ? 'onAccent' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {hasMenu && <Icon name="chevron-down" size={14} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+    chip: { ...createCardStyle(colors), minHeight: 32, paddingHorizontal: 13 },
+    selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+    label: { flexShrink: 1 },
+  });

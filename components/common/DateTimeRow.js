@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { ListRow } from './List';
+import { useNativeComponents } from '../../contexts/NativeComponentsContext';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { formatFullDate } from '../../locales/formatter';
+import { selectUses24HourClock } from '../../store/device/slice';
+
+/** A list row that edits `timeMs`. `mode` is 'date' or 'time'. */
+export function DateTimeRow({ title, mode, timeMs, minTimeMs, onChange }) {
+  const { DateTimePicker } = useNativeComponents();
+  const { colors, isDark } = useTheme();
+  const formatter = useFormatter();
+  const uses24HourClock = useSelector(selectUses24HourClock);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function handleValueChange(event, date) {
+    setIsDialogOpen(false);
+    onChange(date.getTime());
+  }
+
+  const picker = (
+    <DateTimePicker
+      accessibilityLabel={title}
+      mode={mode}
+      value={new Date(timeMs)}
+      minimumDate={minTimeMs && new Date(minTimeMs)}
+      is24Hour={uses24HourClock}
+      accentColor={colors.accent}
+      themeVariant={isDark ? 'dark' : 'light'}
+      onValueChange={handleValueChange}
+      onDismiss={() => setIsDialogOpen(false)}
+    />
+  );
+
+  // The picker is an inline control on iOS. On Android it opens a dialog as soon as it mounts.
+  if (Platform.OS !== 'android') return <ListRow title={title} control={picker} />;
+  const value = mode === 'date' ? formatFullDate(timeMs) : formatter.formatTime(timeMs);
+  return (
+    <>
+      <ListRow title={title} value={value} onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && picker}
+    </>
+  );
+}

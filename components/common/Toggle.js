@@ -1,0 +1,17 @@
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+
+export function Toggle({ label, isOn, isDisabled, onChange }) {
+  const { colors } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={{ false: colors.inactive, true: colors.accent }}
+      thumbColor="#FFFFFF"
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { ThemedMap } from './ThemedMap';
+import { toMapRegion, toMapCoordinates, toPosition } from '../../utils/geo';
+
+const EDGE_PADDING = { top: 20, right: 32, bottom: 20, left: 32 };
+
+/**
+ * A map that frames `points` (`[lat, lon][]`, with a stable identity) inside its `mapPadding`.
+ * Other props go to the MapView.
+ */
+export function FittedMap({ points, ...props }) {
+  const mapRef = useRef(null);
+  // A count, because the map becomes ready again each time the theme remounts it.
+  const [readyCount, setReadyCount] = useState(0);
+  const [layout, setLayout] = useState(null);
+  const bottomPadding = props.mapPadding?.bottom;
+
+  useEffect(() => {
+    if (readyCount === 0 || layout === null) return;
+    if (points.length === 1) mapRef.current.animateToRegion(toMapRegion(toPosition(points[0])));
+    else mapRef.current.fitToCoordinates(toMapCoordinates(points), { edgePadding: EDGE_PADDING });
+  }, [points, readyCount, layout, bottomPadding]);
+
+  return (
+    <ThemedMap
+      ref={mapRef}
+      initialRegion={toMapRegion(toPosition(points[0]))}
+      onMapReady={() => setReadyCount((count) => count + 1)}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      {...props}
+    />
+  );
+}

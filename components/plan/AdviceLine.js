@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { getHourAdvice } from '../../domain/advice';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePlanActions } from '../../hooks/usePlanActions';
+import { useStyles } from '../../hooks/useTheme';
+import { formatAdvice } from '../../locales/adviceText';
+import { joinLabel } from '../../locales/formatter';
+import { selectSharedWindow } from '../../store/settings/windowsSlice';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+
+/** Says when to go. Pressing a cleaner hour selects it. */
+export function AdviceLine({ view }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { changeStartTime } = usePlanActions();
+  const hasWindow = useSelector(selectSharedWindow) !== null;
+  const advice = getHourAdvice(view.visibleHours);
+  const { title, detail } = formatAdvice(advice, { formatter, nowMs: view.nowMs });
+
+  const text = (
+    <Column isFlexible>
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="footnote" tone="textSecondary">
+        {detail}
+      </AppText>
+    </Column>
+  );
+  return (
+    <Row align="stretch" style={styles.line}>
+      {advice.hour ? (
+        <Touchable
+          aria-label={joinLabel(title, detail)}
+          onPress={() => changeStartTime(advice.hour)}
+          style={styles.advice}
+        >
+          {text}
+          {hasWindow && <Icon name="chevron-forward" size={16} tone="accent" />}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.advice}>
+          {text}
+        </View>
+      )}
+      {!hasWindow && (
+        <Touchable onPress={() => navigation.navigate('Windows')} style={styles.setWindow}>
+          <AppText variant="footnoteStrong" tone="accent" isCentered>
+            {t('advice.setWindow')}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    line: { borderRadius: 14, backgroundColor: colors.accentSurface },
+    advice: {
+      flex: 1,
+      minHeight: MIN_TARGET_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: 12,
+      paddingRight: 8,
+      paddingVertical: 5,
+    },
+    setWindow: {
+      width: 76,
+      justifyContent: 'center',
+      paddingHorizontal: 6,
+      borderLeftWidth: 2,
+      borderLeftColor: colors.background,
+    },
+  });

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { usePlanActions } from '../../hooks/usePlanActions';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Stack';
+
+const LEGEND_ITEMS = [
+  { icon: 'star', tone: 'accent', labelKey: 'hours.cleaner' },
+  { icon: 'remove', tone: 'accent', labelKey: 'hours.inWindow' },
+  { icon: 'moon', tone: 'textSecondary', labelKey: 'hours.dark' },
+];
+
+/** The strip's legend, the data credits and the estimate notice. */
+export function PlanFooter({ freshness: { attribution, isUpdating } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { refreshPlan } = usePlanActions();
+  const notices = [
+    attribution && t('plan.aqiCredit', { attribution }),
+    t('plan.mapCredit'),
+    t('plan.estimateNotice'),
+  ].filter(Boolean);
+  return (
+    <Column gap={4} align="center" style={{ marginTop: 6 }}>
+      <Row gap={14} justify="center" canWrap>
+        {LEGEND_ITEMS.map(({ icon, tone, labelKey }) => (
+          <Row key={icon} gap={4}>
+            <Icon name={icon} size={12} tone={tone} />
+            <AppText variant="footnote">{t(labelKey)}</AppText>
+          </Row>
+        ))}
+      </Row>
+      <Row gap={8} justify="center" canWrap>
+        <Button
+          variant="plain"
+          label={t('common.refresh')}
+          isBusy={isUpdating}
+          onPress={refreshPlan}
+        />
+        <Button
+          variant="plain"
+          label={t('articles.estimates.title')}
+          onPress={() => navigation.navigate('Article', { topic: 'estimates' })}
+        />
+      </Row>
+      {notices.map((notice) => (
+        <AppText key={notice} variant="footnote" tone="textSecondary" isCentered>
+          {notice}
+        </AppText>
+      ))}
+    </Column>
+  );
+}

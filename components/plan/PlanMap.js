@@ -1,0 +1,50 @@
+import { Fragment, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RankBadge } from './RankBadge';
+import { useTheme } from '../../hooks/useTheme';
+import { toPosition } from '../../utils/geo';
+import { FittedMap } from '../map/FittedMap';
+import { CenteredMarker, RouteLine, StartMarker } from '../map/MapOverlays';
+
+/** The selected route is bold, and the others are dim and tappable. */
+export function PlanMap({ view, mapPadding, onSelect }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { place, routes, candidates, selectedRoute } = view;
+  const { lat, lon } = place;
+  // Framing the candidates, not the ranked routes, keeps the map still when the hour changes.
+  const points = useMemo(
+    () => [[lat, lon], ...candidates.flatMap(({ polyline }) => polyline)],
+    [candidates, lat, lon],
+  );
+
+  return (
+    <FittedMap label={t('plan.mapLabel')} points={points} mapPadding={mapPadding}>
+      {routes.map((route) => {
+        const isSelected = route === selectedRoute;
+        const selectRoute = () => onSelect({ routeId: route.id });
+        return (
+          // Apple Maps draws overlays in mount order, so a newly selected route is remounted.
+          <Fragment key={`${route.id}:${isSelected}`}>
+            <RouteLine
+              polyline={route.polyline}
+              color={isSelected ? colors.accent : colors.inactive}
+              width={isSelected ? 5 : 3}
+              zIndex={isSelected ? 2 : 1}
+              onPress={selectRoute}
+            />
+            <CenteredMarker
+              position={toPosition(route.farthestPoint)}
+              zIndex={isSelected ? 4 : 3}
+              onPress={selectRoute}
+            >
+              <RankBadge rank={route.rank} isSelected={isSelected} />
+            </CenteredMarker>
+          </Fragment>
+        );
+      })}
+      <StartMarker position={selectedRoute ? toPosition(selectedRoute.polyline[0]) : place} />
+    </FittedMap>
+  );
+}

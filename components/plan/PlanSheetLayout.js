@@ -1,0 +1,116 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PinnedHours } from './PinnedHours';
+import { PlanMap } from './PlanMap';
+import { PlanResults } from './PlanResults';
+import { RequestChips } from './RequestChips';
+import { StartBar } from './StartBar';
+import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
+import { usePendingAction } from '../../hooks/usePendingAction';
+import { usePlanActions } from '../../hooks/usePlanActions';
+import { useStyles } from '../../hooks/useTheme';
+import { Button } from '../common/Button';
+import { Column, Row } from '../common/Stack';
+
+const SNAP_INDEX = { advice: 0, cards: 1, table: 2 };
+// The heights that show the sheet down to its advice line, and down to its third card.
+const ADVICE_SNAP_HEIGHT = 108;
+const CARDS_SNAP_HEIGHT = 458;
+const MIN_MAP_HEIGHT = 160;
+const START_BAR_MARGIN = 8;
+
+function getSnapPoints(availableHeight) {
+  const cardsHeight = Math.min(CARDS_SNAP_HEIGHT, availableHeight - MIN_MAP_HEIGHT);
+  return [ADVICE_SNAP_HEIGHT, Math.max(cardsHeight, ADVICE_SNAP_HEIGHT + 1), availableHeight];
+}
+
+/** The phone layout: the map under a sheet with three heights, above the pinned hours. */
+export function PlanSheetLayout({ view }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { changeSelection, refreshPlan } = usePlanActions();
+  const [pullToRefresh, isRefreshing] = usePendingAction(refreshPlan);
+  const sheetRef = useRef(null);
+  const [height, setHeight] = useState(CARDS_SNAP_HEIGHT + MIN_MAP_HEIGHT + insets.top);
+  const [snapIndex, setSnapIndex] = useState(SNAP_INDEX.cards);
+  const snapPoints = useMemo(() => getSnapPoints(height - insets.top), [height, insets.top]);
+  const isExpanded = snapIndex === SNAP_INDEX.table;
+  const mapPadding = {
+    top: insets.top + MIN_TARGET_SIZE - START_BAR_MARGIN,
+    right: 0,
+    bottom: snapPoints[snapIndex === SNAP_INDEX.advice ? SNAP_INDEX.advice : SNAP_INDEX.cards],
+    left: 0,
+  };
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A detached screen reports no height.
+    if (layout.height > 0) setHeight(layout.height);
+  }
+
+  return (
+    <Column isFlexible>
+      <Column isFlexible onLayout={handleLayout}>
+        <PlanMap view={view} mapPadding={mapPadding} onSelect={changeSelection} />
+        <StartBar place={view.place} style={{ top: insets.top + START_BAR_MARGIN }} />
+        <BottomSheet
+          ref={sheetRef}
+          index={SNAP_INDEX.cards}
+          snapPoints={snapPoints}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          // By default the sheet is one accessibility element, which hides its contents on iOS.
+          accessible={false}
+          onChange={setSnapIndex}
+          backgroundStyle={styles.sheet}
+          handleStyle={styles.handle}
+          handleIndicatorStyle={styles.handleIndicator}
+        >
+          <Row align="flex-start" style={styles.column}>
+            <Column isFlexible>
+              <RequestChips request={view.place.lastRequest} />
+            </Column>
+            <Button
+              variant="plain"
+              icon={isExpanded ? 'map-outline' : 'grid-outline'}
+              label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
+              onPress={() =>
+                sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table)
+              }
+            />
+          </Row>
+          <BottomSheetScrollView
+            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={pullToRefresh} />}
+          >
+            <View style={[styles.column, styles.results]}>
+              <PlanResults view={view} />
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Column>
+      <PinnedHours view={view} />
+    </Column>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    sheet: {
+      borderRadius: 22,
+      backgroundColor: colors.background,
+      boxShadow: `0 -2px 12px ${colors.shadow}`,
+    },
+    handle: { paddingTop: 7, paddingBottom: 1 },
+    handleIndicator: { width: 36, backgroundColor: colors.inactive },
+    column: {
+      width: '100%',
+      maxWidth: MAX_CONTENT_WIDTH,
+      alignSelf: 'center',
+      paddingHorizontal: GUTTER,
+    },
+    results: { paddingBottom: GUTTER },
+  });

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { useCurrentLocation } from '../../hooks/useCurrentLocation';
+import { usePlanActions } from '../../hooks/usePlanActions';
+import { useStyles } from '../../hooks/useTheme';
+import { formatPlaceName } from '../../locales/placeText';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+
+/** The start and the current-location button, floating over the map. */
+export function StartBar({ place, style }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const { chooseStart, openPicker } = usePlanActions();
+  const [locateUser, isLocating] = useCurrentLocation({ onPosition: chooseStart });
+  const name = formatPlaceName(place);
+  return (
+    <Row gap={12} justify="space-between" style={[styles.bar, style]}>
+      <Touchable
+        aria-label={t('plan.startLabel', { name })}
+        onPress={() => openPicker('start')}
+        style={styles.start}
+      >
+        <Icon name="location" size={18} tone="accent" />
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      <IconButton
+        label={t('onboarding.useLocation')}
+        icon="locate"
+        variant="floating"
+        isBusy={isLocating}
+        onPress={locateUser}
+      />
+    </Row>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    bar: { position: 'absolute', left: 12, right: 12, pointerEvents: 'box-none' },
+    start: {
+      flexShrink: 1,
+      minHeight: MIN_TARGET_SIZE,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: 14,
+      borderRadius: MIN_TARGET_SIZE / 2,
+      backgroundColor: colors.card,
+      boxShadow: `0 2px 8px ${colors.shadow}`,
+    },
+    name: { flexShrink: 1 },
+  });

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { listCleanerLaterHours } from '../../domain/hours';
+import { useFormatter } from '../../hooks/useFormatter';
+import { formatHourLabel, formatHourName } from '../../locales/adviceText';
+import { AqiBadge } from '../aqi/AqiBadge';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ListGroup, ListRow } from '../common/List';
+import { Section } from '../common/Section';
+
+const SUGGESTION_COUNT = 3;
+
+/** The lowest cleaner hours of the next 48 h. `onSelect` receives `startMs`. */
+export function CleanerLaterSuggestions({ view, onSelect }) {
+  const { t } = useTranslation();
+  const context = { formatter: useFormatter(), nowMs: view.nowMs };
+  const hours = listCleanerLaterHours(view.forecastHours).slice(0, SUGGESTION_COUNT);
+  return (
+    <Section title={t('schedule.suggestions')}>
+      {hours.length === 0 ? (
+        <Card>
+          <AppText tone="textSecondary">{t('schedule.noSuggestions')}</AppText>
+        </Card>
+      ) : (
+        <ListGroup>
+          {hours.map((hour) => (
+            <ListRow
+              key={hour.startMs}
+              icon={hour.startMs === view.startMs ? 'checkmark-circle' : 'star-outline'}
+              title={formatHourName(hour, context)}
+              subtitle={hour.isDark && t('hours.dark')}
+              label={formatHourLabel(hour, context)}
+              accessory={<AqiBadge estAqi={hour.estAqi} />}
+              onPress={() => onSelect(hour.startMs)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </Section>
+  );
+}

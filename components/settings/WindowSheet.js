@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { isWindowValid } from '../../domain/windows';
+import { usePlusAction } from '../../hooks/usePlusAction';
+import { saveWindow } from '../../store/settings/thunks';
+import { windowRemoved } from '../../store/settings/windowsSlice';
+import { getClockTime, toReferenceTimeMs } from '../../utils/time';
+import { showSuccessToast } from '../../utils/toast';
+import { AppText } from '../common/AppText';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { DateTimeRow } from '../common/DateTimeRow';
+import { ListGroup, ToggleRow } from '../common/List';
+import { ModalSheet } from '../common/ModalSheet';
+
+/** Edits `{ weekday, start, end, isEnabled }`. `isStored` offers to remove it. */
+export function WindowSheet({ initialWindow, isStored, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { runAction } = usePlusAction();
+  const [draft, setDraft] = useState(initialWindow);
+  const isShared = draft.weekday === null;
+  const isValid = isWindowValid(draft);
+
+  async function saveDraft() {
+    onClose();
+    if (await runAction(() => saveWindow(draft))) showSuccessToast(t('windows.saved'));
+  }
+
+  function removeWindow() {
+    onClose();
+    dispatch(windowRemoved(draft.weekday));
+  }
+
+  return (
+    <ModalSheet
+      title={t(isShared ? 'windows.everyDay' : `windows.weekday.${draft.weekday}`)}
+      hasUnsavedInput={draft !== initialWindow}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('common.save')} isDisabled={!isValid} onPress={saveDraft} />
+          {isStored && (
+            <Button
+              variant="plain"
+              label={t(isShared ? 'windows.remove' : 'windows.useShared')}
+              onPress={removeWindow}
+            />
+          )}
+        </>
+      }
+    >
+      <ListGroup>
+        {!isShared && (
+          <ToggleRow
+            title={t('windows.goOut')}
+            isOn={draft.isEnabled}
+            onChange={(isEnabled) => setDraft({ ...initialWindow, isEnabled })}
+          />
+        )}
+        {draft.isEnabled &&
+          ['start', 'end'].map((field) => (
+            <DateTimeRow
+              key={field}
+              title={t(`windows.${field}`)}
+              mode="time"
+              timeMs={toReferenceTimeMs(draft[field])}
+              onChange={(timeMs) => setDraft({ ...draft, [field]: getClockTime(timeMs) })}
+            />
+          ))}
+      </ListGroup>
+      {!isValid && <Banner icon="alert-circle" message={t('errors.emptyWindow')} />}
+      {draft.isEnabled && draft.end < draft.start && (
+        <AppText tone="textSecondary">{t('windows.endsNextDay')}</AppText>
+      )}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '../components/common/Button';
+import { TabScreen } from '../components/common/Screen';
+import { ScheduledRouteList } from '../components/schedule/ScheduledRouteList';
+import { SummaryList } from '../components/today/SummaryList';
+import { useFormatter } from '../hooks/useFormatter';
+import { usePlusAction } from '../hooks/usePlusAction';
+import { selectNowMs } from '../store/device/slice';
+import { selectSummaryViews } from '../store/summaries/selectors';
+import { selectLastRefreshedAt } from '../store/summaries/slice';
+import { refreshSummaries } from '../store/summaries/thunks';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { runAction } = usePlusAction();
+  const nowMs = useSelector(selectNowMs);
+  const lastRefreshedAt = useSelector(selectLastRefreshedAt);
+  const summaryViews = useSelector(selectSummaryViews);
+  const canRefresh = summaryViews.length > 0;
+  const isRefreshing = summaryViews.some(({ status }) => status === 'loading');
+  const refreshAll = () => runAction(refreshSummaries);
+  const lastRefresh = lastRefreshedAt
+    ? t('today.lastRefresh', {
+        time: formatter.formatTimePhrase(Date.parse(lastRefreshedAt), nowMs),
+      })
+    : t('today.neverRefreshed');
+
+  return (
+    <TabScreen
+      title={t('tabs.Today')}
+      subtitle={canRefresh && lastRefresh}
+      action={
+        canRefresh && (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('common.refresh')}
+            isBusy={isRefreshing}
+            onPress={refreshAll}
+          />
+        )
+      }
+      onRefresh={refreshAll}
+    >
+      <SummaryList />
+      <ScheduledRouteList />
+    </TabScreen>
+  );
+}
