@@ -8,7 +8,7 @@ const MAX_REPEAT_COUNT = 2;
 const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
 const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
 const MAX_CORRECTED_TERM_COUNT = 2;
-const QUALIFIER_SEPARATOR = /[,&]| (?:and|y|esq\.?|esquina) /i;
+const CROSS_STREET = /(?:&| (?:and|y|esq\.?|esquina) )[^,]*/i;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /**
@@ -64,15 +64,21 @@ function addTypoAlternatives(terms) {
 }
 
 /**
- * Yields the readings of `query`, strictest first: as typed, with typos, and without what follows
- * its first comma or names a cross street.
+ * Yields the readings of `query`, strictest first: as typed, with typos, without a cross street,
+ * and each side of its first comma alone.
  * @returns {Generator<QueryTerm[]>}
  */
 export function* generateTermLists(query) {
   const terms = parseQueryTerms(query);
   yield terms;
   if (terms.some(({ text }) => CORRECTABLE_PATTERN.test(text))) yield addTypoAlternatives(terms);
+  if (CROSS_STREET.test(query)) yield parseQueryTerms(query.replace(CROSS_STREET, ''));
 
-  const [firstPart] = query.split(QUALIFIER_SEPARATOR);
-  if (firstPart !== query && /\p{L}/u.test(firstPart)) yield parseQueryTerms(firstPart);
+  const commaIndex = query.indexOf(',');
+  if (commaIndex === -1 || terms.every(({ kind }) => kind === 'number')) return;
+  const nameTerms = parseQueryTerms(query.slice(0, commaIndex));
+  const areaTerms = parseQueryTerms(query.slice(commaIndex));
+  // For an address in an uncovered city, that city is a better answer than a street elsewhere.
+  const isAddress = nameTerms.some(({ kind }) => kind === 'number' || kind === 'streetType');
+  yield* isAddress ? [areaTerms, nameTerms] : [nameTerms, areaTerms];
 }

@@ -17,7 +17,7 @@ const IGNORED_TERM_PENALTIES = {
   stopWord: 0.3,
   // "in", "la" and "de" may be meant as the code of another state or country.
   twoLetterStopWord: 1.5,
-  streetType: 1,
+  streetType: 1.5,
   houseNumber: 2,
   postalCode: 2.5,
 };

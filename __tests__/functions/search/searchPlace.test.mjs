@@ -33,6 +33,9 @@ const FIRST_RESULT_CASES = [
   ['a country in its own language', 'cordoba españa', 'Córdoba (Andalusia, Spain)'],
   ['a city with a postal code', '69001 Lyon, France', 'Lyon (Auvergne-Rhône-Alpes, France)'],
   ['a city with an unknown qualifier', 'münchen, oberbayern', 'Munich (Bavaria, Germany)'],
+  ['the city of an unknown suburb', 'qwxzy, tokyo', 'Tokyo (Japan)'],
+  ['the city of an uncovered address', 'Av. Italia 100, Bogotá', 'Bogotá (Colombia)'],
+  ['a city whose state code has changed', 'saigon', 'Ho Chi Minh City (Vietnam)'],
   ['a whole name before a larger partial match', 'york', 'York (England, United Kingdom)'],
   ['a name in Japanese', '東京', 'Tokyo (Japan)'],
   ['a name in Cyrillic', 'москва', 'Moscow (Russia)'],
@@ -60,6 +63,10 @@ test('searchPlace puts the larger namesake first', async () => {
     'Córdoba (Argentina)',
     'Córdoba (Andalusia, Spain)',
   ]);
+});
+
+test('searchPlace finds the first street of a corner', async () => {
+  assert.equal((await findPlaces('18 de julio y ejido'))[0].name, 'Avenida 18 de Julio');
 });
 
 test('searchPlace lists a covered city once', async () => {
