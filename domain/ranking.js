@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
@@ -55,4 +56,12 @@ export function rankRoutes({ routes, targetDistanceM, startMs, occurrences }) {
     { ...greenRoute, hasGreenOverride: true },
     ...sortedRoutes.filter((route) => route !== greenRoute),
   ];
+}
+
+/** Returns the score term that contributes most to the lead of `winner` over `loser`. */
+export function findDecidingTerm(winner, loser) {
+  return maxBy(
+    SCORE_TERMS,
+    (term) => SCORE_WEIGHTS[term] * (winner.scoreTerms[term] - loser.scoreTerms[term]),
+  );
 }

@@ -1,20 +1,12 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
-import { SCORE_TERMS, SCORE_WEIGHTS } from './ranking';
-import { chooseTraits, hasLeastTraffic, isCleanerThan, isCleanest } from './routeTraits';
+import { findDecidingTerm } from './ranking';
+import { chooseTraits, hasLeastTraffic, isCleanerThan, isCleanest, toPercent } from './routeTraits';
 
 // Smaller differences are not visible on a card, so they would make an empty reason.
 const MIN_SIGNIFICANT_DISTANCE_M = 100;
 const MIN_SIGNIFICANT_DURATION_S = 60;
-
-/** Returns the score term that contributes most to the lead of `winner` over `loser`. */
-function findDecidingTerm(winner, loser) {
-  return maxBy(
-    SCORE_TERMS,
-    (term) => SCORE_WEIGHTS[term] * (winner.scoreTerms[term] - loser.scoreTerms[term]),
-  );
-}
 
 function getTimeOutsideWindowS({ durationS, scoreTerms }) {
   return Math.round(durationS * (1 - scoreTerms.timeFit));
@@ -80,13 +72,15 @@ function explainFollower(route, otherRoutes, { targetDistanceM, hasDestination }
   return { code: route.distanceM > targetDistanceM ? 'overTarget' : 'underTarget', distanceM };
 }
 
-function getReason({ route, otherRoutes, trait, target }) {
-  if (otherRoutes.length === 0) return { code: 'onlyRoute', trait };
-  const percent = Math.round(route.greenShare * 100);
-  if (route.hasGreenOverride) return { code: 'greenOverride', percent };
-  if (route.rank === 2 && otherRoutes[0].hasGreenOverride) return { code: 'lessGreen', percent };
+function getReason(route, otherRoutes, target) {
+  if (otherRoutes.length === 0) return { code: 'onlyRoute' };
+  const greenPercent = toPercent(route.greenShare);
+  if (route.hasGreenOverride) return { code: 'greenOverride', greenPercent };
+  if (route.rank === 2 && otherRoutes[0].hasGreenOverride) {
+    return { code: greenPercent === 0 ? 'notGreen' : 'lessGreen', greenPercent };
+  }
   const explainRank = route.rank === 1 ? explainLeader : explainFollower;
-  return { ...explainRank(route, otherRoutes, target), trait };
+  return explainRank(route, otherRoutes, target);
 }
 
 function listBadges(route, otherRoutes) {
@@ -105,13 +99,16 @@ function listBadges(route, otherRoutes) {
  */
 export function explainRanking(rankedRoutes, target) {
   const routes = rankedRoutes.map((route, index) => ({ ...route, rank: index + 1 }));
-  const traits = chooseTraits(routes);
-  return routes.map((route, index) => {
+  const explainedRoutes = routes.map((route) => {
     const otherRoutes = routes.filter((other) => other !== route);
-    return {
-      ...route,
-      badges: listBadges(route, otherRoutes),
-      reason: getReason({ route, otherRoutes, trait: traits[index], target }),
-    };
+    const badges = listBadges(route, otherRoutes);
+    return { ...route, badges, reason: getReason(route, otherRoutes, target) };
   });
+  const traits = chooseTraits(explainedRoutes, target);
+  // The green override's reasons already say what differs.
+  return explainedRoutes.map((route, index) =>
+    'greenPercent' in route.reason
+      ? route
+      : { ...route, reason: { ...route.reason, trait: traits[index] } },
+  );
 }

@@ -27,11 +27,9 @@ export function formatRequestTarget({ targetDistanceM, targetDurationS }, format
     : formatter.formatCompactDistance(targetDistanceM);
 }
 
-function formatTrait({ code, percent, count, direction }) {
-  if (percent === 0) return t('reason.trait.noTraffic');
+function formatTrait({ code, direction, ...values }) {
   return t(`reason.trait.${code}`, {
-    percent,
-    count,
+    ...values,
     direction: direction && t(`route.direction.${direction}`).toLowerCase(),
   });
 }

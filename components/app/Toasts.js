@@ -11,8 +11,8 @@ import { selectHasCacheWriteFailed, selectHasUnsavedChanges } from '../../store/
 import { showErrorToast } from '../../utils/toast';
 import { Banner } from '../common/Banner';
 
-// Clears the title bar, so that a toast never covers the Back button.
-const TOP_OFFSET = 56;
+// Clears the tab bar and a screen's footer, so that a toast never covers the main action.
+const BOTTOM_OFFSET = 96;
 
 function ToastBanner(props) {
   const styles = useStyles(createStyles);
@@ -38,7 +38,9 @@ export function Toasts() {
     else if (hasCacheWriteFailed) showErrorToast(t('app.cacheWriteFailed'));
   }, [hasCacheWriteFailed, hasUnsavedChanges, t]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />;
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }
 
 const createStyles = (colors) =>

@@ -9,16 +9,20 @@ import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
 
 /** A compact button. `hasMenu` adds a chevron. Other props go to the Touchable. */
-export function Chip({ label, isSelected, hasMenu, ...props }) {
+export function Chip({ label, isSelected, hasMenu, canShrink, ...props }) {
   const styles = useStyles(createStyles);
   return (
-    <Touchable aria-selected={isSelected} {...props} style={styles.target}>
+    <Touchable
+      aria-selected={isSelected}
+      {...props}
+      style={[styles.target, canShrink && styles.shrinkable]}
+    >
       <Row gap={4} style={[styles.chip, isSelected && styles.selected]}>
         <AppText
           variant="label"
           tone={isSelected ? 'onAccent' : 'text'}
           numberOfLines={1}
-          style={styles.label}
+          style={styles.shrinkable}
         >
           {label}
         </AppText>
@@ -30,8 +34,8 @@ export function Chip({ label, isSelected, hasMenu, ...props }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
-    chip: { ...createCardStyle(colors), minHeight: 32, paddingHorizontal: 13 },
+    target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+    chip: { ...createCardStyle(colors), minHeight: 32, paddingHorizontal: 11 },
     selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-    label: { flexShrink: 1 },
+    shrinkable: { flexShrink: 1 },
   });

@@ -93,7 +93,7 @@ export function StackScreen({ title, isModal, canGoBack = true, footer, children
             />
           )}
         </View>
-        <AppText role="heading" variant="heading" numberOfLines={1} isCentered style={styles.title}>
+        <AppText role="heading" variant="heading" numberOfLines={2} isCentered style={styles.title}>
           {title}
         </AppText>
         <View style={styles.titleBarSlot} />

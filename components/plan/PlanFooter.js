@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { usePlanActions } from '../../hooks/usePlanActions';
+import { openLink } from '../../store/device/thunks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -18,6 +20,9 @@ export function PlanFooter({ freshness: { attribution, isUpdating } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refreshPlan } = usePlanActions();
+  const dispatch = useDispatch();
+  // Some data licences ask for a link beside the data.
+  const sourceUrl = attribution?.match(/https:\/\/\S*[\w/]/)?.[0];
   const notices = [
     attribution && t('plan.aqiCredit', { attribution }),
     t('plan.mapCredit'),
@@ -45,6 +50,13 @@ export function PlanFooter({ freshness: { attribution, isUpdating } }) {
           label={t('articles.estimates.title')}
           onPress={() => navigation.navigate('Article', { topic: 'estimates' })}
         />
+        {sourceUrl && (
+          <Button
+            variant="plain"
+            label={t('freshness.source')}
+            onPress={() => dispatch(openLink(sourceUrl))}
+          />
+        )}
       </Row>
       {notices.map((notice) => (
         <AppText key={notice} variant="footnote" tone="textSecondary" isCentered>

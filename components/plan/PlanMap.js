@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,12 +22,12 @@ export function PlanMap({ view, mapPadding, onSelect }) {
 
   return (
     <FittedMap label={t('plan.mapLabel')} points={points} mapPadding={mapPadding}>
-      {routes.map((route) => {
+      {/* Apple Maps ignores zIndex and draws in mount order, so the selected route mounts last. */}
+      {sortBy(routes, (route) => route === selectedRoute).map((route) => {
         const isSelected = route === selectedRoute;
         const selectRoute = () => onSelect({ routeId: route.id });
         return (
-          // Apple Maps draws overlays in mount order, so a newly selected route is remounted.
-          <Fragment key={`${route.id}:${isSelected}`}>
+          <Fragment key={`${route.id}:${selectedRoute.id}`}>
             <RouteLine
               polyline={route.polyline}
               color={isSelected ? colors.accent : colors.inactive}

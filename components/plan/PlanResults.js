@@ -69,7 +69,7 @@ function RouteList({ view }) {
 }
 
 /** The advice, the ranked cards, the routes × hours table, and what Plus adds to them. */
-export function PlanResults({ view }) {
+export function PlanResults({ view, onTableLayout }) {
   const { t } = useTranslation();
   const { changeStartTime, changeSelection } = usePlanActions();
   const isPlus = useSelector(selectIsPlus);
@@ -81,7 +81,9 @@ export function PlanResults({ view }) {
       <AqiSummary view={view} />
       <RouteList view={view} />
       {view.aqiStatus === 'ready' && view.routes.length > 0 && (
-        <RouteHourTable view={view} onSelect={changeSelection} />
+        <Column key={view.candidates[0].id} onLayout={onTableLayout}>
+          <RouteHourTable view={view} onSelect={changeSelection} />
+        </Column>
       )}
       {view.hasLockedRoute && <LockedRow label={t('plan.lockedRoute')} feature="fourthRoute" />}
       {cleanerLaterHour && isPlus && (

@@ -20,6 +20,7 @@ const SNAP_INDEX = { advice: 0, cards: 1, table: 2 };
 // The heights that show the sheet down to its advice line, and down to its third card.
 const ADVICE_SNAP_HEIGHT = 108;
 const CARDS_SNAP_HEIGHT = 458;
+const SHEET_HEADER_HEIGHT = 56;
 const MIN_MAP_HEIGHT = 160;
 const START_BAR_MARGIN = 8;
 
@@ -36,6 +37,8 @@ export function PlanSheetLayout({ view }) {
   const { changeSelection, refreshPlan } = usePlanActions();
   const [pullToRefresh, isRefreshing] = usePendingAction(refreshPlan);
   const sheetRef = useRef(null);
+  const scrollViewRef = useRef(null);
+  const tableRef = useRef({ bottom: 0, shouldReveal: false });
   const [height, setHeight] = useState(CARDS_SNAP_HEIGHT + MIN_MAP_HEIGHT + insets.top);
   const [snapIndex, setSnapIndex] = useState(SNAP_INDEX.cards);
   const snapPoints = useMemo(() => getSnapPoints(height - insets.top), [height, insets.top]);
@@ -46,6 +49,26 @@ export function PlanSheetLayout({ view }) {
     bottom: snapPoints[snapIndex === SNAP_INDEX.advice ? SNAP_INDEX.advice : SNAP_INDEX.cards],
     left: 0,
   };
+
+  function toggleTable() {
+    tableRef.current.shouldReveal = !isExpanded;
+    sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table);
+  }
+
+  // The sheet's content cannot scroll until the sheet is fully open.
+  function handleSnap(index) {
+    setSnapIndex(index);
+    if (tableRef.current.shouldReveal) {
+      const viewportHeight = snapPoints[SNAP_INDEX.table] - SHEET_HEADER_HEIGHT - GUTTER;
+      scrollViewRef.current.scrollTo({ y: Math.max(0, tableRef.current.bottom - viewportHeight) });
+    }
+    if (index !== SNAP_INDEX.table) scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    tableRef.current.shouldReveal = false;
+  }
+
+  function handleTableLayout({ nativeEvent: { layout } }) {
+    tableRef.current.bottom = layout.y + layout.height;
+  }
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A detached screen reports no height.
@@ -65,7 +88,7 @@ export function PlanSheetLayout({ view }) {
           animateOnMount={false}
           // By default the sheet is one accessibility element, which hides its contents on iOS.
           accessible={false}
-          onChange={setSnapIndex}
+          onChange={handleSnap}
           backgroundStyle={styles.sheet}
           handleStyle={styles.handle}
           handleIndicatorStyle={styles.handleIndicator}
@@ -76,18 +99,16 @@ export function PlanSheetLayout({ view }) {
             </Column>
             <Button
               variant="plain"
-              icon={isExpanded ? 'map-outline' : 'grid-outline'}
               label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
-              onPress={() =>
-                sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table)
-              }
+              onPress={toggleTable}
             />
           </Row>
           <BottomSheetScrollView
+            ref={scrollViewRef}
             refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={pullToRefresh} />}
           >
             <View style={[styles.column, styles.results]}>
-              <PlanResults view={view} />
+              <PlanResults view={view} onTableLayout={handleTableLayout} />
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

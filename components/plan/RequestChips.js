@@ -24,13 +24,14 @@ export function RequestChips({ request }) {
   ].filter(Boolean);
 
   return (
-    <Row canWrap style={{ columnGap: 6 }}>
-      {chips.map((chip) => (
+    <Row gap={6}>
+      {chips.map((chip, index) => (
         <Chip
           key={chip.name}
           label={chip.value}
           aria-label={t('request.chipLabel', chip)}
           hasMenu
+          canShrink={index === chips.length - 1}
           onPress={() => setIsEditing(true)}
         />
       ))}

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,9 +41,13 @@ function BestPairButton({ cell, view, onSelect }) {
 export function RouteHourTable({ view, onSelect }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { routes, candidates, visibleHours, selectedRoute, selectedHour, nowMs } = view;
-  // Rows keep the server's order, so that they do not move under a finger when the ranking changes.
-  const rowRoutes = sortBy(routes, (route) => candidates.findIndex(({ id }) => id === route.id));
+  const { routes, visibleHours, selectedRoute, selectedHour, nowMs } = view;
+  // Rows keep their first order, so that they do not move under a finger when the ranking changes.
+  const [initialRoutes] = useState(routes);
+  const rowRoutes = sortBy(
+    routes,
+    (route) => initialRoutes.find(({ id }) => id === route.id)?.rank,
+  );
   const { rows, bestCell } = createRouteHourTable(rowRoutes, visibleHours);
   const titles = rowRoutes.map(formatRouteTitle);
   const aqiUnit = t('aqi.unit');

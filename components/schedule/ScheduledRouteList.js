@@ -46,7 +46,6 @@ function ScheduledRouteRow({ item, onEdit }) {
       subtitle={joinFacts(
         t(`schedule.status.${item.status}`),
         formatter.formatDayAndTime(Date.parse(item.startAt), nowMs),
-        formatter.formatDistance(item.distanceM),
       )}
       isDisabled={!isPending(item)}
       onPress={isPending(item) ? openRoute : undefined}

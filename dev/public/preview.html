@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* Unlike a phone, react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -43,6 +43,10 @@ export function locateUser() {
   };
 }
 
+export function openLink(url) {
+  return (dispatch, getState, { device }) => device.openUrl(url);
+}
+
 export function openSystemSettings() {
   return (dispatch, getState, { device }) => device.openSystemSettings();
 }

@@ -8,7 +8,7 @@ function findItem(state, scheduledRouteId) {
 }
 
 /**
- * Beyond the spec's fields, an item has `title`, `distanceM`, `place` (name, position and
+ * Beyond the spec's fields, an item has `title`, `place` (name, position and
  * `lastRequest`) and `route`, which becomes null when the item is no longer pending.
  */
 export const scheduledRoutesSlice = createSlice({

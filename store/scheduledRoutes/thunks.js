@@ -80,7 +80,6 @@ export function scheduleRoute(options) {
         ...systemIds,
         status: 'scheduled',
         title: formatRouteTitle(route),
-        distanceM: route.distanceM,
         place: pick(place, ['name', 'lat', 'lon', 'lastRequest']),
         route: toStoredRoute(route),
       }),
