@@ -1,0 +1,127 @@
+import CheapRuler from 'cheap-ruler';
+import range from 'lodash/range';
+
+import { HOUR_MS } from '../../constants/time';
+
+/** The default start of routes and centre of grids: Pocitos, Montevideo. */
+export const START = { lat: -34.91, lon: -56.15 };
+
+const SPEEDS_M_PER_S = { walk: 5000 / 3600, jog: 9000 / 3600 };
+const PAST_HOUR_COUNT = 6;
+
+// Each leg has an equal share of the distance. `turnDeg` is relative to the first leg.
+const LEGS_BY_ROUTE_TYPE = {
+  loop: [
+    { turnDeg: 0, streetName: 'First Street' },
+    { turnDeg: 90, streetName: 'Second Street', turnDirection: 'right' },
+    { turnDeg: 180, streetName: 'Third Street', turnDirection: 'right' },
+    { turnDeg: 270, streetName: 'Fourth Street', turnDirection: 'right' },
+  ],
+  outAndBack: [
+    { turnDeg: 0, streetName: 'First Street' },
+    { turnDeg: 180, streetName: 'First Street', turnDirection: 'uTurn' },
+  ],
+  oneWay: [{ turnDeg: 0, streetName: 'First Street' }],
+};
+
+/** Returns the `{ lat, lon }` position at an offset in metres from `origin`. */
+export function createPosition({ northM = 0, eastM = 0, origin = START } = {}) {
+  const ruler = new CheapRuler(origin.lat, 'meters');
+  const [lon, lat] = ruler.offset([origin.lon, origin.lat], eastM, northM);
+  return { lat, lon };
+}
+
+function createPolyline({ start, bearingDeg, routeType, distanceM }) {
+  const ruler = new CheapRuler(start.lat, 'meters');
+  const legs = LEGS_BY_ROUTE_TYPE[routeType];
+  const points = [[start.lon, start.lat]];
+  for (const { turnDeg } of legs) {
+    points.push(ruler.destination(points.at(-1), distanceM / legs.length, bearingDeg + turnDeg));
+  }
+  if (routeType !== 'oneWay') points[legs.length] = points[0];
+  return points.map(([lon, lat]) => [lat, lon]);
+}
+
+/**
+ * Creates a route of a `getRoutes` reply, which has no `fetchedAt`. Its polyline is `distanceM`
+ * long and leaves `start` at `bearingDeg`: a clockwise square for a loop, otherwise a line.
+ * Every other key of the argument overrides or adds a field.
+ */
+export function createRoute({ start = START, bearingDeg = 0, ...overrides } = {}) {
+  const { mode = 'walk', routeType = 'loop', distanceM = 3000 } = overrides;
+  const legs = LEGS_BY_ROUTE_TYPE[routeType].map(({ turnDeg, ...leg }, pointIndex) => ({
+    ...leg,
+    pointIndex,
+  }));
+  return {
+    id: [mode, routeType, distanceM, bearingDeg, start.lat, start.lon].join(':'),
+    name: null,
+    mode,
+    routeType,
+    polyline: createPolyline({ start, bearingDeg, routeType, distanceM }),
+    distanceM,
+    durationS: Math.round(distanceM / SPEEDS_M_PER_S[mode]),
+    greenShare: 0,
+    majorRoadShare: 0,
+    hasStairs: false,
+    turnCues: legs.slice(1),
+    streets: legs.map(({ pointIndex, streetName }) => ({
+      pointIndex,
+      name: streetName,
+      wayType: 'street',
+    })),
+    ...overrides,
+  };
+}
+
+/**
+ * Creates a `getAqiGrid` reply of `sideCount` × `sideCount` samples within `radiusM` of `center`,
+ * for the 6 hours before the UTC hour of `nowMs`, that hour and `hours` more.
+ * `getAqi({ lat, lon, northM, eastM, timeMs })` returns a sample's value or null; `northM` and
+ * `eastM` are offsets from `center`. With `observedAt` (ISO) the current hour is `observed`.
+ */
+export function createAqiGrid({
+  center = START,
+  radiusM = 2400,
+  sideCount = 25,
+  hours = 48,
+  nowMs = Date.now(),
+  observedAt = null,
+  getAqi = () => 40,
+  ...overrides
+} = {}) {
+  const stepM = (2 * radiusM) / (sideCount - 1);
+  const offsetsM = range(sideCount).map((index) => index * stepM - radiusM);
+  const samples = offsetsM.flatMap((northM) =>
+    offsetsM.map((eastM) => ({
+      northM,
+      eastM,
+      ...createPosition({ northM, eastM, origin: center }),
+    })),
+  );
+  const hourlyGrids = range(-PAST_HOUR_COUNT, hours + 1).map((hourOffset) => {
+    const timeMs = (Math.floor(nowMs / HOUR_MS) + hourOffset) * HOUR_MS;
+    const isObserved = hourOffset === 0 && observedAt !== null;
+    return {
+      time: new Date(timeMs).toISOString(),
+      source: isObserved ? 'observed' : 'forecast',
+      observedAt: isObserved ? observedAt : null,
+      dominantPollutant: 'pm25',
+      aqiValues: samples.map(({ lat, lon, northM, eastM }) =>
+        getAqi({ lat, lon, northM, eastM, timeMs }),
+      ),
+    };
+  });
+  return {
+    fetchedAt: new Date(nowMs).toISOString(),
+    attribution: 'Test air data',
+    originLat: samples[0].lat,
+    originLon: samples[0].lon,
+    latStepDeg: samples[sideCount].lat - samples[0].lat,
+    lonStepDeg: samples[1].lon - samples[0].lon,
+    rowCount: sideCount,
+    columnCount: sideCount,
+    hourlyGrids,
+    ...overrides,
+  };
+}
