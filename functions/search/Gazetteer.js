@@ -92,7 +92,7 @@ export class Gazetteer {
   }
 
   #getString(tableName, rowIndex) {
-    return String.fromCharCode(...this.#getRows(tableName, rowIndex));
+    return String.fromCharCode.apply(null, this.#getRows(tableName, rowIndex));
   }
 
   /** Compares a stored token with `text` by UTF-16 code unit, without creating a string. */

@@ -18,36 +18,41 @@ function resolveTerm(gazetteer, { text, kind, alternatives }) {
   };
 }
 
-/** Returns, for each row of a table, the mask whose bit `i` is set if `terms[i]` occurs in it. */
-function createTermMasks(gazetteer, tableName, terms) {
+/**
+ * Returns the `rowIndices` of a table that contain any term, and `masks`, where bit `i` of
+ * `masks[rowIndex]` is set if that row contains `terms[i]`.
+ */
+function findRows(gazetteer, tableName, terms) {
   const masks = new Uint16Array(gazetteer.getRowCount(tableName));
+  const rowIndices = [];
   terms.forEach(({ prefixRange, tokenIndices }, termIndex) => {
     const ranges = [prefixRange, ...tokenIndices.map((start) => ({ start, end: start + 1 }))];
     for (const range of ranges) {
-      const rowIndices = gazetteer.getPostings(tableName, range);
-      for (let offset = 0; offset < rowIndices.length; offset++) {
-        masks[rowIndices[offset]] |= 1 << termIndex;
+      const postings = gazetteer.getPostings(tableName, range);
+      for (let offset = 0; offset < postings.length; offset++) {
+        const rowIndex = postings[offset];
+        if (masks[rowIndex] === 0) rowIndices.push(rowIndex);
+        masks[rowIndex] |= 1 << termIndex;
       }
     }
   });
-  return masks;
+  return { rowIndices, masks };
 }
 
 /** Adds the matches in `gazetteer` to the min-heap `queue`, keeping the best MAX_MATCH_COUNT. */
 function collectMatches(gazetteer, queryTerms, queue) {
   const { placeContextIndices, placeImportances, variantPlaceIndices } = gazetteer.arrays;
   const terms = queryTerms.map((term) => resolveTerm(gazetteer, term));
-  const nameMasks = createTermMasks(gazetteer, 'variant', terms);
-  const contextMasks = createTermMasks(gazetteer, 'context', terms);
+  const variants = findRows(gazetteer, 'variant', terms);
+  const contexts = findRows(gazetteer, 'context', terms);
   const requiredMask = terms.reduce(
     (mask, { kind }, termIndex) => (kind === 'word' ? mask | (1 << termIndex) : mask),
     0,
   );
 
-  for (let variantIndex = 0; variantIndex < nameMasks.length; variantIndex++) {
-    if (nameMasks[variantIndex] === 0) continue;
+  for (const variantIndex of variants.rowIndices) {
     const placeIndex = variantPlaceIndices[variantIndex];
-    const termMask = nameMasks[variantIndex] | contextMasks[placeContextIndices[placeIndex]];
+    const termMask = variants.masks[variantIndex] | contexts.masks[placeContextIndices[placeIndex]];
     if ((termMask & requiredMask) !== requiredMask) continue;
 
     const minScore = queue.length < MAX_MATCH_COUNT ? -Infinity : queue.peekValue();

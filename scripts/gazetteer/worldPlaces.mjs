@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 
-import { greatest, rollup, sort } from 'd3-array';
+import { greatest, rollup } from 'd3-array';
 import once from 'lodash/once.js';
 
 import { getAdministrativeArea, getNameKey } from './administrativeAreas.mjs';
@@ -126,8 +126,7 @@ export function listWorldPlaces() {
   const findMetropolises = createPointIndex(
     loadCities().filter((city) => !city.isSection && city.population >= MIN_METROPOLIS_POPULATION),
   );
-  // With the largest first, a search can skip most smaller cities without scoring them.
-  return sort(loadCities(), ({ population }) => -population).map((city) => {
+  return loadCities().map((city) => {
     const metropolises = findMetropolises(city, MAX_METROPOLIS_RADIUS_M)
       .filter(({ point, distanceM }) => distanceM <= getUrbanRadiusM(point))
       .map(({ point }) => point)
