@@ -92,6 +92,8 @@ export async function startEmulators(addCleanup, options) {
       env: {
         AQI_OBSERVATIONS_BASE_URL: aqiSource.observationsBaseUrl,
         AQI_ATTRIBUTION: aqiSource.attribution,
+        // By default, discovery starts a server that outlives a Ctrl-C during startup.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: projectDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: String(DISCOVERY_TIMEOUT_S),
         ...env,
       },
