@@ -2,16 +2,14 @@ import { getCoveredLength, measurePath } from './paths.js';
 
 export const MAX_ROUTE_COUNT = 4;
 
-/** Cost of walking a metre a second time. */
-const RETRACE_COST_PER_M = 6;
 const MAX_OVERLAP_SHARE = 0.55;
 /** Each candidate counts as this fraction of a use, which steers later searches elsewhere. */
-const CANDIDATE_USAGE_WEIGHT = 0.08;
+const CANDIDATE_USAGE_WEIGHT = 0.1;
 
 // The value of a selection, in units of score. One more loop outweighs any number of out-and-backs,
 // and one more route outweighs any difference in score.
 const ROUTE_VALUES = { loop: 10_000, oneWay: 10_000, outAndBack: 1000 };
-const GREENEST_ROUTE_VALUE = 2;
+const GREENEST_ROUTE_VALUE = 4;
 const QUIETEST_ROUTE_VALUE = 2;
 
 /**
@@ -31,12 +29,12 @@ const QUIETEST_ROUTE_VALUE = 2;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM } = measurePath(context, path);
+  const { lengthM, cost, retracedM, repeatCost } = measurePath(context, path);
   return {
     routeType,
     path,
     lengthM,
-    score: (cost + retracedM * RETRACE_COST_PER_M) / lengthM + getPenalty(lengthM),
+    score: (cost + repeatCost) / lengthM + getPenalty(lengthM),
     retraceShare: retracedM / lengthM,
     greenShare: getCoveredLength(graph, path, graph.edgeGreenShares) / lengthM,
     majorRoadShare: getCoveredLength(graph, path, graph.edgeMajorRoadShares) / lengthM,
@@ -57,59 +55,64 @@ function getSelectionValue(selection) {
   return value + GREENEST_ROUTE_VALUE * maxGreenShare - QUIETEST_ROUTE_VALUE * minMajorRoadShare;
 }
 
-/** The candidates found for one request, and which of them are too alike to offer together. */
+/** The candidates found for one request, and the best choice of routes among them. */
 export class CandidateSet {
   #context;
-  /** `{ candidate, similarCandidates }`, where the similar ones were added earlier. */
-  #entries = [];
+  /** Maps each candidate to the earlier ones that are distinct enough to be offered with it. */
+  #distinctCandidates = new Map();
+  #selectionValue = -Infinity;
+  /** @type {Candidate[]} The most valuable set of mutually distinct candidates, best first. */
+  selection = [];
 
   constructor(context) {
     this.#context = context;
+  }
+
+  get size() {
+    return this.#distinctCandidates.size;
+  }
+
+  isComplete() {
+    return this.selection.length === MAX_ROUTE_COUNT;
   }
 
   /** @param {Candidate} candidate */
   add(candidate) {
     const { graph, scratchUsage } = this.#context;
     scratchUsage.clear();
-    scratchUsage.addArcs(candidate.path.arcs);
-    const isSimilar = ({ path, lengthM }) =>
-      getCoveredLength(graph, path, scratchUsage.shares) >
-      MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM);
-    const similarCandidates = this.#entries.map((entry) => entry.candidate).filter(isSimilar);
-    this.#entries.push({ candidate, similarCandidates });
+    for (const arc of candidate.path.arcs) scratchUsage.addArc(arc, 1);
+    const distinctCandidates = [...this.#distinctCandidates.keys()].filter(
+      ({ path, lengthM }) =>
+        getCoveredLength(graph, path, scratchUsage.shares) <=
+        MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM),
+    );
+    this.#distinctCandidates.set(candidate, distinctCandidates);
+    this.#evaluateSelections([candidate], distinctCandidates);
+  }
+
+  /** Evaluates `selection` and each way of extending it with mutually distinct `options`. */
+  #evaluateSelections(selection, options) {
+    const value = getSelectionValue(selection);
+    if (value > this.#selectionValue) {
+      this.#selectionValue = value;
+      this.selection = selection.toSorted((a, b) => getRouteValue(b) - getRouteValue(a));
+    }
+    if (selection.length === MAX_ROUTE_COUNT) return;
+    for (const option of options) {
+      const nextOptions = this.#distinctCandidates
+        .get(option)
+        .filter((next) => options.includes(next));
+      this.#evaluateSelections([...selection, option], nextOptions);
+    }
   }
 
   /** Resets the context's `searchUsage` to a light use of every candidate, and returns it. */
   resetSearchUsage() {
     const { searchUsage } = this.#context;
     searchUsage.clear();
-    for (const { candidate } of this.#entries) {
-      searchUsage.addArcs(candidate.path.arcs, CANDIDATE_USAGE_WEIGHT);
+    for (const { path } of this.#distinctCandidates.keys()) {
+      for (const arc of path.arcs) searchUsage.addArc(arc, CANDIDATE_USAGE_WEIGHT);
     }
     return searchUsage;
-  }
-
-  /** @returns {Candidate[]} The most valuable set of mutually distinct candidates, best first. */
-  selectRoutes() {
-    let best = [];
-    const extendSelection = (selection, firstIndex) => {
-      if (getSelectionValue(selection) > getSelectionValue(best)) best = selection;
-      if (selection.length === MAX_ROUTE_COUNT) return;
-      for (let index = firstIndex; index < this.#entries.length; index++) {
-        const { candidate, similarCandidates } = this.#entries[index];
-        if (similarCandidates.some((similar) => selection.includes(similar))) continue;
-        extendSelection([...selection, candidate], index + 1);
-      }
-    };
-    extendSelection([], 0);
-    return best.sort((a, b) => getRouteValue(b) - getRouteValue(a));
-  }
-
-  isEmpty() {
-    return this.#entries.length === 0;
-  }
-
-  isComplete() {
-    return this.selectRoutes().length === MAX_ROUTE_COUNT;
   }
 }

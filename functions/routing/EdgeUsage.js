@@ -1,3 +1,4 @@
+import { CROSSING_COST, RETRACE_COST_PER_M } from './costModel.js';
 import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
 /**
@@ -7,20 +8,31 @@ import { FULL_SHARE, getEdge } from './StreetGraph.js';
 export class EdgeUsage {
   #graph;
   #usedEdges = [];
+  #visitedNodes = [];
+  #isNodeVisited;
 
   constructor(graph) {
     this.#graph = graph;
+    this.#isNodeVisited = new Uint8Array(graph.nodeCount);
     /** By edge, from 0 to FULL_SHARE. */
     this.shares = new Uint8Array(graph.edgeCount);
   }
 
   clear() {
-    for (const edge of this.#usedEdges) this.shares[edge] = 0;
-    this.#usedEdges = [];
+    while (this.#usedEdges.length > 0) this.shares[this.#usedEdges.pop()] = 0;
+    while (this.#visitedNodes.length > 0) this.#isNodeVisited[this.#visitedNodes.pop()] = 0;
   }
 
-  /** Adds one use of `arc`; a `weight` below 1 counts it as that fraction of a use. */
-  addArc(arc, weight = 1) {
+  /** Records an arc of the route that is being built. */
+  addOwnArc(arc) {
+    const node = this.#graph.arcHeadNodes[arc];
+    this.#isNodeVisited[node] = 1;
+    this.#visitedNodes.push(node);
+    this.addArc(arc, 1);
+  }
+
+  /** Adds the fraction `weight` of one use of `arc`. Crossing it stays free. */
+  addArc(arc, weight) {
     const { edgeParallelOffsets, parallelEdges, parallelShares } = this.#graph;
     const edge = getEdge(arc);
     this.#addShare(edge, FULL_SHARE * weight);
@@ -29,12 +41,15 @@ export class EdgeUsage {
     }
   }
 
-  addArcs(arcs, weight = 1) {
-    for (const arc of arcs) this.addArc(arc, weight);
-  }
-
   #addShare(edge, share) {
     if (this.shares[edge] === 0) this.#usedEdges.push(edge);
     this.shares[edge] = Math.min(this.shares[edge] + share, FULL_SHARE);
+  }
+
+  /** The extra cost of walking `lengthM` of `arc`, for retracing or for meeting the route again. */
+  getCost(arc, lengthM) {
+    const share = this.shares[getEdge(arc)];
+    const isCrossing = this.#isNodeVisited[this.#graph.arcHeadNodes[arc]] && share < FULL_SHARE;
+    return lengthM * share * (RETRACE_COST_PER_M / FULL_SHARE) + (isCrossing ? CROSSING_COST : 0);
   }
 }

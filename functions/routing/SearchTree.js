@@ -1,30 +1,29 @@
 import FlatQueue from 'flatqueue';
 import { getArcCost, getTurnCost } from './costModel.js';
-import { FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
+import { reverseArc } from './StreetGraph.js';
 
 export const NO_NODE = -1;
-
-/** Extra cost of a metre of fully used edge. */
-const USAGE_COST_PER_M = 7;
-
-const getUsageCost = (graph, usage, edge) =>
-  graph.edgeLengthsM[edge] * usage.shares[edge] * (USAGE_COST_PER_M / FULL_SHARE);
 
 /** A cheapest-path tree. Its arrays are indexed by node and reused from one search to the next. */
 export class SearchTree {
   #graph;
-  #queue = new FlatQueue();
+  #queue;
   #settledNodes;
-  #usageCosts;
   // A node is settled if its mark is #settledMark and queued if it is one less. Raising
   // #settledMark therefore resets every node without touching the array.
   #marks;
   #settledMark = 0;
+  #pathSums;
+  #pathSumMarks;
+  #pathSumMark = 0;
 
   constructor(graph) {
     this.#graph = graph;
+    // Each arc is queued at most once, and a source's arc once more.
+    this.#queue = new FlatQueue(graph.outgoingArcs.length + 2, Float32Array, Int32Array);
     this.#settledNodes = new Int32Array(graph.nodeCount);
-    this.#usageCosts = new Float32Array(graph.nodeCount);
+    this.#pathSums = new Float32Array(graph.nodeCount);
+    this.#pathSumMarks = new Int32Array(graph.nodeCount);
     this.#marks = new Int32Array(graph.nodeCount);
     this.costs = new Float32Array(graph.nodeCount);
     this.lengthsM = new Float32Array(graph.nodeCount);
@@ -44,10 +43,11 @@ export class SearchTree {
    * @param {number} options.maxLengthM A node at or beyond this length is settled but not expanded.
    * @param {SearchTree} [options.goalTree] Restricts the search to the nodes from which that tree's
    *   root is within `maxLengthM` in all, and orders it by the cost of the whole way there.
+   * @param {number} [options.goalClearanceM] Nodes nearer than this to that root are not expanded.
    * @param {(node: number) => boolean} [options.visitNode] Called for each settled node; true
    *   ends the search.
    */
-  search({ sources, costModel, usage, maxLengthM, goalTree, visitNode }) {
+  search({ sources, costModel, usage, maxLengthM, goalTree, goalClearanceM = 0, visitNode }) {
     const graph = this.#graph;
     const { nodeArcOffsets, outgoingArcs, arcHeadNodes, arcHeadings, arcFlags } = graph;
     const { excludedArcFlags, turnCostFactor } = costModel;
@@ -66,6 +66,7 @@ export class SearchTree {
       this.#settledNodes[settledCount++] = node;
       if (visitNode?.(node)) break;
       if (lengthsM[node] >= maxLengthM) continue;
+      if (goalTree && goalTree.lengthsM[node] < goalClearanceM) continue;
 
       const backwardArc = reverseArc(parentArcs[node]);
       const heading = graph.getArrivalHeading(parentArcs[node]);
@@ -74,12 +75,13 @@ export class SearchTree {
         const head = arcHeadNodes[arc];
         if (this.hasNode(head) || arc === backwardArc || arcFlags[arc] & excludedArcFlags) continue;
 
-        const lengthM = lengthsM[node] + graph.getArcLength(arc);
+        const arcLengthM = graph.getArcLength(arc);
+        const lengthM = lengthsM[node] + arcLengthM;
         if (goalTree && !goalTree.isWithinLength(head, maxLengthM - lengthM)) continue;
         const cost =
           costs[node] +
           getArcCost(graph, costModel, arc) +
-          getUsageCost(graph, usage, getEdge(arc)) +
+          usage.getCost(arc, arcLengthM) +
           getTurnCost(heading, arcHeadings[arc]) * turnCostFactor;
         this.#relaxArc(node, arc, lengthM, cost, goalTree ? goalTree.costs[head] : 0);
       }
@@ -116,18 +118,29 @@ export class SearchTree {
     return arcs.reverse();
   }
 
-  /** Returns, by node, what `usage` adds to the cost of its path. Valid until the next call. */
-  getUsageCosts(usage) {
-    const { nodes, parentNodes, parentArcs } = this;
-    const usageCosts = this.#usageCosts;
-    for (let i = 0; i < nodes.length; i++) {
-      const node = nodes[i];
-      const parent = parentNodes[node];
-      usageCosts[node] =
-        parent === NO_NODE
-          ? 0
-          : usageCosts[parent] + getUsageCost(this.#graph, usage, getEdge(parentArcs[node]));
-    }
-    return usageCosts;
+  /**
+   * Returns `getPathSum(node)`: the sum of `getArcValue(arc, arcLengthM)` over the path from a
+   * source to a settled node. It memoizes, and is valid until the next call of this method.
+   */
+  createPathSumGetter(getArcValue) {
+    const { parentNodes, parentArcs } = this;
+    const graph = this.#graph;
+    const sums = this.#pathSums;
+    const marks = this.#pathSumMarks;
+    const mark = ++this.#pathSumMark;
+    return function getPathSum(node) {
+      if (parentNodes[node] === NO_NODE) return 0;
+      if (marks[node] !== mark) {
+        const arc = parentArcs[node];
+        sums[node] = getPathSum(parentNodes[node]) + getArcValue(arc, graph.getArcLength(arc));
+        marks[node] = mark;
+      }
+      return sums[node];
+    };
+  }
+
+  /** Returns the path-sum getter of the cost that `usage` adds. */
+  createUsageCostGetter(usage) {
+    return this.createPathSumGetter((arc, arcLengthM) => usage.getCost(arc, arcLengthM));
   }
 }

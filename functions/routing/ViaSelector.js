@@ -1,9 +1,13 @@
 import { findMinimum } from './findMinimum.js';
 import { NO_NODE } from './SearchTree.js';
+import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
 // Penalties, in cost per metre of the path to a via node.
 const DETOUR_PENALTY = 1;
 const PREVIOUS_VIA_PENALTY = 1.5;
+const GREEN_BONUS_PER_M = 2;
+/** Greenery at a via node is assumed to go on for this share of the path to it. */
+const GREEN_AHEAD_SHARE = 0.4;
 /** The tree must go on this far beyond a via node, as a share of its path: no cul-de-sacs. */
 const MIN_CONTINUATION_SHARE = 0.08;
 
@@ -40,28 +44,45 @@ export class ViaSelector {
     return [...vias];
   }
 
-  /**
-   * Returns a node about `preferredLengthM` along the tree, or as far as the tree allows, whose
-   * path is cheap, direct, little used and leads away from the previous via nodes. Returns
-   * undefined if every such node has been chosen.
-   */
-  chooseVia(preferredLengthM, usage) {
-    const { costs, lengthsM, nodes } = this.#tree;
+  #listVias(preferredLengthM) {
     const lengthM = Math.min(preferredLengthM, this.#maxViaLengthM);
     if (!this.#viasByLength.has(lengthM)) this.#viasByLength.set(lengthM, this.#findVias(lengthM));
-    const usageCosts = this.#tree.getUsageCosts(usage);
+    return this.#viasByLength.get(lengthM);
+  }
 
-    const via = findMinimum(this.#viasByLength.get(lengthM), (node) => {
+  #chooseBestVia(lengthM, getExtraCost) {
+    const { costs, lengthsM, nodes } = this.#tree;
+    const via = findMinimum(this.#listVias(lengthM), (node) => {
       const directness = this.#graph.getNodeDistance(nodes[0], node) / lengthsM[node];
-      let score = (costs[node] + usageCosts[node]) / lengthsM[node] - DETOUR_PENALTY * directness;
+      let score = (costs[node] + getExtraCost(node)) / lengthsM[node] - DETOUR_PENALTY * directness;
       for (const previousVia of this.#previousVias) {
         if (previousVia === node) return Infinity;
-        const closeness = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthM;
+        const closeness = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
         score += PREVIOUS_VIA_PENALTY * Math.max(closeness, 0);
       }
       return score;
     });
     if (via !== undefined) this.#previousVias.push(via);
     return via;
+  }
+
+  /**
+   * Returns a node about `lengthM` along the tree, or as far as the tree allows, whose path is
+   * cheap, direct, little used and leads away from the previous via nodes. Returns undefined if
+   * every such node has been chosen.
+   */
+  chooseVia(lengthM, usage) {
+    return this.#chooseBestVia(lengthM, this.#tree.createUsageCostGetter(usage));
+  }
+
+  /** Like `chooseVia`, but for a path that runs through greenery and ends in it. */
+  chooseGreenVia(lengthM) {
+    const getGreenLength = (arc, arcLengthM) =>
+      (arcLengthM * this.#graph.edgeGreenShares[getEdge(arc)]) / FULL_SHARE;
+    const getPathGreenLength = this.#tree.createPathSumGetter(getGreenLength);
+    return this.#chooseBestVia(lengthM, (node) => {
+      const aheadM = getGreenLength(this.#tree.parentArcs[node], GREEN_AHEAD_SHARE * lengthM);
+      return -GREEN_BONUS_PER_M * (getPathGreenLength(node) + aheadM);
+    });
   }
 }

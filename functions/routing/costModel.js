@@ -1,8 +1,14 @@
-import { ArcFlag, getEdge, HEADING_COUNT } from './StreetGraph.js';
+import { ArcFlag, FULL_SHARE, getEdge, HEADING_COUNT } from './StreetGraph.js';
 
 // A cost of 1 is one metre of park path far from traffic. A quiet street costs about 1.5 a metre.
 
+/** Extra cost of walking a metre a second time. */
+export const RETRACE_COST_PER_M = 9;
+/** Extra cost of coming back to a junction, as in a figure of eight or a lap of one block. */
+export const CROSSING_COST = 800;
+
 const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
+const GREEN_ROUTE_COST_FACTOR = 2.5;
 const RIGHT_ANGLE_TURN_COST = 70;
 const MAX_FREE_TURN_DEG = 30;
 
@@ -25,6 +31,7 @@ export const getTurnCost = (fromHeading, toHeading) =>
  * @typedef {object} CostModel What a search minimises and which arcs it may use.
  * @property {Float32Array} edgeCosts
  * @property {number} stepsCostFactor
+ * @property {number} nonGreenCostFactor Applies to the part of an edge that is not green.
  * @property {number} turnCostFactor
  * @property {number} excludedArcFlags
  */
@@ -34,6 +41,7 @@ export function createComfortModel(graph, { mode, avoidStairs }) {
   return {
     edgeCosts: graph.edgeCosts,
     stepsCostFactor: STEPS_COST_FACTORS[mode],
+    nonGreenCostFactor: 1,
     turnCostFactor: 1,
     excludedArcFlags: avoidStairs ? ArcFlag.STEPS : 0,
   };
@@ -41,7 +49,13 @@ export function createComfortModel(graph, { mode, avoidStairs }) {
 
 /** @returns {CostModel} Minimises length over the arcs that the given model may use. */
 export function createLengthModel(graph, { excludedArcFlags }) {
-  return { edgeCosts: graph.edgeLengthsM, stepsCostFactor: 1, turnCostFactor: 0, excludedArcFlags };
+  return {
+    edgeCosts: graph.edgeLengthsM,
+    stepsCostFactor: 1,
+    nonGreenCostFactor: 1,
+    turnCostFactor: 0,
+    excludedArcFlags,
+  };
 }
 
 /** @returns {CostModel} */
@@ -49,6 +63,15 @@ export function excludeDeadEnds(costModel) {
   return { ...costModel, excludedArcFlags: costModel.excludedArcFlags | ArcFlag.DEAD_END };
 }
 
-export function getArcCost(graph, { edgeCosts, stepsCostFactor }, arc) {
-  return edgeCosts[getEdge(arc)] * (graph.arcFlags[arc] & ArcFlag.STEPS ? stepsCostFactor : 1);
+/** @returns {CostModel} */
+export function preferGreenery(costModel) {
+  return { ...costModel, nonGreenCostFactor: GREEN_ROUTE_COST_FACTOR };
+}
+
+export function getArcCost(graph, { edgeCosts, stepsCostFactor, nonGreenCostFactor }, arc) {
+  const edge = getEdge(arc);
+  const cost = edgeCosts[edge] * (graph.arcFlags[arc] & ArcFlag.STEPS ? stepsCostFactor : 1);
+  if (nonGreenCostFactor === 1) return cost;
+  const greenShare = graph.edgeGreenShares[edge] / FULL_SHARE;
+  return cost * (greenShare + (1 - greenShare) * nonGreenCostFactor);
 }

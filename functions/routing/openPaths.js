@@ -21,7 +21,7 @@ const NAMED_END_BONUS = 0.3;
 function searchToLength({ graph, costModel, legTree, searchUsage }, snap, lengthM) {
   let prefix = { arcs: [], sources: createSnapSources(graph, costModel, snap) };
   for (let legCount = 1; ; legCount++) {
-    searchUsage.addArcs(prefix.arcs);
+    for (const arc of prefix.arcs) searchUsage.addOwnArc(arc);
     legTree.search({ sources: prefix.sources, costModel, usage: searchUsage, maxLengthM: lengthM });
     const farthestNode = findMinimum(legTree.nodes, (node) => -legTree.lengthsM[node]);
     const result = { prefix, reachedLengthM: Math.min(legTree.lengthsM[farthestNode], lengthM) };
@@ -64,16 +64,16 @@ export function addOpenPaths(context, { snap, lengthM, routeType }, candidates) 
     // that avoids the others.
     if (candidateCount === 1 || candidateCount > MIN_CANDIDATE_COUNT) {
       search = searchToLength(context, snap, lengthM);
-      const minLengthM = candidates.isEmpty() ? MIN_LENGTH_SHARE * lengthM : lengthM;
+      const minLengthM = candidates.size === 0 ? MIN_LENGTH_SHARE * lengthM : lengthM;
       if (search.reachedLengthM < minLengthM) return;
       endNodes = legTree.nodes.filter((node) => legTree.lengthsM[node] >= search.reachedLengthM);
     }
 
-    const usageCosts = legTree.getUsageCosts(usage);
+    const getUsageCost = legTree.createUsageCostGetter(usage);
     const endNode = findMinimum(
       endNodes,
       (node) =>
-        (legTree.costs[node] + usageCosts[node]) / legTree.lengthsM[node] -
+        (legTree.costs[node] + getUsageCost(node)) / legTree.lengthsM[node] -
         getEndBonus(context, snap, node),
     );
     const arcs = search.prefix.arcs.concat(legTree.getArcs(endNode));

@@ -33,12 +33,16 @@ export function getCoveredLength(graph, path, edgeShares) {
   return sum / FULL_SHARE;
 }
 
-/** Returns the path's length, its cost with turns, and the metres that repeat an earlier part. */
+/**
+ * Returns the path's length and cost, the metres that repeat an earlier part, and the extra cost of
+ * those metres and of crossing itself.
+ */
 export function measurePath({ graph, costModel, scratchUsage }, path) {
   const { arcs } = path;
   let lengthM = 0;
   let cost = 0;
   let retracedM = 0;
+  let repeatCost = 0;
   scratchUsage.clear();
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i];
@@ -52,9 +56,10 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     const completesFirstArc = i === arcs.length - 1 && arc === arcs[0];
     if (completesFirstArc) continue;
     retracedM += (arcLengthM * scratchUsage.shares[getEdge(arc)]) / FULL_SHARE;
-    scratchUsage.addArc(arc);
+    repeatCost += scratchUsage.getCost(arc, arcLengthM);
+    scratchUsage.addOwnArc(arc);
   }
-  return { lengthM, cost, retracedM };
+  return { lengthM, cost, retracedM, repeatCost };
 }
 
 /** Area that a closed path encloses, as a share of the area of a circle of the same length. */

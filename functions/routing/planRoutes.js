@@ -22,7 +22,7 @@ function planToDestination(context, request) {
   );
   const candidates = new CandidateSet(context);
   if (nearestPair) addAlternatives(context, nearestPair, candidates);
-  return candidates.selectRoutes();
+  return candidates.selection;
 }
 
 function planFromSnap(context, { loop, targetM }, snap) {
@@ -35,7 +35,7 @@ function planFromSnap(context, { loop, targetM }, snap) {
   } else {
     addOpenPaths(context, { snap, lengthM: targetM, routeType: 'oneWay' }, candidates);
   }
-  return candidates.selectRoutes();
+  return candidates.selection;
 }
 
 /** Plans from the nearest component that is large enough for the target. */

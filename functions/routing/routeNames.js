@@ -1,10 +1,12 @@
 import { getTrimmedLength } from './paths.js';
 
 /** A park or a waterside describes a route better than a street of the same length. */
-const OUTDOOR_PLACE_WEIGHT = 2;
+const OUTDOOR_PLACE_WEIGHT = 3;
 const MIN_NAME_WEIGHT = 0.05;
 /** How much of a name's weight in another route is held against it. */
-const SHARED_NAME_DISCOUNT = 0.7;
+const SHARED_NAME_DISCOUNT = 0.6;
+/** Longer names lose weight in proportion, since they do not fit on a route card. */
+const MAX_FULL_WEIGHT_NAME_LENGTH = 26;
 
 /** Maps each name along a candidate to its weighted share of the length. */
 function getNameWeights(graph, { path, lengthM }) {
@@ -32,7 +34,9 @@ export function chooseRouteNames(graph, candidates) {
     weights.forEach((weight, name) => {
       if (weight < MIN_NAME_WEIGHT) return;
       const sharedWeight = Math.max(0, ...otherRoutes.map((other) => other.get(name) ?? 0));
-      options.push({ routeIndex, name, merit: weight - SHARED_NAME_DISCOUNT * sharedWeight });
+      const brevity = Math.min(MAX_FULL_WEIGHT_NAME_LENGTH / name.length, 1);
+      const merit = (weight - SHARED_NAME_DISCOUNT * sharedWeight) * brevity;
+      options.push({ routeIndex, name, merit });
     });
   });
 

@@ -2,38 +2,22 @@ import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises
 import path from 'node:path';
 import { encodeCompiledFile } from '../../functions/regions/compiledFile.js';
 import {
-  getRegionFileName,
   REGION_INDEX_FILE_NAME,
   REGION_INDEX_FORMAT,
 } from '../../functions/regions/regionFiles.js';
-import { GAZETTEER_FORMAT, WORLD_GAZETTEER_FILE_NAME } from '../../functions/search/Gazetteer.js';
-import { compileRegionGazetteer, compileWorldGazetteer } from '../gazetteer/compileGazetteer.mjs';
+import { WORLD_GAZETTEER_FILE_NAME } from '../../functions/search/Gazetteer.js';
+import { compileWorldGazetteer } from '../gazetteer/compileGazetteer.mjs';
 import { getBuildFingerprint } from './buildFingerprint.mjs';
-import { compileRegion } from './compileRegion.mjs';
-import { getRegionId, getRegionName, listExtractPaths } from './extractFiles.mjs';
-import { assertExtractSize, readExtract } from './readExtract.mjs';
+import { compileExtract } from './compileExtract.mjs';
+import { getRegionId, listExtractPaths } from './extractFiles.mjs';
+import { getExtractSizeMb } from './readExtract.mjs';
 
 const REGION_FILE_PATTERN = /\.(graph|road-proximity|coverage|gazetteer)\.bin$/;
-
-async function compileExtract(extractPath, reportProgress) {
-  const id = getRegionId(extractPath);
-  reportProgress('reading the extract');
-  const osmData = await readExtract(extractPath);
-  const compiled = compileRegion({ osmData, id, name: getRegionName(id), reportProgress });
-  if (!compiled) {
-    throw new Error(`${extractPath} contains no network of walkable ways. It may be truncated.`);
-  }
-
-  reportProgress('indexing place names');
-  const { region, files } = compiled;
-  files.set(getRegionFileName(id, GAZETTEER_FORMAT), compileRegionGazetteer({ osmData, region }));
-  return { region, files };
-}
 
 /**
  * Writes all `files` to a staging directory before renaming any into `outputDirectory`, then
  * removes the files of regions that are gone. Unrelated files stay.
- * @param {Map<string, Buffer>} files
+ * @param {Map<string, Uint8Array>} files
  */
 export async function replaceCompiledFiles(outputDirectory, files) {
   await mkdir(outputDirectory, { recursive: true });
@@ -62,7 +46,8 @@ export async function replaceCompiledFiles(outputDirectory, files) {
  */
 export async function buildRegions({ inputPath, outputDirectory, log = console.log }) {
   const extractPaths = await listExtractPaths(inputPath);
-  for (const extractPath of extractPaths) await assertExtractSize(extractPath);
+  // Refuses an empty or oversized extract before minutes are spent on the others.
+  for (const extractPath of extractPaths) await getExtractSizeMb(extractPath);
   const fingerprint = await getBuildFingerprint(extractPaths);
 
   const regions = [];

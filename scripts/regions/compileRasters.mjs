@@ -1,5 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import { pairs } from 'd3-array';
+import simplify from 'simplify-js';
 import { MAX_CELL_VALUE } from '../../functions/regions/Raster.js';
 import { MAX_SNAP_DISTANCE_M } from '../../functions/routing/snapping.js';
 import { getBoundingBox, getDistanceToSegment, getLonLat } from './planarGeometry.mjs';
@@ -8,6 +9,9 @@ const ROAD_PROXIMITY_CELL_SIZE_M = 20;
 const COVERAGE_CELL_SIZE_M = 100;
 /** A region too large for this many cells gets larger cells. */
 const MAX_CELL_COUNT = 16_000_000;
+
+/** Lines are simplified to within this share of a cell before they are drawn. */
+const SIMPLIFY_TOLERANCE_SHARE = 0.05;
 
 /** Creates a zeroed raster over `bounds`: the file `contents` and a function that draws on them. */
 function createRaster({ south, west, north, east }, minCellSizeM) {
@@ -26,7 +30,8 @@ function createRaster({ south, west, north, east }, minCellSizeM) {
 
   /** Raises each cell within `radiusM` of the line to at least `getValue(distanceM)`. */
   function drawLine(vertices, radiusM, getValue) {
-    for (const [from, to] of pairs(vertices.map(getLonLat).map(projectPosition))) {
+    const points = vertices.map(getLonLat).map(projectPosition);
+    for (const [from, to] of pairs(simplify(points, cellSizeM * SIMPLIFY_TOLERANCE_SHARE, true))) {
       const [minColumn, minRow, maxColumn, maxRow] = getBoundingBox([from, to], radiusM).map(
         (offsetM) => Math.floor(offsetM / cellSizeM),
       );
@@ -34,10 +39,11 @@ function createRaster({ south, west, north, east }, minCellSizeM) {
       const lastColumn = Math.min(maxColumn, columnCount - 1);
       for (let row = Math.max(minRow, 0); row <= lastRow; row++) {
         for (let column = Math.max(minColumn, 0); column <= lastColumn; column++) {
+          const index = row * columnCount + column;
+          if (cells[index] === MAX_CELL_VALUE) continue;
           const center = { x: (column + 0.5) * cellSizeM, y: (row + 0.5) * cellSizeM };
           const distanceM = getDistanceToSegment(center, { from, to });
           if (distanceM > radiusM) continue;
-          const index = row * columnCount + column;
           cells[index] = Math.max(cells[index], Math.round(getValue(distanceM) * MAX_CELL_VALUE));
         }
       }

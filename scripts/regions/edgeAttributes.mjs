@@ -9,7 +9,7 @@ const SAMPLE_SPACING_M = 10;
 
 // Extra cost per metre, as a multiple of the cost of the same way in a park far from traffic.
 const NON_GREEN_COST = 0.4;
-const MAJOR_ROAD_COST = 1.4;
+const MAJOR_ROAD_COST = 2.6;
 const ROAD_PROXIMITY_COST = 0.8;
 
 function getHeading(from, to) {

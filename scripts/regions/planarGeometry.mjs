@@ -26,7 +26,10 @@ export const getLonLat = ({ latE6, lonE6 }) => [
   latE6 / MICRODEGREES_PER_DEGREE,
 ];
 
-export const getDistance = (from, to) => Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+// Math.hypot is several times slower, and the build calls this hundreds of millions of times.
+const getNorm = (dx, dy) => Math.sqrt(dx * dx + dy * dy);
+
+export const getDistance = (from, to) => getNorm(to.x - from.x, to.y - from.y);
 
 export function getLineLength(points) {
   let lengthM = 0;
@@ -85,5 +88,5 @@ export function getDistanceToSegment({ x, y }, { from, to }) {
   const dy = to.y - from.y;
   const projection = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
   const fraction = Math.min(Math.max(projection, 0), 1);
-  return Math.sqrt((from.x + dx * fraction - x) ** 2 + (from.y + dy * fraction - y) ** 2);
+  return getNorm(from.x + dx * fraction - x, from.y + dy * fraction - y);
 }

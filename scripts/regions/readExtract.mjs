@@ -5,10 +5,10 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { createOsmData } from './osmData.mjs';
 
 const BYTES_PER_MB = 1_000_000;
-export const MAX_EXTRACT_MB = 100;
+const MAX_EXTRACT_MB = 100;
 
-/** Throws unless `extractPath` is a non-empty file of at most MAX_EXTRACT_MB. */
-export async function assertExtractSize(extractPath) {
+/** Returns the file's size in MB. Throws if it is missing, empty or above MAX_EXTRACT_MB. */
+export async function getExtractSizeMb(extractPath) {
   const { size } = await stat(extractPath).catch((cause) => {
     throw new Error(`${extractPath} cannot be read (${cause.code}).`, { cause });
   });
@@ -19,6 +19,7 @@ export async function assertExtractSize(extractPath) {
         `${MAX_EXTRACT_MB} MB. Use an extract of a smaller area.`,
     );
   }
+  return size / BYTES_PER_MB;
 }
 
 /**
@@ -27,7 +28,7 @@ export async function assertExtractSize(extractPath) {
  * @returns {Promise<import('./osmData.mjs').OsmData>}
  */
 export async function readExtract(extractPath) {
-  await assertExtractSize(extractPath);
+  await getExtractSizeMb(extractPath);
   // OSMTransform throws synchronously from write(). `pipeline` catches that only when its source is
   // an iterator; with a stream as the source it would be an uncaught exception.
   const chunks = createReadStream(extractPath).iterator();
