@@ -57,6 +57,10 @@ export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
       return entitlement;
     },
 
+    /** Takes `{ tier, expiresAt }`. */
+    setEntitlement(value) {
+      entitlement = value;
+    },
     setTier(tier) {
       entitlement = tier === 'plus' ? createPlusEntitlement('monthly') : STARTER_ENTITLEMENT;
     },
@@ -68,6 +72,7 @@ export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
     setNextOutcome(outcome) {
       nextOutcome = outcome;
     },
+    getNextOutcome: () => nextOutcome,
     /** While false, every call rejects. */
     setIsReachable(value) {
       isReachable = value;

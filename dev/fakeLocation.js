@@ -1,7 +1,7 @@
 import { assertGranted, createFakePermission } from './fakePermission';
 
 const POCITOS_POSITION = { lat: -34.9106, lon: -56.1504 };
-const UNKNOWN_SAMPLE_FIELDS = {
+export const UNKNOWN_SAMPLE_FIELDS = {
   accuracyM: null,
   altitudeM: null,
   altitudeAccuracyM: null,

@@ -21,10 +21,15 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* A modal that opens from the keyboard focuses its backdrop. */
+      [aria-hidden='true']:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>
     <div id="root"></div>
+    <div id="dev-menu"></div>
     <script src="/dev/preview.bundle?platform=web&dev=true"></script>
   </body>
 </html>
