@@ -10,7 +10,7 @@ import { usePlanActions } from '../../hooks/usePlanActions';
 import { useStyles } from '../../hooks/useTheme';
 import { formatAdvice } from '../../locales/adviceText';
 import { joinLabel } from '../../locales/formatter';
-import { selectSharedWindow } from '../../store/settings/windowsSlice';
+import { selectWindows } from '../../store/settings/selectors';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
@@ -23,7 +23,7 @@ export function AdviceLine({ view }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { changeStartTime } = usePlanActions();
-  const hasWindow = useSelector(selectSharedWindow) !== null;
+  const hasWindow = useSelector(selectWindows).length > 0;
   const advice = getHourAdvice(view.visibleHours);
   const { title, detail } = formatAdvice(advice, { formatter, nowMs: view.nowMs });
 
