@@ -3,12 +3,14 @@ import { getCoveredLength, measurePath } from './paths.js';
 export const MAX_ROUTE_COUNT = 4;
 
 const MAX_OVERLAP_SHARE = 0.55;
+const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
 /** Each candidate counts as this fraction of a use, which steers later searches elsewhere. */
 const CANDIDATE_USAGE_WEIGHT = 0.1;
 
-// The value of a selection, in units of score. One more loop outweighs any number of out-and-backs,
-// and one more route outweighs any difference in score.
-const ROUTE_VALUES = { loop: 10_000, oneWay: 10_000, outAndBack: 1000 };
+// The value of a selection, in units of score. The scales are far enough apart that any ordinary
+// route outweighs four last resorts, a loop four out-and-backs, and a route any difference in score.
+const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
+const LAST_RESORT_VALUE_FACTOR = 0.01;
 const GREENEST_ROUTE_VALUE = 4;
 const QUIETEST_ROUTE_VALUE = 2;
 
@@ -18,6 +20,7 @@ const QUIETEST_ROUTE_VALUE = 2;
  * @property {import('./paths.js').Path} path For an out-and-back, the outward half.
  * @property {number} lengthM Of `path`.
  * @property {number} score Cost per metre plus penalties; lower is better.
+ * @property {boolean} isLastResort Offered only where there is no other route.
  * @property {number} retraceShare
  * @property {number} greenShare
  * @property {number} majorRoadShare
@@ -29,19 +32,21 @@ const QUIETEST_ROUTE_VALUE = 2;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM, repeatCost } = measurePath(context, path);
+  const { lengthM, cost, retracedM, repeatCost, lastResortM } = measurePath(context, path);
   return {
     routeType,
     path,
     lengthM,
     score: (cost + repeatCost) / lengthM + getPenalty(lengthM),
+    isLastResort: lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM,
     retraceShare: retracedM / lengthM,
     greenShare: getCoveredLength(graph, path, graph.edgeGreenShares) / lengthM,
     majorRoadShare: getCoveredLength(graph, path, graph.edgeMajorRoadShares) / lengthM,
   };
 }
 
-const getRouteValue = ({ routeType, score }) => ROUTE_VALUES[routeType] - score;
+const getRouteValue = ({ routeType, isLastResort, score }) =>
+  ROUTE_VALUES[routeType] * (isLastResort ? LAST_RESORT_VALUE_FACTOR : 1) - score;
 
 function getSelectionValue(selection) {
   let value = 0;
@@ -58,10 +63,10 @@ function getSelectionValue(selection) {
 /** The candidates found for one request, and the best choice of routes among them. */
 export class CandidateSet {
   #context;
-  /** Maps each candidate to the earlier ones that are distinct enough to be offered with it. */
-  #distinctCandidates = new Map();
+  /** Maps each candidate to the earlier ones that can be offered together with it. */
+  #compatibleCandidates = new Map();
   #selectionValue = -Infinity;
-  /** @type {Candidate[]} The most valuable set of mutually distinct candidates, best first. */
+  /** @type {Candidate[]} The most valuable set of mutually compatible candidates, best first. */
   selection = [];
 
   constructor(context) {
@@ -69,11 +74,11 @@ export class CandidateSet {
   }
 
   get size() {
-    return this.#distinctCandidates.size;
+    return this.#compatibleCandidates.size;
   }
 
   isComplete() {
-    return this.selection.length === MAX_ROUTE_COUNT;
+    return this.selection.length === MAX_ROUTE_COUNT && !this.selection[0].isLastResort;
   }
 
   /** @param {Candidate} candidate */
@@ -81,16 +86,17 @@ export class CandidateSet {
     const { graph, scratchUsage } = this.#context;
     scratchUsage.clear();
     for (const arc of candidate.path.arcs) scratchUsage.addArc(arc, 1);
-    const distinctCandidates = [...this.#distinctCandidates.keys()].filter(
-      ({ path, lengthM }) =>
+    const compatibleCandidates = [...this.#compatibleCandidates.keys()].filter(
+      ({ path, lengthM, isLastResort }) =>
+        isLastResort === candidate.isLastResort &&
         getCoveredLength(graph, path, scratchUsage.shares) <=
-        MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM),
+          MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM),
     );
-    this.#distinctCandidates.set(candidate, distinctCandidates);
-    this.#evaluateSelections([candidate], distinctCandidates);
+    this.#compatibleCandidates.set(candidate, compatibleCandidates);
+    this.#evaluateSelections([candidate], compatibleCandidates);
   }
 
-  /** Evaluates `selection` and each way of extending it with mutually distinct `options`. */
+  /** Evaluates `selection` and each way of extending it with mutually compatible `options`. */
   #evaluateSelections(selection, options) {
     const value = getSelectionValue(selection);
     if (value > this.#selectionValue) {
@@ -99,7 +105,7 @@ export class CandidateSet {
     }
     if (selection.length === MAX_ROUTE_COUNT) return;
     for (const option of options) {
-      const nextOptions = this.#distinctCandidates
+      const nextOptions = this.#compatibleCandidates
         .get(option)
         .filter((next) => options.includes(next));
       this.#evaluateSelections([...selection, option], nextOptions);
@@ -110,7 +116,7 @@ export class CandidateSet {
   resetSearchUsage() {
     const { searchUsage } = this.#context;
     searchUsage.clear();
-    for (const { path } of this.#distinctCandidates.keys()) {
+    for (const { path } of this.#compatibleCandidates.keys()) {
       for (const arc of path.arcs) searchUsage.addArc(arc, CANDIDATE_USAGE_WEIGHT);
     }
     return searchUsage;

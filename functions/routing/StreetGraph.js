@@ -11,6 +11,8 @@ export const ArcFlag = {
   STEPS: 1,
   /** The only way back from this arc is along its own edge. */
   DEAD_END: 2,
+  /** A trunk road that is not known to have room for walkers. */
+  LAST_RESORT: 4,
 };
 
 export const getEdge = (arc) => arc >> 1;

@@ -8,16 +8,16 @@ import { reverseArc } from './StreetGraph.js';
 /** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
 const MAX_LENGTH_ERROR = 0.045;
 /** A route that repeats more of itself than this is not offered as a loop. */
-const MAX_RETRACE_SHARE = 0.25;
+const MAX_RETRACE_SHARE = 0.2;
 /** The middle part keeps this share of the via node's distance away from the start. */
 const START_CLEARANCE_SHARE = 0.45;
 /** The search ends once it has used up this share of the penalties of its best closing node. */
 const SEARCH_MARGIN_SHARE = 0.4;
 /** How many of a search's most promising closing nodes are built and measured exactly. */
-const MEASURED_CLOSING_COUNT = 4;
+const MEASURED_CLOSING_COUNT = 3;
 
 // Penalties, in cost per metre of the loop.
-const LENGTH_ERROR_PENALTY = 12;
+const LENGTH_ERROR_PENALTY = 15;
 const NARROW_LOOP_PENALTY = 2;
 const MIN_UNPENALIZED_ROUNDNESS = 0.4;
 

@@ -1,11 +1,11 @@
 import { ArcFlag, FULL_SHARE, getEdge, HEADING_COUNT } from './StreetGraph.js';
 
-// A cost of 1 is one metre of park path far from traffic. A quiet street costs about 1.5 a metre.
+// A cost of 1 is one metre of park path far from traffic. A quiet street costs about 1.7 a metre.
 
 /** Extra cost of walking a metre a second time. */
 export const RETRACE_COST_PER_M = 9;
 /** Extra cost of coming back to a junction, as in a figure of eight or a lap of one block. */
-export const CROSSING_COST = 800;
+export const CROSSING_COST = 700;
 
 const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
 const GREEN_ROUTE_COST_FACTOR = 2.5;

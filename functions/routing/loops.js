@@ -13,12 +13,12 @@ import { ViaSelector } from './ViaSelector.js';
  * full-length branch. The second pass runs only where the first finds too few good loops.
  */
 const PASSES = [
-  { radiusShare: 0.4, maxCostRatio: 1.4, viaShares: [0.36, 0.36, 0.36, 0.36, 0.27, 0.36, 0.27] },
+  { radiusShare: 0.4, maxCostRatio: 1.35, viaShares: [0.36, 0.36, 0.36, 0.36, 0.27, 0.36, 0.27] },
   { radiusShare: 0.53, maxCostRatio: Infinity, viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.36] },
 ];
 
 /** Judged against the best loop, because a start in a cul-de-sac makes every loop retrace. */
-const MAX_EXTRA_RETRACE_SHARE = 0.08;
+const MAX_EXTRA_RETRACE_SHARE = 0.1;
 
 function searchRootTree(context, { snap, targetM }, { radiusShare, maxCostRatio }) {
   const { graph, costModel, rootTree, searchUsage } = context;
@@ -38,12 +38,10 @@ function searchRootTree(context, { snap, targetM }, { radiusShare, maxCostRatio 
   });
 }
 
-function hasEnoughGoodLoops({ selection }) {
-  const shares = selection.map(({ retraceShare }) => retraceShare);
-  return (
-    shares.length === MAX_ROUTE_COUNT &&
-    Math.max(...shares) - Math.min(...shares) <= MAX_EXTRA_RETRACE_SHARE
-  );
+function hasEnoughGoodLoops(candidates) {
+  if (candidates.size <= MAX_ROUTE_COUNT || !candidates.isComplete()) return false;
+  const shares = candidates.selection.map(({ retraceShare }) => retraceShare);
+  return Math.max(...shares) - Math.min(...shares) <= MAX_EXTRA_RETRACE_SHARE;
 }
 
 /**
@@ -69,7 +67,7 @@ export function addLoops(baseContext, request, candidates) {
     for (const viaShare of pass.viaShares) {
       const via = viaSelector.chooseVia(viaShare * request.targetM, candidates.resetSearchUsage());
       addLoop(via, context.costModel);
-      if (candidates.size > MAX_ROUTE_COUNT && hasEnoughGoodLoops(candidates)) return;
+      if (hasEnoughGoodLoops(candidates)) return;
     }
   }
 }

@@ -1,6 +1,6 @@
 import { getArcCost, getTurnCost } from './costModel.js';
 import { getSnapOffset } from './searchContext.js';
-import { FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
+import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
 
 /**
  * @typedef {{ arcs: number[], startTrimM: number, endTrimM: number }} Path Consecutive arcs, less
@@ -34,8 +34,8 @@ export function getCoveredLength(graph, path, edgeShares) {
 }
 
 /**
- * Returns the path's length and cost, the metres that repeat an earlier part, and the extra cost of
- * those metres and of crossing itself.
+ * Returns the path's length and cost, the metres that repeat an earlier part, the extra cost of
+ * those metres and of crossing itself, and the metres on last-resort roads.
  */
 export function measurePath({ graph, costModel, scratchUsage }, path) {
   const { arcs } = path;
@@ -43,12 +43,14 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
   let cost = 0;
   let retracedM = 0;
   let repeatCost = 0;
+  let lastResortM = 0;
   scratchUsage.clear();
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i];
     const arcLengthM = getTrimmedLength(graph, path, i);
     if (arcLengthM <= 0) continue;
     lengthM += arcLengthM;
+    if (graph.arcFlags[arc] & ArcFlag.LAST_RESORT) lastResortM += arcLengthM;
     cost += (getArcCost(graph, costModel, arc) * arcLengthM) / graph.getArcLength(arc);
     if (i > 0) cost += getTurnCost(graph.getArrivalHeading(arcs[i - 1]), graph.arcHeadings[arc]);
 
@@ -59,7 +61,7 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     repeatCost += scratchUsage.getCost(arc, arcLengthM);
     scratchUsage.addOwnArc(arc);
   }
-  return { lengthM, cost, retracedM, repeatCost };
+  return { lengthM, cost, retracedM, repeatCost, lastResortM };
 }
 
 /** Area that a closed path encloses, as a share of the area of a circle of the same length. */

@@ -1,4 +1,5 @@
 import { getTurnAngle } from './costModel.js';
+import { findMinimum } from './findMinimum.js';
 import { reverseArc } from './StreetGraph.js';
 
 const MIN_SLIGHT_TURN_DEG = 20;
@@ -9,23 +10,34 @@ const OBVIOUS_MARGIN_DEG = 25;
 /** Junctions this close together, such as the two halves of a staggered crossing, are one. */
 const MAX_JUNCTION_LENGTH_M = 20;
 
-function getTurnDirection(angleDeg) {
-  const isRight = angleDeg > 0;
+function getTurnDirection(angleDeg, alternativeAngleDeg) {
+  // At a narrow fork, the side is that of the route's branch relative to the other.
+  const isRight = angleDeg > (Math.abs(angleDeg) < MIN_SLIGHT_TURN_DEG ? alternativeAngleDeg : 0);
   if (Math.abs(angleDeg) < MIN_TURN_DEG) return isRight ? 'slightRight' : 'slightLeft';
   if (Math.abs(angleDeg) < MIN_SHARP_TURN_DEG) return isRight ? 'right' : 'left';
   return isRight ? 'sharpRight' : 'sharpLeft';
 }
 
-/** Whether a walker who arrives by `fromArc` might take another way than `toArc` without a cue. */
-function isDecisionPoint(graph, fromArc, toArc) {
+/**
+ * Returns the angle of the straightest other way that a walker who arrives by `fromArc` might
+ * take instead of `toArc`, or undefined if the route's way is the only or the obvious one.
+ */
+function findAlternativeAngle(graph, fromArc, toArc) {
   const heading = graph.getArrivalHeading(fromArc);
-  const getDeviation = (arc) => Math.abs(getTurnAngle(heading, graph.arcHeadings[arc]));
-  const deviationDeg = getDeviation(toArc);
-  if (deviationDeg < MIN_SLIGHT_TURN_DEG) return false;
+  const getAngle = (arc) => getTurnAngle(heading, graph.arcHeadings[arc]);
+  const deviationDeg = Math.abs(getAngle(toArc));
+  const isTurn = deviationDeg >= MIN_TURN_DEG;
+  const streetName = graph.getStreetName(toArc);
+  // A park's paths all share its name, so only a street's name shows the way on.
+  const staysOnStreet =
+    streetName !== null &&
+    streetName === graph.getStreetName(fromArc) &&
+    graph.getWayType(toArc) === 'street';
+  if (staysOnStreet && !isTurn) return undefined;
 
-  const isPlausible = (arc) =>
-    deviationDeg >= MIN_TURN_DEG || getDeviation(arc) < deviationDeg + OBVIOUS_MARGIN_DEG;
-  return graph.getNextArcs(fromArc).some((arc) => arc !== toArc && isPlausible(arc));
+  const otherArcs = graph.getNextArcs(fromArc).filter((arc) => arc !== toArc);
+  const angleDeg = findMinimum(otherArcs.map(getAngle), Math.abs);
+  return isTurn || Math.abs(angleDeg) < deviationDeg + OBVIOUS_MARGIN_DEG ? angleDeg : undefined;
 }
 
 const isTurnaround = (spans, index) => spans[index].arc === reverseArc(spans[index - 1].arc);
@@ -53,14 +65,18 @@ export function listTurnCues(graph, spans) {
     const { arc, pointIndex } = spans[index];
     if (isTurnaround(spans, index)) {
       cues.push({ pointIndex, turnDirection: 'uTurn', streetName: graph.getStreetName(arc) });
-    } else if (isDecisionPoint(graph, fromArc, arc)) {
-      index = findExitIndex(spans, index);
-      const exitArc = spans[index].arc;
-      const angleDeg = getTurnAngle(graph.getArrivalHeading(fromArc), graph.arcHeadings[exitArc]);
-      if (Math.abs(angleDeg) < MIN_SLIGHT_TURN_DEG) continue;
-      const turnDirection = getTurnDirection(angleDeg);
-      cues.push({ pointIndex, turnDirection, streetName: graph.getStreetName(exitArc) });
+      continue;
     }
+    const alternativeAngleDeg = findAlternativeAngle(graph, fromArc, arc);
+    if (alternativeAngleDeg === undefined) continue;
+
+    index = findExitIndex(spans, index);
+    const exitArc = spans[index].arc;
+    const angleDeg = getTurnAngle(graph.getArrivalHeading(fromArc), graph.arcHeadings[exitArc]);
+    const isStaggeredCrossing = exitArc !== arc && Math.abs(angleDeg) < MIN_SLIGHT_TURN_DEG;
+    if (isStaggeredCrossing) continue;
+    const turnDirection = getTurnDirection(angleDeg, alternativeAngleDeg);
+    cues.push({ pointIndex, turnDirection, streetName: graph.getStreetName(exitArc) });
   }
   return cues;
 }

@@ -3,7 +3,9 @@ import Flatbush from 'flatbush';
 import {
   ArcFlag,
   FULL_SHARE,
+  getEdge,
   NO_COMPONENT,
+  reverseArc,
   WAY_TYPES,
 } from '../../functions/routing/StreetGraph.js';
 import { getEdgeAttributes } from './edgeAttributes.mjs';
@@ -38,16 +40,21 @@ function compileTopology(edges) {
   tailVertices.forEach((vertex, arc) => arcsByNode[nodesByVertex.get(vertex)].push(arc));
 
   const deadEndEntrances = findDeadEndEntrances(edges);
-  const getFlags = (tailVertex, arc) =>
-    (edges[arc >> 1].profile.wayType === 'steps' ? ArcFlag.STEPS : 0) |
-    (deadEndEntrances.get(edges[arc >> 1]) === tailVertex ? ArcFlag.DEAD_END : 0);
+  const getFlags = (tailVertex, arc) => {
+    const edge = edges[getEdge(arc)];
+    return (
+      (edge.profile.wayType === 'steps' ? ArcFlag.STEPS : 0) |
+      (edge.profile.isLastResort ? ArcFlag.LAST_RESORT : 0) |
+      (deadEndEntrances.get(edge) === tailVertex ? ArcFlag.DEAD_END : 0)
+    );
+  };
   return {
     nodeXs: Float32Array.from(nodeVertices, ({ x }) => x),
     nodeYs: Float32Array.from(nodeVertices, ({ y }) => y),
     nodeArcOffsets: getListOffsets(arcsByNode),
     outgoingArcs: Int32Array.from(arcsByNode.flat()),
     arcHeadNodes: Int32Array.from(tailVertices.keys(), (arc) =>
-      nodesByVertex.get(tailVertices[arc ^ 1]),
+      nodesByVertex.get(tailVertices[reverseArc(arc)]),
     ),
     arcFlags: Uint8Array.from(tailVertices, getFlags),
   };

@@ -8,8 +8,8 @@ import { getLonLat, sampleLine } from './planarGeometry.mjs';
 const SAMPLE_SPACING_M = 10;
 
 // Extra cost per metre, as a multiple of the cost of the same way in a park far from traffic.
-const NON_GREEN_COST = 0.4;
-const MAJOR_ROAD_COST = 2.6;
+const NON_GREEN_COST = 0.55;
+const MAJOR_ROAD_COST = 2.7;
 const ROAD_PROXIMITY_COST = 0.8;
 
 function getHeading(from, to) {
@@ -50,7 +50,8 @@ export function getEdgeAttributes({ vertices, profile }, surroundings) {
   const lengthM = new CheapRuler(line[0][1], 'meters').lineDistance(line);
   return {
     lengthM,
-    cost: lengthM * costFactor + getCornerCost(samples),
+    // A winding park path is no burden to follow.
+    cost: lengthM * costFactor + getCornerCost(samples) * (1 - greenShare / 2),
     greenShare,
     majorRoadShare,
     name: profile.name ?? enclosingParkName,

@@ -22,7 +22,7 @@ const HIGHWAY_COST_FACTORS = new Map(
 const PARKING_ACCESS_FACTOR = 3;
 const DISCOURAGED_FACTOR = 3;
 const NO_SIDEWALK_FACTOR = 1.5;
-const UNTAGGED_TRUNK_FACTOR = 4;
+const LAST_RESORT_FACTOR = 4;
 const LONG_TUNNEL_FACTOR = 4;
 const LONG_TUNNEL_MIN_LENGTH_M = 80;
 
@@ -66,8 +66,10 @@ function getSidewalkStatus(tags) {
 /** Returns the `highway` value with a link road counted as the road that it links. */
 export const getHighwayClass = (tags) => tags.highway?.replace(/_link$/, '');
 
-const isTaggedForWalkers = (tags) =>
-  ALLOWED_ACCESS.has(tags.foot) || getSidewalkStatus(tags) === 'present';
+const isLastResort = (tags) =>
+  getHighwayClass(tags) === 'trunk' &&
+  !ALLOWED_ACCESS.has(tags.foot) &&
+  getSidewalkStatus(tags) !== 'present';
 
 export function isWalkableWay(tags) {
   const highway = getHighwayClass(tags);
@@ -75,8 +77,7 @@ export function isWalkableWay(tags) {
   if (tags.route === 'ferry' || tags.motorroad === 'yes' || isSet(tags.indoor)) return false;
   if (getFootAccess(tags) === 'denied') return false;
   if (tags.sac_scale && !WALKABLE_SAC_SCALES.has(tags.sac_scale)) return false;
-  if (highway !== 'trunk') return true;
-  return isTaggedForWalkers(tags) || getSidewalkStatus(tags) !== 'absent';
+  return !(isLastResort(tags) && getSidewalkStatus(tags) === 'absent');
 }
 
 export function isBlockingBarrier(tags) {
@@ -92,7 +93,7 @@ function getPenaltyFactor(tags, highway, lengthM) {
     sidewalk === 'absent' || (sidewalk === 'separate' && !MINOR_STREET_HIGHWAYS.has(highway));
 
   let factor = 1;
-  if (highway === 'trunk' && !isTaggedForWalkers(tags)) factor *= UNTAGGED_TRUNK_FACTOR;
+  if (isLastResort(tags)) factor *= LAST_RESORT_FACTOR;
   if (THROUGH_HIGHWAYS.has(highway) && isInTrafficLane) factor *= NO_SIDEWALK_FACTOR;
   if (PARKING_ACCESS_SERVICES.has(tags.service)) factor *= PARKING_ACCESS_FACTOR;
   if (getFootAccess(tags) === 'discouraged' || isSet(tags.ford)) factor *= DISCOURAGED_FACTOR;
@@ -105,6 +106,7 @@ function getPenaltyFactor(tags, highway, lengthM) {
  * @property {string | null} name
  * @property {'street' | 'path' | 'steps'} wayType
  * @property {number} costFactor Cost per metre from the tags alone, at least 1.
+ * @property {boolean} isLastResort A trunk road with neither a sidewalk nor `foot=yes`.
  * @property {boolean} isSidewalk A separately mapped sidewalk or crossing.
  * @property {boolean} isMinorStreet A street whose centre line can stand for its sidewalks.
  */
@@ -121,6 +123,7 @@ export function getWayProfile(tags, lengthM) {
     name: tags.name ?? (THROUGH_HIGHWAYS.has(highway) ? tags.ref?.split(';')[0] : null) ?? null,
     wayType: highway === 'steps' ? 'steps' : levelWayType,
     costFactor: HIGHWAY_COST_FACTORS.get(highway) * penaltyFactor,
+    isLastResort: isLastResort(tags),
     isSidewalk,
     isMinorStreet: MINOR_STREET_HIGHWAYS.has(highway) && penaltyFactor === 1,
   };

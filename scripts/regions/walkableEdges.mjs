@@ -5,6 +5,7 @@ import { joinLines } from './topology.mjs';
 
 /** Bounds the error of applying an edge's mean cost and shares to a part of that edge. */
 const MAX_EDGE_LENGTH_M = 250;
+const UNIFORM_PROFILE_KEYS = ['name', 'wayType', 'isLastResort'];
 
 /**
  * @typedef {object} Edge A walkable line that meets other edges only at its ends.
@@ -60,12 +61,10 @@ export function createWalkableEdges(osmData, wayGeometry) {
   return edges;
 }
 
-/** Merges each chain of edges that has no junction and one name and way type into one edge. */
+/** Merges each chain of edges that has no junction and agrees in UNIFORM_PROFILE_KEYS. */
 export function mergeEdgeChains(edges) {
   const canJoin = ([first, second, third]) =>
-    !third &&
-    first.profile.name === second.profile.name &&
-    first.profile.wayType === second.profile.wayType;
+    !third && UNIFORM_PROFILE_KEYS.every((key) => first.profile[key] === second.profile[key]);
 
   return joinLines(edges, canJoin).map(({ vertices, lines }) => {
     if (lines.length === 1) return lines[0];
