@@ -9,14 +9,18 @@ import { listSynonyms } from './vocabulary.js';
 const MAX_MATCH_COUNT = 48;
 const DUPLICATE_RADIUS_M = 2500;
 
-function resolveTerm(gazetteer, { text, kind, alternatives }) {
+function resolveTerm(gazetteer, { text, kind, isRequired, isPrefix, alternatives }) {
   return {
     text,
     kind,
-    prefixRange: gazetteer.findPrefixRange(text),
+    isRequired,
+    prefixRange: isPrefix ? gazetteer.findPrefixRange(text) : { start: 0, end: 0 },
     tokenIndices: gazetteer.findTokenIndices(alternatives),
   };
 }
+
+const isAbsent = ({ prefixRange, tokenIndices }) =>
+  prefixRange.start === prefixRange.end && tokenIndices.length === 0;
 
 /**
  * Returns the `rowIndices` of a table that contain any term, and `masks`, where bit `i` of
@@ -43,10 +47,12 @@ function findRows(gazetteer, tableName, terms) {
 function collectMatches(gazetteer, queryTerms, queue) {
   const { placeContextIndices, placeImportances, variantPlaceIndices } = gazetteer.arrays;
   const terms = queryTerms.map((term) => resolveTerm(gazetteer, term));
+  if (terms.some((term) => term.isRequired && isAbsent(term))) return;
+
   const variants = findRows(gazetteer, 'variant', terms);
   const contexts = findRows(gazetteer, 'context', terms);
   const requiredMask = terms.reduce(
-    (mask, { kind }, termIndex) => (kind === 'word' ? mask | (1 << termIndex) : mask),
+    (mask, term, termIndex) => (term.isRequired ? mask | (1 << termIndex) : mask),
     0,
   );
 

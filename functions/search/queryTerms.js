@@ -5,6 +5,7 @@ import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
 const MAX_TERM_COUNT = 16;
 /** "Walla Walla" and "New York, New York" need two; more only add work. */
 const MAX_REPEAT_COUNT = 2;
+const MIN_SELECTIVE_LENGTH = 3;
 const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
 const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
 const MAX_CORRECTED_TERM_COUNT = 2;
@@ -13,7 +14,9 @@ const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /**
  * @typedef {object} QueryTerm
- * @property {string} text Matches every token that starts with it.
+ * @property {string} text
+ * @property {boolean} isPrefix Whether it matches every token that starts with `text`.
+ * @property {boolean} isRequired Whether a result must match it.
  * @property {string[]} alternatives Match only whole tokens. Includes `text`.
  * @property {'word' | 'number' | 'streetType' | 'stopWord'} kind
  */
@@ -30,12 +33,23 @@ function getTermKind(text) {
  * @returns {QueryTerm[]}
  */
 function parseQueryTerms(query) {
-  return tokenizeText(query)
+  const tokens = tokenizeText(query)
     .sort()
-    .filter((token, index, tokens) => token !== tokens[index - MAX_REPEAT_COUNT])
+    .filter((token, index, sortedTokens) => token !== sortedTokens[index - MAX_REPEAT_COUNT])
     .sort((left, right) => right.length - left.length)
-    .slice(0, MAX_TERM_COUNT)
-    .map((text) => ({ text, alternatives: listSynonyms(text), kind: getTermKind(text) }));
+    .slice(0, MAX_TERM_COUNT);
+
+  // Without a selective word, a query such as "de la s" matches most of the world, so it is read
+  // strictly: only a number may be ignored, and a letter among other letters is no prefix.
+  const isSelective = tokens.some(
+    (text) => text.length >= MIN_SELECTIVE_LENGTH && getTermKind(text) === 'word',
+  );
+  const isPrefix = tokens.length === 1 || tokens.some((text) => text.length > 1);
+  return tokens.map((text) => {
+    const kind = getTermKind(text);
+    const isRequired = isSelective ? kind === 'word' : kind !== 'number';
+    return { text, kind, isPrefix, isRequired, alternatives: listSynonyms(text) };
+  });
 }
 
 /** Returns every string one deletion, transposition, substitution or insertion from `text`. */
