@@ -10,7 +10,7 @@ import { SECOND_MS } from '../constants/time';
 export const SCORE_WEIGHTS = { normAqi: 0.6, distanceFit: 0.25, timeFit: 0.15 };
 export const SCORE_TERMS = Object.keys(SCORE_WEIGHTS);
 
-/** Absorbs floating-point error at a threshold: 0.3 - 0.1 is less than 0.2. */
+/** Absorbs floating-point error at a threshold or a tie: 0.3 - 0.1 is less than 0.2. */
 export const EPSILON = 1e-9;
 
 const AQI_NORMALIZATION_RANGE = 50;
@@ -47,7 +47,11 @@ export function rankRoutes({ routes, targetDistanceM, startMs, occurrences }) {
   const scoredRoutes = routes.map((route) =>
     scoreRoute(route, { lowestMeanAqi, targetDistanceM, startMs, occurrences }),
   );
-  const sortedRoutes = orderBy(scoredRoutes, 'rankScore', 'desc');
+  const sortedRoutes = orderBy(
+    scoredRoutes,
+    ({ rankScore }) => Math.round(rankScore / EPSILON),
+    'desc',
+  );
   const greenRoute = sortedRoutes.find((route) =>
     qualifiesForGreenOverride(route, sortedRoutes[0]),
   );

@@ -12,19 +12,28 @@ function getTimeOutsideWindowS({ durationS, scoreTerms }) {
   return Math.round(durationS * (1 - scoreTerms.timeFit));
 }
 
-/** Returns 'timeFit' or 'distanceFit' when that term decided by a visible margin, else null. */
+function getTimeInsideWindowS(route) {
+  return route.durationS - getTimeOutsideWindowS(route);
+}
+
+/**
+ * Returns 'timeFit' or 'distanceFit' when that term decided by a visible margin, or by any margin
+ * against a cleaner `loser`, else null.
+ */
 function findDecidingFitTerm(winner, loser, targetDistanceM) {
   const term = findDecidingTerm(winner, loser);
+  if (term === 'normAqi') return null;
+  if (isCleanerThan(loser, winner)) return term;
   if (term === 'timeFit') {
-    const marginS = getTimeOutsideWindowS(loser) - getTimeOutsideWindowS(winner);
+    const marginS = Math.max(
+      getTimeOutsideWindowS(loser) - getTimeOutsideWindowS(winner),
+      getTimeInsideWindowS(winner) - getTimeInsideWindowS(loser),
+    );
     return marginS >= MIN_SIGNIFICANT_DURATION_S ? term : null;
   }
-  if (term === 'distanceFit') {
-    const marginM =
-      Math.abs(loser.distanceM - targetDistanceM) - Math.abs(winner.distanceM - targetDistanceM);
-    return marginM >= MIN_SIGNIFICANT_DISTANCE_M ? term : null;
-  }
-  return null;
+  const marginM =
+    Math.abs(loser.distanceM - targetDistanceM) - Math.abs(winner.distanceM - targetDistanceM);
+  return marginM >= MIN_SIGNIFICANT_DISTANCE_M ? term : null;
 }
 
 /** Describes the AQI of `route` relative to `reference`, the route that its rank is set against. */
