@@ -7,9 +7,9 @@ import { getPosition as getSunPosition } from 'suncalc';
 
 import { getAqiCategory } from './aqi';
 import { getEstimate } from './aqiSeries';
-import { findNextOccurrence } from './windows';
+import { findNextOccurrence, findOccurrenceOnDay } from './windows';
 import { HOUR_MS } from '../constants/time';
-import { getHourStartMs, getLocalDate } from '../utils/time';
+import { getHourStartMs } from '../utils/time';
 
 export const FORECAST_HOUR_COUNT = 48;
 export const VISIBLE_HOUR_COUNT = 24;
@@ -36,20 +36,21 @@ function listStartTimesInHour(hourStartMs, occurrences, nowMs) {
 }
 
 /** Returns the `{ scope, startMs }` that an hour is compared with, or null when it has none. */
-function findBaseline(hourStartMs, occurrences, nowMs) {
-  const getGapMs = ({ startMs, endMs }) => Math.max(0, startMs - hourStartMs, hourStartMs - endMs);
+function findBaseline({ startMs, hourStartMs }, occurrences, nowMs) {
+  const getGapMs = (occurrence) =>
+    Math.max(0, occurrence.startMs - startMs, hourStartMs - occurrence.endMs);
   const nearest = minBy(occurrences, getGapMs);
   if (nearest && getGapMs(nearest) <= WINDOW_MARGIN_MS) {
     return { scope: 'window', startMs: nearest.startMs };
   }
-  const hasWindowOn = (timeMs) => {
-    const localDate = getLocalDate(timeMs);
-    return occurrences.some(({ date }) => date === localDate);
-  };
   const clockHour = new Date(hourStartMs).getHours();
   const isDaytime = clockHour >= DAYTIME.firstHour && clockHour <= DAYTIME.lastHour;
-  if (!isDaytime || hasWindowOn(nowMs) || hasWindowOn(hourStartMs)) return null;
-  return { scope: 'daytime', startMs: nowMs };
+  if (!isDaytime || findOccurrenceOnDay(occurrences, hourStartMs)) return null;
+
+  // The hours that remain around today's window take priority over a later day without a window.
+  const today = findOccurrenceOnDay(occurrences, nowMs);
+  const hasWindowHoursLeft = today && getHourStartMs(nowMs) <= today.endMs + WINDOW_MARGIN_MS;
+  return hasWindowHoursLeft ? null : { scope: 'daytime', startMs: nowMs };
 }
 
 /**
@@ -72,7 +73,7 @@ export function listHours({ position, occurrences, nowMs }) {
           (occurrence) => startMs >= occurrence.startMs && startMs < occurrence.endMs,
         ),
         isDark: sun.altitude < CIVIL_TWILIGHT_ALTITUDE_DEG,
-        baseline: findBaseline(hourStartMs, occurrences, nowMs),
+        baseline: findBaseline({ startMs, hourStartMs }, occurrences, nowMs),
       };
     });
   });
@@ -105,10 +106,11 @@ export function getVisibleHours(hours) {
   return hours.filter(({ hourStartMs }) => hourStartMs < endMs);
 }
 
-/** Returns the hour that contains `startMs`, or null. */
+/** Returns the hour that contains `startMs`, or null. The current clock hour can have two. */
 export function findHour(hours, startMs) {
-  const containsStart = (hour) => hour.startMs <= startMs && startMs < hour.hourStartMs + HOUR_MS;
-  return hours.findLast(containsStart) ?? null;
+  const hourStartMs = getHourStartMs(startMs);
+  const matchingHours = hours.filter((hour) => hour.hourStartMs === hourStartMs);
+  return matchingHours.findLast((hour) => hour.startMs <= startMs) ?? matchingHours[0] ?? null;
 }
 
 /** Returns the cleaner hour with the lowest AQI, the earliest on a tie, or null. */

@@ -22,7 +22,8 @@ export function getWeekdayWindow(windows, weekday) {
 }
 
 function getWallClockDurationMs({ start, end }) {
-  return Date.parse(`1970-01-01T${end}:00Z`) - Date.parse(`1970-01-01T${start}:00Z`);
+  const endDate = end > start ? '1970-01-01' : '1970-01-02';
+  return Date.parse(`${endDate}T${end}:00Z`) - Date.parse(`1970-01-01T${start}:00Z`);
 }
 
 function createOccurrence({ start, end }, day) {
@@ -51,12 +52,17 @@ export function findNextOccurrence(occurrences, nowMs) {
   return occurrences.find(({ endMs }) => endMs > nowMs) ?? null;
 }
 
+/** Returns the occurrence that starts on the local day of `timeMs`, or null. */
+export function findOccurrenceOnDay(occurrences, timeMs) {
+  const localDate = getLocalDate(timeMs);
+  return occurrences.find(({ date }) => date === localDate) ?? null;
+}
+
 /** Returns the share of an outing that is inside a window, or 1 when its day has no window. */
 export function getTimeFit({ startMs, endMs, occurrences }) {
   const overlapMs = sumBy(occurrences, (occurrence) =>
     Math.max(0, Math.min(endMs, occurrence.endMs) - Math.max(startMs, occurrence.startMs)),
   );
   if (overlapMs > 0) return Math.min(1, overlapMs / (endMs - startMs));
-  const startDate = getLocalDate(startMs);
-  return occurrences.some(({ date }) => date === startDate) ? 0 : 1;
+  return findOccurrenceOnDay(occurrences, startMs) ? 0 : 1;
 }
