@@ -1,11 +1,17 @@
+import range from 'lodash/range';
 import simplify from 'simplify-js';
 
-import { findFarthestPoint, measurePolyline, projectPolyline, slicePath } from '../utils/polyline';
+import {
+  findFarthestPoint,
+  getPointAtOffset,
+  measurePolyline,
+  projectPolyline,
+  slicePath,
+} from '../utils/polyline';
 
 const MAX_WAYPOINT_COUNT = 8;
 const INITIAL_TOLERANCE_DEG = 0.0001;
 const TOLERANCE_GROWTH_FACTOR = 1.2;
-// A round trip ends this far before its start, so that the destination never equals the origin.
 const ROUND_TRIP_END_GAP_M = 50;
 
 function formatPoint([lat, lon]) {
@@ -38,10 +44,17 @@ function createAppleMapsLink({ polyline, routeType }) {
   };
 }
 
-function createGoogleMapsLink({ polyline, routeType }) {
+/** Shortens a round trip in steps of 50 m until its last point differs from its first. */
+function trimRoundTrip(polyline) {
   const path = measurePolyline(polyline);
-  const points =
-    routeType === 'oneWay' ? polyline : slicePath(path, 0, path.lengthM - ROUND_TRIP_END_GAP_M);
+  const endM = range(path.lengthM - ROUND_TRIP_END_GAP_M, 0, -ROUND_TRIP_END_GAP_M).find(
+    (offsetM) => formatPoint(getPointAtOffset(path, offsetM)) !== formatPoint(polyline[0]),
+  );
+  return slicePath(path, 0, endM);
+}
+
+function createGoogleMapsLink({ polyline, routeType }) {
+  const points = routeType === 'oneWay' ? polyline : trimRoundTrip(polyline);
   const waypoints = chooseWaypoints(points).map(formatPoint).join('|');
   const query = new URLSearchParams({
     api: '1',

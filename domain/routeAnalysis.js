@@ -10,6 +10,8 @@ import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline'
 const RANGE_AQI_TOLERANCE = 1;
 // A turn cue this close to the start of a street is the turn into that street.
 const MAX_CUE_GAP_M = 25;
+// A street names a range only if it covers this much of it, or half of a shorter range.
+const MIN_STREET_OVERLAP_M = 50;
 
 function findTurnDirection(turnCues, pointIndex, { offsetsM }) {
   const getGapM = (cue) => Math.abs(offsetsM[cue.pointIndex] - offsetsM[pointIndex]);
@@ -40,7 +42,10 @@ function listCategoryRanges(segments, path) {
 
 function findDominantStreetName(streetRanges, startM, endM) {
   const getOverlapM = (street) => Math.min(endM, street.endM) - Math.max(startM, street.startM);
-  const namedStreets = streetRanges.filter((street) => street.name && getOverlapM(street) > 0);
+  const minOverlapM = Math.min(MIN_STREET_OVERLAP_M, (endM - startM) / 2);
+  const namedStreets = streetRanges.filter(
+    (street) => street.name && getOverlapM(street) >= minOverlapM,
+  );
   return maxBy(namedStreets, getOverlapM)?.name ?? null;
 }
 

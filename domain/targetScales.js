@@ -59,7 +59,9 @@ export function stepTarget(request, units, direction) {
   // Rounding to 2 decimals removes the error of storing miles as whole metres.
   const stepCount = Number((request[scale.field] / scale.unitSize / scale.step).toFixed(2));
   const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
-  return setTarget(request, scale, nextStepCount * scale.step);
+  const nextValue = nextStepCount * scale.step;
+  const isInRange = nextValue >= scale.min && nextValue <= scale.max;
+  return isInRange ? setTarget(request, scale, nextValue) : request;
 }
 
 /** Converts the target to the nearest step of `targetType`, at the pace of the request's mode. */

@@ -21,8 +21,9 @@ export function joinLabel(...parts) {
   return parts.filter(Boolean).join(', ');
 }
 
+/** Formats a duration in hours and minutes, and as at least 1 min. */
 export function formatDuration(durationS) {
-  const totalMinutes = Math.round(durationS / 60);
+  const totalMinutes = Math.max(1, Math.round(durationS / 60));
   const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
   if (values.hours === 0) return t('units.minutes', values);
   return t(values.minutes === 0 ? 'units.hours' : 'units.hoursAndMinutes', values);
@@ -67,18 +68,21 @@ export function formatDay(timeMs, nowMs) {
 
 function createDistanceFormatter(units) {
   const toUnits = (distanceM) => distanceM / METRES_PER_DISTANCE_UNIT[units];
+  // `toFixed` alone rounds some halves down: 3.05 becomes "3.0".
+  const toDecimal = (distanceM, decimalCount) =>
+    round(toUnits(distanceM), decimalCount).toFixed(decimalCount);
   const appendUnit = (value) => t(`units.distance.${units}`, { value });
-  const formatDistance = (distanceM) => appendUnit(toUnits(distanceM).toFixed(1));
+  const formatDistance = (distanceM) => appendUnit(toDecimal(distanceM, 1));
   return {
     /** "3.0 km" */
     formatDistance,
     /** "3 km" or "3.5 km" */
     formatCompactDistance: (distanceM) => appendUnit(round(toUnits(distanceM), 1)),
     /** "3.04 km" */
-    formatPreciseDistance: (distanceM) => appendUnit(toUnits(distanceM).toFixed(2)),
+    formatPreciseDistance: (distanceM) => appendUnit(toDecimal(distanceM, 2)),
     /** "1.2–1.6 km" */
     formatDistanceRange(startM, endM) {
-      const [start, end] = [startM, endM].map((offsetM) => toUnits(offsetM).toFixed(1));
+      const [start, end] = [startM, endM].map((offsetM) => toDecimal(offsetM, 1));
       return appendUnit(start === end ? end : `${start}–${end}`);
     },
     /** "240 m", or "1.2 km" from 1,000 m or ft. */

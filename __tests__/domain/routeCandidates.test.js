@@ -1,0 +1,82 @@
+/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
+import { createHourlyAqiGrid, estimateLocalHours, parseLocalTime } from './fixtures';
+import {
+  createCandidates,
+  createRouteHourTable,
+  rankCandidates,
+} from '../../domain/routeCandidates';
+import { DEFAULT_REQUEST } from '../../domain/routeRequest';
+import { createAqiGrid, createPosition, createRoute } from '../support/builders';
+
+const nowMs = parseLocalTime('06:00');
+
+describe('rankCandidates', () => {
+  const compassRoutes = ['north', 'east', 'south', 'west'].map((id, index) =>
+    createRoute({ id, routeType: 'outAndBack', bearingDeg: index * 90 }),
+  );
+  const cleanWestGrid = createAqiGrid({ nowMs, getAqi: ({ eastM }) => (eastM < 0 ? 30 : 60) });
+
+  function listRankedIds({ routes = compassRoutes, grid = cleanWestGrid, ...overrides }) {
+    return rankCandidates({
+      candidates: createCandidates(routes, grid),
+      request: DEFAULT_REQUEST,
+      startMs: nowMs,
+      occurrences: [],
+      tier: 'starter',
+      ...overrides,
+    }).map(({ id }) => id);
+  }
+
+  test.each([
+    ['starter', ['west', 'north', 'east']],
+    ['plus', ['west', 'north', 'east', 'south']],
+  ])('ranks every candidate before it applies the %s limit', (tier, expected) => {
+    expect(listRankedIds({ tier })).toEqual(expected);
+  });
+
+  test('keeps requiredRouteId below the limit', () => {
+    expect(listRankedIds({ requiredRouteId: 'south' })).toContain('south');
+  });
+
+  test.each([
+    ['targetDistanceM', { mode: 'walk', targetDistanceM: 3000 }, '3000'],
+    ['targetDurationS at 5 km/h', { mode: 'walk', targetDurationS: 1800 }, '2500'],
+    ['targetDurationS at 9 km/h', { mode: 'jog', targetDurationS: 1800 }, '4500'],
+    [
+      'the shortest candidate with a destination',
+      { ...DEFAULT_REQUEST, loop: false, destination: createPosition({ northM: 2000 }) },
+      '2000',
+    ],
+  ])('without a grid ranks by the fit to %s', (title, request, expectedId) => {
+    const routes = [4500, 3000, 2500, 2000].map((distanceM) =>
+      createRoute({ id: String(distanceM), distanceM }),
+    );
+    expect(listRankedIds({ routes, grid: null, request })[0]).toBe(expectedId);
+  });
+});
+
+describe('createRouteHourTable', () => {
+  function createTable(gridOptions) {
+    const routes = [createRoute({ id: 'first' }), createRoute({ id: 'second' })];
+    const candidates = createCandidates(routes, createHourlyAqiGrid({ nowMs, ...gridOptions }));
+    return createRouteHourTable(candidates, estimateLocalHours({ now: '06:00' }).slice(0, 6));
+  }
+
+  const aqiByTime = { '08:00': null, '09:00': 55, '11:00': 20 };
+
+  test('has one row per route and one cell per hour', () => {
+    const { rows } = createTable({ aqiByTime });
+    expect(rows.map(({ cells }) => cells.map(({ estAqi }) => estAqi))).toEqual([
+      [70, 70, null, 55, 70, 20],
+      [70, 70, null, 55, 70, 20],
+    ]);
+  });
+
+  test('marks the lowest cell within 2 h of the window', () => {
+    expect(createTable({ aqiByTime }).bestCell).toMatchObject({ routeId: 'first', estAqi: 55 });
+  });
+
+  test('marks no cell when none has a value', () => {
+    expect(createTable({ defaultAqi: null }).bestCell).toBeNull();
+  });
+});
