@@ -46,6 +46,7 @@ export const placesSlice = createSlice({
     },
     placeDeactivated(state, { payload: { placeId, date } }) {
       const place = findPlace(state, placeId);
+      if (!place) return;
       place.staysActive = false;
       removeActiveDate(place, date);
       if (state.lastPlanPlaceId === placeId) state.lastPlanPlaceId = null;
@@ -55,7 +56,8 @@ export const placesSlice = createSlice({
       upsertPlace(state, { ...place, saved: true });
     },
     placeRenamed(state, { payload: { placeId, name } }) {
-      findPlace(state, placeId).name = name;
+      const place = findPlace(state, placeId);
+      if (place) place.name = name;
     },
     placeDeleted(state, { payload: { placeId } }) {
       state.items = state.items.filter(({ id }) => id !== placeId);

@@ -1,26 +1,28 @@
 import { syncClock } from '../device/slice';
 import { selectIsPlus } from '../entitlement/selectors';
 import { loadPlanResources } from '../resources/thunks';
-import { createFailure, createPlusRequirement } from '../results';
+import { createFailure, createPlusRequirement, SUCCESS } from '../results';
 import {
   checkActivation,
   commitActivation,
   createPlace,
   selectDefaultPlaceName,
 } from './activation';
-import { selectActivationDecision, selectLocalDate } from './selectors';
+import { selectActivationDecision, selectActivePlaces, selectLocalDate } from './selectors';
 import { placeDeactivated, placeRenamed, placeSaved, selectPlaceById } from './slice';
 
 /** Toggles a stored place on without changing the place that Plan shows. */
 export function activateStoredPlace(placeId) {
   return async (dispatch, getState) => {
-    const candidate = selectPlaceById(getState(), placeId);
-    const check = dispatch(checkActivation({ candidate }));
+    const place = selectPlaceById(getState(), placeId);
+    if (!place) return createFailure();
+    const check = dispatch(checkActivation({ candidate: place }));
     if (check.status !== 'success') return check;
 
-    await dispatch(loadPlanResources(candidate));
-    const wasDeleted = selectPlaceById(getState(), placeId) === null;
-    if (wasDeleted) return createFailure();
+    await dispatch(loadPlanResources(place));
+    // The place can be deleted, or its request changed, while its plan loads.
+    const candidate = selectPlaceById(getState(), placeId);
+    if (!candidate) return createFailure();
     const result = dispatch(commitActivation({ candidate, isPlanPlace: false }));
     return result.status === 'failure' ? createFailure('placeNotLoaded') : result;
   };
@@ -39,6 +41,10 @@ export function savePlace(start) {
     if (!selectIsPlus(getState())) return createPlusRequirement('savedPlaces');
     const candidate = start.id ? start : dispatch(createPlace(start));
     const { place } = selectActivationDecision(getState(), { candidate });
+    if (selectActivePlaces(getState()).includes(place)) {
+      dispatch(placeSaved({ ...place, staysActive: true }));
+      return SUCCESS;
+    }
     const initialName = place.name ?? selectDefaultPlaceName(getState(), place);
     dispatch(placeSaved({ ...place, name: initialName }));
 

@@ -1,6 +1,7 @@
 import { checkActivation, commitActivation, createPlace } from '../places/activation';
 import { selectCarriedOverPlace } from '../places/selectors';
-import { loadPlanResources } from '../resources/thunks';
+import { selectHasPlanLoaded } from '../resources/slice';
+import { loadResource } from '../resources/thunks';
 import { createFailure, SUCCESS } from '../results';
 import { selectPlanPlace, selectPlanQuery } from './selectors';
 import { choiceMade, choiceSettled, selectionChanged, selectPendingChoice } from './slice';
@@ -26,15 +27,26 @@ export function confirmCarriedOverPlace(placeId) {
   };
 }
 
-/** Loads Plan's routes and air data, then activates the pending choice unless it was superseded. */
+function selectIsChoicePending(state, { id, lastRequest }) {
+  const candidate = selectPendingChoice(state)?.candidate;
+  return candidate?.id === id && candidate.lastRequest === lastRequest;
+}
+
+/** Loads Plan's routes and air data, and activates the pending choice unless it was superseded. */
 export function refreshPlan() {
   return async (dispatch, getState) => {
     const place = selectPlanPlace(getState());
     if (!place) return createFailure();
-    const choice = selectPendingChoice(getState());
-    await dispatch(loadPlanResources(place));
-    const isChoicePending = choice !== null && choice === selectPendingChoice(getState());
-    return isChoicePending ? dispatch(confirmPlanPlace()) : SUCCESS;
+    const routeSetLoad = dispatch(loadResource('routeSets', place));
+    const aqiGridLoad = dispatch(loadResource('aqiGrids', place));
+    await routeSetLoad;
+    // Only a place without routes needs the grid to activate.
+    if (!selectHasPlanLoaded(getState(), place)) await aqiGridLoad;
+    const result = selectIsChoicePending(getState(), place)
+      ? dispatch(confirmPlanPlace())
+      : SUCCESS;
+    await aqiGridLoad;
+    return result;
   };
 }
 

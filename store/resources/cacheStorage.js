@@ -1,4 +1,6 @@
 // The cache is disposable: its entries have their own storage keys, apart from user data.
+import mapValues from 'lodash/mapValues';
+
 import { parseResource } from './resourceTypes';
 
 const CACHE_PREFIX = 'cache:';
@@ -18,15 +20,11 @@ export async function readCacheEntry(storage, type, key) {
   }
 }
 
-export function writeCacheEntry(storage, { type, key, data }) {
-  return storage.setItem(getStorageKey(type, key), JSON.stringify(data));
-}
-
 /**
  * Removes every entry, of any version, that the index does not list. `getCacheIndex` is called
  * after the keys are listed, so that an entry added in the meantime is kept.
  */
-export async function pruneCache(storage, getCacheIndex) {
+async function pruneCache(storage, getCacheIndex) {
   const storageKeys = await storage.getAllKeys();
   const retainedKeys = Object.entries(getCacheIndex()).flatMap(([type, keys]) =>
     keys.map((key) => getStorageKey(type, key)),
@@ -35,6 +33,25 @@ export async function pruneCache(storage, getCacheIndex) {
     (storageKey) => storageKey.startsWith(CACHE_PREFIX) && !retainedKeys.includes(storageKey),
   );
   await Promise.all(evictedKeys.map((storageKey) => storage.removeItem(storageKey)));
+}
+
+function getRecentHalf(cacheIndex) {
+  return mapValues(cacheIndex, (keys) => keys.slice(0, Math.ceil(keys.length / 2)));
+}
+
+/**
+ * Writes an entry, then evicts. The write starts first so that it is queued before a background
+ * task's final flush. If it fails, it is retried without the less recently used half of the cache.
+ */
+export async function writeCacheEntry(storage, { type, key, data }, getCacheIndex) {
+  const writeEntry = () => storage.setItem(getStorageKey(type, key), JSON.stringify(data));
+  try {
+    await writeEntry();
+  } catch {
+    await pruneCache(storage, () => getRecentHalf(getCacheIndex()));
+    await writeEntry();
+  }
+  await pruneCache(storage, getCacheIndex);
 }
 
 export function clearCache(storage) {

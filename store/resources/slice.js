@@ -21,7 +21,7 @@ export const resourcesSlice = createSlice({
       };
     },
     resourceRestored(state, { payload: { type, key, data } }) {
-      state[type][key].data ??= data;
+      state[type][key].data = data;
     },
     resourceReceived(state, { payload: { type, key, data } }) {
       Object.assign(state[type][key], { data, isFetching: false, isUnreachable: false });

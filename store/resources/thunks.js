@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { SECOND_MS } from '../../constants/time';
 import { deduplicateThunk } from '../deduplication';
 import { selectCacheIndex } from './cacheIndexSlice';
-import { pruneCache, readCacheEntry, writeCacheEntry } from './cacheStorage';
+import { readCacheEntry, writeCacheEntry } from './cacheStorage';
 import { describeResource, parseResource, RESOURCE_TYPES } from './resourceTypes';
 import {
   resourceFailed,
@@ -23,7 +23,9 @@ function restoreResource(type, key) {
   return async (dispatch, getState, { storage }) => {
     if (getState().resources[type][key].data) return;
     const data = await readCacheEntry(storage, type, key);
-    if (data) dispatch(resourceRestored({ type, key, data }));
+    // During a slow read, a reply can arrive and can even be evicted again.
+    const isDataMissing = getState().resources[type][key]?.data === null;
+    if (data && isDataMissing) dispatch(resourceRestored({ type, key, data }));
   };
 }
 
@@ -31,8 +33,7 @@ function storeResource({ type, key, data }) {
   return async (dispatch, getState, { storage }) => {
     dispatch(resourcesPruned({ type, retainedKeys: selectCacheIndex(getState())[type] }));
     try {
-      await pruneCache(storage, () => selectCacheIndex(getState()));
-      await writeCacheEntry(storage, { type, key, data });
+      await writeCacheEntry(storage, { type, key, data }, () => selectCacheIndex(getState()));
       dispatch(cacheWriteSettled({ hasFailed: false }));
     } catch {
       dispatch(cacheWriteSettled({ hasFailed: true }));
@@ -41,9 +42,10 @@ function storeResource({ type, key, data }) {
 }
 
 /** Shows the stored entry at once and replaces it with the reply. It never rejects. */
-function loadResource(type, place) {
+export function loadResource(type, place) {
   const { params, key } = describeResource(type, place);
   return deduplicateThunk(`${type}:${key}`, async (dispatch, getState, { api }) => {
+    if (selectIsPlanningBlocked(getState())) return;
     const isOffline = selectIsOffline(getState());
     dispatch(resourceRequested({ type, key, isOffline, requestedAtMs: Date.now() }));
     const restoration = dispatch(restoreResource(type, key));
@@ -64,8 +66,7 @@ function loadResource(type, place) {
 
 /** Loads the routes and the grid of a place's `lastRequest`, in parallel and independently. */
 export function loadPlanResources(place) {
-  return async (dispatch, getState) => {
-    if (selectIsPlanningBlocked(getState())) return;
+  return async (dispatch) => {
     const types = Object.keys(RESOURCE_TYPES);
     await Promise.all(types.map((type) => dispatch(loadResource(type, place))));
   };
