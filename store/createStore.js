@@ -3,7 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { deduplicationMiddleware } from './deduplication';
 import { deviceSlice, readDeviceState } from './device/slice';
-import { entitlementSlice } from './entitlement/slice';
+import { billingSequenceSlice, entitlementSlice } from './entitlement/slice';
 import { guidedWalkSlice } from './guidedWalk/slice';
 import { createPersistConfig } from './persistence/config';
 import { createPersistenceMiddleware } from './persistence/middleware';
@@ -31,6 +31,7 @@ function createRootReducer(storage) {
     settingsSlice,
     windowsSlice,
     entitlementSlice,
+    billingSequenceSlice,
     placesSlice,
     cacheIndexSlice,
     resourcesSlice,

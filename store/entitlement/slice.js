@@ -10,5 +10,15 @@ export const entitlementSlice = createSlice({
   selectors: { selectEntitlement: (state) => state },
 });
 
+/** The sequence number of the stored reply. It is not persisted, because numbering restarts. */
+export const billingSequenceSlice = createSlice({
+  name: 'billingSequence',
+  initialState: 0,
+  reducers: { billingSequenceAdvanced: (state, { payload: sequenceNumber }) => sequenceNumber },
+  selectors: { selectBillingSequenceNumber: (sequenceNumber) => sequenceNumber },
+});
+
+export const { billingSequenceAdvanced } = billingSequenceSlice.actions;
+export const { selectBillingSequenceNumber } = billingSequenceSlice.selectors;
 export const { entitlementReceived } = entitlementSlice.actions;
 export const { selectEntitlement } = entitlementSlice.selectors;
