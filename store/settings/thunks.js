@@ -2,8 +2,9 @@ import { isWindowValid } from '../../domain/windows';
 import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
+import { selectWindows } from './selectors';
 import { settingsChanged } from './slice';
-import { selectSharedWindow, windowSaved } from './windowsSlice';
+import { windowSaved } from './windowsSlice';
 
 /** The service whose permission each of these settings needs. */
 export const SERVICE_NAME_BY_SETTING = {
@@ -16,7 +17,7 @@ export const SERVICE_NAME_BY_SETTING = {
 export function saveWindow(outdoorWindow) {
   return (dispatch, getState) => {
     if (!isWindowValid(outdoorWindow)) return createFailure('emptyWindow');
-    const weekday = selectSharedWindow(getState()) ? outdoorWindow.weekday : null;
+    const weekday = selectWindows(getState()).length > 0 ? outdoorWindow.weekday : null;
     if (weekday !== null && !selectIsPlus(getState())) {
       return createPlusRequirement('weekdayWindows');
     }

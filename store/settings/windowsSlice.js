@@ -15,11 +15,8 @@ export const windowsSlice = createSlice({
     },
     windowRemoved: (windows, { payload: weekday }) => excludeWeekday(windows, weekday),
   },
-  selectors: {
-    selectStoredWindows: (windows) => windows,
-    selectSharedWindow: (windows) => windows.find(({ weekday }) => weekday === null) ?? null,
-  },
+  selectors: { selectStoredWindows: (windows) => windows },
 });
 
 export const { windowSaved, windowRemoved } = windowsSlice.actions;
-export const { selectStoredWindows, selectSharedWindow } = windowsSlice.selectors;
+export const { selectStoredWindows } = windowsSlice.selectors;
