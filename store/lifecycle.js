@@ -8,7 +8,6 @@ import {
 } from './device/slice';
 import { refreshPermissions } from './device/thunks';
 import { refreshEntitlement } from './entitlement/thunks';
-import { selectGuidedWalk } from './guidedWalk/slice';
 import { endGuidedWalk, releaseWalkServices } from './guidedWalk/thunks';
 import { selectHasReadFailed } from './persistence/slice';
 import { refreshPlan } from './plan/thunks';
@@ -36,7 +35,7 @@ export function refreshOnForeground() {
 export function connectServices() {
   return (dispatch, getState, { network, health, backgroundTask }) => {
     dispatch(refreshOnForeground());
-    if (!selectGuidedWalk(getState())) dispatch(releaseWalkServices());
+    dispatch(releaseWalkServices());
     // Where the system refuses background time, summaries show "Not refreshed".
     Promise.allSettled([backgroundTask.registerRefreshTask()]);
 

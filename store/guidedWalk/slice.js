@@ -32,9 +32,9 @@ export const guidedWalkSlice = createSlice({
     walkEnded(walk, { payload: endedAt }) {
       Object.assign(walk, { state: 'ended', endedAt, saveStatus: 'saving' });
     },
-    saveStatusChanged(walk, { payload: saveStatus }) {
-      // The recap can be closed before a slow save settles.
-      if (walk?.state !== 'ended') return;
+    saveStatusChanged(walk, { payload: { startedAt, saveStatus } }) {
+      // The recap can be closed, and another walk started, before a slow save settles.
+      if (walk?.startedAt !== startedAt) return;
       walk.saveStatus = saveStatus;
       if (saveStatus === 'saved') walk.track = [];
     },

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import pTimeout from 'p-timeout';
 
 import {
   saveStatusChanged,
@@ -10,6 +11,7 @@ import {
   walkStarted,
 } from './slice';
 import { getWatchStatusKey, sendWatchStatus } from './watchMirror';
+import { SECOND_MS } from '../../constants/time';
 import { getEstimate } from '../../domain/aqiSeries';
 import { getIneligibilityReason } from '../../domain/walkEligibility';
 import { advanceProgress, isSampleAccurate } from '../../domain/walkProgress';
@@ -23,6 +25,8 @@ import { createFailure, createPlusRequirement, SUCCESS } from '../results';
 import { markRouteStarted } from '../scheduledRoutes/thunks';
 import { selectSettings } from '../settings/slice';
 import { setPermissionSetting } from '../settings/thunks';
+
+const SAVE_TIMEOUT_MS = 10 * SECOND_MS;
 
 function recordSamples(samples) {
   return (dispatch, getState) => {
@@ -86,44 +90,55 @@ export function startGuidedWalk(route) {
   };
 }
 
-function saveWalk() {
+function saveWalk({ track, startedAt, endedAt }) {
   return async (dispatch, getState, { health }) => {
+    const setSaveStatus = (saveStatus) => dispatch(saveStatusChanged({ startedAt, saveStatus }));
     if (!selectSettings(getState()).healthEnabled) {
-      dispatch(saveStatusChanged('denied'));
+      setSaveStatus('denied');
       return;
     }
-    const { track, startedAt, endedAt } = selectGuidedWalk(getState());
     try {
       await health.saveWalk({ route: track, start: new Date(startedAt), end: new Date(endedAt) });
-      dispatch(saveStatusChanged('saved'));
+      setSaveStatus('saved');
     } catch (error) {
-      dispatch(saveStatusChanged(error.code === 'denied' ? 'denied' : 'failed'));
+      setSaveStatus(error.code === 'denied' ? 'denied' : 'failed');
     }
   };
 }
 
-/** Stops tracking and clears the watch. Both outlive the app, so this also runs at launch. */
+/**
+ * Stops tracking and clears the watch, unless a walk is using them. Both outlive the app, so this
+ * also runs at launch.
+ */
 export function releaseWalkServices() {
-  return (dispatch, getState, { location, health }) =>
-    Promise.allSettled([location.stopTracking(), health.clearWatchStatus()]);
+  return async (dispatch, getState, { location, health }) => {
+    const walk = selectGuidedWalk(getState());
+    if (walk && walk.state !== 'ended') return;
+    await Promise.allSettled([location.stopTracking(), health.clearWatchStatus()]);
+  };
 }
 
 export function endGuidedWalk() {
   return async (dispatch, getState) => {
     if (selectGuidedWalk(getState())?.state !== 'active') return;
     dispatch(walkEnded(toIsoString(Date.now())));
-    // Tracking keeps a locked phone's app running, so it stops only after the save.
-    await dispatch(saveWalk());
+    const save = dispatch(saveWalk(selectGuidedWalk(getState())));
+    // Tracking keeps a locked phone's app running, so it stops only after the save or its timeout.
+    await pTimeout(save, { milliseconds: SAVE_TIMEOUT_MS, message: false });
     await dispatch(releaseWalkServices());
   };
 }
 
-/** Asks for the health permission again, and saves the ended walk if it is granted. */
+/** Asks for the health permission again, and saves the unsaved walk if it is granted. */
 export function retrySavingWalk() {
-  return async (dispatch) => {
-    dispatch(saveStatusChanged('saving'));
+  return async (dispatch, getState) => {
+    const walk = selectGuidedWalk(getState());
+    if (!['denied', 'failed'].includes(walk?.saveStatus)) return createFailure();
+    const { startedAt } = walk;
+    dispatch(saveStatusChanged({ startedAt, saveStatus: 'saving' }));
     const result = await dispatch(setPermissionSetting('healthEnabled', true));
-    await dispatch(result.status === 'success' ? saveWalk() : saveStatusChanged('denied'));
+    if (result.status === 'success') await dispatch(saveWalk(walk));
+    else dispatch(saveStatusChanged({ startedAt, saveStatus: 'denied' }));
     return result;
   };
 }
