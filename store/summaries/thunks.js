@@ -6,6 +6,7 @@ import {
   isNearWindowStart,
 } from '../../domain/summaries';
 import { toIsoString } from '../../utils/time';
+import { deduplicateThunk } from '../deduplication';
 import { selectNowMs, syncClock } from '../device/slice';
 import { selectIsPlanningBlocked, selectTier } from '../entitlement/selectors';
 import { selectCurrentPlaces } from '../places/selectors';
@@ -60,26 +61,34 @@ function createSummary(state, { place, occurrence, isManual }) {
   };
 }
 
+function selectCanCreateSummary(state, { place, occurrence }) {
+  if (!place || !occurrence || !selectHasPlanLoaded(state, place)) return false;
+  const { data: grid, isUnreachable } = selectAqiGridEntry(state, place);
+  if (!grid) return false;
+  // After a failed cache write, the stored grid can be older than the summary's.
+  const summary = findSummary({ summaries: selectSummaries(state), place, occurrence });
+  return !isUnreachable || summary === null || summary.fetchedAt <= grid.fetchedAt;
+}
+
 function updateSummary(place, { isManual }) {
-  return async (dispatch, getState) => {
+  const key = JSON.stringify(['summary', place.id, place.lastRequest, isManual]);
+  return deduplicateThunk(key, async (dispatch, getState) => {
     dispatch(summaryRequested(place.id));
     await dispatch(loadPlanResources(place));
 
     const state = getState();
-    const occurrence = selectNextOccurrence(state);
-    const latestPlace = selectPlaceById(state, place.id);
-    const hasInputs =
-      occurrence &&
-      latestPlace &&
-      selectHasPlanLoaded(state, latestPlace) &&
-      selectAqiGridEntry(state, latestPlace).data;
-    if (!hasInputs) {
+    const inputs = {
+      place: selectPlaceById(state, place.id),
+      occurrence: selectNextOccurrence(state),
+      isManual,
+    };
+    if (!selectCanCreateSummary(state, inputs)) {
       dispatch(summaryFailed(place.id));
       return;
     }
-    const summary = createSummary(state, { place: latestPlace, occurrence, isManual });
+    const summary = createSummary(state, inputs);
     dispatch(summaryUpdated({ summary, updatedAt: toIsoString(selectNowMs(state)) }));
-  };
+  });
 }
 
 /** Updates the summaries that are due. The places are independent, so one failure blocks no other. */
