@@ -1,5 +1,7 @@
 import { createMigrate } from 'redux-persist';
 
+import { polylineTransform } from '../scheduledRoutes/polylineTransform';
+
 /** The stored format's version. A change to a persisted shape increments it and adds a migration. */
 const SCHEMA_VERSION = 1;
 
@@ -13,11 +15,14 @@ const PERSISTED_FIELDS = {
   scheduledRoutes: ['items'],
 };
 
+const TRANSFORMS = { root: [], summaries: [], scheduledRoutes: [polylineTransform] };
+
 export function createPersistConfig(key, storage) {
   return {
     key,
     storage,
     whitelist: PERSISTED_FIELDS[key],
+    transforms: TRANSFORMS[key],
     version: SCHEMA_VERSION,
     migrate: createMigrate(MIGRATIONS[key]),
     // After a read timeout, redux-persist would write the initial state over the stored data.

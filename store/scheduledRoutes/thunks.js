@@ -53,38 +53,59 @@ function createReminderAndEvent({ id, place, route, startMs, hasReminder, hasCal
   };
 }
 
-/** @param {{ place, route, startMs, hasReminder, hasCalendarEvent }} options */
-export function scheduleRoute(options) {
-  const { place, route, startMs, hasReminder, hasCalendarEvent } = options;
-  return deduplicateThunk(`schedule:${route.id}`, async (dispatch, getState, { device }) => {
+function checkSchedule({ route, startMs }) {
+  return (dispatch, getState) => {
+    const { payload: nowMs } = dispatch(syncClock());
     if (!selectIsPlus(getState())) return createPlusRequirement('schedule');
+    const scheduledRoutes = selectScheduledRoutes(getState());
+    const error = getScheduleError({ scheduledRoutes, routeId: route.id, startMs, nowMs });
+    return error ? createFailure(error) : SUCCESS;
+  };
+}
+
+function requestSchedulePermissions({ hasReminder, hasCalendarEvent }) {
+  return async (dispatch) => {
     if (hasReminder && !(await dispatch(requestPermission('notifications')))) {
       return createFailure('notificationsDenied');
     }
     if (hasCalendarEvent && !(await dispatch(requestPermission('calendar')))) {
       return createFailure('calendarDenied');
     }
-    const { payload: nowMs } = dispatch(syncClock());
-    const scheduledRoutes = selectScheduledRoutes(getState());
-    const error = getScheduleError({ scheduledRoutes, routeId: route.id, startMs, nowMs });
-    if (error) return createFailure(error);
+    return SUCCESS;
+  };
+}
 
+function createScheduledRoute(id, { place, route, startMs }) {
+  return {
+    id,
+    routeId: route.id,
+    startAt: toIsoString(startMs),
+    status: 'scheduled',
+    title: formatRouteTitle(route),
+    place: pick(place, ['name', 'lat', 'lon', 'lastRequest']),
+    route: toStoredRoute(route),
+  };
+}
+
+/** @param {{ place, route, startMs, hasReminder, hasCalendarEvent }} options */
+export function scheduleRoute(options) {
+  const key = `schedule:${options.route.id}:${options.startMs}`;
+  return deduplicateThunk(key, async (dispatch, getState, { device }) => {
+    // `startMs` can pass while a permission prompt is open.
+    for (const createStep of [checkSchedule, requestSchedulePermissions, checkSchedule]) {
+      const stepResult = await dispatch(createStep(options));
+      if (stepResult.status !== 'success') return stepResult;
+    }
     const id = device.createId();
+    const item = createScheduledRoute(id, options);
     const systemIds = await dispatch(createReminderAndEvent({ ...options, id })).catch(() => null);
     if (!systemIds) return createFailure('scheduleFailed');
-    dispatch(
-      routeScheduled({
-        id,
-        routeId: route.id,
-        startAt: toIsoString(startMs),
-        ...systemIds,
-        status: 'scheduled',
-        title: formatRouteTitle(route),
-        place: pick(place, ['name', 'lat', 'lon', 'lastRequest']),
-        route: toStoredRoute(route),
-      }),
-    );
-    return SUCCESS;
+
+    // A concurrent request can have reached the pending limit in the meantime.
+    const result = dispatch(checkSchedule(options));
+    if (result.status === 'success') dispatch(routeScheduled({ ...item, ...systemIds }));
+    else await dispatch(removeReminderAndEvent({ id, ...systemIds }));
+    return result;
   });
 }
 
@@ -103,18 +124,24 @@ function removeCalendarEvent({ id, calendarEventId }) {
   };
 }
 
+/** Resolves to true when both are gone. */
+function removeReminderAndEvent(item) {
+  return async (dispatch) => {
+    const removals = await Promise.allSettled([
+      dispatch(removeReminder(item)),
+      dispatch(removeCalendarEvent(item)),
+    ]);
+    return removals.every(({ status }) => status === 'fulfilled');
+  };
+}
+
 /** Removes the reminder and the event, and dispatches `finalAction` only if both are gone. */
 function unscheduleRoute(scheduledRouteId, finalAction) {
   return async (dispatch, getState) => {
     if (!selectIsPlus(getState())) return createPlusRequirement('manageSchedule');
     const item = selectScheduledRouteById(getState(), scheduledRouteId);
-    const removals = await Promise.allSettled([
-      dispatch(removeReminder(item)),
-      dispatch(removeCalendarEvent(item)),
-    ]);
-    if (removals.some(({ status }) => status === 'rejected')) {
-      return createFailure('unscheduleFailed');
-    }
+    if (!item) return SUCCESS;
+    if (!(await dispatch(removeReminderAndEvent(item)))) return createFailure('unscheduleFailed');
     dispatch(finalAction);
     return SUCCESS;
   };
