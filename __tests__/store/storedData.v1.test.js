@@ -1,0 +1,129 @@
+/**
+ * storedData.v1.json holds the storage keys and values that release 1.0 wrote for a Plus user.
+ * Every later release must keep passing these tests. Never edit or regenerate the fixture: when a
+ * stored shape changes, add a migration in store/persistence/config.js and a fixture of its own.
+ *
+ * @jest-environment ./__tests__/support/timeZoneEnvironment.js
+ */
+import { launchApp, setUpServices } from './storeHarness';
+import { selectTier } from '../../store/entitlement/selectors';
+import { selectHasReadFailed } from '../../store/persistence/slice';
+import { selectPlaces } from '../../store/places/slice';
+import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
+import { selectWindows } from '../../store/settings/selectors';
+import { selectIsOnboarded, selectSettings } from '../../store/settings/slice';
+import { selectSummaryViews } from '../../store/summaries/selectors';
+import { selectLastRefreshedAt } from '../../store/summaries/slice';
+import storedData from '../fixtures/storedData.v1.json';
+import { setTimeZoneBeforeEach } from '../support/timeZone';
+
+const CAFE_NAME = 'Café "Río" <&> {{name}} 🌳';
+const JOG_REQUEST = { mode: 'jog', targetDurationS: 1800, loop: true, avoidStairs: false };
+const JOG_ROUTE = {
+  id: 'route-34.91',
+  name: 'Rodó',
+  distanceM: 4500,
+  polyline: [
+    [-34.91, -56.15],
+    [-34.899859, -56.15],
+    [-34.899859, -56.13769],
+    [-34.91, -56.13769],
+    [-34.91, -56.15],
+  ],
+};
+
+setTimeZoneBeforeEach('UTC');
+
+describe.each([
+  ['opened offline', (app) => app],
+  ['written back and opened again', (app) => app.restart()],
+])('version 1 data, %s', (_, reopenApp) => {
+  let app;
+  beforeEach(async () => {
+    const services = setUpServices({ nowMs: Date.parse('2026-06-10T12:00:00Z') });
+    services.storage.setEntries(storedData);
+    services.network.setIsConnected(false);
+    services.billing.setIsReachable(false);
+    app = await reopenApp(await launchApp(services));
+  });
+
+  test('belongs to an onboarded Plus user', () => {
+    expect(app.select(selectHasReadFailed)).toBe(false);
+    expect(app.select(selectIsOnboarded)).toBe(true);
+    expect(app.select(selectTier)).toBe('plus');
+  });
+
+  test('has every setting', () => {
+    expect(app.select(selectSettings)).toMatchObject({
+      targetAqi: 35,
+      units: 'imperial',
+      healthEnabled: false,
+      calendarEnabled: true,
+      isWatchPaired: true,
+    });
+  });
+
+  test('has the shared window, a weekday window and a day off', () => {
+    expect(app.select(selectWindows)).toMatchObject([
+      { weekday: null, start: '18:00', end: '19:30', isEnabled: true },
+      { weekday: 6, start: '23:00', end: '00:30', isEnabled: true },
+      { weekday: 0, isEnabled: false },
+    ]);
+  });
+
+  test('has every place’s name and status', () => {
+    expect(app.getPlaceStatuses()).toEqual([
+      ['Home', 'staysActive'],
+      [CAFE_NAME, 'inactive'],
+      ['Lima', 'staysActive'],
+      ['Beach', 'active'],
+    ]);
+  });
+
+  test('has every place’s position and last request', () => {
+    const destination = { name: 'Clinic', lat: -34.85, lon: -56.2 };
+    expect(app.select(selectPlaces)).toMatchObject([
+      { lat: -34.91, lon: -56.15, saved: true, lastRequest: JOG_REQUEST },
+      { lat: -34.86, lon: -56.2, saved: true, lastRequest: { avoidStairs: true, destination } },
+      { lat: -12.05, lon: -77.04, saved: true, lastRequest: { targetDistanceM: 3000 } },
+      { lat: -34.89, lon: -56.05, saved: false, lastRequest: { targetDistanceM: 3000 } },
+    ]);
+  });
+
+  test('has a summary per active place', () => {
+    const refreshedAt = '2026-06-10T11:00:00.000Z';
+    const expected = { bestWindowStart: '2026-06-10T18:00:00.000Z', estAqi: 42, refreshedAt };
+    expect(app.select(selectSummaryViews).map(({ summary }) => summary)).toMatchObject([
+      { ...expected, bestRoute: JOG_ROUTE },
+      { ...expected, bestRoute: null },
+      { ...expected, bestRoute: { id: 'route-34.89' } },
+    ]);
+    expect(app.select(selectLastRefreshedAt)).toBe(refreshedAt);
+  });
+
+  test('has scheduled routes of all four statuses', () => {
+    expect(app.select(selectScheduledRoutes)).toMatchObject([
+      { status: 'done', startAt: '2026-06-10T06:30:00.000Z', calendarEventId: 'event-1' },
+      { status: 'expired', startAt: '2026-06-10T09:00:00.000Z', calendarEventId: 'event-2' },
+      { status: 'cancelled', startAt: '2026-06-11T09:00:00.000Z', calendarEventId: null },
+      {
+        status: 'scheduled',
+        startAt: '2026-06-11T18:00:00.000Z',
+        title: 'Rodó loop',
+        reminderId: 'reminder-4',
+        calendarEventId: 'event-4',
+        place: { name: 'Home', lastRequest: JOG_REQUEST },
+        route: JOG_ROUTE,
+      },
+    ]);
+  });
+
+  test('shows the last plan from the cache', () => {
+    expect(app.getPlanView()).toMatchObject({
+      place: { name: 'Home' },
+      selectedRoute: JOG_ROUTE,
+      estAqi: 42,
+      freshness: { dataState: 'cached' },
+    });
+  });
+});
