@@ -6,6 +6,7 @@ import { selectCacheIndex } from '../../store/resources/cacheIndexSlice';
 import { readCacheEntry, writeCacheEntry } from '../../store/resources/cacheStorage';
 import { parseResource } from '../../store/resources/resourceTypes';
 import { resourceReceived, selectAqiGridEntry } from '../../store/resources/slice';
+import { selectSummaries, summaryUpdated } from '../../store/summaries/slice';
 import { toIsoString } from '../../utils/time';
 
 function backdateRouteSet(routeSet, fetchedAt) {
@@ -27,20 +28,31 @@ function backdateAqiGrid(grid, fetchedAt) {
 
 const BACKDATE_BY_TYPE = { routeSets: backdateRouteSet, aqiGrids: backdateAqiGrid };
 
-/** Rewrites every cached reply, in storage and in memory, as if received `ageHours` ago. */
-export function backdateCache(ageHours) {
+function backdateCache(fetchedAt) {
   return async (dispatch, getState, { storage }) => {
-    const fetchedAt = toIsoString(Date.now() - ageHours * HOUR_MS);
+    const getCacheIndex = () => selectCacheIndex(getState());
     for (const [type, backdateResource] of Object.entries(BACKDATE_BY_TYPE)) {
       // resourceReceived moves a key to the front of the index, so the last key goes first.
-      for (const key of [...selectCacheIndex(getState())[type]].reverse()) {
+      for (const key of [...getCacheIndex()[type]].reverse()) {
         const entry = getState().resources[type][key];
         const storedData = entry?.data ?? (await readCacheEntry(storage, type, key));
         if (!storedData) continue;
         const data = parseResource(type, backdateResource(storedData, fetchedAt));
         if (entry) dispatch(resourceReceived({ type, key, data }));
-        await writeCacheEntry(storage, { type, key, data });
+        await writeCacheEntry(storage, { type, key, data }, getCacheIndex);
       }
+    }
+  };
+}
+
+/** Rewrites every cached reply and summary, stored or in memory, as received `ageHours` ago. */
+export function backdateStoredData(ageHours) {
+  return async (dispatch, getState) => {
+    const fetchedAt = toIsoString(Date.now() - ageHours * HOUR_MS);
+    await dispatch(backdateCache(fetchedAt));
+    for (const storedSummary of selectSummaries(getState())) {
+      const summary = { ...storedSummary, fetchedAt, isCached: true };
+      dispatch(summaryUpdated({ summary, updatedAt: fetchedAt }));
     }
   };
 }

@@ -5,7 +5,7 @@ import { selectGuidedWalk } from '../../store/guidedWalk/slice';
 import { refreshOnForeground } from '../../store/lifecycle';
 import { selectSummaries } from '../../store/summaries/slice';
 import { refreshSummaries } from '../../store/summaries/thunks';
-import { backdateCache } from './dataAge';
+import { backdateStoredData } from './dataAge';
 
 /** Takes 'starter', 'plus' or 'lapsed'. The store learns of it only from a `Billing` reply. */
 export function setSubscription(subscription) {
@@ -34,9 +34,9 @@ export function setDeviceType(deviceType) {
 export function setDataAge(ageHours) {
   return async (dispatch, getState, { network }) => {
     await network.setIsForcedOffline(ageHours > 0);
-    if (ageHours > 0) await dispatch(backdateCache(ageHours));
+    if (ageHours > 0) await dispatch(backdateStoredData(ageHours));
     await dispatch(refreshOnForeground());
-    // A summary holds a copy of its grid's fetchedAt.
+    // refreshOnForeground skips summaries whose window is more than 12 h away.
     if (selectSummaries(getState()).length > 0) await dispatch(refreshSummaries());
   };
 }

@@ -1,0 +1,147 @@
+import { renderAsync, screen, within } from '@testing-library/react-native';
+
+import { App } from '../../../App';
+import { SECOND_MS } from '../../../constants/time';
+import { DevMenu } from '../../../dev/menu/DevMenu';
+import { EdgeTab } from '../../../dev/menu/EdgeTab';
+import { createMenuServices } from '../../../dev/menu/menuServices';
+import { createStore } from '../../../store/createStore';
+import { choosePlace } from '../../../store/plan/thunks';
+import { onboardingCompleted } from '../../../store/settings/slice';
+import { saveWindow } from '../../../store/settings/thunks';
+import { advanceTime, flushUpdates } from '../../support/fakeClock';
+import { fakeNativeComponents } from '../../support/fakeNativeComponents';
+import { launchApp, quitApp } from '../../support/renderApp';
+import { createScenario, MORNING_WINDOW, POCITOS } from '../../support/screenScenario';
+import {
+  getButton,
+  getRouteCard,
+  listRouteCards,
+  openTab,
+  pressButton,
+  pressElement,
+  setSwitch,
+  startGuidedWalk,
+} from '../../support/userActions';
+
+async function renderAppWithMenu(scenarioOptions) {
+  const services = createMenuServices(createScenario(scenarioOptions));
+  const { store, persistor, rehydration } = createStore(services);
+  await rehydration;
+  store.dispatch(onboardingCompleted());
+  store.dispatch(saveWindow(MORNING_WINDOW));
+  await store.dispatch(choosePlace({ start: POCITOS }));
+  await renderAsync(
+    <>
+      <App store={store} persistor={persistor} components={fakeNativeComponents} />
+      <DevMenu store={store} services={services} Launcher={EdgeTab} />
+    </>,
+  );
+  await flushUpdates();
+  return services;
+}
+
+async function selectMenuOption(title, label) {
+  await pressButton('Developer menu');
+  await pressElement(within(screen.getByLabelText(title)).getByRole('radio', { name: label }));
+  await pressButton('Close');
+}
+
+test('Plus adds the fourth route', async () => {
+  await renderAppWithMenu();
+  await selectMenuOption('Tier', 'Plus');
+  expect(listRouteCards()).toHaveLength(4);
+});
+
+test('a lapse removes the fourth route', async () => {
+  await renderAppWithMenu({ tier: 'plus' });
+  await selectMenuOption('Tier', 'Lapsed');
+  expect(listRouteCards()).toHaveLength(3);
+});
+
+test('the tier does not change without a Billing reply', async () => {
+  const { billing } = await renderAppWithMenu();
+  billing.setIsReachable(false);
+  await selectMenuOption('Tier', 'Plus');
+  expect(listRouteCards()).toHaveLength(3);
+});
+
+test('the next purchase has the selected outcome', async () => {
+  const { billing } = await renderAppWithMenu();
+  await selectMenuOption('Next purchase or restore', 'Pending');
+  await expect(billing.purchase('plus.monthly')).rejects.toMatchObject({ code: 'pending' });
+});
+
+test.each([
+  ['3 h', /Cached · 3 h/],
+  ['30 h', /Limited · 30 h/],
+])('a data age of %s shows on the cards as %s', async (label, expectedChip) => {
+  await renderAppWithMenu();
+  await selectMenuOption('Age of stored data', label);
+  expect(getRouteCard(/^Route 1/)).toHaveTextContent(expectedChip);
+});
+
+test('a data age also applies to the daily summaries', async () => {
+  await renderAppWithMenu();
+  await selectMenuOption('Age of stored data', '30 h');
+  await openTab('Today');
+  expect(getButton('Air data: Limited · 30 h')).toBeOnTheScreen();
+});
+
+test('a data age is written to storage', async () => {
+  const services = await renderAppWithMenu();
+  await selectMenuOption('Age of stored data', '3 h');
+  await quitApp();
+  await launchApp(services);
+  expect(getRouteCard(/^Route 1/)).toHaveTextContent(/Cached · 3 h/);
+});
+
+test('Fresh goes online and replaces old data', async () => {
+  await renderAppWithMenu();
+  await selectMenuOption('Age of stored data', '30 h');
+  await selectMenuOption('Age of stored data', 'Fresh');
+  expect(getRouteCard(/^Route 1/)).toHaveTextContent(/Forecast · <1 min/);
+});
+
+test('Offline marks the plan as cached', async () => {
+  await renderAppWithMenu();
+  await pressButton('Developer menu');
+  await setSwitch('Offline', true);
+  await pressButton('Close');
+  expect(getRouteCard(/^Route 1/)).toHaveTextContent(/Cached/);
+});
+
+test('Desktop blocks planning for Starter', async () => {
+  await renderAppWithMenu();
+  await selectMenuOption('Device type', 'Desktop');
+  expect(getButton('Start planning')).toBeOnTheScreen();
+});
+
+test('Run starts the background task', async () => {
+  const { backgroundTask } = await renderAppWithMenu();
+  const handleRefresh = jest.fn();
+  backgroundTask.defineRefreshTask(handleRefresh);
+  await pressButton('Developer menu');
+  await pressButton('Run');
+  expect(handleRefresh).toHaveBeenCalledTimes(1);
+});
+
+describe('during a guided walk', () => {
+  beforeEach(async () => {
+    await renderAppWithMenu({ tier: 'plus' });
+    await selectMenuOption('Location permission', 'Granted');
+    await startGuidedWalk(/^Route 1/);
+  });
+
+  test('a replay at 60× finishes 3 km within 37 s', async () => {
+    await selectMenuOption('Location replay', '60×');
+    await advanceTime(37 * SECOND_MS);
+    expect(screen.getByText('You’ve reached the finish')).toBeOnTheScreen();
+  });
+
+  test('a denied health permission leaves the walk unsaved', async () => {
+    await selectMenuOption('Health permission', 'Denied');
+    await pressButton('End walk');
+    expect(screen.getByText(/not saved, because Health access is off/)).toBeOnTheScreen();
+  });
+});
