@@ -40,14 +40,15 @@ function parseQueryTerms(query) {
     .slice(0, MAX_TERM_COUNT);
 
   // Without a selective word, a query such as "de la s" matches most of the world, so it is read
-  // strictly: only a number may be ignored, and a letter among other letters is no prefix.
+  // strictly: only a house number may be ignored, and a letter among other letters is no prefix.
   const isSelective = tokens.some(
     (text) => text.length >= MIN_SELECTIVE_LENGTH && getTermKind(text) === 'word',
   );
   const isPrefix = tokens.length === 1 || tokens.some((text) => text.length > 1);
+  const isNumeric = tokens.every((text) => getTermKind(text) === 'number');
   return tokens.map((text) => {
     const kind = getTermKind(text);
-    const isRequired = isSelective ? kind === 'word' : kind !== 'number';
+    const isRequired = isSelective ? kind === 'word' : kind !== 'number' || isNumeric;
     return { text, kind, isPrefix, isRequired, alternatives: listSynonyms(text) };
   });
 }

@@ -65,6 +65,10 @@ test('searchPlace puts the larger namesake first', async () => {
   ]);
 });
 
+test('searchPlace finds a street with a house number', async () => {
+  assert.equal((await findPlaces('av 18 de julio 1234'))[0].name, 'Avenida 18 de Julio 1234');
+});
+
 test('searchPlace finds the first street of a corner', async () => {
   assert.equal((await findPlaces('18 de julio y ejido'))[0].name, 'Avenida 18 de Julio');
 });
@@ -92,8 +96,8 @@ test('searchPlace returns a typed coordinate pair as the only result', async () 
   ]);
 });
 
-for (const query of ['🏃', '?!', 'zzzzqqq', 'x'.repeat(200)]) {
-  test(`searchPlace returns no result for "${query.slice(0, 10)}"`, async () => {
+for (const query of ['🏃', '?!', 'zzzzqqq', '91.5, 200.1', 'x'.repeat(200)]) {
+  test(`searchPlace returns no result for "${query.slice(0, 12)}"`, async () => {
     assert.deepEqual(await findPlaces(query), []);
   });
 }
