@@ -48,7 +48,7 @@ export function PinPickerScreen({ route: { params } }) {
       {region ? (
         <PinMap region={region} onRegionChange={setMovedRegion} />
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} style={{ flex: 1 }} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} style={{ flex: 1 }} />
       )}
     </StackScreen>
   );

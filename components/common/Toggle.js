@@ -6,7 +6,8 @@ export function Toggle({ label, isOn, isDisabled, onChange }) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not map aria-label to its native label.
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -47,7 +47,7 @@ export function TargetEditor({ request, onChange }) {
           variant="secondary"
           {...getStepProps(-1)}
         />
-        <AppText variant="display" aria-live="polite">
+        <AppText variant="display" accessibilityLiveRegion="polite">
           {formatRequestTarget(request, formatter)}
         </AppText>
         <IconButton

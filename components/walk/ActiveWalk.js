@@ -46,7 +46,7 @@ function InstructionCard({ instruction }) {
             {t('walk.inDistance', { distance: formatter.formatShortDistance(distanceM) })}
           </AppText>
         )}
-        <AppText variant="title" tone="onAccent" aria-live="polite">
+        <AppText variant="title" tone="onAccent" accessibilityLiveRegion="polite">
           {formatInstruction(instruction)}
         </AppText>
       </Column>
