@@ -15,10 +15,11 @@ export function DateTimeRow({ title, mode, timeMs, minTimeMs, onChange }) {
   const { colors, isDark } = useTheme();
   const formatter = useFormatter();
   const uses24HourClock = useSelector(selectUses24HourClock);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // The element is stored because new props would reset the open Android dialog to `timeMs`.
+  const [dialog, setDialog] = useState(null);
 
   function handleValueChange(event, date) {
-    setIsDialogOpen(false);
+    setDialog(null);
     onChange(date.getTime());
   }
 
@@ -32,7 +33,7 @@ export function DateTimeRow({ title, mode, timeMs, minTimeMs, onChange }) {
       accentColor={colors.accent}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={handleValueChange}
-      onDismiss={() => setIsDialogOpen(false)}
+      onDismiss={() => setDialog(null)}
     />
   );
 
@@ -41,8 +42,8 @@ export function DateTimeRow({ title, mode, timeMs, minTimeMs, onChange }) {
   const value = mode === 'date' ? formatFullDate(timeMs) : formatter.formatTime(timeMs);
   return (
     <>
-      <ListRow title={title} value={value} onPress={() => setIsDialogOpen(true)} />
-      {isDialogOpen && picker}
+      <ListRow title={title} value={value} onPress={() => setDialog(picker)} />
+      {dialog}
     </>
   );
 }

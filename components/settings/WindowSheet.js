@@ -57,7 +57,8 @@ export function WindowSheet({ initialWindow, isStored, onClose }) {
           <ToggleRow
             title={t('windows.goOut')}
             isOn={draft.isEnabled}
-            onChange={(isEnabled) => setDraft({ ...initialWindow, isEnabled })}
+            // Invalid times are dropped, because a day that is off has no rows to correct them.
+            onChange={(isEnabled) => setDraft({ ...(isValid ? draft : initialWindow), isEnabled })}
           />
         )}
         {draft.isEnabled &&
