@@ -22,7 +22,8 @@ export function usePlusAction() {
   return useMemo(() => {
     async function runAction(createThunk) {
       let result = await dispatch(createThunk({}));
-      if (result.status === 'plusRequired') {
+      // A renewal can restore 10 active places, so the resumed thunk can reach a limit again.
+      while (result.status === 'plusRequired') {
         const outcome = await openPaywall(result.feature);
         if (outcome === 'closed') return false;
         result = await dispatch(createThunk({ isReplacement: outcome === 'replace' }));

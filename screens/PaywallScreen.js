@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { PlusLimitNotice } from '../components/paywall/PlusLimitNotice';
@@ -10,24 +9,19 @@ import { selectIsPlus } from '../store/entitlement/selectors';
 /** Opened only by `usePlusAction`. The `feature` parameter names what the user tried. */
 export function PaywallScreen({ navigation, route: { params } }) {
   const { settlePaywall } = usePaywall();
-  const isFocused = useIsFocused();
   const isPlus = useSelector(selectIsPlus);
   const [wasPlusOnOpen] = useState(isPlus);
-  const hasUpgraded = isPlus && !wasPlusOnOpen;
-
-  useEffect(() => {
-    if (!hasUpgraded || !isFocused) return;
-    settlePaywall('upgraded');
-    navigation.goBack();
-  }, [hasUpgraded, isFocused, navigation, settlePaywall]);
 
   useEffect(() => () => settlePaywall('closed'), [settlePaywall]);
 
-  function replacePlace() {
-    settlePaywall('replace');
-    navigation.goBack();
-  }
+  const closePaywall = useCallback(
+    (outcome) => {
+      settlePaywall(outcome);
+      navigation.goBack();
+    },
+    [navigation, settlePaywall],
+  );
 
   if (wasPlusOnOpen) return <PlusLimitNotice />;
-  return <PlusOffer feature={params.feature} onReplace={replacePlace} />;
+  return <PlusOffer feature={params.feature} onSettle={closePaywall} />;
 }

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -7,6 +7,7 @@ import { BenefitList } from './BenefitList';
 import { PlanOptions } from './PlanOptions';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useSubscriptionPlans } from '../../hooks/useSubscriptionPlans';
+import { selectIsPlus } from '../../store/entitlement/selectors';
 import { purchaseSubscription, restorePurchases } from '../../store/entitlement/thunks';
 import { selectActivePlaces } from '../../store/places/selectors';
 import { showSuccessToast } from '../../utils/toast';
@@ -24,8 +25,8 @@ const SUBTITLE_KEY_BY_FEATURE = {
   upgrade: 'paywall.upgradeSubtitle',
 };
 
-/** The Paywall for a Starter user who tried `feature`. */
-export function PlusOffer({ feature, onReplace }) {
+/** Starter's Paywall for `feature`. `onSettle` receives 'upgraded' or 'replace'. */
+export function PlusOffer({ feature, onSettle }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -47,6 +48,13 @@ export function PlusOffer({ feature, onReplace }) {
   );
   const [restorePlan, isRestoring] = usePendingAction(() => runBilling(restorePurchases()));
 
+  const isFocused = useIsFocused();
+  // Waiting for `runBilling` keeps its toast from replacing the toast of the resumed action.
+  const hasUpgraded = useSelector(selectIsPlus) && !isPurchasing && !isRestoring;
+  useEffect(() => {
+    if (hasUpgraded && isFocused) onSettle('upgraded');
+  }, [hasUpgraded, isFocused, onSettle]);
+
   const footer = (
     <>
       {notice && <Banner icon="information-circle" message={notice} />}
@@ -65,7 +73,7 @@ export function PlusOffer({ feature, onReplace }) {
           variant="secondary"
           label={t('paywall.replace')}
           isDisabled={isPurchasing}
-          onPress={onReplace}
+          onPress={() => onSettle('replace')}
         />
       )}
     </>
