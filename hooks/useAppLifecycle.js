@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import { useForegroundEffect } from './useForegroundEffect';
 import { MINUTE_MS } from '../constants/time';
 import { syncClock } from '../store/device/slice';
 import { selectHasPlusExpired } from '../store/entitlement/selectors';
@@ -35,12 +35,7 @@ export function useAppLifecycle() {
 
   useEffect(() => dispatch(connectServices()), [dispatch]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dispatch(refreshOnForeground());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  useForegroundEffect(() => dispatch(refreshOnForeground()));
 
   const hasPlusExpired = useSelector(selectHasPlusExpired);
   useEffect(() => {
@@ -56,4 +51,12 @@ export function useAppLifecycle() {
   useEffect(() => {
     if (duePlaces.length > 0) dispatch(prepareDueSummaries());
   }, [dispatch, duePlaces]);
+
+  // A summary that failed stays in `duePlaces`, so the effect above does not retry it.
+  const isSummaryRetryDue = useSelector((state) =>
+    duePlaces.some((place) => selectIsRefreshDue(state, place)),
+  );
+  useEffect(() => {
+    if (isSummaryRetryDue) dispatch(prepareDueSummaries());
+  }, [dispatch, isSummaryRetryDue]);
 }

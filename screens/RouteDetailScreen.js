@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { ScrollContent, StackScreen } from '../components/common/Screen';
 import { Column } from '../components/common/Stack';
@@ -14,9 +14,9 @@ import { SegmentSection } from '../components/route/SegmentSection';
 import { StreetList } from '../components/route/StreetList';
 import { getSegmentEstimates } from '../domain/aqiSeries';
 import { analyzeRoute } from '../domain/routeAnalysis';
+import { usePlaceRefresh } from '../hooks/usePlaceRefresh';
 import { usePlanView } from '../hooks/usePlanView';
 import { formatRouteTitle } from '../locales/routeText';
-import { selectIsRefreshDue } from '../store/plan/selectors';
 import { loadPlanResources } from '../store/resources/thunks';
 
 /** The `query` parameter is a `selectPlanView` query with a `storedRoute`. */
@@ -34,10 +34,7 @@ export function RouteDetailScreen({ navigation, route: { params } }) {
     [navigation, query],
   );
 
-  const isRefreshDue = useSelector((state) => selectIsRefreshDue(state, place));
-  useEffect(() => {
-    if (isRefreshDue) dispatch(loadPlanResources(place));
-  }, [dispatch, isRefreshDue, place]);
+  usePlaceRefresh(place);
 
   return (
     <StackScreen title={formatRouteTitle(route)} footer={<DirectionsButton route={route} />}>
