@@ -6,11 +6,12 @@ import { getIneligibilityReason, WALK_DISTANCE_LIMIT_M } from '../../domain/walk
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlusAction } from '../../hooks/usePlusAction';
 import { selectIsPlus } from '../../store/entitlement/selectors';
+import { selectGuidedWalk } from '../../store/guidedWalk/slice';
 import { startGuidedWalk } from '../../store/guidedWalk/thunks';
 import { shareGpx } from '../../store/plan/exportThunks';
 import { scheduleRoute } from '../../store/scheduledRoutes/thunks';
 import { selectSettings } from '../../store/settings/slice';
-import { showSuccessToast } from '../../utils/toast';
+import { showErrorToast, showSuccessToast } from '../../utils/toast';
 import { ListGroup, ListRow } from '../common/List';
 import { PermissionToggleRow } from '../settings/PermissionToggleRow';
 
@@ -22,6 +23,7 @@ export function RouteActions({ view, query }) {
   const { runAction, runWithPlus } = usePlusAction();
   const isPlus = useSelector(selectIsPlus);
   const { isWatchPaired } = useSelector(selectSettings);
+  const hasOpenWalk = useSelector((state) => Boolean(selectGuidedWalk(state)?.startedAt));
   const { selectedRoute: route, place, startMs, nowMs, isNow } = view;
   const startPhrase = formatter.formatTimePhrase(startMs, nowMs);
   const ineligibilityReason = getIneligibilityReason(route, nowMs);
@@ -38,6 +40,12 @@ export function RouteActions({ view, query }) {
   }
 
   async function startWalk() {
+    // A reminder tap can open this screen above a walk.
+    if (hasOpenWalk) {
+      showErrorToast(t('walk.alreadyOpen'));
+      navigation.popTo('GuidedWalk');
+      return;
+    }
     if (await runAction(() => startGuidedWalk(route))) navigation.navigate('GuidedWalk');
   }
 
