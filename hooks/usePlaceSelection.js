@@ -34,7 +34,7 @@ export function usePlaceSelection(purpose) {
     if (await runAction(() => savePlace(start))) showSuccessToast(t('places.saved'));
   }
 
-  function applyDestination({ lat, lon, name = t('picker.pinName') }) {
+  function applyDestination({ lat, lon, name = t('picker.unnamedDestination') }) {
     const error = getDestinationError(planPlace, { lat, lon });
     if (error) {
       const minDistance = formatter.formatShortDistance(DESTINATION_RANGE_M.min);
