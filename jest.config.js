@@ -27,6 +27,8 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test' : '\\.ios\\.test'],
+    testEnvironment: '<rootDir>/__tests__/support/timeZoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.js'],

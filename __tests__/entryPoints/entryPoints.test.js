@@ -1,0 +1,70 @@
+import { renderAsync, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import * as TaskManager from 'expo-task-manager';
+
+import './mockAndroidPickerModules';
+import '../support/failOnDiagnostics';
+import { flushUpdates } from '../support/fakeClock';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
+jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '127.0.0.1:8081' } }));
+jest.mock('expo-notifications', () => require('../services/expoNotificationsMock'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task');
+jest.mock('react-native-health-connect');
+jest.mock('@kingstinct/react-native-healthkit', () => ({ isHealthDataAvailable: () => false }));
+jest.mock('react-native-maps', () => {
+  const { MapView, ...overlays } = require('../support/fakeNativeComponents').fakeNativeComponents;
+  return { __esModule: true, default: MapView, ...overlays };
+});
+
+/** Loads an entry point, and renders the component that it registers. */
+async function startEntryPoint(modulePath) {
+  require(modulePath);
+  const [RootComponent] = registerRootComponent.mock.lastCall;
+  await renderAsync(<RootComponent />);
+  await flushUpdates();
+}
+
+beforeEach(() => {
+  TaskManager.defineTask.mockClear();
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected fetch call.'));
+});
+
+describe.each([
+  {
+    name: 'the production entry point',
+    modulePath: '../../index',
+    variableName: 'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+    value: 'demo-breezeway',
+    taskNames: ['guided-walk-location', 'refresh-summaries'],
+  },
+  {
+    name: 'the phone dev entry point',
+    modulePath: '../../dev/index',
+    variableName: 'EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT',
+    value: '5001',
+    taskNames: [],
+  },
+])('$name', ({ modulePath, variableName, value, taskNames }) => {
+  test(`names ${variableName} when it is missing`, () => {
+    delete process.env[variableName];
+
+    expect(() => require(modulePath)).toThrow(`${variableName} is not set.`);
+  });
+
+  test('defines its background tasks and shows the first screen with no request', async () => {
+    process.env[variableName] = value;
+
+    await startEntryPoint(modulePath);
+
+    expect(screen.getByRole('heading', { name: 'Breezeway' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+    expect(TaskManager.defineTask.mock.calls.map(([taskName]) => taskName)).toEqual(taskNames);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+
+import { SECOND_MS } from '../../constants/time';
+import { advanceTime } from '../support/fakeClock';
+import { renderApp } from '../support/renderApp';
+import { BUCEO, createPlaces, POCITOS } from '../support/screenScenario';
+import {
+  enterSearchText,
+  enterText,
+  getAlert,
+  getButton,
+  getHeading,
+  getSwitch,
+  openRoute,
+  openTab,
+  pickSearchResult,
+  pressButton,
+  setSwitch,
+  simulateServiceEvent,
+} from '../support/userActions';
+
+describe('place picker', () => {
+  async function openPicker() {
+    const services = await renderApp({ place: null });
+    await pressButton('Choose a start');
+    return services;
+  }
+
+  test('lists the covered cities while the field is blank', async () => {
+    await openPicker();
+
+    await enterSearchText('   ');
+
+    expect(getHeading('Cities with routes')).toBeOnTheScreen();
+    expect(getButton('Pocitos, Uruguay')).toBeOnTheScreen();
+  });
+
+  test('marks a result without routes as "Air only"', async () => {
+    await openPicker();
+
+    await enterSearchText('atl');
+
+    expect(getButton('Atlántida, Uruguay, Air only')).toBeOnTheScreen();
+  });
+
+  test('quotes a query without results as plain text', async () => {
+    await openPicker();
+
+    await enterSearchText('<b> & {{query}} $t(tabs.Plan) 🌳');
+
+    expect(
+      screen.getByText('“<b> & {{query}} $t(tabs.Plan) 🌳”', { exact: false }),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers Retry when the search fails', async () => {
+    const { api } = await openPicker();
+    api.failCalls('searchPlace');
+    await enterSearchText('buceo');
+    expect(getHeading('Search isn’t available')).toBeOnTheScreen();
+    api.restoreCalls('searchPlace');
+
+    await pressButton('Retry');
+    await advanceTime(SECOND_MS);
+
+    expect(getButton('Buceo, Uruguay')).toBeOnTheScreen();
+  });
+
+  test('ignores a late reply to an earlier query', async () => {
+    const { api } = await openPicker();
+    const searchCalls = api.deferCalls('searchPlace');
+    await enterSearchText('pocitos');
+    await enterSearchText('buceo');
+
+    await simulateServiceEvent(searchCalls[1].resolve);
+    await simulateServiceEvent(searchCalls[0].resolve);
+
+    expect(getButton('Buceo, Uruguay')).toBeOnTheScreen();
+  });
+
+  test('times out a position request that never returns', async () => {
+    const { location } = await openPicker();
+    location.setPromptResponse('granted');
+    location.setPosition(null);
+    await pressButton('Current location');
+    expect(getButton('Finding you…')).toBeDisabled();
+
+    await advanceTime(10 * SECOND_MS);
+
+    expect(getAlert(/couldn’t find your location/)).toBeOnTheScreen();
+    expect(getButton('Current location')).toBeEnabled();
+  });
+
+  test('offers the system settings when location is denied', async () => {
+    const { device } = await openPicker();
+    await pressButton('Current location');
+    expect(getAlert(/^Location is off/)).toBeOnTheScreen();
+
+    await pressButton('Open phone settings');
+
+    expect(device.getSettingsOpenCount()).toBe(1);
+  });
+});
+
+describe('saved places', () => {
+  async function openPlaces(savedPlaces) {
+    const services = await renderApp({ tier: 'plus', savedPlaces, place: null });
+    await openTab('Places');
+    return services;
+  }
+
+  async function renamePocitos(name) {
+    await pressButton('Edit Pocitos');
+    await enterText('Name', name);
+    await pressButton('Rename');
+  }
+
+  test('adds a place to the empty list', async () => {
+    await openPlaces([]);
+    expect(getHeading('No place yet')).toBeOnTheScreen();
+
+    await pressButton('Add a place');
+    await pickSearchResult('Buceo');
+
+    expect(getSwitch('Buceo active')).toBeChecked();
+    expect(screen.getByText('1 of 10 active today')).toBeOnTheScreen();
+  });
+
+  test('toggles a place off and on', async () => {
+    await openPlaces([POCITOS, BUCEO]);
+
+    await setSwitch('Buceo active', false);
+    expect(screen.getByText('1 of 10 active today')).toBeOnTheScreen();
+    await setSwitch('Buceo active', true);
+
+    expect(screen.getByText('2 of 10 active today')).toBeOnTheScreen();
+  });
+
+  test('deleting the only place leaves Plan asking for a start', async () => {
+    await openPlaces([POCITOS]);
+
+    await pressButton('Edit Pocitos');
+    await pressButton('Delete place');
+    await pressButton('Delete');
+
+    expect(getHeading('No place yet')).toBeOnTheScreen();
+    await openTab('Plan');
+    expect(getHeading('Where do you start?')).toBeOnTheScreen();
+  });
+
+  test('an eleventh active place gets an explanation that sells nothing', async () => {
+    await openPlaces(createPlaces(10));
+
+    await pressButton('Add a place');
+    await pickSearchResult('Buceo');
+
+    expect(getHeading('10 places are already active')).toBeOnTheScreen();
+    expect(screen.queryByText(/Subscribe/)).not.toBeOnTheScreen();
+    await pressButton('Manage places');
+    expect(getSwitch('Buceo active')).not.toBeChecked();
+  });
+
+  test.each([
+    ['an empty', '  ', 'Give this place a name.'],
+    ['a very long', 'a'.repeat(500), 'Use 60 characters or fewer.'],
+  ])('refuses %s name and keeps both the text and the old name', async (kind, name, message) => {
+    await openPlaces([POCITOS]);
+
+    await renamePocitos(name);
+
+    expect(getAlert(message)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveProp('value', name);
+    expect(getSwitch('Pocitos active')).toBeOnTheScreen();
+  });
+
+  test('a name with emoji, markup and placeholders stays plain text', async () => {
+    const name = '🏡 <b>A & B</b> {{name}} {{size}} $t(tabs.Plan) $&';
+    const { calendar } = await openPlaces([POCITOS]);
+
+    await renamePocitos(name);
+
+    expect(screen.getByText(name)).toBeOnTheScreen();
+    expect(getButton(`Edit ${name}`)).toBeOnTheScreen();
+    await openTab('Plan');
+    expect(getButton(`Start: ${name}. Change`)).toBeOnTheScreen();
+    await openRoute('Park loop');
+    await pressButton('Schedule');
+    await setSwitch('Add to calendar', true);
+    await pressButton('Schedule route');
+    expect(calendar.getEvents()[0].notes).toContain(`3.0 km · 36 min from ${name}.`);
+  });
+});
