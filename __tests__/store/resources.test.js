@@ -168,6 +168,17 @@ describe('refreshes', () => {
     expect(app.getPlanView().estAqi).toBe(60);
   });
 
+  test('after a suspension during a request, a refresh becomes due when it fails', async () => {
+    const app = await launchAppAtHome();
+    app.api.hangCalls('getRoutes');
+    app.api.hangCalls('getAqiGrid');
+    app.dispatch(refreshPlan());
+    app.advanceTime(HOUR_MS);
+    expect(app.select(selectIsRefreshDue, app.findPlace('Home'))).toBe(false);
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(app.select(selectIsRefreshDue, app.findPlace('Home'))).toBe(true);
+  });
+
   test.each([
     [30, 'a reply', true],
     [2, 'a failure', false],

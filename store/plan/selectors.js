@@ -27,8 +27,9 @@ export function selectPlanPlace(state) {
 export function selectIsRefreshDue(state, place) {
   if (!place || selectIsPlanningBlocked(state)) return false;
   const entries = [selectRouteSetEntry(state, place), selectAqiGridEntry(state, place)];
-  return entries.some(({ requestedAtMs, isUnreachable }) => {
+  return entries.some(({ requestedAtMs, isFetching, isUnreachable }) => {
     if (requestedAtMs === null) return true;
+    if (isFetching) return false;
     const intervalMs = isUnreachable ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS;
     return Math.abs(selectNowMs(state) - requestedAtMs) >= intervalMs;
   });
