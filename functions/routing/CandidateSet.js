@@ -2,7 +2,9 @@ import { getCoveredLength, measurePath } from './paths.js';
 
 export const MAX_ROUTE_COUNT = 4;
 
-const MAX_OVERLAP_SHARE = 0.55;
+const MAX_OVERLAP_SHARE = 0.52;
+const MIN_SPUR_LENGTH_M = 45;
+const SPUR_PENALTY = 1.5;
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
 /** Each candidate counts as this fraction of a use, which steers later searches elsewhere. */
 const CANDIDATE_USAGE_WEIGHT = 0.1;
@@ -21,6 +23,7 @@ const QUIETEST_ROUTE_VALUE = 2;
  * @property {number} lengthM Of `path`.
  * @property {number} score Cost per metre plus penalties; lower is better.
  * @property {boolean} isLastResort Offered only where there is no other route.
+ * @property {boolean} hasSpur
  * @property {number} retraceShare
  * @property {number} greenShare
  * @property {number} majorRoadShare
@@ -32,13 +35,15 @@ const QUIETEST_ROUTE_VALUE = 2;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM, repeatCost, lastResortM } = measurePath(context, path);
+  const { lengthM, cost, retracedM, spurM, lastResortM } = measurePath(context, path);
+  const hasSpur = spurM >= MIN_SPUR_LENGTH_M;
   return {
     routeType,
     path,
     lengthM,
-    score: (cost + repeatCost) / lengthM + getPenalty(lengthM),
+    score: cost / lengthM + (hasSpur ? SPUR_PENALTY : 0) + getPenalty(lengthM),
     isLastResort: lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM,
+    hasSpur,
     retraceShare: retracedM / lengthM,
     greenShare: getCoveredLength(graph, path, graph.edgeGreenShares) / lengthM,
     majorRoadShare: getCoveredLength(graph, path, graph.edgeMajorRoadShares) / lengthM,

@@ -9,7 +9,10 @@ const GREEN_BONUS_PER_M = 2;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
 const GREEN_AHEAD_SHARE = 0.4;
 /** The tree must go on this far beyond a via node, as a share of its path: no cul-de-sacs. */
-const MIN_CONTINUATION_SHARE = 0.08;
+const MIN_CONTINUATION_SHARE = 0.11;
+
+/** No via node lies beyond this share of the tree's longest branch. */
+const MAX_DEPTH_SHARE = 0.78;
 
 /** Chooses the far points of successive loops in the context's `rootTree`. */
 export class ViaSelector {
@@ -23,7 +26,7 @@ export class ViaSelector {
     this.#graph = graph;
     this.#tree = rootTree;
     const farthestNode = findMinimum(rootTree.nodes, (node) => -rootTree.lengthsM[node]);
-    this.#maxViaLengthM = rootTree.lengthsM[farthestNode] * (1 - 3 * MIN_CONTINUATION_SHARE);
+    this.#maxViaLengthM = rootTree.lengthsM[farthestNode] * MAX_DEPTH_SHARE;
   }
 
   /** Lists the first node at or beyond `lengthM` of each branch that continues past it. */

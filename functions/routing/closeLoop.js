@@ -1,20 +1,20 @@
 import { createCandidate } from './CandidateSet.js';
 import { getTurnCost } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
-import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT } from './legs.js';
+import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
 import { createPathBetween, getRoundness, reverseArcs } from './paths.js';
 import { reverseArc } from './StreetGraph.js';
 
 /** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
 const MAX_LENGTH_ERROR = 0.045;
-/** A route that repeats more of itself than this is not offered as a loop. */
-const MAX_RETRACE_SHARE = 0.2;
+
 /** The middle part keeps this share of the via node's distance away from the start. */
 const START_CLEARANCE_SHARE = 0.45;
 /** The search ends once it has used up this share of the penalties of its best closing node. */
 const SEARCH_MARGIN_SHARE = 0.4;
-/** How many of a search's most promising closing nodes are built and measured exactly. */
-const MEASURED_CLOSING_COUNT = 3;
+/** The most promising closing nodes are built and measured until this many have no spur. */
+const COMPARED_LOOP_COUNT = 2;
+const MAX_MEASURED_CLOSING_COUNT = 8;
 
 // Penalties, in cost per metre of the loop.
 const LENGTH_ERROR_PENALTY = 15;
@@ -83,10 +83,12 @@ function createLoopCandidate(context, { snap, targetM }, prefix, closingNode) {
 }
 
 function chooseLoop(context, request, prefix, closings) {
-  const loops = closings.slice(0, MEASURED_CLOSING_COUNT).map(({ node, estimate }) => ({
-    candidate: createLoopCandidate(context, request, prefix, node),
-    estimate,
-  }));
+  const loops = [];
+  for (const { node, estimate } of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
+    loops.push({ candidate: createLoopCandidate(context, request, prefix, node), estimate });
+    const cleanLoopCount = loops.filter(({ candidate }) => !candidate.hasSpur).length;
+    if (cleanLoopCount === COMPARED_LOOP_COUNT) break;
+  }
   // The score is exact, but only the estimate includes the overlap with earlier candidates.
   return findMinimum(loops, ({ candidate, estimate }) =>
     candidate.retraceShare <= MAX_RETRACE_SHARE ? candidate.score + estimate : Infinity,

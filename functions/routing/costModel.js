@@ -3,7 +3,7 @@ import { ArcFlag, FULL_SHARE, getEdge, HEADING_COUNT } from './StreetGraph.js';
 // A cost of 1 is one metre of park path far from traffic. A quiet street costs about 1.7 a metre.
 
 /** Extra cost of walking a metre a second time. */
-export const RETRACE_COST_PER_M = 9;
+export const RETRACE_COST_PER_M = 12;
 /** Extra cost of coming back to a junction, as in a figure of eight or a lap of one block. */
 export const CROSSING_COST = 700;
 

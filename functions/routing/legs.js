@@ -5,6 +5,10 @@ import { findMinimum } from './findMinimum.js';
  * ones before. This bounds their number.
  */
 export const MAX_LEG_COUNT = 10;
+/** The most that a loop or a one-way route may repeat of itself. */
+export const MAX_RETRACE_SHARE = 0.2;
+/** A leg stops short of its far point, which is often at the edge of the map with no way on. */
+const LEG_END_SHARE = 0.85;
 
 /**
  * @typedef {{ arcs: number[], sources: object[] }} Prefix The fixed beginning of a path: the
@@ -17,11 +21,16 @@ export function extendPrefix(prefix, tree, node) {
   return { arcs, sources: [{ arc: arcs.pop(), lengthM: tree.lengthsM[node], cost: 0 }] };
 }
 
-/** Of `nodes`, returns the end of the leg that best combines length with a low cost per metre. */
+/** Returns where to end the leg towards the one of `nodes` that is far and cheap per metre. */
 export function findLongLegEnd(prefix, tree, nodes) {
   const prefixLengthM = Math.max(...prefix.sources.map(({ lengthM }) => lengthM));
-  return findMinimum(nodes, (node) => {
-    const legLengthM = tree.lengthsM[node] - prefixLengthM;
-    return legLengthM > 1 ? tree.costs[node] / legLengthM ** 2 : Infinity;
-  });
+  const getLegLength = (node) => tree.lengthsM[node] - prefixLengthM;
+  let legEnd = findMinimum(nodes, (node) =>
+    getLegLength(node) > 1 ? tree.costs[node] / getLegLength(node) ** 2 : Infinity,
+  );
+  if (legEnd === undefined) return undefined;
+
+  const minLengthM = getLegLength(legEnd) * LEG_END_SHARE;
+  while (getLegLength(tree.parentNodes[legEnd]) >= minLengthM) legEnd = tree.parentNodes[legEnd];
+  return legEnd;
 }

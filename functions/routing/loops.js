@@ -13,8 +13,8 @@ import { ViaSelector } from './ViaSelector.js';
  * full-length branch. The second pass runs only where the first finds too few good loops.
  */
 const PASSES = [
-  { radiusShare: 0.4, maxCostRatio: 1.35, viaShares: [0.36, 0.36, 0.36, 0.36, 0.27, 0.36, 0.27] },
-  { radiusShare: 0.53, maxCostRatio: Infinity, viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.36] },
+  { radiusShare: 0.4, maxCostRatio: 1.35, viaShares: [0.35, 0.35, 0.35, 0.35, 0.27, 0.35, 0.27] },
+  { radiusShare: 0.53, maxCostRatio: Infinity, viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.35] },
 ];
 
 /** Judged against the best loop, because a start in a cul-de-sac makes every loop retrace. */
@@ -67,7 +67,10 @@ export function addLoops(baseContext, request, candidates) {
     for (const viaShare of pass.viaShares) {
       const via = viaSelector.chooseVia(viaShare * request.targetM, candidates.resetSearchUsage());
       addLoop(via, context.costModel);
-      if (hasEnoughGoodLoops(candidates)) return;
+      const hasSpur = candidates.selection.some((candidate) => candidate.hasSpur);
+      if (hasEnoughGoodLoops(candidates) && !hasSpur) return;
     }
+    // A spur alone is not worth a second pass.
+    if (hasEnoughGoodLoops(candidates)) return;
   }
 }

@@ -1,12 +1,13 @@
 import { createCandidate } from './CandidateSet.js';
 import { findMinimum } from './findMinimum.js';
-import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT } from './legs.js';
+import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
+import { measurePath } from './paths.js';
 import { createSnapSources, getSnapOffset } from './searchContext.js';
 import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from './StreetGraph.js';
 
 const MIN_CANDIDATE_COUNT = 6;
 const MAX_CANDIDATE_COUNT = 10;
-/** Where the network ends too soon, its longest path is offered if it has this share of the length. */
+/** A network that ends too soon offers its longest path, if that has this share of the length. */
 const MIN_LENGTH_SHARE = 0.5;
 
 // Bonuses, in cost per metre of the path.
@@ -14,26 +15,45 @@ const DIRECTNESS_BONUS = 1;
 const GREEN_END_BONUS = 0.3;
 const NAMED_END_BONUS = 0.3;
 
-/**
- * Searches `legTree` until it reaches `lengthM`, in several legs if one is not enough.
- * @returns {{ prefix: import('./legs.js').Prefix, reachedLengthM: number }}
- */
-function searchToLength({ graph, costModel, legTree, searchUsage }, snap, lengthM) {
-  let prefix = { arcs: [], sources: createSnapSources(graph, costModel, snap) };
-  for (let legCount = 1; ; legCount++) {
-    for (const arc of prefix.arcs) searchUsage.addOwnArc(arc);
-    legTree.search({ sources: prefix.sources, costModel, usage: searchUsage, maxLengthM: lengthM });
-    const farthestNode = findMinimum(legTree.nodes, (node) => -legTree.lengthsM[node]);
-    const result = { prefix, reachedLengthM: Math.min(legTree.lengthsM[farthestNode], lengthM) };
-    if (result.reachedLengthM === lengthM || legCount === MAX_LEG_COUNT) return result;
+/** Lists the nodes of `legTree` whose whole path, with `prefix`, retraces little enough. */
+function listLowRetraceNodes(context, prefix, usage) {
+  const { legTree } = context;
+  if (prefix.arcs.length === 0) return legTree.nodes;
 
-    const throughNodes = legTree.nodes.filter(
-      (node) => !(graph.arcFlags[legTree.parentArcs[node]] & ArcFlag.DEAD_END),
-    );
-    const legEnd = findLongLegEnd(prefix, legTree, throughNodes);
-    if (legEnd === undefined) return result;
-    prefix = extendPrefix(prefix, legTree, legEnd);
+  const { retracedM } = measurePath(context, { arcs: prefix.arcs, startTrimM: 0, endTrimM: 0 });
+  const getLegRetracedLength = legTree.createPathSumGetter((arc, arcLengthM) =>
+    usage.shares[getEdge(arc)] === FULL_SHARE ? arcLengthM : 0,
+  );
+  return legTree.nodes.filter(
+    (node) => retracedM + getLegRetracedLength(node) <= MAX_RETRACE_SHARE * legTree.lengthsM[node],
+  );
+}
+
+/** Searches `legTree` from `prefix`. Returns its usable nodes and their greatest length. */
+function searchLeg(context, prefix, lengthM, usage) {
+  const { costModel, legTree } = context;
+  for (const arc of prefix.arcs) usage.addOwnArc(arc);
+  legTree.search({ sources: prefix.sources, costModel, usage, maxLengthM: lengthM });
+  const nodes = listLowRetraceNodes(context, prefix, usage);
+  const farthestNode = findMinimum(nodes, (node) => -legTree.lengthsM[node]);
+  return { prefix, nodes, reachedLengthM: Math.min(legTree.lengthsM[farthestNode] ?? 0, lengthM) };
+}
+
+/** Searches legs until one reaches `lengthM`, and leaves the one that got farthest in `legTree`. */
+function searchToLength(context, { snap, lengthM }, candidates) {
+  const { graph, costModel, legTree } = context;
+  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.resetSearchUsage());
+  const isThroughNode = (node) => !(graph.arcFlags[legTree.parentArcs[node]] & ArcFlag.DEAD_END);
+
+  let leg = searchFrom({ arcs: [], sources: createSnapSources(graph, costModel, snap) });
+  let longestLeg = leg;
+  for (let legCount = 1; legCount < MAX_LEG_COUNT && leg.reachedLengthM < lengthM; legCount++) {
+    const legEnd = findLongLegEnd(leg.prefix, legTree, leg.nodes.filter(isThroughNode));
+    if (legEnd === undefined) break;
+    leg = searchFrom(extendPrefix(leg.prefix, legTree, legEnd));
+    if (leg.reachedLengthM > longestLeg.reachedLengthM) longestLeg = leg;
   }
+  return leg === longestLeg ? leg : searchFrom(longestLeg.prefix);
 }
 
 /** Favours a path that ends at an outdoor place and far from where it starts. */
@@ -63,10 +83,10 @@ export function addOpenPaths(context, { snap, lengthM, routeType }, candidates) 
     // One tree serves the first candidates. If they are too alike, each further one gets a tree
     // that avoids the others.
     if (candidateCount === 1 || candidateCount > MIN_CANDIDATE_COUNT) {
-      search = searchToLength(context, snap, lengthM);
+      search = searchToLength(context, { snap, lengthM }, candidates);
       const minLengthM = candidates.size === 0 ? MIN_LENGTH_SHARE * lengthM : lengthM;
       if (search.reachedLengthM < minLengthM) return;
-      endNodes = legTree.nodes.filter((node) => legTree.lengthsM[node] >= search.reachedLengthM);
+      endNodes = search.nodes.filter((node) => legTree.lengthsM[node] >= search.reachedLengthM);
     }
 
     const getUsageCost = legTree.createUsageCostGetter(usage);

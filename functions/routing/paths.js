@@ -7,6 +7,9 @@ import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
  *   the first `startTrimM` of the first and the last `endTrimM` of the last.
  */
 
+/** From this share of its length on, a loop counts as returning to its start. */
+const RETURN_START_SHARE = 0.75;
+
 export const reverseArcs = (arcs) => arcs.map(reverseArc).reverse();
 
 /** @returns {Path} The part of `arcs` between snapped points on its first and last arc. */
@@ -33,23 +36,27 @@ export function getCoveredLength(graph, path, edgeShares) {
   return sum / FULL_SHARE;
 }
 
+function getPathLength(graph, { arcs, startTrimM, endTrimM }) {
+  let lengthM = -startTrimM - endTrimM;
+  for (const arc of arcs) lengthM += graph.getArcLength(arc);
+  return lengthM;
+}
+
 /**
- * Returns the path's length and cost, the metres that repeat an earlier part, the extra cost of
- * those metres and of crossing itself, and the metres on last-resort roads.
+ * @returns {{ lengthM, cost, retracedM, spurM, lastResortM }} `cost` includes turns, retracing and
+ *   self-crossings. `spurM` is the part of `retracedM` before the return to the start, such as a
+ *   hairpin onto the opposite sidewalk.
  */
 export function measurePath({ graph, costModel, scratchUsage }, path) {
   const { arcs } = path;
-  let lengthM = 0;
-  let cost = 0;
-  let retracedM = 0;
-  let repeatCost = 0;
-  let lastResortM = 0;
+  const lengthM = getPathLength(graph, path);
+  let [offsetM, cost, retracedM, spurM, lastResortM] = [0, 0, 0, 0, 0];
   scratchUsage.clear();
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i];
     const arcLengthM = getTrimmedLength(graph, path, i);
     if (arcLengthM <= 0) continue;
-    lengthM += arcLengthM;
+    offsetM += arcLengthM;
     if (graph.arcFlags[arc] & ArcFlag.LAST_RESORT) lastResortM += arcLengthM;
     cost += (getArcCost(graph, costModel, arc) * arcLengthM) / graph.getArcLength(arc);
     if (i > 0) cost += getTurnCost(graph.getArrivalHeading(arcs[i - 1]), graph.arcHeadings[arc]);
@@ -57,11 +64,12 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     // A loop that ends on its first arc covers only the part that was trimmed from its start.
     const completesFirstArc = i === arcs.length - 1 && arc === arcs[0];
     if (completesFirstArc) continue;
+    cost += scratchUsage.getCost(arc, arcLengthM);
     retracedM += (arcLengthM * scratchUsage.shares[getEdge(arc)]) / FULL_SHARE;
-    repeatCost += scratchUsage.getCost(arc, arcLengthM);
+    if (offsetM < RETURN_START_SHARE * lengthM) spurM = retracedM;
     scratchUsage.addOwnArc(arc);
   }
-  return { lengthM, cost, retracedM, repeatCost, lastResortM };
+  return { lengthM, cost, retracedM, spurM, lastResortM };
 }
 
 /** Area that a closed path encloses, as a share of the area of a circle of the same length. */

@@ -6,6 +6,8 @@ import { addOpenPaths } from './openPaths.js';
 import { createSearchContext } from './searchContext.js';
 import { findSnaps } from './snapping.js';
 
+const MIN_TARGET_SHARE = 0.95;
+
 function planToDestination(context, request) {
   const startSnaps = [...findSnaps(context.graph, request, request)];
   const endSnaps = [...findSnaps(context.graph, request.destination, request)];
@@ -38,14 +40,18 @@ function planFromSnap(context, { loop, targetM }, snap) {
   return candidates.selection;
 }
 
-/** Plans from the nearest component that is large enough for the target. */
+/** Plans from the nearest component that holds the target, or else the nearest with any route. */
 function planToLength(context, request) {
-  let routes = null;
+  const meetsTarget = ({ routeType, lengthM }) =>
+    lengthM * (routeType === 'outAndBack' ? 2 : 1) >= MIN_TARGET_SHARE * request.targetM;
+
+  let shortRoutes = null;
   for (const snap of findSnaps(context.graph, request, request)) {
-    routes = planFromSnap(context, request, snap);
-    if (routes.length > 0) break;
+    const routes = planFromSnap(context, request, snap);
+    if (routes.some(meetsTarget)) return routes;
+    if (!shortRoutes?.length) shortRoutes = routes;
   }
-  return routes;
+  return shortRoutes;
 }
 
 /**

@@ -60,7 +60,9 @@ function findExitIndex(spans, entryIndex) {
  */
 export function listTurnCues(graph, spans) {
   const cues = [];
-  for (let index = 1; index < spans.length; index++) {
+  // The junctions that a route starts and ends in need no cue.
+  const endIndex = spans.length - findExitIndex(spans.toReversed(), 0);
+  for (let index = findExitIndex(spans, 0) + 1; index < endIndex; index++) {
     const fromArc = spans[index - 1].arc;
     const { arc, pointIndex } = spans[index];
     if (isTurnaround(spans, index)) {

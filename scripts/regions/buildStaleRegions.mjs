@@ -10,7 +10,7 @@ import { getBuildFingerprint } from './buildFingerprint.mjs';
 import { buildRegions } from './buildRegions.mjs';
 import { DEFAULT_EXTRACT_DIRECTORY, listExtractPaths } from './extractFiles.mjs';
 
-async function isOutputCurrent(inputPath, outputDirectory) {
+export async function isOutputCurrent(inputPath, outputDirectory) {
   const indexPath = path.join(outputDirectory, REGION_INDEX_FILE_NAME);
   const index = await readCompiledFile(REGION_INDEX_FORMAT, indexPath).catch(() => null);
   return (

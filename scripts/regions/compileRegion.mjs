@@ -15,10 +15,16 @@ import { compileCoverageRaster, compileRoadProximityRaster } from './compileRast
 import { Greenery } from './Greenery.mjs';
 import { findMajorRoads } from './majorRoads.mjs';
 import { getDistance, getLonLat } from './planarGeometry.mjs';
-import { resolveSidewalks } from './sidewalks.mjs';
+import { findClosedRoads, resolveSidewalks } from './sidewalks.mjs';
 import { SegmentIndex } from './spatialIndex.mjs';
 import { createWalkableEdges, mergeEdgeChains, splitLongEdge } from './walkableEdges.mjs';
 import { WayGeometry } from './wayGeometry.mjs';
+
+function findWalkableComponents(osmData, wayGeometry) {
+  const mappedEdges = createWalkableEdges(osmData, wayGeometry);
+  const edges = resolveSidewalks(mappedEdges, findClosedRoads(osmData, wayGeometry));
+  return findRoutableComponents(mergeEdgeChains(edges));
+}
 
 /** The extent of the walkable graph, grown by the snapping distance. */
 function getBounds(edges) {
@@ -49,9 +55,7 @@ function getCentralPosition(edges) {
 export function compileRegion({ osmData, id, name, reportProgress = () => {} }) {
   reportProgress('connecting walkable ways');
   const wayGeometry = new WayGeometry(osmData);
-  const components = findRoutableComponents(
-    mergeEdgeChains(resolveSidewalks(createWalkableEdges(osmData, wayGeometry))),
-  );
+  const components = findWalkableComponents(osmData, wayGeometry);
   if (components.length === 0) return null;
   const edges = components.flat().flatMap(splitLongEdge);
   const bounds = getBounds(edges);

@@ -66,6 +66,8 @@ function getSidewalkStatus(tags) {
 /** Returns the `highway` value with a link road counted as the road that it links. */
 export const getHighwayClass = (tags) => tags.highway?.replace(/_link$/, '');
 
+export const isThroughRoad = (tags) => THROUGH_HIGHWAYS.has(getHighwayClass(tags));
+
 const isLastResort = (tags) =>
   getHighwayClass(tags) === 'trunk' &&
   !ALLOWED_ACCESS.has(tags.foot) &&
@@ -94,7 +96,7 @@ function getPenaltyFactor(tags, highway, lengthM) {
 
   let factor = 1;
   if (isLastResort(tags)) factor *= LAST_RESORT_FACTOR;
-  if (THROUGH_HIGHWAYS.has(highway) && isInTrafficLane) factor *= NO_SIDEWALK_FACTOR;
+  if (isThroughRoad(tags) && isInTrafficLane) factor *= NO_SIDEWALK_FACTOR;
   if (PARKING_ACCESS_SERVICES.has(tags.service)) factor *= PARKING_ACCESS_FACTOR;
   if (getFootAccess(tags) === 'discouraged' || isSet(tags.ford)) factor *= DISCOURAGED_FACTOR;
   if (isTunnel(tags) && lengthM >= LONG_TUNNEL_MIN_LENGTH_M) factor *= LONG_TUNNEL_FACTOR;
@@ -120,7 +122,7 @@ export function getWayProfile(tags, lengthM) {
     isPath && [tags.footway, tags.path, tags.cycleway].some((kind) => SIDEWALK_KINDS.has(kind));
   const levelWayType = isPath && !isSidewalk ? 'path' : 'street';
   return {
-    name: tags.name ?? (THROUGH_HIGHWAYS.has(highway) ? tags.ref?.split(';')[0] : null) ?? null,
+    name: tags.name ?? (isThroughRoad(tags) ? tags.ref?.split(';')[0] : null) ?? null,
     wayType: highway === 'steps' ? 'steps' : levelWayType,
     costFactor: HIGHWAY_COST_FACTORS.get(highway) * penaltyFactor,
     isLastResort: isLastResort(tags),

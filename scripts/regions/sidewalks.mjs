@@ -1,5 +1,6 @@
 import { greatest, rollups, sum } from 'd3-array';
 import FlatQueue from 'flatqueue';
+import { isThroughRoad, isTunnel, isWalkableWay } from './footAccess.mjs';
 import { SegmentIndex } from './spatialIndex.mjs';
 import { getEndVertices, getOppositeVertex, groupByEndVertex } from './topology.mjs';
 
@@ -10,6 +11,16 @@ const MIN_PARALLEL_SHARE = 0.6;
 const MAX_CONNECTOR_LENGTH_M = 15;
 
 const isRoad = ({ profile }) => profile.wayType === 'street' && !profile.isSidewalk;
+
+/** Lists the through roads that are closed to walkers, whose sidewalks still take their name. */
+export function findClosedRoads({ ways }, wayGeometry) {
+  return ways
+    .filter(({ tags }) => isThroughRoad(tags) && !isWalkableWay(tags) && !isTunnel(tags))
+    .flatMap((way) => {
+      const profile = { name: way.tags.name, wayType: 'street', isMinorStreet: false };
+      return wayGeometry.getLines(way).map((vertices) => ({ vertices, profile }));
+    });
+}
 
 /** Returns the profile of the street that `edge` mostly runs beside, if there is one. */
 function findAdjacentStreet(edge, streetIndex) {
@@ -79,9 +90,12 @@ function removeRedundantEdges(edges, redundantEdges) {
  * sidewalks of minor streets by the street's centre line. Routes then do not zigzag at every kerb,
  * and the graph of a city with separately mapped sidewalks is a fraction of the size.
  * @param {import('./walkableEdges.mjs').Edge[]} edges Their profiles are updated in place.
+ * @param {object[]} closedRoads The result of `findClosedRoads`.
  */
-export function resolveSidewalks(edges) {
-  const streetIndex = new SegmentIndex(edges.filter((edge) => isRoad(edge) && edge.profile.name));
+export function resolveSidewalks(edges, closedRoads) {
+  const streetIndex = new SegmentIndex(
+    [...edges, ...closedRoads].filter((line) => isRoad(line) && line.profile.name),
+  );
   const redundantEdges = new Set();
   for (const edge of edges) {
     const { name, wayType, isSidewalk } = edge.profile;

@@ -17,7 +17,7 @@ const UNIFORM_PROFILE_KEYS = ['name', 'wayType', 'isLastResort'];
 const createEdge = (vertices, profile) => ({ vertices, lengthM: getLineLength(vertices), profile });
 
 /** Lists the walkable ways, with the outlines of pedestrian squares mapped as multipolygons. */
-export function findWalkableWays({ ways, relations }) {
+function findWalkableWays({ ways, relations }) {
   const outlinesById = new Map();
   for (const { tags, wayMembers } of relations) {
     if (tags.type !== 'multipolygon' || !isWalkableWay(tags)) continue;

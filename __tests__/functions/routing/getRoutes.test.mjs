@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+import { mean, median, quantile, sum } from 'd3-array';
+import * as fc from 'fast-check';
+import { createRegionStore } from '../../../functions/regions/regionStore.js';
+import { createGetRoutes } from '../../../functions/routing/getRoutes.js';
+import { runTrials } from '../../../scripts/benchmarks/routing/runTrials.mjs';
+import { compileExtract } from '../../../scripts/regions/compileExtract.mjs';
+import { DEFAULT_EXTRACT_DIRECTORY } from '../../../scripts/regions/extractFiles.mjs';
+import { writeCompiledRegions } from '../../../scripts/regions/writeCompiledRegions.mjs';
+import { createTemporaryDirectory } from './testRegion.mjs';
+
+const EXTRACT_PATH = path.join(DEFAULT_EXTRACT_DIRECTORY, 'montevideo.osm.pbf');
+const POCITOS_REQUEST = {
+  lat: -34.9074,
+  lon: -56.1462,
+  mode: 'walk',
+  loop: true,
+  targetDistanceM: 3000,
+};
+
+const directory = await createTemporaryDirectory();
+const compiledRegions = [await compileExtract(EXTRACT_PATH, () => {})];
+await writeCompiledRegions({ outputDirectory: directory, compiledRegions });
+const regionStore = createRegionStore({ directory });
+const getRoutes = createGetRoutes({ regionStore });
+
+test('a 3 km walk in Pocitos gets four loops with four different names', async () => {
+  const { routes } = await getRoutes(POCITOS_REQUEST);
+  assert.deepEqual(
+    routes.map(({ routeType }) => routeType),
+    ['loop', 'loop', 'loop', 'loop'],
+  );
+  assert.equal(new Set(routes.map(({ name }) => name).filter(Boolean)).size, 4);
+});
+
+test('the reply credits OpenStreetMap', async () => {
+  assert.equal((await getRoutes(POCITOS_REQUEST)).attribution, '© OpenStreetMap contributors');
+});
+
+test('a reply does not depend on the requests before it', async () => {
+  const firstReply = await getRoutes(POCITOS_REQUEST);
+  await getRoutes({ ...POCITOS_REQUEST, loop: false, targetDistanceM: 30_000 });
+  assert.deepEqual(await getRoutes(POCITOS_REQUEST), firstReply);
+});
+
+test("the region's central point is routable", async () => {
+  const [{ lat, lon }] = await regionStore.listRegions();
+  assert.equal((await getRoutes({ ...POCITOS_REQUEST, lat, lon })).routes.length, 4);
+});
+
+for (const loop of [true, false]) {
+  for (const targetDistanceM of [500, 30_000]) {
+    test(`loop: ${loop} meets a target of ${targetDistanceM} m within 5 %`, async () => {
+      const { routes } = await getRoutes({ ...POCITOS_REQUEST, loop, targetDistanceM });
+      for (const { distanceM } of routes)
+        assert.ok(Math.abs(distanceM / targetDistanceM - 1) <= 0.05);
+    });
+  }
+}
+
+for (const [description, lat, lon] of [
+  ['the North Pole', 90, 0],
+  ['the South Pole', -90, 180],
+  ['the antimeridian', 0, -180],
+  ['the open sea', -36, -50],
+]) {
+  test(`${description} gets no-coverage with the nearest region`, async () => {
+    const [{ id, ...nearestRegion }] = await regionStore.listRegions();
+    await assert.rejects(getRoutes({ ...POCITOS_REQUEST, lat, lon }), {
+      code: 'not-found',
+      details: { reason: 'no-coverage', nearestRegion },
+    });
+  });
+}
+
+function assertWellFormed({ polyline, streets, turnCues, routeType, greenShare, majorRoadShare }) {
+  for (const degrees of polyline.flat()) assert.equal(degrees, Number(degrees.toFixed(6)));
+  for (const share of [greenShare, majorRoadShare]) assert.ok(share >= 0 && share <= 1);
+  if (routeType !== 'oneWay') assert.deepEqual(polyline.at(-1), polyline[0]);
+  assert.equal(streets[0].pointIndex, 0);
+  for (const entries of [streets, turnCues]) {
+    entries.forEach(({ pointIndex }, index) => {
+      assert.ok(pointIndex < (entries[index + 1]?.pointIndex ?? polyline.length - 1));
+    });
+  }
+  const uTurnCount = turnCues.filter(({ turnDirection }) => turnDirection === 'uTurn').length;
+  assert.equal(uTurnCount, routeType === 'outAndBack' ? 1 : 0);
+}
+
+test('every valid request gets well-formed routes or a not-found error', async () => {
+  const createDegrees = (min, max) => fc.integer({ min, max }).map((value) => value / 10_000);
+  const position = {
+    lat: createDegrees(-349_300, -348_600),
+    lon: createDegrees(-562_100, -561_000),
+  };
+  const common = { ...position, mode: fc.constantFrom('walk', 'jog'), avoidStairs: fc.boolean() };
+  const requests = fc.oneof(
+    fc.record({
+      ...common,
+      loop: fc.boolean(),
+      targetDistanceM: fc.integer({ min: 500, max: 30_000 }),
+    }),
+    fc.record({ ...common, loop: fc.constant(false), destination: fc.record(position) }),
+  );
+  const checkReply = (request) =>
+    getRoutes(request).then(
+      ({ routes }) => routes.forEach(assertWellFormed),
+      (error) => assert.equal(error.code, 'not-found'),
+    );
+  await fc.assert(fc.asyncProperty(requests, checkReply), { seed: 1, numRuns: 150 });
+});
+
+test('loops from seeded random starts meet the quality targets', async (context) => {
+  const trials = await runTrials(EXTRACT_PATH, getRoutes);
+  const routes = trials.flatMap((trial) => trial.routes);
+
+  await context.test('every start gets a route', () => {
+    assert.ok(trials.every((trial) => trial.routes.length > 0));
+  });
+  await context.test('no route leaves the walkable ways', () => {
+    assert.equal(
+      sum(routes, ({ offWayLengthM }) => offWayLengthM),
+      0,
+    );
+  });
+  await context.test('the median length error is at most 1 %', () => {
+    assert.ok(median(routes, ({ lengthError }) => lengthError) <= 0.01);
+  });
+  await context.test('95 % of loops retrace at most 15 %', () => {
+    const loops = routes.filter(({ routeType }) => routeType === 'loop');
+    assert.ok(quantile(loops, 0.95, ({ retraceShare }) => retraceShare) <= 0.15);
+  });
+  await context.test('90 % of starts get four routes that overlap by at most 60 %', () => {
+    assert.ok(
+      mean(trials, (trial) => Number(trial.routes.length === 4 && trial.maxOverlap <= 0.6)) >= 0.9,
+    );
+  });
+  await context.test("the major-road share is at most half the baseline's", () => {
+    const getMeanShare = (rows) => mean(rows, ({ majorRoadShare }) => majorRoadShare);
+    assert.ok(
+      getMeanShare(routes) <= getMeanShare(trials.flatMap((trial) => trial.baselineRoutes)) / 2,
+    );
+  });
+  await context.test('the median route has at most 2.5 turns per km', () => {
+    assert.ok(median(routes, ({ turnsPerKm }) => turnsPerKm) <= 2.5);
+  });
+});

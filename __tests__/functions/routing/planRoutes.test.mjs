@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createStreet,
+  createStreetGrid,
+  createWay,
+  findRoutes,
+  listPoints,
+} from './testRegion.mjs';
+
+const summarizeRoutes = (routes) => routes.map((route) => `${route.routeType} ${route.distanceM}`);
+const RING = createStreet('0,0 500,0 500,500 0,500 0,0');
+
+test('a street grid gives four loops of the target length', async () => {
+  const routes = await findRoutes(createStreetGrid(1000), { targetDistanceM: 2000 });
+  assert.deepEqual(summarizeRoutes(routes), ['loop 2000', 'loop 2000', 'loop 2000', 'loop 2000']);
+});
+
+test('a single ring with no junction is found as a loop', async () => {
+  const routes = await findRoutes([RING], { from: '120,0', targetDistanceM: 2000 });
+  assert.deepEqual(summarizeRoutes(routes), ['loop 2000']);
+});
+
+test('a loop that starts mid-edge ends on its first point', async () => {
+  const [{ polyline }] = await findRoutes([RING], { from: '123,7', targetDistanceM: 2000 });
+  assert.deepEqual(polyline.at(-1), polyline[0]);
+});
+
+test('a start in a cul-de-sac gets a loop that retraces only the cul-de-sac', async () => {
+  const routes = await findRoutes([RING, createStreet('0,0 -200,0')], {
+    from: '-200,0',
+    targetDistanceM: 2400,
+  });
+  assert.deepEqual(summarizeRoutes(routes), ['loop 2400']);
+});
+
+test('a ring more than 5 % off the target gives out-and-backs instead', async () => {
+  const routes = await findRoutes([RING], { targetDistanceM: 1500 });
+  assert.deepEqual(summarizeRoutes(routes), ['outAndBack 1500', 'outAndBack 1500']);
+});
+
+test('an out-and-back turns around mid-edge at half the target', async () => {
+  const [route] = await findRoutes([createStreet('0,0 200,0 400,0 2000,0')], {
+    targetDistanceM: 620,
+  });
+  assert.deepEqual(listPoints(route), ['0,0', '200,0', '310,0', '200,0', '0,0']);
+});
+
+test('a return on the opposite sidewalk is not offered as a loop', async () => {
+  const sidewalks = createWay('0,0 985,0 985,15 0,15 0,0', { highway: 'footway' });
+  const [route] = await findRoutes([sidewalks], { targetDistanceM: 2000 });
+  assert.equal(route.routeType, 'outAndBack');
+});
+
+test('a network somewhat too small for the target gives its longest route', async () => {
+  const routes = await findRoutes([createStreet('0,0 1200,0')], { targetDistanceM: 3000 });
+  assert.deepEqual(summarizeRoutes(routes), ['outAndBack 2400']);
+});
+
+test('a network that holds less than half the target gives no-route', async () => {
+  await assert.rejects(findRoutes([createStreet('0,0 1200,0')], { targetDistanceM: 5000 }), {
+    code: 'not-found',
+    details: { reason: 'no-route' },
+  });
+});
+
+test('a long target is not met by laps of one ring', async () => {
+  await assert.rejects(findRoutes([RING], { loop: false, targetDistanceM: 8000 }), {
+    code: 'not-found',
+    details: { reason: 'no-route' },
+  });
+});
+
+test('the best loop keeps away from a major road', async () => {
+  const motorway = createWay('150,-1000 150,1000', { highway: 'motorway' });
+  const [route] = await findRoutes([...createStreetGrid(1000), motorway], {
+    targetDistanceM: 2000,
+  });
+  assert.equal(route.majorRoadShare, 0);
+});
+
+test('the loops include a green one and a quiet one when the park is across a major road', async () => {
+  const motorway = createWay('150,-1500 150,1500', { highway: 'motorway' });
+  const park = createWay('250,-600 1200,-600 1200,600 250,600 250,-600', { leisure: 'park' });
+  const routes = await findRoutes([...createStreetGrid(1500), motorway, park], {
+    targetDistanceM: 3000,
+  });
+  assert.ok(routes.some(({ greenShare }) => greenShare > 0.5));
+  assert.ok(routes.some(({ majorRoadShare }) => majorRoadShare === 0));
+});
+
+test('one-way routes have exactly the target length', async () => {
+  const routes = await findRoutes(createStreetGrid(1000), { loop: false, targetDistanceM: 850 });
+  assert.deepEqual(summarizeRoutes(routes), [
+    'oneWay 850',
+    'oneWay 850',
+    'oneWay 850',
+    'oneWay 850',
+  ]);
+});
+
+test('the best one-way route ends at a park', async () => {
+  const park = createWay('-910,-50 -790,-50 -790,50 -910,50 -910,-50', { leisure: 'park' });
+  const [route] = await findRoutes([...createStreetGrid(1000), park], {
+    loop: false,
+    targetDistanceM: 850,
+  });
+  assert.equal(listPoints(route).at(-1), '-850,0');
+});
+
+//        500,400
+//       /       \          1281 m
+//    0,0 ------- 1000,0    1000 m
+//       \       /          1562 m
+//        500,-600
+test('alternatives are at most 1.4 times the shortest path', async () => {
+  const streets = ['0,0 1000,0', '0,0 500,400 1000,0', '0,0 500,-600 1000,0'];
+  const routes = await findRoutes(
+    streets.map((points) => createStreet(points)),
+    { to: '1000,0' },
+  );
+  assert.deepEqual(summarizeRoutes(routes), ['oneWay 1000', 'oneWay 1281']);
+});
+
+for (const [from, to] of [
+  ['20,0', '90,0'],
+  ['90,0', '20,0'],
+]) {
+  test(`a route from ${from} to ${to} on one edge is direct`, async () => {
+    assert.deepEqual((await findRoutes([RING], { from, to })).map(listPoints), [[from, to]]);
+  });
+}
+
+test('a destination at the start gives no-route', async () => {
+  await assert.rejects(findRoutes([RING], { from: '20,0', to: '20,0' }), {
+    code: 'not-found',
+    details: { reason: 'no-route' },
+  });
+});
+
+for (const [mode, expectedDistanceM] of [
+  ['walk', 1000],
+  ['jog', 1800],
+]) {
+  test(`a ${mode} of 12 minutes is ${expectedDistanceM} m long`, async () => {
+    const [route] = await findRoutes([createStreet('0,0 2000,0')], { mode, targetDurationS: 720 });
+    assert.deepEqual([route.distanceM, route.durationS], [expectedDistanceM, 720]);
+  });
+}
