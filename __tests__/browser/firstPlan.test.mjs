@@ -4,6 +4,7 @@ import {
   chooseSearchResult,
   clickControl,
   getRouteCards,
+  waitForRouteCards,
 } from '../../dev/preview/previewDriver.mjs';
 import { testPreview } from './testPreview.mjs';
 
@@ -48,7 +49,7 @@ testPreview('a new user plans a first walk in Pocitos', async (page, context) =>
 
   await context.test('choosing Pocitos gives three ranked routes', async () => {
     await chooseSearchResult(page, 'Pocitos');
-    await cards.first().waitFor();
+    await waitForRouteCards(page);
     const ranks = await cards.evaluateAll((links) =>
       links.map((link) => link.ariaLabel.split(',')[0]),
     );

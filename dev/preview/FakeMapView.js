@@ -72,7 +72,7 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
 
   function handleLayout(event) {
     const { layout } = event.nativeEvent;
-    // A covered screen has no size in a browser, unlike on a phone.
+    // A camera cannot be fitted to an empty viewport.
     if (layout.width === 0 || layout.height === 0) return;
     setSize(layout);
     if (!isReady) {

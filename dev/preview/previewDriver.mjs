@@ -58,6 +58,16 @@ export function getRouteCards(page) {
   return page.getByRole('link', { name: /^Route \d/ });
 }
 
+/** Waits until Plan's sheet has slid in. An earlier click would scroll the sheet's container. */
+export async function waitForRouteCards(page) {
+  const card = await getRouteCards(page).first().elementHandle();
+  await page.waitForFunction(
+    (element) => element.getBoundingClientRect().bottom < window.innerHeight,
+    card,
+  );
+  await card.waitForElementState('stable');
+}
+
 /** Types `placeName` in lower case into the place picker, and chooses the first result so named. */
 export async function chooseSearchResult(page, placeName) {
   await page.getByRole('textbox').pressSequentially(placeName.toLowerCase());
@@ -70,7 +80,7 @@ export async function planFromPocitos(page) {
   await clickControl(page, 'I understand');
   await clickControl(page, 'Use my location');
   await chooseSearchResult(page, 'Pocitos');
-  await getRouteCards(page).first().waitFor();
+  await waitForRouteCards(page);
 }
 
 /** Opens the developer menu, selects each `{ [group title]: option label }`, and closes it. */

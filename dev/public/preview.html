@@ -25,6 +25,11 @@
       [aria-hidden='true']:focus {
         outline: none;
       }
+      /* A covered screen keeps its size, as on a phone. At height 0, Plan's sheet can collapse. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
