@@ -10,7 +10,6 @@ import { getButton, openRoute, pressButton, simulateServiceEvent } from '../supp
 const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
 
 beforeEach(async () => {
-  openDialog.mockClear();
   await renderApp({ tier: 'plus', components: { DateTimePicker } });
   await openRoute('Park loop');
   await pressButton('Schedule');

@@ -22,6 +22,9 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: MapView, ...overlays };
 });
 
+// With a cold Jest cache, the first `require` transforms the whole app inside a test.
+jest.setTimeout(300_000);
+
 /** Loads an entry point, and renders the component that it registers. */
 async function startEntryPoint(modulePath) {
   require(modulePath);

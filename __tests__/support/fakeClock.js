@@ -27,3 +27,5 @@ beforeEach(() => {
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
 });
+
+afterEach(() => jest.clearAllTimers());

@@ -26,6 +26,9 @@ AppState.addEventListener.mockImplementation((eventName, listener) => ({
 
 initLocalization();
 
+// Recorded mock calls would keep every rendered tree in memory.
+afterEach(() => jest.clearAllMocks());
+
 async function mountApp({ store, persistor }, components) {
   await renderAsync(
     <App
