@@ -1,4 +1,6 @@
 // An AQI series holds the estimates of one route, or one position, for every hour of a grid.
+import once from 'lodash/once';
+
 import { averageSegmentAqi, splitIntoSegments } from './segments';
 import { HOUR_MS } from '../constants/time';
 
@@ -37,9 +39,12 @@ function createAqiSeries(unmappedSegments, grid) {
   const hours = new Map();
   for (const hourlyGrid of grid?.hourlyGrids ?? []) {
     const { time, aqiValues, source, observedAt, dominantPollutant } = hourlyGrid;
-    const average = averageSegmentAqi(segments, (segment) => getSegmentAqi(segment, aqiValues));
-    const estimate = { ...average, source, observedAt, dominantPollutant };
-    hours.set(getEpochHour(Date.parse(time)), { aqiValues, estimate });
+    // Lazy, because a summary reads only the few hours of its window.
+    const getHourEstimate = once(() => {
+      const average = averageSegmentAqi(segments, (segment) => getSegmentAqi(segment, aqiValues));
+      return { ...average, source, observedAt, dominantPollutant };
+    });
+    hours.set(getEpochHour(Date.parse(time)), { aqiValues, getHourEstimate });
   }
   return { segments, hours };
 }
@@ -59,7 +64,7 @@ export function createPositionAqiSeries(position, grid) {
  * at `startMs`. Outside the grid's hours `missingShare` is 1 and every other field is null.
  */
 export function getEstimate(aqiSeries, startMs) {
-  return aqiSeries.hours.get(getEpochHour(startMs))?.estimate ?? MISSING_ESTIMATE;
+  return aqiSeries.hours.get(getEpochHour(startMs))?.getHourEstimate() ?? MISSING_ESTIMATE;
 }
 
 /** Returns the series' segments, each with its `estAqi` (or null) for a start at `startMs`. */

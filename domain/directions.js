@@ -20,14 +20,13 @@ function formatPoint([lat, lon]) {
 
 /** Returns the at most 8 interior points that best preserve the polyline's shape. */
 function chooseWaypoints(polyline) {
-  const vertices = projectPolyline(polyline);
+  let vertices = projectPolyline(polyline);
   let toleranceDeg = INITIAL_TOLERANCE_DEG;
-  let interiorVertices;
   do {
-    interiorVertices = simplify(vertices, toleranceDeg, true).slice(1, -1);
+    vertices = simplify(vertices, toleranceDeg, true);
     toleranceDeg *= TOLERANCE_GROWTH_FACTOR;
-  } while (interiorVertices.length > MAX_WAYPOINT_COUNT);
-  return interiorVertices.map(({ point }) => point);
+  } while (vertices.length - 2 > MAX_WAYPOINT_COUNT);
+  return vertices.slice(1, -1).map(({ point }) => point);
 }
 
 // The Apple Maps link form that works on every iOS version takes no waypoints.

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
-import { createRuler, getBearingDeg, getDistanceM, toPosition } from './geo';
+import { createRuler, getBearingDeg, toPosition } from './geo';
 
 const COMPASS_DIRECTIONS = [
   'north',
@@ -60,8 +60,9 @@ export function projectPolyline(polyline) {
 
 /** Returns the point with the greatest straight-line distance from the first point. */
 export function findFarthestPoint(polyline) {
-  const start = toPosition(polyline[0]);
-  return maxBy(polyline, (point) => getDistanceM(start, toPosition(point)));
+  const ruler = createRuler(polyline[0][0]);
+  const start = [polyline[0][1], polyline[0][0]];
+  return maxBy(polyline, (point) => ruler.distance(start, [point[1], point[0]]));
 }
 
 /** Returns one of eight compass directions, from the first point to the farthest point. */

@@ -1,7 +1,6 @@
 // Every selector here takes a query: `{ place, startMs, routeId, storedRoute? }`. `storedRoute` is
 // a scheduled route's own copy, which is shown even if the server no longer returns it.
 import { createSelector } from '@reduxjs/toolkit';
-import unionBy from 'lodash/unionBy';
 
 import { getTargetFit } from '../../domain/aqi';
 import { createPositionAqiSeries, getEstimate } from '../../domain/aqiSeries';
@@ -37,10 +36,16 @@ function describeFreshness(estimate, { data: grid, isFetching, isUnreachable }, 
   };
 }
 
+const selectServerCandidates = createSelector([selectRouteSet, selectGrid], (routeSet, grid) =>
+  createCandidates(routeSet?.routes ?? [], grid),
+);
+
 const selectCandidates = createSelector(
-  [selectRouteSet, selectStoredRoute, selectGrid],
-  (routeSet, storedRoute, grid) =>
-    createCandidates(unionBy(routeSet?.routes, storedRoute ? [storedRoute] : [], 'id'), grid),
+  [selectServerCandidates, selectStoredRoute, selectGrid],
+  (candidates, storedRoute, grid) => {
+    const isMissing = storedRoute && !candidates.some(({ id }) => id === storedRoute.id);
+    return isMissing ? [...candidates, ...createCandidates([storedRoute], grid)] : candidates;
+  },
 );
 
 const selectPlaceAqiSeries = createSelector([selectPlace, selectGrid], createPositionAqiSeries);
