@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { createWindow, estimateLocalHours, parseLocalTime } from './fixtures';
 import { findCleanerHourAfter, getCautionCategory, getHourAdvice } from '../../domain/advice';
 import { getVisibleHours } from '../../domain/hours';

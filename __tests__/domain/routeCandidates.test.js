@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { createHourlyAqiGrid, estimateLocalHours, parseLocalTime } from './fixtures';
 import {
   createCandidates,

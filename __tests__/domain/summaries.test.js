@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import mapValues from 'lodash/mapValues';
 
 import { createHourlyAqiGrid, createOccurrence, parseLocalTime } from './fixtures';

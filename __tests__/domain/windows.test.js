@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { createOccurrence, createWindow, parseLocalTime } from './fixtures';
 import {
   findNextOccurrence,

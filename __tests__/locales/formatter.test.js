@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { HOUR_MS } from '../../constants/time';
 import {
   createFormatter,

@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { t } from 'i18next';
 
 import { getHourAdvice } from '../../domain/advice';

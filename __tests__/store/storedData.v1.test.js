@@ -2,8 +2,6 @@
  * storedData.v1.json holds the storage keys and values that release 1.0 wrote for a Plus user.
  * Every later release must keep passing these tests. Never edit or regenerate the fixture: when a
  * stored shape changes, add a migration in store/persistence/config.js and a fixture of its own.
- *
- * @jest-environment ./__tests__/support/timeZoneEnvironment.js
  */
 import { launchApp, setUpServices } from './storeHarness';
 import { selectTier } from '../../store/entitlement/selectors';

@@ -1,4 +1,3 @@
-/** @jest-environment ./__tests__/support/timeZoneEnvironment.js */
 import { AT_LIMIT, HOME, launchAppAtHome, WORK } from './storeHarness';
 import { MINUTE_MS } from '../../constants/time';
 import { refreshOnForeground } from '../../store/lifecycle';
