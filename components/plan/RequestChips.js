@@ -16,7 +16,7 @@ export function RequestChips({ request }) {
   const { mode, loop, destination, avoidStairs } = request;
   const shape = destination
     ? t('request.toDestination', { name: destination.name })
-    : t(loop ? 'request.loop' : 'request.pointToPoint');
+    : t(loop ? 'request.loop' : 'request.oneWay');
   const chips = [
     { name: t('request.activity'), value: t(`request.mode.${mode}`) },
     !destination && { name: t('request.length'), value: formatRequestTarget(request, formatter) },

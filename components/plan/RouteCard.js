@@ -64,19 +64,23 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
         <Touchable aria-label={selectLabel} onPress={onSelect}>
           <RouteThumbnail polyline={route.polyline} isSelected={isSelected} />
         </Touchable>
-        <Column gap={1} isFlexible>
+        <Column isFlexible>
           <Row gap={6}>
             <RankBadge rank={route.rank} isSelected={isSelected} />
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
-            <AqiBadge estAqi={route.estAqi} size="medium" caption={t('aqi.unit')} />
           </Row>
-          <Row justify="space-between" canWrap style={styles.facts}>
+          <Row canWrap style={styles.facts}>
             <AppText variant="caption" tone="textSecondary">
               {formatRouteSize(route, formatter)}
             </AppText>
-            <AppText variant="footnoteStrong">{formatCategory(route.category)}</AppText>
+            <Row gap={6} justify="flex-end" style={styles.aqi}>
+              <AppText variant="footnoteStrong" style={styles.category}>
+                {formatCategory(route.category)}
+              </AppText>
+              <AqiBadge estAqi={route.estAqi} size="medium" caption={t('aqi.unit')} />
+            </Row>
           </Row>
           <Row gap={5} canWrap style={styles.tags}>
             <TargetFitTag targetFit={route.targetFit} />
@@ -95,13 +99,15 @@ const createStyles = (colors) =>
       ...createCardStyle(colors),
       gap: 3,
       paddingHorizontal: 10,
-      paddingTop: 9,
-      paddingBottom: 8,
+      paddingTop: 10,
+      paddingBottom: 7,
     },
     selected: { borderColor: colors.accent, boxShadow: `0 0 0 0.5px ${colors.accent}` },
     badges: { position: 'absolute', top: -8, left: 10 },
     badge: { paddingVertical: 1 },
     title: { flex: 1 },
     facts: { columnGap: 8 },
+    aqi: { flexGrow: 1, flexShrink: 1 },
+    category: { flexShrink: 1 },
     tags: { marginTop: 1 },
   });
