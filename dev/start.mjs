@@ -45,6 +45,7 @@ await runCommand(async (addCleanup) => {
   console.log(`
 Breezeway is running. Ctrl-C stops it.
   Browser preview  ${metro.previewUrl}
+  In a phone frame ${new URL('phone.html', metro.previewUrl)}
   Phone (Expo Go)  ${expoGoUrl}
   Air data         ${configuredAqiSource ? 'from AQI_FORECAST_URL' : 'simulated'}
 `);

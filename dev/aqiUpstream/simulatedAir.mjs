@@ -39,7 +39,7 @@ function computeDailyPeak(solarHour, peakHour, widthHours) {
 export function simulateForecast({ lat, lon, timeMs }) {
   const epochHour = timeMs / HOUR_MS;
   const solarHour = (epochHour + lon / 15) % 24;
-  const traffic = computeDailyPeak(solarHour, 7.6, 1.7) + computeDailyPeak(solarHour, 18.3, 1.9);
+  const traffic = computeDailyPeak(solarHour, 6.7, 1.5) + computeDailyPeak(solarHour, 18.3, 1.9);
   const afternoon = computeDailyPeak(solarHour, 13.5, 2.6);
   const weather = 1 + 0.05 * Math.sin((2 * Math.PI * epochHour) / WEATHER_CYCLE_HOURS + lat);
   const pm25 = weather * (6.5 + 8 * traffic - 3.5 * afternoon);
