@@ -10,7 +10,7 @@ const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
 const CANDIDATE_USAGE_WEIGHT = 0.1;
 
 // The value of a selection, in units of score. The scales are far enough apart that any ordinary
-// route outweighs four last resorts, a loop four out-and-backs, and a route any difference in score.
+// route outweighs four last resorts, a loop four out-and-backs, and a route any score.
 const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
 const LAST_RESORT_VALUE_FACTOR = 0.01;
 const GREENEST_ROUTE_VALUE = 4;

@@ -87,8 +87,7 @@ function removeRedundantEdges(edges, redundantEdges) {
 
 /**
  * Names each sidewalk, crossing and roadside path after the street beside it, and replaces the
- * sidewalks of minor streets by the street's centre line. Routes then do not zigzag at every kerb,
- * and the graph of a city with separately mapped sidewalks is a fraction of the size.
+ * sidewalks of minor streets by the street's centre line. Routes then do not zigzag at every kerb.
  * @param {import('./walkableEdges.mjs').Edge[]} edges Their profiles are updated in place.
  * @param {object[]} closedRoads The result of `findClosedRoads`.
  */

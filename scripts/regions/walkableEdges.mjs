@@ -28,7 +28,7 @@ function findWalkableWays({ ways, relations }) {
   return [...ways.filter(({ tags }) => isWalkableWay(tags)), ...outlinesById.values()];
 }
 
-/** @returns {Edge[]} The walkable ways, split at junctions and disconnected at blocking barriers. */
+/** @returns {Edge[]} The walkable ways, split at junctions and cut at blocking barriers. */
 export function createWalkableEdges(osmData, wayGeometry) {
   const lines = findWalkableWays(osmData).flatMap((way) =>
     wayGeometry.getLines(way).map((vertices) => ({ vertices, tags: way.tags })),
