@@ -169,6 +169,16 @@ describe('route options', () => {
     expect(getRouteCard('Via Park')).toBeOnTheScreen();
   });
 
+  test('a missing path to a destination is not blamed on the start', async () => {
+    const { api } = await renderApp();
+    await openDestinationPicker();
+    api.setNotFound({ reason: 'no-path-nearby' });
+
+    await pickSearchResult('Buceo');
+
+    expect(getHeading('No route fits')).toBeOnTheScreen();
+  });
+
   test('the current location as a destination is not called a pin', async () => {
     const { location } = await renderApp();
     location.setPromptResponse('granted');

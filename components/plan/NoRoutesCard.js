@@ -39,7 +39,9 @@ export function NoRoutesCard({ view: { place, notFound } }) {
       />
     );
   }
-  if (notFound.reason === 'no-path-nearby') {
+  // With a destination, either end can be the one without a path.
+  const { destination } = place.lastRequest;
+  if (notFound.reason === 'no-path-nearby' && !destination) {
     return (
       <MessageCard
         icon="footsteps-outline"
@@ -57,7 +59,7 @@ export function NoRoutesCard({ view: { place, notFound } }) {
       <MessageCard
         icon="git-branch-outline"
         title={t('plan.noRouteTitle')}
-        message={t('plan.noRouteMessage')}
+        message={t(destination ? 'plan.noConnectionMessage' : 'plan.noRouteMessage')}
         actionLabel={t('plan.changeOptions')}
         onAction={() => setIsEditing(true)}
       />
