@@ -1,3 +1,4 @@
+const { articles } = require('./locales/en/articles.json');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.breezeway.mobile';
@@ -46,6 +47,7 @@ module.exports = {
   plugins: [
     // Mods run in reverse order, so this one sees what every other plugin has added.
     './config/plugins/withoutUnusedCapabilities',
+    ['./config/plugins/withHealthConnectPrivacyPolicy', { article: articles.privacy }],
     [
       './config/plugins/withRequiredVariables',
       { platform: 'ios', variableNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID'] },
@@ -85,7 +87,9 @@ module.exports = {
           'Breezeway uses your location to find routes and air quality near you, and to follow a guided walk.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but expo-location links Core Motion, so App Store Connect requires the text.
+        motionUsagePermission:
+          'Breezeway follows a guided walk by location only. It does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
@@ -101,7 +105,6 @@ module.exports = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#0F1115' },
       },
     ],
-    'react-native-health-connect',
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
   ],
 };

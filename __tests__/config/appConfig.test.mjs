@@ -19,13 +19,14 @@ const usageDescriptionKeys = Object.keys(ios.infoPlist).filter((key) =>
   key.endsWith('UsageDescription'),
 );
 
-test('iOS declares only the calendar, health and foreground location permissions', () => {
+test('iOS declares only the calendar, health, foreground location and motion texts', () => {
   assert.deepEqual(usageDescriptionKeys.toSorted(), [
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
     'NSHealthShareUsageDescription',
     'NSHealthUpdateUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
 });
 
@@ -77,6 +78,29 @@ test("Android's minSdkVersion is Health Connect's minimum", () => {
   const property = android.gradleProperties.find(({ key }) => key === 'android.minSdkVersion');
 
   assert.equal(property.value, '26');
+});
+
+test("Health Connect's privacy policy links open the policy activity", () => {
+  const [application] = manifest.application;
+  const listHandlers = (actionName) =>
+    [...application.activity, ...application['activity-alias']]
+      .filter((element) =>
+        element['intent-filter'].some(({ action }) => action[0].$['android:name'] === actionName),
+      )
+      .map(({ $ }) => $['android:targetActivity'] ?? $['android:name']);
+
+  assert.deepEqual(listHandlers('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE'), [
+    '.PrivacyPolicyActivity',
+  ]);
+  assert.deepEqual(listHandlers('android.intent.action.VIEW_PERMISSION_USAGE'), [
+    '.PrivacyPolicyActivity',
+  ]);
+});
+
+test("the policy activity's text is the Privacy article", () => {
+  const entry = android.strings.resources.string.find(({ $ }) => $.name === 'privacy_policy_text');
+
+  assert.match(entry._, /^No account\nBreezeway has no sign-in/);
 });
 
 test('the theme follows the system', () => {
