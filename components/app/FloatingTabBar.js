@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, GUTTER, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
@@ -10,6 +10,8 @@ import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 const ICON_BY_TAB = { Plan: 'map', Today: 'sunny', Places: 'location', Settings: 'settings' };
+// iOS has no accessibility trait for 'tablist' or 'tab', and Android rejects 'tabbar'.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** The `tabBar` of the bottom tab navigator. */
 export function FloatingTabBar({ state, navigation }) {
@@ -19,7 +21,7 @@ export function FloatingTabBar({ state, navigation }) {
   const { bottomOffset } = useTabBarLayout();
   return (
     <View style={[styles.container, { bottom: bottomOffset }]}>
-      <View role="tablist" style={styles.bar}>
+      <View accessibilityRole={TAB_BAR_ROLE} style={styles.bar}>
         <BlurView tint={isDark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
         <View style={[StyleSheet.absoluteFill, styles.fill]} />
         {state.routes.map(({ key, name }, index) => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useSelector } from 'react-redux';
@@ -28,6 +28,7 @@ const TOAST_CONFIG = {
 
 /** Renders the app's toasts, and raises one when storage starts to refuse writes. */
 export function Toasts() {
+  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
@@ -38,13 +39,24 @@ export function Toasts() {
     else if (hasCacheWriteFailed) showErrorToast(t('app.cacheWriteFailed'));
   }, [hasCacheWriteFailed, hasUnsavedChanges, t]);
 
+  // The library's `avoidKeyboard` works only on iOS, and an edge-to-edge window does not resize.
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={insets.bottom + BOTTOM_OFFSET}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    layer: { flex: 1, pointerEvents: 'box-none' },
     toast: {
       width: '92%',
       maxWidth: MAX_CONTENT_WIDTH,

@@ -3,11 +3,20 @@ import { StyleSheet, Text } from 'react-native';
 import { FONTS } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
+// Android's largest setting. iOS reaches 3.6, at which a pinned footer is taller than the screen.
+export const FONT_SCALE_LIMIT = 2;
+
 /** `variant` is a key of `styles` below, and `tone` a key of the theme's colours. */
 export function AppText({ variant = 'body', tone = 'text', isCentered, style, ...props }) {
   const { colors } = useTheme();
   const textAlign = isCentered ? 'center' : undefined;
-  return <Text {...props} style={[styles[variant], { color: colors[tone], textAlign }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      {...props}
+      style={[styles[variant], { color: colors[tone], textAlign }, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -56,7 +56,11 @@ export function ListRow({
           </AppText>
         )}
       </Column>
-      {value !== undefined && <AppText tone="textSecondary">{value}</AppText>}
+      {value !== undefined && (
+        <AppText tone="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {accessory}
       {isPlus && <PlusTag />}
       {onPress && !control && !isDisabled && <Icon name="chevron-forward" size={16} />}
@@ -101,5 +105,7 @@ const createStyles = (colors) =>
       paddingHorizontal: GUTTER,
       paddingVertical: 9,
     },
+    // Leaves width for the title under large system text.
+    value: { maxWidth: '60%', textAlign: 'right' },
     control: { marginRight: GUTTER },
   });

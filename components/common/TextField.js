@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
+import { FONT_SCALE_LIMIT } from './AppText';
 import { Banner } from './Banner';
 import { createCardStyle } from './Card';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export function TextField({ label, icon, accessory, error, ...props }) {
         <TextInput
           {...props}
           aria-label={label}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           style={styles.input}
