@@ -5,21 +5,28 @@ import { toMapRegion, toMapCoordinates, toPosition } from '../../utils/geo';
 
 const EDGE_PADDING = { top: 20, right: 32, bottom: 20, left: 32 };
 
+function fitCamera(map, points) {
+  if (points.length === 1) map.animateToRegion(toMapRegion(toPosition(points[0])));
+  else map.fitToCoordinates(toMapCoordinates(points), { edgePadding: EDGE_PADDING });
+}
+
 /**
  * A map that frames `points` (`[lat, lon][]`, with a stable identity) inside its `mapPadding`.
  * Other props go to the MapView.
  */
 export function FittedMap({ points, ...props }) {
   const mapRef = useRef(null);
-  // A count, because the map becomes ready again each time the theme remounts it.
+  // A count, because the map becomes ready again each time it remounts.
   const [readyCount, setReadyCount] = useState(0);
   const [layout, setLayout] = useState(null);
   const bottomPadding = props.mapPadding?.bottom;
 
   useEffect(() => {
-    if (readyCount === 0 || layout === null) return;
-    if (points.length === 1) mapRef.current.animateToRegion(toMapRegion(toPosition(points[0])));
-    else mapRef.current.fitToCoordinates(toMapCoordinates(points), { edgePadding: EDGE_PADDING });
+    if (readyCount === 0 || layout === null) return undefined;
+    const map = mapRef.current;
+    // Android runs a frame's view commands before its prop updates, and so before `mapPadding`.
+    const frameId = requestAnimationFrame(() => fitCamera(map, points));
+    return () => cancelAnimationFrame(frameId);
   }, [points, readyCount, layout, bottomPadding]);
 
   return (

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RankBadge } from './RankBadge';
 import { useTheme } from '../../hooks/useTheme';
@@ -12,6 +14,9 @@ import { CenteredMarker, RouteLine, StartMarker } from '../map/MapOverlays';
 export function PlanMap({ view, mapPadding, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // Apple Maps takes the padding as layout margins, to which UIKit adds the safe area itself.
+  const topPadding = mapPadding.top - (Platform.OS === 'ios' ? insets.top : 0);
   const { place, routes, candidates, selectedRoute } = view;
   const { lat, lon } = place;
   // Framing the candidates, not the ranked routes, keeps the map still when the hour changes.
@@ -21,13 +26,17 @@ export function PlanMap({ view, mapPadding, onSelect }) {
   );
 
   return (
-    <FittedMap label={t('plan.mapLabel')} points={points} mapPadding={mapPadding}>
+    <FittedMap
+      label={t('plan.mapLabel')}
+      points={points}
+      mapPadding={{ ...mapPadding, top: topPadding }}
+    >
       {/* Apple Maps ignores zIndex and draws in mount order, so the selected route mounts last. */}
       {sortBy(routes, (route) => route === selectedRoute).map((route) => {
         const isSelected = route === selectedRoute;
         const selectRoute = () => onSelect({ routeId: route.id });
         return (
-          <Fragment key={`${route.id}:${selectedRoute.id}`}>
+          <Fragment key={`${route.id}:${route.rank}:${isSelected}`}>
             <RouteLine
               polyline={route.polyline}
               color={isSelected ? colors.accent : colors.inactive}

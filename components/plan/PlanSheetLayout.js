@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState } from 'react';
+import BottomSheet, { BottomSheetHandle, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,10 +23,27 @@ const CARDS_SNAP_HEIGHT = 458;
 const SHEET_HEADER_HEIGHT = 56;
 const MIN_MAP_HEIGHT = 160;
 const START_BAR_MARGIN = 8;
+// By default a drag in any direction activates the sheet's pan, which cancels the table's scroll.
+const PAN_ACTIVE_OFFSET_Y = [-10, 10];
 
+const SheetHeaderContext = createContext(null);
+
+/** Returns ascending heights, also in a window as short as a split screen's. */
 function getSnapPoints(availableHeight) {
-  const cardsHeight = Math.min(CARDS_SNAP_HEIGHT, availableHeight - MIN_MAP_HEIGHT);
-  return [ADVICE_SNAP_HEIGHT, Math.max(cardsHeight, ADVICE_SNAP_HEIGHT + 1), availableHeight];
+  const minMapHeight = Math.min(MIN_MAP_HEIGHT, availableHeight / 2);
+  const cardsHeight = Math.min(CARDS_SNAP_HEIGHT, availableHeight - minMapHeight);
+  return [Math.min(ADVICE_SNAP_HEIGHT, cardsHeight / 2), cardsHeight, availableHeight];
+}
+
+/** Includes the header, because pulling the open sheet's content refreshes and does not drag. */
+function SheetHandle(props) {
+  const header = useContext(SheetHeaderContext);
+  return (
+    <>
+      <BottomSheetHandle {...props} />
+      {header}
+    </>
+  );
 }
 
 /** The phone layout: the map under a sheet with three heights, above the pinned hours. */
@@ -72,46 +89,57 @@ export function PlanSheetLayout({ view }) {
 
   function handleLayout({ nativeEvent: { layout } }) {
     // A detached screen reports no height.
-    if (layout.height > 0) setHeight(layout.height);
+    if (layout.height > insets.top) setHeight(layout.height);
   }
 
+  const header = (
+    <Row align="flex-start" style={styles.column}>
+      <Column isFlexible>
+        <RequestChips request={view.place.lastRequest} />
+      </Column>
+      <Button
+        variant="plain"
+        label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
+        onPress={toggleTable}
+      />
+    </Row>
+  );
   return (
     <Column isFlexible>
       <Column isFlexible onLayout={handleLayout}>
         <PlanMap view={view} mapPadding={mapPadding} onSelect={changeSelection} />
         <StartBar place={view.place} style={{ top: insets.top + START_BAR_MARGIN }} />
-        <BottomSheet
-          ref={sheetRef}
-          index={SNAP_INDEX.cards}
-          snapPoints={snapPoints}
-          enableDynamicSizing={false}
-          animateOnMount={false}
-          // By default the sheet is one accessibility element, which hides its contents on iOS.
-          accessible={false}
-          onChange={handleSnap}
-          backgroundStyle={styles.sheet}
-          handleStyle={styles.handle}
-          handleIndicatorStyle={styles.handleIndicator}
-        >
-          <Row align="flex-start" style={styles.column}>
-            <Column isFlexible>
-              <RequestChips request={view.place.lastRequest} />
-            </Column>
-            <Button
-              variant="plain"
-              label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
-              onPress={toggleTable}
-            />
-          </Row>
-          <BottomSheetScrollView
-            ref={scrollViewRef}
-            refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={pullToRefresh} />}
+        <SheetHeaderContext value={header}>
+          <BottomSheet
+            ref={sheetRef}
+            index={SNAP_INDEX.cards}
+            snapPoints={snapPoints}
+            enableDynamicSizing={false}
+            animateOnMount={false}
+            // By default the sheet is one accessibility element, which hides its contents on iOS.
+            accessible={false}
+            activeOffsetY={PAN_ACTIVE_OFFSET_Y}
+            onChange={handleSnap}
+            handleComponent={SheetHandle}
+            backgroundStyle={styles.sheet}
+            handleStyle={styles.handle}
+            handleIndicatorStyle={styles.handleIndicator}
           >
-            <View style={[styles.column, styles.results]}>
-              <PlanResults view={view} onTableLayout={handleTableLayout} />
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              ref={scrollViewRef}
+              // The sheet's gesture and Android read these two props; only iOS reads `refreshControl`.
+              refreshing={isRefreshing}
+              onRefresh={pullToRefresh}
+              refreshControl={
+                <RefreshControl refreshing={isRefreshing} onRefresh={pullToRefresh} />
+              }
+            >
+              <View style={[styles.column, styles.results]}>
+                <PlanResults view={view} onTableLayout={handleTableLayout} />
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </SheetHeaderContext>
       </Column>
       <PinnedHours view={view} />
     </Column>

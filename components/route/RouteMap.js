@@ -34,6 +34,7 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const { t } = useTranslation();
+  const arrowOffsetsM = ARROW_POSITIONS.map((share) => share * path.lengthM);
   return (
     <View style={styles.frame}>
       <FittedMap label={t('detail.mapLabel')} points={path.polyline}>
@@ -52,11 +53,11 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
             zIndex={2}
           />
         ))}
-        {ARROW_POSITIONS.map((share) => (
-          <DirectionArrow key={share} path={path} offsetM={share * path.lengthM} />
+        {arrowOffsetsM.map((offsetM) => (
+          <DirectionArrow key={offsetM} path={path} offsetM={offsetM} />
         ))}
         {Object.entries(extremeRanges ?? {}).map(([extreme, { midpoint, estAqi }]) => (
-          <CenteredMarker key={extreme} position={midpoint} zIndex={4}>
+          <CenteredMarker key={`${extreme}:${estAqi}`} position={midpoint} zIndex={4}>
             <View style={styles.extreme}>
               <AqiBadge estAqi={estAqi} caption={t(`detail.${extreme}Marker`)} />
             </View>
