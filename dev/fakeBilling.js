@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 
 const DEFAULT_PLANS = [
   { id: 'plus.monthly', period: 'monthly', priceText: '$2.99' },

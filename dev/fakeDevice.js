@@ -17,6 +17,9 @@ export function createFakeDevice() {
     async openSystemSettings() {
       settingsOpenCount += 1;
     },
+    async openAlarmSettings() {
+      settingsOpenCount += 1;
+    },
     async restartApp() {
       restartCount += 1;
     },

@@ -11,6 +11,7 @@ import { ScrollContent, StackScreen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
 import { RouteHeader } from '../components/route/RouteHeader';
 import { CleanerLaterSuggestions } from '../components/schedule/CleanerLaterSuggestions';
+import { ExactAlarmNotice } from '../components/schedule/ExactAlarmNotice';
 import { GuardedToggleRow } from '../components/settings/PermissionToggleRow';
 import { HOUR_MS } from '../constants/time';
 import { useFormatter } from '../hooks/useFormatter';
@@ -104,6 +105,7 @@ export function ScheduleScreen({ navigation, route: { params } }) {
             onChange={setIsCalendarOn}
           />
         </ListGroup>
+        {isReminderOn && <ExactAlarmNotice />}
         <CleanerLaterSuggestions view={view} onSelect={setStartMs} />
       </ScrollContent>
     </StackScreen>

@@ -28,6 +28,8 @@ export function createDevice() {
     createId: () => randomUUID(),
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),
+    /** Android 12 and later only. */
+    openAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
     restartApp: () => reloadAppAsync(),
   };
 }

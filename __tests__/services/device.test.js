@@ -65,6 +65,12 @@ test("openSystemSettings opens the app's settings", async () => {
   expect(Linking.openSettings).toHaveBeenCalledWith();
 });
 
+test("openAlarmSettings opens Android's exact-alarm settings", async () => {
+  await device.openAlarmSettings();
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+});
+
 test('restartApp reloads the app without forwarding a press event', async () => {
   await device.restartApp({ nativeEvent: {} });
 

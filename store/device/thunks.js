@@ -51,6 +51,10 @@ export function openSystemSettings() {
   return (dispatch, getState, { device }) => device.openSystemSettings();
 }
 
+export function openAlarmSettings() {
+  return (dispatch, getState, { device }) => device.openAlarmSettings();
+}
+
 /** Asks again for a denied permission, and opens the system settings if it is still denied. */
 export function recoverPermission(serviceName) {
   return async (dispatch) => {
