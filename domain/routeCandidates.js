@@ -6,13 +6,25 @@ import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
 import { getTargetDistanceM } from './routeRequest';
 import { TIER_LIMITS } from './tiers';
-import { findFarthestPoint, getCompassDirection } from '../utils/polyline';
+import {
+  findFarthestPoint,
+  getCompassDirection,
+  getPointAtOffset,
+  measurePolyline,
+} from '../utils/polyline';
+
+/** Returns the point that carries a route's rank on the map. One-way routes can share their end. */
+function getLabelPoint({ polyline, routeType }) {
+  if (routeType !== 'oneWay') return findFarthestPoint(polyline);
+  const path = measurePolyline(polyline);
+  return getPointAtOffset(path, path.lengthM / 2);
+}
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
 export function createCandidates(routes, grid) {
   return routes.map((route) => ({
     ...route,
-    farthestPoint: findFarthestPoint(route.polyline),
+    labelPoint: getLabelPoint(route),
     compassDirection: getCompassDirection(route.polyline),
     aqiSeries: createRouteAqiSeries(route.polyline, grid),
   }));

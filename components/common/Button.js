@@ -1,71 +1,65 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { createFloatingStyle } from './Card';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useStyles, useTheme } from '../../hooks/useTheme';
 
-/** `variant` is 'primary', 'secondary' or 'plain'. */
-export function Button({
+function BaseButton({
   label,
   icon,
-  variant = 'primary',
+  iconSize,
+  tone,
   isBusy = false,
   isDisabled = false,
   onPress,
+  style,
+  children,
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const tone = variant === 'primary' ? 'onAccent' : 'accent';
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled]}
+      style={[style, isDisabled && styles.disabled]}
     >
       {isBusy && <ActivityIndicator color={colors[tone]} />}
-      {!isBusy && icon && <Icon name={icon} size={18} tone={tone} />}
-      <AppText
-        variant={variant === 'primary' ? 'bodyStrong' : 'label'}
-        tone={tone}
-        isCentered
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {!isBusy && icon && <Icon name={icon} size={iconSize} tone={tone} />}
+      {children}
     </Touchable>
   );
 }
 
-/** `variant` is 'plain', 'secondary', or 'floating' for use over a map. */
-export function IconButton({
-  label,
-  icon,
-  variant = 'plain',
-  isBusy = false,
-  isDisabled = false,
-  onPress,
-}) {
+/** Takes `label`, `icon`, `isBusy`, `isDisabled` and a 'primary', 'secondary' or 'plain' `variant`. */
+export function Button({ variant = 'primary', ...props }) {
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
+  const isPrimary = variant === 'primary';
+  const tone = isPrimary ? 'onAccent' : 'accent';
+  return (
+    <BaseButton {...props} iconSize={18} tone={tone} style={[styles.button, styles[variant]]}>
+      <AppText
+        variant={isPrimary ? 'bodyStrong' : 'label'}
+        tone={tone}
+        isCentered
+        style={styles.label}
+      >
+        {props.label}
+      </AppText>
+    </BaseButton>
+  );
+}
+
+/** A `Button` that shows only its icon. `variant` is 'plain', 'secondary', or 'floating' on a map. */
+export function IconButton({ variant = 'plain', ...props }) {
+  const styles = useStyles(createStyles);
   const tone = variant === 'plain' ? 'text' : 'accent';
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      disabled={isBusy || isDisabled}
-      onPress={() => onPress()}
-      style={[styles[variant], styles.iconButton, isDisabled && styles.disabled]}
-    >
-      {isBusy ? (
-        <ActivityIndicator color={colors[tone]} />
-      ) : (
-        <Icon name={icon} size={22} tone={tone} />
-      )}
-    </Touchable>
+    <BaseButton {...props} iconSize={22} tone={tone} style={[styles[variant], styles.iconButton]} />
   );
 }
 
@@ -90,7 +84,7 @@ const createStyles = (colors) =>
     primary: { minHeight: 50, backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.accentSurface },
     plain: { paddingHorizontal: 8 },
-    floating: { backgroundColor: colors.card, boxShadow: `0 2px 8px ${colors.shadow}` },
+    floating: createFloatingStyle(colors),
     disabled: { opacity: 0.4 },
     label: { flexShrink: 1 },
   });

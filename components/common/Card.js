@@ -14,6 +14,16 @@ export function createCardStyle(colors) {
   };
 }
 
+/** The fill, border and shadow of a control that floats over a map. */
+export function createFloatingStyle(colors) {
+  return {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  };
+}
+
 export function Card({ gap = 12, style, ...props }) {
   const styles = useStyles(createStyles);
   return <Column {...props} gap={gap} style={[styles.card, style]} />;

@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNativeComponents } from '../../contexts/NativeComponentsContext';
 import { useStyles } from '../../hooks/useTheme';
-import { toMapCoordinate, toMapCoordinates } from '../../utils/geo';
+import { toMapCoordinate, toMapCoordinates, toPosition } from '../../utils/geo';
+import { Icon } from '../common/Icon';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -37,6 +39,18 @@ export function CenteredMarker({ position, zIndex, onPress, children }) {
   );
 }
 
+export function IconMarker({ position, icon, rotationDeg = 0 }) {
+  const styles = useStyles(createStyles);
+  const transform = [{ rotate: `${rotationDeg}deg` }];
+  return (
+    <CenteredMarker position={position} zIndex={3}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={12} tone="background" style={{ transform }} />
+      </View>
+    </CenteredMarker>
+  );
+}
+
 export function StartMarker({ position }) {
   const styles = useStyles(createStyles);
   return (
@@ -46,8 +60,27 @@ export function StartMarker({ position }) {
   );
 }
 
+/** Marks a route's start, and its finish when that is somewhere else. */
+export function EndpointMarkers({ polyline }) {
+  const isRoundTrip = isEqual(polyline[0], polyline.at(-1));
+  return (
+    <>
+      {!isRoundTrip && <IconMarker position={toPosition(polyline.at(-1))} icon="flag" />}
+      <StartMarker position={toPosition(polyline[0])} />
+    </>
+  );
+}
+
 const createStyles = (colors) =>
   StyleSheet.create({
+    icon: {
+      width: 18,
+      height: 18,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 9,
+      backgroundColor: colors.text,
+    },
     start: {
       width: 18,
       height: 18,

@@ -8,7 +8,7 @@ import { RankBadge } from './RankBadge';
 import { useTheme } from '../../hooks/useTheme';
 import { toPosition } from '../../utils/geo';
 import { FittedMap } from '../map/FittedMap';
-import { CenteredMarker, RouteLine, StartMarker } from '../map/MapOverlays';
+import { CenteredMarker, EndpointMarkers, RouteLine, StartMarker } from '../map/MapOverlays';
 
 /** The selected route is bold, and the others are dim and tappable. */
 export function PlanMap({ view, mapPadding, onSelect }) {
@@ -45,7 +45,7 @@ export function PlanMap({ view, mapPadding, onSelect }) {
               onPress={selectRoute}
             />
             <CenteredMarker
-              position={toPosition(route.farthestPoint)}
+              position={toPosition(route.labelPoint)}
               zIndex={isSelected ? 4 : 3}
               onPress={selectRoute}
             >
@@ -54,7 +54,11 @@ export function PlanMap({ view, mapPadding, onSelect }) {
           </Fragment>
         );
       })}
-      <StartMarker position={selectedRoute ? toPosition(selectedRoute.polyline[0]) : place} />
+      {selectedRoute ? (
+        <EndpointMarkers polyline={selectedRoute.polyline} />
+      ) : (
+        <StartMarker position={place} />
+      )}
     </FittedMap>
   );
 }

@@ -80,7 +80,7 @@ export function PlanResults({ view, onTableLayout }) {
     <Column gap={11}>
       <AqiSummary view={view} />
       <RouteList view={view} />
-      {view.aqiStatus === 'ready' && view.routes.length > 0 && (
+      {view.hasTable && (
         <Column key={view.candidates[0].id} onLayout={onTableLayout}>
           <RouteHourTable view={view} onSelect={changeSelection} />
         </Column>

@@ -97,11 +97,13 @@ export function PlanSheetLayout({ view }) {
       <Column isFlexible>
         <RequestChips request={view.place.lastRequest} />
       </Column>
-      <Button
-        variant="plain"
-        label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
-        onPress={toggleTable}
-      />
+      {(isExpanded || view.hasTable) && (
+        <Button
+          variant="plain"
+          label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
+          onPress={toggleTable}
+        />
+      )}
     </Row>
   );
   return (

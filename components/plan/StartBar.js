@@ -8,6 +8,7 @@ import { useStyles } from '../../hooks/useTheme';
 import { formatPlaceName } from '../../locales/placeText';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
+import { createFloatingStyle } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
@@ -47,6 +48,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     bar: { position: 'absolute', left: 12, right: 12, pointerEvents: 'box-none' },
     start: {
+      ...createFloatingStyle(colors),
       flexShrink: 1,
       minHeight: MIN_TARGET_SIZE,
       flexDirection: 'row',
@@ -54,8 +56,6 @@ const createStyles = (colors) =>
       gap: 6,
       paddingHorizontal: 14,
       borderRadius: MIN_TARGET_SIZE / 2,
-      backgroundColor: colors.card,
-      boxShadow: `0 2px 8px ${colors.shadow}`,
     },
     name: { flexShrink: 1 },
   });

@@ -7,26 +7,19 @@ import { getBearingDeg, toPosition } from '../../utils/geo';
 import { getPointAtOffset } from '../../utils/polyline';
 import { AqiBadge } from '../aqi/AqiBadge';
 import { createCardStyle } from '../common/Card';
-import { Icon } from '../common/Icon';
 import { FittedMap } from '../map/FittedMap';
-import { CenteredMarker, RouteLine, StartMarker } from '../map/MapOverlays';
+import { CenteredMarker, EndpointMarkers, IconMarker, RouteLine } from '../map/MapOverlays';
 
 // Shares of the route's length. They are asymmetric so that an out-and-back's arrows do not overlap.
 const ARROW_POSITIONS = [0.08, 0.36, 0.78];
 const ARROW_LOOKAHEAD_M = 20;
+const CALLOUT_PADDING = { top: 24, right: 0, bottom: 0, left: 0 };
 
 function DirectionArrow({ path, offsetM }) {
-  const styles = useStyles(createStyles);
   const position = toPosition(getPointAtOffset(path, offsetM));
   const nextPosition = toPosition(getPointAtOffset(path, offsetM + ARROW_LOOKAHEAD_M));
-  const transform = [{ rotate: `${getBearingDeg(position, nextPosition)}deg` }];
-  return (
-    <CenteredMarker position={position} zIndex={3}>
-      <View style={styles.arrow}>
-        <Icon name="arrow-up" size={12} tone="background" style={{ transform }} />
-      </View>
-    </CenteredMarker>
-  );
+  const rotationDeg = getBearingDeg(position, nextPosition);
+  return <IconMarker position={position} icon="arrow-up" rotationDeg={rotationDeg} />;
 }
 
 /** The route coloured by AQI category. `analysis` is the result of `analyzeRoute`. */
@@ -37,7 +30,7 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
   const arrowOffsetsM = ARROW_POSITIONS.map((share) => share * path.lengthM);
   return (
     <View style={styles.frame}>
-      <FittedMap label={t('detail.mapLabel')} points={path.polyline}>
+      <FittedMap label={t('detail.mapLabel')} points={path.polyline} mapPadding={CALLOUT_PADDING}>
         <RouteLine
           polyline={path.polyline}
           color={isDark ? colors.inactive : colors.text}
@@ -58,12 +51,15 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
         ))}
         {Object.entries(extremeRanges ?? {}).map(([extreme, { midpoint, estAqi }]) => (
           <CenteredMarker key={`${extreme}:${estAqi}`} position={midpoint} zIndex={4}>
-            <View style={styles.extreme}>
-              <AqiBadge estAqi={estAqi} caption={t(`detail.${extreme}Marker`)} />
+            <View style={styles.callout}>
+              <View style={styles.extreme}>
+                <AqiBadge estAqi={estAqi} caption={t(`detail.${extreme}Marker`)} />
+              </View>
+              <View style={styles.calloutStem} />
             </View>
           </CenteredMarker>
         ))}
-        <StartMarker position={toPosition(path.polyline[0])} />
+        <EndpointMarkers polyline={path.polyline} />
       </FittedMap>
     </View>
   );
@@ -71,14 +67,9 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    frame: { ...createCardStyle(colors), height: 260, overflow: 'hidden' },
-    arrow: {
-      width: 18,
-      height: 18,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: 9,
-      backgroundColor: colors.text,
-    },
+    frame: { ...createCardStyle(colors), height: 280, overflow: 'hidden' },
+    // The empty lower half lifts the label off the line, where it would hide the start and the arrows.
+    callout: { alignItems: 'center', paddingBottom: 38 },
+    calloutStem: { width: 2, height: 10, backgroundColor: colors.text },
     extreme: { padding: 2, borderRadius: 10, backgroundColor: colors.card },
   });

@@ -11,7 +11,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles, useTheme } from '../../hooks/useTheme';
 import { formatInstruction } from '../../locales/walkText';
 import { endGuidedWalk } from '../../store/guidedWalk/thunks';
-import { toPosition } from '../../utils/geo';
 import { slicePath } from '../../utils/polyline';
 import { AqiHeadline } from '../aqi/AqiHeadline';
 import { AppText } from '../common/AppText';
@@ -21,7 +20,7 @@ import { Icon } from '../common/Icon';
 import { ScrollContent, StackScreen } from '../common/Screen';
 import { Column, Row } from '../common/Stack';
 import { FittedMap } from '../map/FittedMap';
-import { RouteLine, StartMarker } from '../map/MapOverlays';
+import { EndpointMarkers, RouteLine } from '../map/MapOverlays';
 
 const ICON_BY_INSTRUCTION = {
   goToStart: 'locate',
@@ -76,7 +75,7 @@ export function ActiveWalk({ walk }) {
           <FittedMap label={t('walk.mapLabel')} points={path.polyline}>
             <RouteLine polyline={path.polyline} color={colors.inactive} width={4} zIndex={1} />
             <RouteLine polyline={remainingPolyline} color={colors.accent} width={5} zIndex={2} />
-            <StartMarker position={toPosition(path.polyline[0])} />
+            <EndpointMarkers polyline={path.polyline} />
           </FittedMap>
         </View>
         <WalkStats walk={walk} />

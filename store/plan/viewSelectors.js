@@ -141,6 +141,7 @@ export const selectPlanView = createLruSelector(
       candidates,
       routes,
       selectedRoute,
+      hasTable: routes.length > 0 && gridEntry.data !== null,
       hasLockedRoute: candidates.length > routes.length,
       routeStatus: getEntryStatus(routeEntry),
       notFound: routeEntry.data?.notFound ?? null,
