@@ -1,5 +1,7 @@
+import minBy from 'lodash/minBy';
+
 import { getAqiCategory } from './aqi';
-import { findCleanestHour } from './hours';
+import { getLocalDate } from '../utils/time';
 
 const MIN_CAUTION_AQI = 101;
 
@@ -8,29 +10,37 @@ export function getCautionCategory(estAqi) {
   return estAqi >= MIN_CAUTION_AQI ? getAqiCategory(estAqi) : null;
 }
 
+/** Identifies what an hour is an alternative to: one window, or one day's daytime. */
+function getOccasion({ baseline, startMs }) {
+  return baseline.scope === 'window' ? baseline.startMs : getLocalDate(startMs);
+}
+
+/** Returns the lowest cleaner hour of the first occasion that has one, the earliest on a tie. */
+function findNextCleanerHour(estimatedHours) {
+  const cleanerHours = estimatedHours.filter(({ isCleaner }) => isCleaner);
+  const nextHours = cleanerHours.filter(
+    (hour) => getOccasion(hour) === getOccasion(cleanerHours[0]),
+  );
+  return minBy(nextHours, 'estAqi') ?? null;
+}
+
 /**
- * Chooses the advice for the visible result of `estimateHours`. A cleaner hour around the nearest
- * window takes priority over a lower one around the window after it.
+ * Chooses the advice for the visible result of `estimateHours`.
  *
  * @returns {{ code: 'cleanerHour', hour } | { code: 'noCleanerHour', scope: 'window' | 'daytime' }
  *   | { code: 'notComparable' }}
  */
 export function getHourAdvice(estimatedHours) {
-  const firstCleanerHour = estimatedHours.find(({ isCleaner }) => isCleaner);
-  if (firstCleanerHour) {
-    const sameBaselineHours = estimatedHours.filter(
-      ({ baseline }) => baseline?.startMs === firstCleanerHour.baseline.startMs,
-    );
-    return { code: 'cleanerHour', hour: findCleanestHour(sameBaselineHours) };
-  }
+  const hour = findNextCleanerHour(estimatedHours);
+  if (hour) return { code: 'cleanerHour', hour };
   const comparedHour = estimatedHours.find(({ baseline, isNow }) => baseline && !isNow);
   if (!comparedHour) return { code: 'notComparable' };
   return { code: 'noCleanerHour', scope: comparedHour.baseline.scope };
 }
 
-/** Returns the cleanest hour after `startMs` that also has a lower AQI than `estAqi`, or null. */
+/** Returns the next cleaner hour after `startMs` that also has a lower AQI than `estAqi`, or null. */
 export function findCleanerHourAfter({ estimatedHours, startMs, estAqi }) {
-  return findCleanestHour(
+  return findNextCleanerHour(
     estimatedHours.filter((hour) => hour.startMs > startMs && hour.estAqi < estAqi),
   );
 }

@@ -113,12 +113,6 @@ export function findHour(hours, startMs) {
   return matchingHours.findLast((hour) => hour.startMs <= startMs) ?? matchingHours[0] ?? null;
 }
 
-/** Returns the cleaner hour with the lowest AQI, the earliest on a tie, or null. */
-export function findCleanestHour(estimatedHours) {
-  const cleanerHours = estimatedHours.filter(({ isCleaner }) => isCleaner);
-  return minBy(cleanerHours, 'estAqi') ?? null;
-}
-
 /** Returns the cleaner hours after the current one, lowest AQI first and earliest on a tie. */
 export function listCleanerLaterHours(estimatedHours) {
   return sortBy(

@@ -33,6 +33,14 @@ describe('getHourAdvice', () => {
     expect(getAdvice({ now: '12:00', windows })).toEqual({ code: 'noCleanerHour', scope });
   });
 
+  test("with no window, prefers today's cleaner hour to a lower one tomorrow", () => {
+    const aqiByTime = { '20:00': 55, '2027-01-08T14:00': 20 };
+
+    const { hour } = getAdvice({ now: '18:00', windows: [], aqiByTime });
+
+    expect(hour.startMs).toBe(parseLocalTime('20:00'));
+  });
+
   test('makes no claim about cleaner hours when no hour has a value', () => {
     expect(getAdvice({ now: '06:00', defaultAqi: null })).toEqual({ code: 'notComparable' });
   });

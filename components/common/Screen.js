@@ -117,7 +117,7 @@ const createStyles = (colors) =>
     footer: { gap: 6, paddingVertical: 10 },
     tabHeader: { marginTop: 14 },
     tabTitle: { flexShrink: 1 },
-    titleBar: { minHeight: 52, paddingHorizontal: 6 },
+    titleBar: { minHeight: 52, paddingHorizontal: 6, paddingVertical: 6 },
     titleBarSlot: { width: MIN_TARGET_SIZE },
     title: { flex: 1 },
   });

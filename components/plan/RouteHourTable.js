@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    paddingVertical: 6,
     paddingLeft: 2,
     paddingRight: 12,
   },
