@@ -1,21 +1,30 @@
 import { decideActivation, getActivePlaces, getCarriedOverPlace } from '../../domain/activePlaces';
 import { getLocalDate } from '../../utils/time';
-import { createLruSelector } from '../createLruSelector';
+import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
 import { selectLastPlanPlaceId, selectPlaces, selectStarterPlaceId } from './slice';
 import { selectNowMs } from '../device/slice';
 import { selectTier } from '../entitlement/selectors';
 
 export const selectLocalDate = createLruSelector([selectNowMs], getLocalDate);
 
-export const selectActivePlaces = createLruSelector(
-  [selectPlaces, selectStarterPlaceId, selectTier, selectLocalDate],
-  (places, starterPlaceId, tier, date) => getActivePlaces({ places, starterPlaceId, tier, date }),
+export const selectActivePlaces = createStructuredLruSelector(
+  {
+    places: selectPlaces,
+    starterPlaceId: selectStarterPlaceId,
+    tier: selectTier,
+    date: selectLocalDate,
+  },
+  getActivePlaces,
 );
 
-export const selectCarriedOverPlace = createLruSelector(
-  [selectPlaces, selectActivePlaces, selectLastPlanPlaceId, selectTier],
-  (places, activePlaces, lastPlanPlaceId, tier) =>
-    getCarriedOverPlace({ places, activePlaces, lastPlanPlaceId, tier }),
+export const selectCarriedOverPlace = createStructuredLruSelector(
+  {
+    places: selectPlaces,
+    activePlaces: selectActivePlaces,
+    lastPlanPlaceId: selectLastPlanPlaceId,
+    tier: selectTier,
+  },
+  getCarriedOverPlace,
 );
 
 /** The places that Plan and Today run on: the active ones and the carried-over one. */

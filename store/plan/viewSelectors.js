@@ -1,5 +1,5 @@
 // Every selector here takes a query: `{ place, startMs, routeId, storedRoute? }`. `storedRoute` is
-// a scheduled route's own copy, which is shown even if the server no longer returns it.
+// Route Detail's copy of its route, which is shown even if the server no longer returns it.
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getTargetFit } from '../../domain/aqi';
@@ -7,7 +7,7 @@ import { createPositionAqiSeries, getEstimate } from '../../domain/aqiSeries';
 import { getFreshness } from '../../domain/dataState';
 import { estimateHours, findHour, getVisibleHours, listHours } from '../../domain/hours';
 import { createCandidates, rankCandidates } from '../../domain/routeCandidates';
-import { createLruSelector } from '../createLruSelector';
+import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
 import { selectNowMs } from '../device/slice';
 import { selectTier } from '../entitlement/selectors';
 import { selectAqiGridEntry, selectRouteSetEntry } from '../resources/slice';
@@ -50,24 +50,16 @@ const selectCandidates = createSelector(
 
 const selectPlaceAqiSeries = createSelector([selectPlace, selectGrid], createPositionAqiSeries);
 
-const selectRankedRoutes = createLruSelector(
-  [
-    selectCandidates,
-    selectPlace,
-    selectStartMs,
-    selectWindowOccurrences,
-    selectTier,
-    selectStoredRoute,
-  ],
-  (candidates, place, startMs, occurrences, tier, storedRoute) =>
-    rankCandidates({
-      candidates,
-      request: place.lastRequest,
-      startMs,
-      occurrences,
-      tier,
-      requiredRouteId: storedRoute?.id,
-    }),
+const selectRankedRoutes = createStructuredLruSelector(
+  {
+    candidates: selectCandidates,
+    request: (state, query) => query.place.lastRequest,
+    startMs: selectStartMs,
+    occurrences: selectWindowOccurrences,
+    tier: selectTier,
+    requiredRouteId: (state, query) => query.storedRoute?.id,
+  },
+  rankCandidates,
 );
 
 const selectRoutes = createLruSelector(
@@ -89,68 +81,52 @@ function selectSelectedAqiSeries(state, query) {
   return selectSelectedRoute(state, query)?.aqiSeries ?? selectPlaceAqiSeries(state, query);
 }
 
-const selectHours = createLruSelector(
-  [selectPlace, selectWindowOccurrences, selectNowMs],
-  (position, occurrences, nowMs) => listHours({ position, occurrences, nowMs }),
+const selectHours = createStructuredLruSelector(
+  { position: selectPlace, occurrences: selectWindowOccurrences, nowMs: selectNowMs },
+  listHours,
 );
 
-const selectForecastHours = createLruSelector(
-  [selectHours, selectSelectedAqiSeries, selectNowMs],
-  (hours, aqiSeries, nowMs) => estimateHours({ hours, aqiSeries, nowMs }),
+const selectForecastHours = createStructuredLruSelector(
+  { hours: selectHours, aqiSeries: selectSelectedAqiSeries, nowMs: selectNowMs },
+  estimateHours,
 );
 
 const selectVisibleHours = createLruSelector([selectForecastHours], getVisibleHours);
+
+function createPlanView({ aqiSeries, routeEntry, gridEntry, ...viewFields }) {
+  const { startMs, nowMs, candidates, routes, visibleHours } = viewFields;
+  const estimate = getEstimate(aqiSeries, startMs);
+  return {
+    ...viewFields,
+    isNow: startMs === nowMs,
+    hasTable: routes.length > 0 && gridEntry.data !== null,
+    hasLockedRoute: candidates.length > routes.length,
+    routeStatus: getEntryStatus(routeEntry),
+    notFound: routeEntry.data?.notFound ?? null,
+    selectedHour: findHour(visibleHours, startMs),
+    estAqi: estimate.estAqi,
+    freshness: describeFreshness(estimate, gridEntry, nowMs),
+    aqiStatus: getEntryStatus(gridEntry),
+  };
+}
 
 /**
  * Everything that Plan and Route Detail show. `forecastHours` (48 h), `visibleHours` (24 h),
  * `estAqi` and `freshness` describe the selected route, or the place itself when it has no routes.
  */
-export const selectPlanView = createLruSelector(
-  [
-    selectPlace,
-    selectStartMs,
-    selectNowMs,
-    selectCandidates,
-    selectRoutes,
-    selectSelectedRoute,
-    selectSelectedAqiSeries,
-    selectForecastHours,
-    selectVisibleHours,
-    selectRouteEntry,
-    selectGridEntry,
-  ],
-  (
-    place,
-    startMs,
-    nowMs,
-    candidates,
-    routes,
-    selectedRoute,
-    aqiSeries,
-    forecastHours,
-    visibleHours,
-    routeEntry,
-    gridEntry,
-  ) => {
-    const estimate = getEstimate(aqiSeries, startMs);
-    return {
-      place,
-      startMs,
-      nowMs,
-      isNow: startMs === nowMs,
-      candidates,
-      routes,
-      selectedRoute,
-      hasTable: routes.length > 0 && gridEntry.data !== null,
-      hasLockedRoute: candidates.length > routes.length,
-      routeStatus: getEntryStatus(routeEntry),
-      notFound: routeEntry.data?.notFound ?? null,
-      forecastHours,
-      visibleHours,
-      selectedHour: findHour(visibleHours, startMs),
-      estAqi: estimate.estAqi,
-      freshness: describeFreshness(estimate, gridEntry, nowMs),
-      aqiStatus: getEntryStatus(gridEntry),
-    };
+export const selectPlanView = createStructuredLruSelector(
+  {
+    place: selectPlace,
+    startMs: selectStartMs,
+    nowMs: selectNowMs,
+    candidates: selectCandidates,
+    routes: selectRoutes,
+    selectedRoute: selectSelectedRoute,
+    forecastHours: selectForecastHours,
+    visibleHours: selectVisibleHours,
+    aqiSeries: selectSelectedAqiSeries,
+    routeEntry: selectRouteEntry,
+    gridEntry: selectGridEntry,
   },
+  createPlanView,
 );
