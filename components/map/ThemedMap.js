@@ -2,8 +2,8 @@ import { Children, Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useMapRemountCount } from './useMapRemountCount';
 import { useNativeComponents } from '../../contexts/NativeComponentsContext';
+import { useMapRemountCount } from '../../hooks/useMapRemountCount';
 import { useTheme } from '../../hooks/useTheme';
 import { selectPermissions } from '../../store/device/slice';
 

@@ -35,13 +35,12 @@ export function SegmentSection({ analysis: { segments, extremeRanges } }) {
       {hasValues ? (
         <Card>
           <AqiChart segments={segments} />
-          {extremeRanges && (
-            <ExtremeRange title={t('detail.highest')} range={extremeRanges.highest} />
-          )}
-          {extremeRanges && (
-            <ExtremeRange title={t('detail.lowest')} range={extremeRanges.lowest} />
-          )}
-          {!extremeRanges && (
+          {extremeRanges ? (
+            <>
+              <ExtremeRange title={t('detail.highest')} range={extremeRanges.highest} />
+              <ExtremeRange title={t('detail.lowest')} range={extremeRanges.lowest} />
+            </>
+          ) : (
             <AppText>{t(hasGaps ? 'detail.uniformWhereKnown' : 'detail.uniform')}</AppText>
           )}
           {hasGaps && <AppText tone="textSecondary">{t('detail.gaps')}</AppText>}

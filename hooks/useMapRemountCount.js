@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useReducer, useRef } from 'react';
 import { AppState, Platform } from 'react-native';
 
-import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useForegroundEffect } from './useForegroundEffect';
 
 /**
  * Returns a count for the MapView's key. On Android, react-native-maps keeps stale overlays after
