@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { createGpxFileName } from '../../domain/gpx';
 import { createSharing } from '../../services/sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -33,14 +34,11 @@ test('shareFile replaces the contents of an earlier file with the same name', as
   expect(await file.text()).toBe('<gpx>second</gpx>');
 });
 
-test('shareFile replaces path and URL syntax in fileName', async () => {
-  const file = await shareGpx({ fileName: 'Home/Work 100% #2?.gpx' });
+test.each([
+  ['path and URL syntax', 'Home/Work 100% #2?', 'breezeway-home-work-100-2.gpx'],
+  ['300 characters', 'a'.repeat(300), `breezeway-${'a'.repeat(50)}.gpx`],
+])('a route title with %s gives a safe file name', async (_, title, expectedName) => {
+  const file = await shareGpx({ fileName: createGpxFileName(title) });
 
-  expect(file.name).toBe('Home-Work-100-2-.gpx');
-});
-
-test('shareFile truncates a long fileName and keeps its extension', async () => {
-  const file = await shareGpx({ fileName: `${'a'.repeat(300)}.gpx` });
-
-  expect(file.name).toMatch(/^a{56}\.gpx$/);
+  expect(file.name).toBe(expectedName);
 });
