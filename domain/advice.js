@@ -10,16 +10,16 @@ export function getCautionCategory(estAqi) {
   return estAqi >= MIN_CAUTION_AQI ? getAqiCategory(estAqi) : null;
 }
 
-/** Identifies what an hour is an alternative to: one window, or one day's daytime. */
-function getOccasion({ baseline, startMs }) {
+/** Groups hours by their baseline's window, or by local date when they have no window. */
+function getGroupKey({ baseline, startMs }) {
   return baseline.scope === 'window' ? baseline.startMs : getLocalDate(startMs);
 }
 
-/** Returns the lowest cleaner hour of the first occasion that has one, the earliest on a tie. */
+/** Returns the lowest cleaner hour of the first group that has one, the earliest on a tie. */
 function findNextCleanerHour(estimatedHours) {
   const cleanerHours = estimatedHours.filter(({ isCleaner }) => isCleaner);
   const nextHours = cleanerHours.filter(
-    (hour) => getOccasion(hour) === getOccasion(cleanerHours[0]),
+    (hour) => getGroupKey(hour) === getGroupKey(cleanerHours[0]),
   );
   return minBy(nextHours, 'estAqi') ?? null;
 }

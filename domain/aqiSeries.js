@@ -2,7 +2,7 @@
 import once from 'lodash/once';
 
 import { averageSegmentAqi, splitIntoSegments } from './segments';
-import { HOUR_MS } from '../constants/time';
+import { getEpochHour } from '../utils/time';
 
 const MISSING_ESTIMATE = {
   meanAqi: null,
@@ -21,10 +21,6 @@ export function getCellIndex(grid, { lat, lon }) {
   const column = Math.floor(lonOffsetDeg / grid.lonStepDeg + 0.5);
   const isInside = row >= 0 && row < grid.rowCount && column >= 0 && column < grid.columnCount;
   return isInside ? row * grid.columnCount + column : null;
-}
-
-function getEpochHour(timeMs) {
-  return Math.floor(timeMs / HOUR_MS);
 }
 
 function getSegmentAqi({ cellIndex }, aqiValues) {

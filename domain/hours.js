@@ -12,7 +12,7 @@ import { HOUR_MS } from '../constants/time';
 import { getHourStartMs } from '../utils/time';
 
 export const FORECAST_HOUR_COUNT = 48;
-export const VISIBLE_HOUR_COUNT = 24;
+const VISIBLE_HOUR_COUNT = 24;
 
 const WINDOW_MARGIN_MS = 2 * HOUR_MS;
 const MIN_CLEANER_AQI_DECREASE = 10;

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../constants/time';
 
-export const MAX_PENDING_COUNT = 50;
+const MAX_PENDING_COUNT = 50;
 
 const START_TOLERANCE_MS = HOUR_MS;
 

@@ -4,19 +4,19 @@ import clamp from 'lodash/clamp';
 import omit from 'lodash/omit';
 
 import { getTargetDistanceM, getTargetDurationS } from './routeRequest';
-import { METRES_PER_DISTANCE_UNIT } from '../constants/units';
+import { METERS_PER_DISTANCE_UNIT } from '../constants/units';
 
 const DISTANCE_SCALE = { field: 'targetDistanceM', step: 0.5, min: 0.5 };
 const DISTANCE_SCALES = {
   metric: {
     ...DISTANCE_SCALE,
-    unitSize: METRES_PER_DISTANCE_UNIT.metric,
+    unitSize: METERS_PER_DISTANCE_UNIT.metric,
     max: 30,
     presets: [2, 3, 5, 10],
   },
   imperial: {
     ...DISTANCE_SCALE,
-    unitSize: METRES_PER_DISTANCE_UNIT.imperial,
+    unitSize: METERS_PER_DISTANCE_UNIT.imperial,
     max: 18.5,
     presets: [1, 2, 3, 6],
   },

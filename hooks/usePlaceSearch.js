@@ -30,7 +30,7 @@ export function usePlaceSearch(text) {
 
   return {
     places: reply.places,
-    answeredQuery: reply.query,
+    resultQuery: reply.query,
     isLoading: reply.query !== query || reply.attemptCount !== attemptCount,
     retrySearch: () => setAttemptCount(attemptCount + 1),
   };

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import round from 'lodash/round';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
-import { METRES_PER_DISTANCE_UNIT, METRES_PER_SHORT_DISTANCE_UNIT } from '../constants/units';
+import { METERS_PER_DISTANCE_UNIT, METERS_PER_SHORT_DISTANCE_UNIT } from '../constants/units';
 import { toReferenceTimeMs } from '../utils/time';
 
 const DAY_KEY_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -67,7 +67,7 @@ export function formatDay(timeMs, nowMs) {
 }
 
 function createDistanceFormatter(units) {
-  const toUnits = (distanceM) => distanceM / METRES_PER_DISTANCE_UNIT[units];
+  const toUnits = (distanceM) => distanceM / METERS_PER_DISTANCE_UNIT[units];
   // `toFixed` alone rounds some halves down: 3.05 becomes "3.0".
   const toDecimal = (distanceM, decimalCount) =>
     round(toUnits(distanceM), decimalCount).toFixed(decimalCount);
@@ -87,7 +87,7 @@ function createDistanceFormatter(units) {
     },
     /** "240 m", or "1.2 km" from 1,000 m or ft. */
     formatShortDistance(distanceM) {
-      const value = round(distanceM / METRES_PER_SHORT_DISTANCE_UNIT[units], -1);
+      const value = round(distanceM / METERS_PER_SHORT_DISTANCE_UNIT[units], -1);
       if (value >= MAX_SHORT_DISTANCE_VALUE) return formatDistance(distanceM);
       return t(`units.shortDistance.${units}`, { value });
     },

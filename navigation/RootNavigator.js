@@ -22,7 +22,7 @@ import { RouteDetailScreen } from '../screens/RouteDetailScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { WindowsScreen } from '../screens/WindowsScreen';
 import { selectGuidedWalk } from '../store/guidedWalk/slice';
-import { selectIsOnboarded } from '../store/settings/slice';
+import { selectIsOnboarded } from '../store/settings/onboardingSlice';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { DisclaimerStep } from '../components/onboarding/DisclaimerStep';
 import { LocationStep } from '../components/onboarding/LocationStep';
-import { onboardingCompleted } from '../store/settings/slice';
+import { onboardingCompleted } from '../store/settings/onboardingSlice';
 
 export function OnboardingScreen({ navigation }) {
   const dispatch = useDispatch();

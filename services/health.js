@@ -1,3 +1,6 @@
+import sortBy from 'lodash/sortBy';
+import sortedUniqBy from 'lodash/sortedUniqBy';
+
 import { getPermission, requestPermission, writeWalk } from './healthStore';
 import { clearWatchStatus, showWatchStatus, subscribeToWatchEnd } from './watchStatus';
 
@@ -6,10 +9,8 @@ import { clearWatchStatus, showWatchStatus, subscribeToWatchEnd } from './watchS
  * workout otherwise, and a provider's first sample is often a cached one from before `start`.
  */
 function selectValidSamples({ route, start, end }) {
-  return route
-    .filter(({ timeMs }) => timeMs >= start.getTime() && timeMs < end.getTime())
-    .sort((first, second) => first.timeMs - second.timeMs)
-    .filter(({ timeMs }, index, samples) => timeMs !== samples[index - 1]?.timeMs);
+  const samples = route.filter(({ timeMs }) => timeMs >= start.getTime() && timeMs < end.getTime());
+  return sortedUniqBy(sortBy(samples, 'timeMs'), 'timeMs');
 }
 
 /** Saves a walking workout. Rejects with `error.code` 'denied' without the permission. */

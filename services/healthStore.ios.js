@@ -8,7 +8,8 @@ import {
   WorkoutRouteTypeIdentifier,
   WorkoutTypeIdentifier,
 } from '@kingstinct/react-native-healthkit';
-import CheapRuler from 'cheap-ruler';
+
+import { measurePolyline } from '../utils/polyline';
 
 // Core Location reads a negative accuracy, course or speed as unknown.
 const UNKNOWN_VALUE = -1;
@@ -28,8 +29,7 @@ function createRouteLocation(sample) {
 
 function measureDistanceM(route) {
   if (route.length === 0) return 0;
-  const ruler = new CheapRuler(route[0].lat, 'meters');
-  return ruler.lineDistance(route.map(({ lat, lon }) => [lon, lat]));
+  return measurePolyline(route.map(({ lat, lon }) => [lat, lon])).lengthM;
 }
 
 export async function getPermission() {

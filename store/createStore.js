@@ -14,7 +14,8 @@ import { planSlice } from './plan/slice';
 import { cacheIndexSlice } from './resources/cacheIndexSlice';
 import { resourcesSlice } from './resources/slice';
 import { scheduledRoutesSlice } from './scheduledRoutes/slice';
-import { onboardingSlice, settingsSlice } from './settings/slice';
+import { onboardingSlice } from './settings/onboardingSlice';
+import { settingsSlice } from './settings/slice';
 import { windowsSlice } from './settings/windowsSlice';
 import { summariesSlice } from './summaries/slice';
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { set } from 'date-fns/set';
 
-import { MINUTE_MS } from '../constants/time';
+import { HOUR_MS, MINUTE_MS } from '../constants/time';
 
 /** Returns the ISO date, `YYYY-MM-DD`, of `timeMs` in the device's time zone. */
 export function getLocalDate(timeMs) {
@@ -30,6 +30,11 @@ export function toReferenceTimeMs(clockTime) {
  */
 export function getHourStartMs(timeMs) {
   return timeMs - new Date(timeMs).getMinutes() * MINUTE_MS - (timeMs % MINUTE_MS);
+}
+
+/** Returns the count of whole UTC hours from the Unix epoch to `timeMs`. */
+export function getEpochHour(timeMs) {
+  return Math.floor(timeMs / HOUR_MS);
 }
 
 export function toIsoString(timeMs) {

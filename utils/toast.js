@@ -1,8 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-function showToast(type, message, visibilityTime) {
-  Toast.show({ type, text1: message, visibilityTime });
+function showToast(type, message, durationMs) {
+  Toast.show({ type, text1: message, visibilityTime: durationMs });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

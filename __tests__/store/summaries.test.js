@@ -8,7 +8,6 @@ import {
   launchAppAtHome,
   WORK,
 } from './storeHarness';
-import { HOUR_MS } from '../../constants/time';
 import { createStore } from '../../store/createStore';
 import { runBackgroundRefresh } from '../../store/lifecycle';
 import { placeDeleted } from '../../store/places/slice';
@@ -18,6 +17,7 @@ import { windowRemoved } from '../../store/settings/windowsSlice';
 import { selectSummaryViews } from '../../store/summaries/selectors';
 import { selectLastRefreshedAt, selectSummaries } from '../../store/summaries/slice';
 import { prepareDueSummaries, refreshSummaries } from '../../store/summaries/thunks';
+import { getEpochHour } from '../../utils/time';
 import { createFakeStorage } from '../support/fakeStorage';
 
 const EVENING_WINDOW = { weekday: null, start: '19:00', end: '22:00' };
@@ -45,7 +45,6 @@ async function prepareAt(clockTime, dayOffset) {
 
 /** Sets the AQI of the grid hours that contain the given clock times, and 70 elsewhere. */
 function setHourlyAqi(aqiByClockTime) {
-  const getEpochHour = (timeMs) => Math.floor(timeMs / HOUR_MS);
   const aqiByHour = new Map(
     Object.entries(aqiByClockTime).map(([time, aqi]) => [getEpochHour(getLocalTimeMs(time)), aqi]),
   );

@@ -13,7 +13,7 @@ import { createStore } from '../../store/createStore';
 import { refreshEntitlement } from '../../store/entitlement/thunks';
 import { savePlace } from '../../store/places/thunks';
 import { choosePlace } from '../../store/plan/thunks';
-import { onboardingCompleted } from '../../store/settings/slice';
+import { onboardingCompleted } from '../../store/settings/onboardingSlice';
 import { saveWindow } from '../../store/settings/thunks';
 
 // React's development build captures a stack per element, and Jest raises the limit to 100 frames.

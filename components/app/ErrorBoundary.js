@@ -2,7 +2,7 @@ import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { restartApp } from '../../store/persistence/thunks';
+import { restartApp } from '../../store/device/thunks';
 import { Button } from '../common/Button';
 import { Hero } from '../common/Hero';
 import { ScreenFrame, ScrollContent } from '../common/Screen';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { eraseUnreadableData, restartApp } from '../../store/persistence/thunks';
+import { restartApp } from '../../store/device/thunks';
+import { eraseUnreadableData } from '../../store/persistence/thunks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Hero } from '../common/Hero';

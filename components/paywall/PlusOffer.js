@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { BenefitList } from './BenefitList';
-import { PlanOptions } from './PlanOptions';
+import { SubscriptionOptions } from './SubscriptionOptions';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useSubscriptionPlans } from '../../hooks/useSubscriptionPlans';
 import { selectIsPlus } from '../../store/entitlement/selectors';
@@ -100,7 +100,7 @@ export function PlusOffer({ feature, onSettle }) {
           />
         )}
         {selectedPlan && (
-          <PlanOptions plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
+          <SubscriptionOptions plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
         )}
         <BenefitList />
         <AppText variant="footnote" tone="textSecondary" isCentered>

@@ -10,7 +10,7 @@ import { Tag } from '../common/Tag';
 /** `search` is the result of `usePlaceSearch`. `onSelect` receives `{ name, lat, lon }`. */
 export function SearchResults({ search, onSelect, onDropPin }) {
   const { t } = useTranslation();
-  const { places, answeredQuery, isLoading, retrySearch } = search;
+  const { places, resultQuery, isLoading, retrySearch } = search;
 
   if (isLoading && !places?.length) {
     return <Skeleton label={t('common.loading')} count={3} height={56} />;
@@ -31,14 +31,14 @@ export function SearchResults({ search, onSelect, onDropPin }) {
       <MessageCard
         icon="search-outline"
         title={t('picker.noResultsTitle')}
-        message={t('picker.noResultsMessage', { query: answeredQuery })}
+        message={t('picker.noResultsMessage', { query: resultQuery })}
         actionLabel={t('picker.dropPin')}
         onAction={onDropPin}
       />
     );
   }
   return (
-    <Section title={t(answeredQuery === '' ? 'picker.coveredCities' : 'picker.results')}>
+    <Section title={t(resultQuery === '' ? 'picker.coveredCities' : 'picker.results')}>
       <ListGroup>
         {places.map(({ name, description, lat, lon, hasRouteCoverage }) => (
           <ListRow

@@ -53,7 +53,7 @@ function CurrentPlaceCard({ place, isActive }) {
 export function StarterPlaces() {
   const { t } = useTranslation();
   const { openPicker, planFromPlace } = usePlanActions();
-  const [keptViews, [currentView]] = partition(useSelector(selectPlaceViews), {
+  const [inactiveViews, [currentView]] = partition(useSelector(selectPlaceViews), {
     status: 'inactive',
   });
   return (
@@ -64,10 +64,10 @@ export function StarterPlaces() {
         feature="savedPlaces"
         onUnlock={() => openPicker('save')}
       />
-      {keptViews.length > 0 && (
+      {inactiveViews.length > 0 && (
         <Section title={t('places.keptTitle')}>
           <ListGroup>
-            {keptViews.map(({ place }) => (
+            {inactiveViews.map(({ place }) => (
               <ListRow
                 key={place.id}
                 icon="bookmark-outline"

@@ -11,7 +11,7 @@ import { FittedMap } from '../map/FittedMap';
 import { CenteredMarker, EndpointMarkers, IconMarker, RouteLine } from '../map/MapOverlays';
 
 // Shares of the route's length. They are asymmetric so that an out-and-back's arrows do not overlap.
-const ARROW_POSITIONS = [0.08, 0.36, 0.78];
+const ARROW_OFFSET_SHARES = [0.08, 0.36, 0.78];
 const ARROW_LOOKAHEAD_M = 20;
 const CALLOUT_PADDING = { top: 24, right: 0, bottom: 0, left: 0 };
 
@@ -27,7 +27,7 @@ export function RouteMap({ analysis: { path, categoryRanges, extremeRanges } }) 
   const styles = useStyles(createStyles);
   const { colors, isDark } = useTheme();
   const { t } = useTranslation();
-  const arrowOffsetsM = ARROW_POSITIONS.map((share) => share * path.lengthM);
+  const arrowOffsetsM = ARROW_OFFSET_SHARES.map((share) => share * path.lengthM);
   return (
     <View style={styles.frame}>
       <FittedMap label={t('detail.mapLabel')} points={path.polyline} mapPadding={CALLOUT_PADDING}>

@@ -7,7 +7,7 @@ import { readCacheEntry, writeCacheEntry } from '../../store/resources/cacheStor
 import { parseResource } from '../../store/resources/resourceTypes';
 import { resourceReceived, selectAqiGridEntry } from '../../store/resources/slice';
 import { selectSummaries, summaryUpdated } from '../../store/summaries/slice';
-import { toIsoString } from '../../utils/time';
+import { getEpochHour, toIsoString } from '../../utils/time';
 
 function backdateRouteSet(routeSet, fetchedAt) {
   return { ...routeSet, routes: routeSet.routes.map((route) => ({ ...route, fetchedAt })) };
@@ -15,8 +15,8 @@ function backdateRouteSet(routeSet, fetchedAt) {
 
 /** The hours move with `fetchedAt`, so that an old grid's forecast also ends sooner. */
 function backdateAqiGrid(grid, fetchedAt) {
-  const getEpochHour = (time) => Math.floor(Date.parse(time) / HOUR_MS);
-  const shiftMs = (getEpochHour(fetchedAt) - getEpochHour(grid.fetchedAt)) * HOUR_MS;
+  const shiftMs =
+    (getEpochHour(Date.parse(fetchedAt)) - getEpochHour(Date.parse(grid.fetchedAt))) * HOUR_MS;
   const shiftTime = (time) => time && toIsoString(Date.parse(time) + shiftMs);
   const hourlyGrids = grid.hourlyGrids.map((hourlyGrid) => ({
     ...hourlyGrid,

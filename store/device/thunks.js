@@ -43,6 +43,10 @@ export function locateUser() {
   };
 }
 
+export function restartApp() {
+  return (dispatch, getState, { device }) => device.restartApp();
+}
+
 export function openLink(url) {
   return (dispatch, getState, { device }) => device.openUrl(url);
 }

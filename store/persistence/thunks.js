@@ -1,8 +1,6 @@
 import { KEY_PREFIX } from 'redux-persist';
 
-export function restartApp() {
-  return (dispatch, getState, { device }) => device.restartApp();
-}
+import { restartApp } from '../device/thunks';
 
 /** Removes only the stored values that could not be read, then restarts. */
 export function eraseUnreadableData() {

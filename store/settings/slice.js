@@ -20,18 +20,5 @@ export const settingsSlice = createSlice({
   selectors: { selectSettings: (state) => state },
 });
 
-export const onboardingSlice = createSlice({
-  name: 'onboarding',
-  initialState: { isComplete: false },
-  reducers: {
-    onboardingCompleted(state) {
-      state.isComplete = true;
-    },
-  },
-  selectors: { selectIsOnboarded: (state) => state.isComplete },
-});
-
 export const { settingsChanged } = settingsSlice.actions;
 export const { selectSettings } = settingsSlice.selectors;
-export const { onboardingCompleted } = onboardingSlice.actions;
-export const { selectIsOnboarded } = onboardingSlice.selectors;

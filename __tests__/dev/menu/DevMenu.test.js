@@ -7,7 +7,7 @@ import { EdgeTab } from '../../../dev/menu/EdgeTab';
 import { createMenuServices } from '../../../dev/menu/menuServices';
 import { createStore } from '../../../store/createStore';
 import { choosePlace } from '../../../store/plan/thunks';
-import { onboardingCompleted } from '../../../store/settings/slice';
+import { onboardingCompleted } from '../../../store/settings/onboardingSlice';
 import { saveWindow } from '../../../store/settings/thunks';
 import { advanceTime, flushUpdates } from '../../support/fakeClock';
 import { fakeNativeComponents } from '../../support/fakeNativeComponents';

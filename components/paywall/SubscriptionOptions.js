@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-export function PlanOptions({ plans, selectedPlan, onSelect }) {
+export function SubscriptionOptions({ plans, selectedPlan, onSelect }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   return (
