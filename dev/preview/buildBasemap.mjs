@@ -1,4 +1,4 @@
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -6,13 +6,16 @@ import concaveman from 'concaveman';
 import { greatest, pairs } from 'd3-array';
 import simplify from 'simplify-js';
 
+import {
+  DEFAULT_EXTRACT_DIRECTORY,
+  listExtractPaths,
+} from '../../scripts/regions/extractFiles.mjs';
 import { MISSING_NODE } from '../../scripts/regions/osmData.mjs';
 import { readExtract } from '../../scripts/regions/readExtract.mjs';
 import { projectCoordinate } from './projection.mjs';
 
 const SCRIPT_PATH = fileURLToPath(import.meta.url);
-const EXTRACT_DIRECTORY = fileURLToPath(new URL('../../regions', import.meta.url));
-const OUTPUT_PATH = fileURLToPath(new URL('../public/basemap.json', import.meta.url));
+const DEFAULT_OUTPUT_PATH = fileURLToPath(new URL('../public/basemap.json', import.meta.url));
 
 // Lengths are in the world units of projection.mjs.
 const SIMPLIFY_TOLERANCE = 2;
@@ -76,21 +79,22 @@ async function describeFile(filePath) {
 }
 
 /** Resolves to null when the output is missing or truncated. */
-async function readOutputFingerprint() {
+async function readOutputFingerprint(outputPath) {
   try {
-    return JSON.parse(await readFile(OUTPUT_PATH, 'utf8')).fingerprint;
+    return JSON.parse(await readFile(outputPath, 'utf8')).fingerprint;
   } catch {
     return null;
   }
 }
 
-/** Writes public/basemap.json from the extracts in regions/, unless it is up to date. */
-export async function buildPreviewBasemap() {
-  const extractPaths = (await readdir(EXTRACT_DIRECTORY))
-    .filter((fileName) => fileName.endsWith('.osm.pbf'))
-    .map((fileName) => path.join(EXTRACT_DIRECTORY, fileName));
+/** Writes the basemap of the extracts that the region build reads, unless it is up to date. */
+export async function buildPreviewBasemap({
+  extractDirectory = DEFAULT_EXTRACT_DIRECTORY,
+  outputPath = DEFAULT_OUTPUT_PATH,
+} = {}) {
+  const extractPaths = await listExtractPaths(extractDirectory);
   const fingerprint = (await Promise.all([SCRIPT_PATH, ...extractPaths].map(describeFile))).join();
-  if (fingerprint === (await readOutputFingerprint())) return;
+  if (fingerprint === (await readOutputFingerprint(outputPath))) return;
 
   const regions = [];
   for (const extractPath of extractPaths) {
@@ -98,5 +102,5 @@ export async function buildPreviewBasemap() {
   }
   const shapes = regions.flatMap((region) => region.shapes);
   const labels = regions.flatMap((region) => region.labels);
-  await writeFile(OUTPUT_PATH, JSON.stringify({ fingerprint, shapes, labels }));
+  await writeFile(outputPath, JSON.stringify({ fingerprint, shapes, labels }));
 }
