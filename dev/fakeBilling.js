@@ -1,9 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 
-const DEFAULT_PLANS = [
+const PLANS = [
   { id: 'plus.monthly', period: 'monthly', priceText: '$2.99' },
   { id: 'plus.yearly', period: 'yearly', priceText: '$19.99' },
 ];
+const SLOW_DELAY_MS = 12_000;
 const MONTH_COUNT_BY_PERIOD = { monthly: 1, yearly: 12 };
 const STARTER_ENTITLEMENT = { tier: 'starter', expiresAt: null };
 
@@ -12,10 +13,9 @@ function createPlusEntitlement(period) {
   return { tier: 'plus', expiresAt };
 }
 
-/** An in-memory app store. A 'slow' outcome succeeds after `slowDelayMs`. */
-export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
+/** An in-memory app store. A 'slow' outcome succeeds after `SLOW_DELAY_MS`. */
+export function createFakeBilling() {
   let entitlement = STARTER_ENTITLEMENT;
-  let plans = DEFAULT_PLANS;
   let nextOutcome = 'success';
   let isReachable = true;
 
@@ -30,7 +30,7 @@ export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
     const outcome = nextOutcome;
     nextOutcome = 'success';
     if (outcome === 'slow') {
-      await new Promise((resolve) => setTimeout(resolve, slowDelayMs));
+      await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
     } else if (outcome !== 'success') {
       throw Object.assign(new Error(`The billing outcome is "${outcome}".`), { code: outcome });
     }
@@ -39,10 +39,10 @@ export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
   return {
     async getPlans() {
       assertReachable();
-      return plans;
+      return PLANS;
     },
     async purchase(planId) {
-      const plan = plans.find(({ id }) => id === planId);
+      const plan = PLANS.find(({ id }) => id === planId);
       if (!plan) throw new Error(`planId "${planId}" matches no plan.`);
       await applyNextOutcome();
       entitlement = createPlusEntitlement(plan.period);
@@ -76,9 +76,6 @@ export function createFakeBilling({ slowDelayMs = 12_000 } = {}) {
     /** While false, every call rejects. */
     setIsReachable(value) {
       isReachable = value;
-    },
-    setPlans(value) {
-      plans = value;
     },
   };
 }

@@ -8,6 +8,7 @@ import {
   launchAppAtHome,
   WORK,
 } from './storeHarness';
+import { createFakeStorage } from '../../dev/fakeStorage';
 import { createStore } from '../../store/createStore';
 import { runBackgroundRefresh } from '../../store/lifecycle';
 import { placeDeleted } from '../../store/places/slice';
@@ -18,7 +19,6 @@ import { selectSummaryViews } from '../../store/summaries/selectors';
 import { selectLastRefreshedAt, selectSummaries } from '../../store/summaries/slice';
 import { prepareDueSummaries, refreshSummaries } from '../../store/summaries/thunks';
 import { getEpochHour } from '../../utils/time';
-import { createFakeStorage } from '../support/fakeStorage';
 
 const EVENING_WINDOW = { weekday: null, start: '19:00', end: '22:00' };
 

@@ -1,4 +1,6 @@
-import { MONITORS, simulateObservation } from './simulatedAir.mjs';
+import Papa from 'papaparse';
+
+import { MONITORS, simulateObservation } from './simulation.mjs';
 
 /** Builds one row's 34 fields. The NowCast `*_AQI` columns stay empty, as the format allows. */
 function buildRow({ siteId, name = '', lat, lon, pm25, pm10, o3, no2 }, hourStartMs) {
@@ -34,12 +36,12 @@ function buildRow({ siteId, name = '', lat, lon, pm25, pm10, o3, no2 }, hourStar
 /**
  * Formats an AirNow HourlyAQObs file.
  *
- * @param sites `[{ siteId, name?, lat, lon, pm25?, pm10?, o3?, no2? }]`, with no quote in a name.
+ * @param sites `[{ siteId, name?, lat, lon, pm25?, pm10?, o3?, no2? }]`
  */
 export function formatObservationFile(sites, hourStartMs) {
-  const header = Object.keys(buildRow({}, hourStartMs));
-  const rows = sites.map((site) => Object.values(buildRow(site, hourStartMs)));
-  return [header, ...rows].map((fields) => `"${fields.join('","')}"\r\n`).join('');
+  const fields = Object.keys(buildRow({}, hourStartMs));
+  const data = sites.map((site) => buildRow(site, hourStartMs));
+  return `${Papa.unparse({ fields, data }, { quotes: true })}\r\n`;
 }
 
 /** Builds the simulated monitors' file for the hour that starts at `hourStartMs`. */

@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../functions/aqi/time.js';
 import { buildForecastReply } from './forecastFormat.mjs';
 import { buildObservationFile, parseFileHourMs } from './observationFormat.mjs';
-import { HOUR_MS } from './simulatedAir.mjs';
 import { startLoopbackServer } from './startLoopbackServer.mjs';
 
 const FORECAST_PATH = '/v1/air-quality';

@@ -3,11 +3,10 @@ import { format, isValid, parse } from 'date-fns';
 const INPUT_BY_MODE = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
   time: { type: 'time', pattern: 'HH:mm' },
-  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
 
-/** A browser input that takes the props of @react-native-community/datetimepicker. */
-export function FakeDateTimePicker({ value, mode = 'date', minimumDate, maximumDate, ...props }) {
+/** A browser input that takes the app's props of @react-native-community/datetimepicker. */
+export function FakeDateTimePicker({ value, mode, minimumDate, ...props }) {
   const { type, pattern } = INPUT_BY_MODE[mode];
 
   function handleChange(event) {
@@ -22,10 +21,7 @@ export function FakeDateTimePicker({ value, mode = 'date', minimumDate, maximumD
       type={type}
       value={format(value, pattern)}
       min={minimumDate && format(minimumDate, pattern)}
-      max={maximumDate && format(maximumDate, pattern)}
-      disabled={props.disabled}
       aria-label={props.accessibilityLabel}
-      data-testid={props.testID}
       onChange={handleChange}
       style={{ ...inputStyle, colorScheme: props.themeVariant }}
     />

@@ -41,7 +41,6 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
     animateToRegion: (region) => fitToCoordinates(getRegionCorners(region)),
   }));
 
-  const isGestureAllowed = useEffectEvent(() => props.scrollEnabled !== false);
   const reportReady = useEffectEvent(() => props.onMapReady?.());
   const reportRegion = useEffectEvent((event) => {
     // d3-zoom also ends a gesture after a click that moved nothing.
@@ -54,7 +53,6 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
   useEffect(() => {
     loadBasemap().then(setBasemap);
     zoomBehavior
-      .filter(() => isGestureAllowed())
       .on('zoom', (event) => setTransform(event.transform))
       .on('end', (event) => reportRegion(event));
     select(surfaceRef.current).call(zoomBehavior);
@@ -90,12 +88,7 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
   }
 
   return (
-    <View
-      style={props.style}
-      aria-label={props.accessibilityLabel}
-      testID={props.testID}
-      onLayout={handleLayout}
-    >
+    <View style={props.style} aria-label={props.accessibilityLabel} onLayout={handleLayout}>
       <div ref={surfaceRef} style={surfaceStyle} onClick={handleClick}>
         <canvas ref={canvasRef} style={canvasStyle} />
         {isReady && <MapTransformContext value={transform}>{props.children}</MapTransformContext>}

@@ -1,13 +1,9 @@
 import { createStorage } from '../../services/storage';
 import { createEmulatorApi, readEmulatorPort } from '../emulatorApi';
-import { createFakeBackgroundTask } from '../fakeBackgroundTask';
-import { createFakeBilling } from '../fakeBilling';
-import { createFakeCalendar } from '../fakeCalendar';
 import { createFakeDevice } from '../fakeDevice';
-import { createFakeHealth } from '../fakeHealth';
-import { createFakeLocation } from '../fakeLocation';
 import { createFakeNetwork } from '../fakeNetwork';
 import { createFakeNotifications } from '../fakeNotifications';
+import { createFakeServices } from '../fakeServices';
 
 const BANNER_STYLE =
   'position: fixed; inset: 8px 8px auto; z-index: 10000; padding: 14px; border: 0;' +
@@ -49,17 +45,13 @@ async function downloadFile({ fileName, contents, mimeType }) {
 
 export function createPreviewServices() {
   return {
+    ...createFakeServices(),
     api: createEmulatorApi({ host: window.location.hostname, port: readEmulatorPort() }),
-    backgroundTask: createFakeBackgroundTask(),
-    billing: createFakeBilling(),
-    calendar: createFakeCalendar(),
     device: {
       ...createFakeDevice(),
       openUrl: async (url) => window.open(url, '_blank', 'noopener'),
       restartApp: async () => window.location.reload(),
     },
-    health: createFakeHealth(),
-    location: createFakeLocation(),
     network: createBrowserNetwork(),
     notifications: createBrowserNotifications(),
     sharing: { shareFile: downloadFile },

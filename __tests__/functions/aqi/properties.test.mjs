@@ -96,15 +96,17 @@ test("every sample lies between the lattice points' extremes", () => {
 });
 
 test('in steady air, gaps in any pollutant give null or the unchanged AQI', () => {
-  const airArbitrary = fc.record(mapPollutants(() => concentrationArbitrary));
+  const concentrationsArbitrary = fc.record(mapPollutants(() => concentrationArbitrary));
   const gapsArbitrary = fc.array(fc.tuple(pollutantArbitrary, fc.nat(8), fc.nat(7)), {
     maxLength: 60,
     size: 'max',
   });
-  assertProperty(airArbitrary, gapsArbitrary, (air, gaps) => {
+  assertProperty(concentrationsArbitrary, gapsArbitrary, (concentrations, gaps) => {
     const gapKeys = new Set(gaps.map(String));
-    const [expectedAqi] = computeAqis(CENTER, (pollutant) => air[pollutant]);
-    const aqis = computeAqis(CENTER, (...key) => (gapKeys.has(String(key)) ? NaN : air[key[0]]));
+    const [expectedAqi] = computeAqis(CENTER, (pollutant) => concentrations[pollutant]);
+    const aqis = computeAqis(CENTER, (...key) =>
+      gapKeys.has(String(key)) ? NaN : concentrations[key[0]],
+    );
     return aqis.every((aqi) => aqi === null || aqi === expectedAqi);
   });
 });
