@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
 // Layout: MAGIC, the header's byte length (uint32 LE), the JSON header, then each array. The header
 // and the arrays are padded to ALIGNMENT_BYTES, so that decoding creates views and copies nothing.
@@ -90,13 +91,14 @@ export function decodeCompiledFile(format, buffer, fileName = 'The buffer') {
 }
 
 /**
- * Reads and decodes the file at `filePath`.
+ * Reads and decodes the file at `filePath`. Errors name the file but not its directory.
  * @param {FileFormat} format
  * @returns {Promise<FileContents & { byteLength: number }>}
  */
 export async function readCompiledFile(format, filePath) {
+  const fileName = path.basename(filePath);
   const buffer = await readFile(filePath).catch((cause) => {
-    throw new Error(`${filePath} cannot be read (${cause.code}). ${REBUILD_HINT}`, { cause });
+    throw new Error(`${fileName} cannot be read (${cause.code}). ${REBUILD_HINT}`, { cause });
   });
-  return { ...decodeCompiledFile(format, buffer, filePath), byteLength: buffer.length };
+  return { ...decodeCompiledFile(format, buffer, fileName), byteLength: buffer.length };
 }

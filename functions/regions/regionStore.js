@@ -1,5 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 import { readCompiledFile } from './compiledFile.js';
 import { Raster } from './Raster.js';
@@ -23,17 +25,27 @@ const containsPosition = ({ south, west, north, east }, { lat, lon }) =>
 /**
  * Gives access to the output of the region build in `directory`. Each file is read on first use
  * into an LRU cache that holds at most `maxCacheBytes` of files; concurrent callers share one read.
+ * A missing, truncated or outdated file rejects with the HttpsError `failed-precondition`.
  */
 export function createRegionStore({
   directory = DEFAULT_REGION_DIRECTORY,
   maxCacheBytes = DEFAULT_MAX_CACHE_BYTES,
 } = {}) {
+  async function readContents(fileName, format) {
+    try {
+      return await readCompiledFile(format, path.join(directory, fileName));
+    } catch ({ message }) {
+      logger.error(message, { directory });
+      throw new HttpsError('failed-precondition', message);
+    }
+  }
+
   const cache = new LRUCache({
     maxSize: maxCacheBytes,
     // A read that is evicted while in flight must still resolve for its callers.
     ignoreFetchAbort: true,
     async fetchMethod(fileName, staleValue, { options, context: { format, createValue } }) {
-      const contents = await readCompiledFile(format, path.join(directory, fileName));
+      const contents = await readContents(fileName, format);
       options.size = contents.byteLength;
       return createValue(contents);
     },
