@@ -20,13 +20,13 @@ const INFORMAL_COUNTRY_NAMES = {
   US: 'America',
 };
 
-export const getNameKey = (name) => tokenizeText(name).join(' ');
+export const getNameKey = memoize((name) => tokenizeText(name).join(' '));
 
 const getCountryName = (countryCode, language) =>
   new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
 
 /** Returns a country's English `name`, and in `contextNames` every name and code that means it. */
-export const getCountry = memoize((countryCode) => {
+const getCountry = memoize((countryCode) => {
   const name = getCountryName(countryCode, 'en');
   const { language } = new Intl.Locale(`und-${countryCode}`).maximize();
   const contextNames = [

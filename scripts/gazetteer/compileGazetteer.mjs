@@ -1,9 +1,6 @@
-import once from 'lodash/once.js';
-
 import { encodeGazetteer } from './encodeGazetteer.mjs';
 import { findSurroundingCities } from './localities.mjs';
 import { listRegionPlaces } from './regionPlaces.mjs';
-import { listWorldPlaces } from './worldPlaces.mjs';
 
 /** Countries where an address is written "12 Main Street", not "Main Street 12". */
 const HOUSE_NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB IE IN NZ PH SG US ZA'.split(' '));
@@ -19,6 +16,3 @@ export function compileRegionGazetteer({ osmData, region }) {
     isHouseNumberFirst: HOUSE_NUMBER_FIRST_COUNTRIES.has(countryCode),
   });
 }
-
-/** Returns the contents of `world-cities.bin`, as a Buffer. */
-export const compileWorldGazetteer = once(() => encodeGazetteer(listWorldPlaces()));

@@ -1,10 +1,22 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { WORLD_GAZETTEER_FILE_NAME } from '../../functions/search/Gazetteer.js';
-import { compileWorldGazetteer } from '../gazetteer/compileGazetteer.mjs';
 import { getBuildFingerprint } from './buildFingerprint.mjs';
 import { compileExtract } from './compileExtract.mjs';
 import { getRegionId, listExtractPaths } from './extractFiles.mjs';
 import { getExtractSizeMb } from './readExtract.mjs';
 import { writeCompiledRegions } from './writeCompiledRegions.mjs';
+
+async function compileExtracts(extractPaths, log) {
+  const compiledRegions = [];
+  for (const [index, extractPath] of extractPaths.entries()) {
+    const label = `[${index + 1}/${extractPaths.length}] ${getRegionId(extractPath)}`;
+    compiledRegions.push(
+      await compileExtract(extractPath, (stepName) => log(`${label}: ${stepName}`)),
+    );
+  }
+  return compiledRegions;
+}
 
 /**
  * Compiles the extract, or the directory of extracts, at `inputPath`. `outputDirectory` is not
@@ -17,15 +29,12 @@ export async function buildRegions({ inputPath, outputDirectory, log = console.l
   for (const extractPath of extractPaths) await getExtractSizeMb(extractPath);
   const fingerprint = await getBuildFingerprint(extractPaths);
 
-  const compiledRegions = [];
-  for (const [index, extractPath] of extractPaths.entries()) {
-    const label = `[${index + 1}/${extractPaths.length}] ${getRegionId(extractPath)}`;
-    compiledRegions.push(
-      await compileExtract(extractPath, (stepName) => log(`${label}: ${stepName}`)),
-    );
-  }
-  log('Indexing world cities');
-  const sharedFiles = [[WORLD_GAZETTEER_FILE_NAME, compileWorldGazetteer()]];
+  const worldWorker = new Worker(new URL('../gazetteer/worldGazetteerWorker.mjs', import.meta.url));
+  const [compiledRegions, [worldGazetteer]] = await Promise.all([
+    compileExtracts(extractPaths, log),
+    once(worldWorker, 'message'),
+  ]).finally(() => worldWorker.terminate());
+  const sharedFiles = [[WORLD_GAZETTEER_FILE_NAME, worldGazetteer]];
 
   await writeCompiledRegions({ outputDirectory, compiledRegions, sharedFiles, fingerprint });
   const names = compiledRegions.map(({ region }) => region.name);

@@ -5,6 +5,8 @@ import { getExtractSizeMb } from './readExtract.mjs';
 // Without a limit, V8 lets the heap grow to four times its live size before it collects.
 const BASE_HEAP_MB = 700;
 const HEAP_MB_PER_EXTRACT_MB = 50;
+/** Above the default, because the build creates many short-lived objects. */
+const YOUNG_GENERATION_MB = 96;
 
 /**
  * Compiles one extract in a worker thread, whose heap is sized to the extract and is released
@@ -16,7 +18,10 @@ export async function compileExtract(extractPath, reportProgress) {
   const heapMb = BASE_HEAP_MB + HEAP_MB_PER_EXTRACT_MB * (await getExtractSizeMb(extractPath));
   const worker = new Worker(new URL('./compileExtractWorker.mjs', import.meta.url), {
     workerData: { extractPath },
-    resourceLimits: { maxOldGenerationSizeMb: heapMb },
+    resourceLimits: {
+      maxOldGenerationSizeMb: heapMb,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MB,
+    },
   });
 
   let result;

@@ -1,5 +1,6 @@
 import { cumsum, extent, sort, sum } from 'd3-array';
 import Flatbush from 'flatbush';
+import simplify from 'simplify-js';
 import {
   ArcFlag,
   FULL_SHARE,
@@ -9,6 +10,7 @@ import {
   WAY_TYPES,
 } from '../../functions/routing/StreetGraph.js';
 import { getEdgeAttributes } from './edgeAttributes.mjs';
+import { getLineLength } from './planarGeometry.mjs';
 import { SegmentIndex } from './spatialIndex.mjs';
 import { findComponents, findDeadEndEntrances, getEndVertices } from './topology.mjs';
 
@@ -16,6 +18,8 @@ const MIN_COMPONENT_LENGTH_M = 1000;
 /** Edges this close, such as opposite sidewalks or carriageways, count as the same street. */
 const MAX_PARALLEL_DISTANCE_M = 35;
 const MIN_PARALLEL_SHARE = 0.1;
+/** Edges are compared segment by segment, so they are first simplified to within this distance. */
+const PARALLEL_TOLERANCE_M = 2;
 const SORT_BAND_HEIGHT_M = 1000;
 
 /** Lists the connected components of at least MIN_COMPONENT_LENGTH_M, longest first. */
@@ -96,9 +100,13 @@ function compileGeometry(edges) {
 }
 
 function compileParallelEdges(edges) {
-  const lines = edges.map(({ vertices }) => ({ vertices, parallels: [] }));
+  const lines = edges.map(({ vertices }) => ({
+    vertices: simplify(vertices, PARALLEL_TOLERANCE_M, true),
+    parallels: [],
+  }));
   const lineIndex = new SegmentIndex(lines);
-  edges.forEach(({ vertices, lengthM }, edge) => {
+  lines.forEach(({ vertices }, edge) => {
+    const lengthM = getLineLength(vertices);
     const parallelLengths = lineIndex.getParallelLengths(vertices, MAX_PARALLEL_DISTANCE_M);
     for (const [line, parallelLengthM] of parallelLengths) {
       const share = parallelLengthM / lengthM;

@@ -24,10 +24,10 @@ export async function listExtractPaths(inputPath) {
 /** `regions/san-francisco.osm.pbf` has the id `san-francisco`. */
 export const getRegionId = (extractPath) => path.basename(extractPath).replace(EXTRACT_SUFFIX, '');
 
-/** Both `san-francisco` and `san_francisco-latest` are named "San Francisco". */
+/** Drops the suffix of a download: `san_francisco-latest` is named "San Francisco". */
 export function getRegionName(regionId) {
   return regionId
-    .replace(/-latest$/, '')
+    .replace(/-(?:latest|\d{6})$/, '')
     .split(/[-_\s]+/)
     .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
     .join(' ');

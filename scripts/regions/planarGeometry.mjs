@@ -7,11 +7,17 @@ import { MICRODEGREES_PER_DEGREE } from '../../functions/routing/StreetGraph.js'
  *   microdegrees. Ways that share a node share the vertex object.
  */
 
+export function getProjectionScales(lat) {
+  const ruler = new CheapRuler(lat, 'meters');
+  return {
+    metersPerDegreeLon: ruler.distance([0, 0], [1, 0]),
+    metersPerDegreeLat: ruler.distance([0, 0], [0, 1]),
+  };
+}
+
 /** Returns `createVertex(lat, lon)` for an equirectangular projection centred on the origin. */
 export function createProjection(originLat, originLon) {
-  const ruler = new CheapRuler(originLat, 'meters');
-  const metersPerDegreeLon = ruler.distance([0, 0], [1, 0]);
-  const metersPerDegreeLat = ruler.distance([0, 0], [0, 1]);
+  const { metersPerDegreeLon, metersPerDegreeLat } = getProjectionScales(originLat);
   return (lat, lon) => ({
     x: (lon - originLon) * metersPerDegreeLon,
     y: (lat - originLat) * metersPerDegreeLat,

@@ -23,12 +23,11 @@ export async function getExtractSizeMb(extractPath) {
 }
 
 /**
- * Reads an `.osm.pbf` file into memory. Throws an error that names the file if it is missing,
- * empty, too large, truncated or in another format.
+ * Reads an `.osm.pbf` file into memory. Throws an error that names the file if it is unreadable,
+ * truncated or in another format.
  * @returns {Promise<import('./osmData.mjs').OsmData>}
  */
 export async function readExtract(extractPath) {
-  await getExtractSizeMb(extractPath);
   // OSMTransform throws synchronously from write(). `pipeline` catches that only when its source is
   // an iterator; with a stream as the source it would be an uncaught exception.
   const chunks = createReadStream(extractPath).iterator();

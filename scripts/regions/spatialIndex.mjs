@@ -56,8 +56,8 @@ export class SegmentIndex {
       for (let i = 1; i < vertices.length; i++) {
         lengthM += getParallelLength(vertices[i - 1], vertices[i], other, maxDistanceM);
       }
-      if (lengthM > 0)
-        lengthsByLine.set(other.line, (lengthsByLine.get(other.line) ?? 0) + lengthM);
+      if (lengthM === 0) continue;
+      lengthsByLine.set(other.line, (lengthsByLine.get(other.line) ?? 0) + lengthM);
     }
     return lengthsByLine;
   }

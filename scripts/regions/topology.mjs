@@ -1,5 +1,6 @@
 // Graph operations on lines, which are objects with a `vertices` array. Two lines are connected
 // where they end on the same vertex object.
+import { group } from 'd3-array';
 
 export const getEndVertices = ({ vertices }) => [vertices[0], vertices.at(-1)];
 
@@ -49,22 +50,27 @@ export function joinLines(lines, canJoin) {
   return chains;
 }
 
-/** Partitions lines into arrays of connected lines. */
+/** Partitions lines into arrays of connected lines, by union-find on their indices. */
 export function findComponents(lines) {
-  const linesByVertex = groupByEndVertex(lines);
-  const unvisitedLines = new Set(lines);
-  const components = [];
-  for (const firstLine of unvisitedLines) {
-    unvisitedLines.delete(firstLine);
-    const component = [firstLine];
-    for (const line of component) {
-      for (const vertex of getEndVertices(line)) {
-        component.push(...linesByVertex.get(vertex).filter((next) => unvisitedLines.delete(next)));
-      }
+  const parents = Int32Array.from(lines.keys());
+  const findRoot = (lineIndex) => {
+    let index = lineIndex;
+    while (parents[index] !== index) {
+      parents[index] = parents[parents[index]];
+      index = parents[index];
     }
-    components.push(component);
-  }
-  return components;
+    return index;
+  };
+
+  const firstIndicesByVertex = new Map();
+  lines.forEach((line, index) => {
+    for (const vertex of getEndVertices(line)) {
+      const firstIndex = firstIndicesByVertex.get(vertex);
+      if (firstIndex === undefined) firstIndicesByVertex.set(vertex, index);
+      else parents[findRoot(index)] = findRoot(firstIndex);
+    }
+  });
+  return [...group(lines, (line, index) => findRoot(index)).values()];
 }
 
 /** Maps each line that leads only to dead ends to the vertex from which it does so. */

@@ -5,12 +5,13 @@ import { createProjection } from './planarGeometry.mjs';
 /** Projects an extract's ways into metres, creating each node's vertex once. */
 export class WayGeometry {
   #osmData;
-  #verticesByNodeIndex = new Map();
+  #verticesByNodeIndex;
 
   /** @param {import('./osmData.mjs').OsmData} osmData */
   constructor(osmData) {
     const firstNodeIndices = osmData.ways.map(({ nodeIndices }) => nodeIndices[0]);
     this.#osmData = osmData;
+    this.#verticesByNodeIndex = new Array(osmData.nodeLats.length);
     this.createVertex = createProjection(
       median(firstNodeIndices, (nodeIndex) => osmData.nodeLats[nodeIndex]) ?? 0,
       median(firstNodeIndices, (nodeIndex) => osmData.nodeLons[nodeIndex]) ?? 0,
@@ -18,13 +19,10 @@ export class WayGeometry {
   }
 
   getVertex(nodeIndex) {
-    let vertex = this.#verticesByNodeIndex.get(nodeIndex);
-    if (!vertex) {
-      const { nodeLats, nodeLons } = this.#osmData;
-      vertex = this.createVertex(nodeLats[nodeIndex], nodeLons[nodeIndex]);
-      this.#verticesByNodeIndex.set(nodeIndex, vertex);
-    }
-    return vertex;
+    const { nodeLats, nodeLons } = this.#osmData;
+    const vertices = this.#verticesByNodeIndex;
+    vertices[nodeIndex] ??= this.createVertex(nodeLats[nodeIndex], nodeLons[nodeIndex]);
+    return vertices[nodeIndex];
   }
 
   /** Returns the way as arrays of vertices, split wherever the extract lacks a node. */

@@ -112,9 +112,11 @@ test('a directory with no extract is refused', async () => {
   });
 });
 
-test('getRegionName drops the suffix of a download and capitalizes each word', () => {
-  assert.equal(getRegionName('são_paulo-latest'), 'São Paulo');
-});
+for (const regionId of ['são-paulo', 'são_paulo-latest', 'são-paulo-260101']) {
+  test(`the region ${regionId} is named São Paulo`, () => {
+    assert.equal(getRegionName(regionId), 'São Paulo');
+  });
+}
 
 test('buildStaleRegions does not rebuild a current output', async () => {
   assert.equal(await buildStaleRegions({ inputPath, outputDirectory }), false);
