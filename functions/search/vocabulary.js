@@ -4,6 +4,7 @@ const STREET_TYPE_GROUPS = [
   'boulevard bulevar blvd bvar blvr bvd bv br',
   'calle',
   'camino cno',
+  'carrer',
   'court ct',
   'crescent cres',
   'drive dr',
@@ -16,9 +17,14 @@ const STREET_TYPE_GROUPS = [
   'rambla rbla',
   'road rd',
   'route rte rt',
+  'rua',
+  'rue',
+  'straat str',
   'strasse str',
   'street st',
   'terrace tce',
+  'ulica ul',
+  'via',
 ];
 
 const OTHER_SYNONYM_GROUPS = [

@@ -4,8 +4,13 @@ import { MAX_VARIANT_TOKEN_COUNT } from '../../functions/search/scoreVariant.js'
 import { tokenizeText } from '../../functions/search/tokenize.js';
 import { STOP_WORDS, STREET_TYPES } from '../../functions/search/vocabulary.js';
 
-/** The weight of a stop word or a street type in a name, where any other token weighs 1. */
+const GENERIC_TOKENS = new Set([...STOP_WORDS, ...STREET_TYPES]);
+/** Any other token of a name weighs 1. */
 const GENERIC_TOKEN_WEIGHT = 0.1;
+
+/** Matches before the street or landmark type that ends a German, Dutch or Nordic compound. */
+const COMPOUND_BOUNDARY =
+  /(?<=\p{L}{2})(?=(?:straße|strasse|platz|gasse|allee|weg|park|straat|laan|plein|gatan|gade)$)/u;
 
 /** Each returns another common way to type a name. */
 const SPELLING_RULES = [
@@ -14,7 +19,7 @@ const SPELLING_RULES = [
   // O'Farrell → O Farrell
   (name) => name.replace(/['’](?=\p{L}{2})/gu, ' '),
   // Hauptstraße → Haupt straße
-  (name) => name.replace(/(?<=\p{L})(?=(?:straße|strasse|platz|gasse)$)/u, ' '),
+  (name) => name.replace(COMPOUND_BOUNDARY, ' '),
   // Bergheimer Straße → BergheimerStraße
   (name) => name.replace(/[ -](?=(?:Straße|Strasse|Platz|Gasse)$)/, ''),
 ];
@@ -34,8 +39,7 @@ const SPELLING_RULES = [
  */
 
 const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
-const getTokenWeight = (token) =>
-  STOP_WORDS.has(token) || STREET_TYPES.has(token) ? GENERIC_TOKEN_WEIGHT : 1;
+const getTokenWeight = (token) => (GENERIC_TOKENS.has(token) ? GENERIC_TOKEN_WEIGHT : 1);
 const createIndexMap = (values) => new Map(values.map((value, index) => [value, index]));
 
 function listVariants({ name, aliases }, placeIndex) {

@@ -22,6 +22,9 @@ const REGION_BONUS = 0.01;
 /** The importance of a street that only addresses name. */
 const UNMAPPED_STREET_IMPORTANCE = 2.8;
 const TOWN_PLACE_TYPES = new Set(['city', 'town', 'village']);
+/** The word of a landmark's name that people leave out: "Dolores" means Dolores Park. */
+const LANDMARK_TYPE_PATTERN =
+  /^(?:Parque|Parc|Parco|Playa|Praia|Estación|Terminal|Bahnhof) | (?:Park|Beach|Station|Terminal)$/;
 const HOUSE_NUMBER_PATTERN = /^\d{1,6}(?![\d/])/;
 
 function createRegionPlace({ name, lat, lon }, namesakeFeatures) {
@@ -65,7 +68,7 @@ function describeFeature({ tags }, { suburbNames, cities }) {
 function createLandmarkPlace(feature, findLocality) {
   return {
     name: feature.tags.name,
-    aliases: listAliases(feature.tags),
+    aliases: [feature.tags.name.replace(LANDMARK_TYPE_PATTERN, ''), ...listAliases(feature.tags)],
     ...describeFeature(feature, findLocality(feature)),
     importance: getLandmarkImportance(feature),
     lat: feature.lat,

@@ -25,6 +25,11 @@ const FIRST_RESULT_CASES = [
   ['a name without its accent', 'malvin', 'Malvín (Montevideo, Uruguay)'],
   ['an abbreviated word', 'pta. carretas', 'Punta Carretas (Montevideo, Uruguay)'],
   ['a landmark', 'estadio centenario', 'Estadio Centenario (Parque Batlle, Montevideo)'],
+  [
+    'a station by its name alone',
+    'tres cruces montevideo',
+    'Terminal Tres Cruces (La Blanqueada, Montevideo)',
+  ],
   ['"suburb, city" outside the regions', 'kreuzberg, berlin', 'Kreuzberg (Berlin, Germany)'],
   ['"city, region"', 'london, ontario', 'London (Ontario, Canada)'],
   ['"city, state code"', 'Portland, ME', 'Portland (Maine, United States)'],

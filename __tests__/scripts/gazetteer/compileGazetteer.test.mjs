@@ -50,6 +50,8 @@ const STREET_SPELLINGS = [
   ["O'Farrell Street", 'o farrell'],
   ['Hauptstraße', 'haupt str.'],
   ['Bergheimer Straße', 'bergheimerstrasse'],
+  ['Biltstraat', 'bilt straat'],
+  ['Avenida Paulista', 'rua paulista'],
   ['Königstuhlweg', 'koenigstuhlweg'],
   ['Pine Street', '1200 Pine St, Seattle, WA 98101, USA'],
 ];
@@ -102,14 +104,27 @@ test('"street, suburb" puts the part in that suburb before the part next to it',
 test('a suburb ranks before a park, and a park before a cafe', () => {
   const elements = [
     createNode({ amenity: 'cafe', name: 'Fremont Coffee' }),
-    createWay({ leisure: 'park', name: 'Fremont Park' }),
+    createWay({ leisure: 'park', name: 'Fremont Green' }),
     createSuburb('Upper Fremont'),
   ];
   assert.deepEqual(searchNames(elements, 'fremont'), [
     'Upper Fremont',
-    'Fremont Park',
+    'Fremont Green',
     'Fremont Coffee',
   ]);
+});
+
+test('a name without its type finds the park before the side street', () => {
+  const elements = [
+    createStreet('Dolores Street'),
+    createWay({ leisure: 'park', name: 'Dolores Park' }),
+  ];
+  assert.deepEqual(searchNames(elements, 'dolores'), ['Dolores Park', 'Dolores Street']);
+});
+
+test('a compound park name is found as two words', () => {
+  const elements = [createWay({ leisure: 'park', name: 'Wilhelminapark' })];
+  assert.deepEqual(searchNames(elements, 'wilhelmina park'), ['Wilhelminapark']);
 });
 
 test('a translated name finds the place under its local name', () => {
