@@ -3,7 +3,6 @@ import { getCoveredLength, measurePath } from './paths.js';
 export const MAX_ROUTE_COUNT = 4;
 
 const MAX_OVERLAP_SHARE = 0.52;
-const MIN_SPUR_LENGTH_M = 45;
 const SPUR_PENALTY = 1.5;
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
 /** Each candidate counts as this fraction of a use, which steers later searches elsewhere. */
@@ -35,8 +34,7 @@ const QUIETEST_ROUTE_VALUE = 2;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM, spurM, lastResortM } = measurePath(context, path);
-  const hasSpur = spurM >= MIN_SPUR_LENGTH_M;
+  const { lengthM, cost, retracedM, lastResortM, hasSpur } = measurePath(context, path);
   return {
     routeType,
     path,

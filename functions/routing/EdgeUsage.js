@@ -46,10 +46,15 @@ export class EdgeUsage {
     this.shares[edge] = Math.min(this.shares[edge] + share, FULL_SHARE);
   }
 
+  /** Whether `arc` leads back to a junction of the route by a way that it has not used. */
+  isCrossing(arc) {
+    const isHeadVisited = this.#isNodeVisited[this.#graph.arcHeadNodes[arc]] === 1;
+    return isHeadVisited && this.shares[getEdge(arc)] < FULL_SHARE;
+  }
+
   /** The extra cost of walking `lengthM` of `arc`, for retracing or for meeting the route again. */
   getCost(arc, lengthM) {
-    const share = this.shares[getEdge(arc)];
-    const isCrossing = this.#isNodeVisited[this.#graph.arcHeadNodes[arc]] && share < FULL_SHARE;
-    return lengthM * share * (RETRACE_COST_PER_M / FULL_SHARE) + (isCrossing ? CROSSING_COST : 0);
+    const retraceCost = lengthM * this.shares[getEdge(arc)] * (RETRACE_COST_PER_M / FULL_SHARE);
+    return retraceCost + (this.isCrossing(arc) ? CROSSING_COST : 0);
   }
 }

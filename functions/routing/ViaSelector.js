@@ -2,8 +2,8 @@ import { findMinimum } from './findMinimum.js';
 import { NO_NODE } from './SearchTree.js';
 import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
-// Penalties, in cost per metre of the path to a via node.
-const DETOUR_PENALTY = 1;
+// Bonuses and penalties, in cost per metre of the path to a via node.
+const DIRECTNESS_BONUS = 1;
 const PREVIOUS_VIA_PENALTY = 1.5;
 const GREEN_BONUS_PER_M = 2;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
@@ -57,11 +57,12 @@ export class ViaSelector {
     const { costs, lengthsM, nodes } = this.#tree;
     const via = findMinimum(this.#listVias(lengthM), (node) => {
       const directness = this.#graph.getNodeDistance(nodes[0], node) / lengthsM[node];
-      let score = (costs[node] + getExtraCost(node)) / lengthsM[node] - DETOUR_PENALTY * directness;
+      let score =
+        (costs[node] + getExtraCost(node)) / lengthsM[node] - DIRECTNESS_BONUS * directness;
       for (const previousVia of this.#previousVias) {
         if (previousVia === node) return Infinity;
-        const closeness = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
-        score += PREVIOUS_VIA_PENALTY * Math.max(closeness, 0);
+        const proximity = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
+        score += PREVIOUS_VIA_PENALTY * Math.max(proximity, 0);
       }
       return score;
     });

@@ -6,7 +6,9 @@ import { createPathBetween, getRoundness, reverseArcs } from './paths.js';
 import { reverseArc } from './StreetGraph.js';
 
 /** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
-const MAX_LENGTH_ERROR = 0.045;
+const LENGTH_TOLERANCE_SHARE = 0.045;
+/** About a minute's walk. A short loop has too few combinations of blocks for a closer fit. */
+const MIN_LENGTH_TOLERANCE_M = 75;
 
 /** The middle part keeps this share of the via node's distance away from the start. */
 const START_CLEARANCE_SHARE = 0.45;
@@ -21,6 +23,10 @@ const LENGTH_ERROR_PENALTY = 15;
 const NARROW_LOOP_PENALTY = 2;
 const MIN_UNPENALIZED_ROUNDNESS = 0.4;
 
+/** The most, in metres, by which a route's length may differ from `targetM`. */
+export const getLengthTolerance = (targetM) =>
+  Math.max(LENGTH_TOLERANCE_SHARE * targetM, MIN_LENGTH_TOLERANCE_M);
+
 const getLengthError = (lengthM, targetM) => Math.abs(lengthM - targetM) / targetM;
 
 /**
@@ -31,6 +37,7 @@ function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
   const { graph, rootTree, legTree, searchUsage } = context;
   for (const arc of [...prefix.arcs, prefix.sources[0].arc]) searchUsage.addOwnArc(arc);
   const getReturnUsageCost = rootTree.createUsageCostGetter(searchUsage);
+  const toleranceM = getLengthTolerance(targetM);
   const closings = [];
   let bestEstimate = Infinity;
   let maxCost = Infinity;
@@ -53,14 +60,14 @@ function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
     sources: prefix.sources,
     costModel,
     usage: searchUsage,
-    maxLengthM: targetM * (1 + MAX_LENGTH_ERROR),
+    maxLengthM: targetM + toleranceM,
     goalTree: rootTree,
     goalClearanceM,
     visitNode(node) {
       const cost = legTree.costs[node] + rootTree.costs[node];
       const lengthM = legTree.lengthsM[node] + rootTree.lengthsM[node];
       const isUTurn = legTree.parentArcs[node] === rootTree.parentArcs[node];
-      if (getLengthError(lengthM, targetM) <= MAX_LENGTH_ERROR && !isUTurn) {
+      if (Math.abs(lengthM - targetM) <= toleranceM && !isUTurn) {
         addClosing(node, cost, lengthM);
       }
       return cost > maxCost;
@@ -86,8 +93,8 @@ function chooseLoop(context, request, prefix, closings) {
   const loops = [];
   for (const { node, estimate } of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
     loops.push({ candidate: createLoopCandidate(context, request, prefix, node), estimate });
-    const cleanLoopCount = loops.filter(({ candidate }) => !candidate.hasSpur).length;
-    if (cleanLoopCount === COMPARED_LOOP_COUNT) break;
+    const spurFreeLoopCount = loops.filter(({ candidate }) => !candidate.hasSpur).length;
+    if (spurFreeLoopCount === COMPARED_LOOP_COUNT) break;
   }
   // The score is exact, but only the estimate includes the overlap with earlier candidates.
   return findMinimum(loops, ({ candidate, estimate }) =>

@@ -5,7 +5,7 @@ import { ArcFlag, FULL_SHARE, getEdge, HEADING_COUNT } from './StreetGraph.js';
 /** Extra cost of walking a metre a second time. */
 export const RETRACE_COST_PER_M = 12;
 /** Extra cost of coming back to a junction, as in a figure of eight or a lap of one block. */
-export const CROSSING_COST = 700;
+export const CROSSING_COST = 1500;
 
 const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
 const GREEN_ROUTE_COST_FACTOR = 2.5;

@@ -9,12 +9,23 @@ import { ViaSelector } from './ViaSelector.js';
 
 /**
  * `radiusShare` and `viaShares` are the tree's radius and each via node's distance along it, as
- * shares of the target length. The tree stops at `maxCostRatio` times the cost of its cheapest
- * full-length branch. The second pass runs only where the first finds too few good loops.
+ * shares of the target length. `greenViaShares` are tried until one gives a loop with no spur. The
+ * tree stops at `maxCostRatio` times the cost of its cheapest full-length branch. The second pass
+ * runs only where the first finds too few good loops.
  */
 const PASSES = [
-  { radiusShare: 0.4, maxCostRatio: 1.35, viaShares: [0.35, 0.35, 0.35, 0.35, 0.27, 0.35, 0.27] },
-  { radiusShare: 0.53, maxCostRatio: Infinity, viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.35] },
+  {
+    radiusShare: 0.4,
+    maxCostRatio: 1.35,
+    greenViaShares: [0.35, 0.27],
+    viaShares: [0.35, 0.35, 0.35, 0.35, 0.27, 0.35],
+  },
+  {
+    radiusShare: 0.53,
+    maxCostRatio: Infinity,
+    greenViaShares: [0.43],
+    viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.35],
+  },
 ];
 
 /** Judged against the best loop, because a start in a cul-de-sac makes every loop retrace. */
@@ -54,15 +65,19 @@ export function addLoops(baseContext, request, candidates) {
   const addLoop = (via, legCostModel) => {
     const loop = via === undefined ? undefined : closeLoop(context, request, via, legCostModel);
     if (loop) candidates.add(loop);
+    return loop;
   };
 
   for (const pass of PASSES) {
     searchRootTree(context, request, pass);
     const viaSelector = new ViaSelector(context);
 
-    candidates.resetSearchUsage();
-    const greenVia = viaSelector.chooseGreenVia(pass.viaShares[0] * request.targetM);
-    addLoop(greenVia, preferGreenery(context.costModel));
+    for (const viaShare of pass.greenViaShares) {
+      candidates.resetSearchUsage();
+      const via = viaSelector.chooseGreenVia(viaShare * request.targetM);
+      const loop = addLoop(via, preferGreenery(context.costModel));
+      if (loop && !loop.hasSpur) break;
+    }
 
     for (const viaShare of pass.viaShares) {
       const via = viaSelector.chooseVia(viaShare * request.targetM, candidates.resetSearchUsage());

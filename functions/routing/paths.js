@@ -8,7 +8,8 @@ import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
  */
 
 /** From this share of its length on, a loop counts as returning to its start. */
-const RETURN_START_SHARE = 0.75;
+const RETURN_START_SHARE = 0.8;
+const MIN_SPUR_LENGTH_M = 30;
 
 export const reverseArcs = (arcs) => arcs.map(reverseArc).reverse();
 
@@ -43,14 +44,18 @@ function getPathLength(graph, { arcs, startTrimM, endTrimM }) {
 }
 
 /**
- * @returns {{ lengthM, cost, retracedM, spurM, lastResortM }} `cost` includes turns, retracing and
- *   self-crossings. `spurM` is the part of `retracedM` before the return to the start, such as a
- *   hairpin onto the opposite sidewalk.
+ * @returns {{ lengthM, cost, retracedM, lastResortM, hasSpur }} `cost` includes turns, retracing
+ *   and self-crossings. `hasSpur` is true if the path retraces or crosses itself before its return
+ *   to the start, as in a hairpin onto the opposite sidewalk or a lap of one block.
  */
 export function measurePath({ graph, costModel, scratchUsage }, path) {
   const { arcs } = path;
   const lengthM = getPathLength(graph, path);
-  let [offsetM, cost, retracedM, spurM, lastResortM] = [0, 0, 0, 0, 0];
+  let offsetM = 0;
+  let cost = 0;
+  let retracedM = 0;
+  let lastResortM = 0;
+  let hasSpur = false;
   scratchUsage.clear();
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i];
@@ -66,10 +71,12 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     if (completesFirstArc) continue;
     cost += scratchUsage.getCost(arc, arcLengthM);
     retracedM += (arcLengthM * scratchUsage.shares[getEdge(arc)]) / FULL_SHARE;
-    if (offsetM < RETURN_START_SHARE * lengthM) spurM = retracedM;
+    if (offsetM < RETURN_START_SHARE * lengthM) {
+      hasSpur ||= retracedM >= MIN_SPUR_LENGTH_M || scratchUsage.isCrossing(arc);
+    }
     scratchUsage.addOwnArc(arc);
   }
-  return { lengthM, cost, retracedM, spurM, lastResortM };
+  return { lengthM, cost, retracedM, lastResortM, hasSpur };
 }
 
 /** Area that a closed path encloses, as a share of the area of a circle of the same length. */

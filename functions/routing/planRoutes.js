@@ -1,12 +1,11 @@
 import { addAlternatives } from './alternatives.js';
 import { CandidateSet } from './CandidateSet.js';
+import { getLengthTolerance } from './closeLoop.js';
 import { findMinimum } from './findMinimum.js';
 import { addLoops } from './loops.js';
 import { addOpenPaths } from './openPaths.js';
 import { createSearchContext } from './searchContext.js';
 import { findSnaps } from './snapping.js';
-
-const MIN_TARGET_SHARE = 0.95;
 
 function planToDestination(context, request) {
   const startSnaps = [...findSnaps(context.graph, request, request)];
@@ -42,8 +41,9 @@ function planFromSnap(context, { loop, targetM }, snap) {
 
 /** Plans from the nearest component that holds the target, or else the nearest with any route. */
 function planToLength(context, request) {
+  const minLengthM = request.targetM - getLengthTolerance(request.targetM);
   const meetsTarget = ({ routeType, lengthM }) =>
-    lengthM * (routeType === 'outAndBack' ? 2 : 1) >= MIN_TARGET_SHARE * request.targetM;
+    lengthM * (routeType === 'outAndBack' ? 2 : 1) >= minLengthM;
 
   let shortRoutes = null;
   for (const snap of findSnaps(context.graph, request, request)) {

@@ -34,14 +34,14 @@ export function chooseRouteNames(graph, candidates) {
     weights.forEach((weight, name) => {
       if (weight < MIN_NAME_WEIGHT) return;
       const sharedWeight = Math.max(0, ...otherRoutes.map((other) => other.get(name) ?? 0));
-      const brevity = Math.min(MAX_FULL_WEIGHT_NAME_LENGTH / name.length, 1);
-      const merit = (weight - SHARED_NAME_DISCOUNT * sharedWeight) * brevity;
-      options.push({ routeIndex, name, merit });
+      const nameLengthFactor = Math.min(MAX_FULL_WEIGHT_NAME_LENGTH / name.length, 1);
+      const score = (weight - SHARED_NAME_DISCOUNT * sharedWeight) * nameLengthFactor;
+      options.push({ routeIndex, name, score });
     });
   });
 
   const names = candidates.map(() => null);
-  for (const { routeIndex, name } of options.sort((a, b) => b.merit - a.merit)) {
+  for (const { routeIndex, name } of options.sort((a, b) => b.score - a.score)) {
     if (!names.includes(name)) names[routeIndex] ??= name;
   }
   return names;

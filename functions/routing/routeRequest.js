@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createRangeSchema, latSchema, lonSchema, parseRequest } from '../validation.js';
 
 /** 5 km/h and 9 km/h. */
-export const SECONDS_PER_KM = { walk: 720, jog: 400 };
+const SECONDS_PER_KM = { walk: 720, jog: 400 };
 
 const MIN_TARGET_M = 500;
 const MAX_TARGET_M = 30_000;

@@ -12,7 +12,7 @@ function mergeEqualRuns(runs) {
   return mergedRuns;
 }
 
-const isWorthListing = ({ name, wayType, lengthM }) =>
+const shouldListRun = ({ name, wayType, lengthM }) =>
   wayType === 'steps' || lengthM >= (name ? MIN_NAMED_RUN_LENGTH_M : MIN_UNNAMED_RUN_LENGTH_M);
 
 /**
@@ -35,7 +35,7 @@ export function listStreets(graph, spans) {
   // Where the next listed run starts, while the short runs before it have no run to join.
   let pendingPointIndex = 0;
   runs.forEach((run, index) => {
-    if (!isWorthListing(run)) return;
+    if (!shouldListRun(run)) return;
     listedRuns.push({ ...run, pointIndex: pendingPointIndex ?? run.pointIndex });
     pendingPointIndex = run.wayType === 'steps' ? runs[index + 1]?.pointIndex : undefined;
   });

@@ -20,26 +20,40 @@ function sliceLine(line, startM, lengthM) {
     .map((point) => point.map(roundDegrees));
 }
 
-function getArcParts(graph, path) {
-  const parts = [];
-  path.arcs.forEach((arc, arcIndex) => {
-    const lengthM = getTrimmedLength(graph, path, arcIndex);
-    const line = graph.getArcLine(arc);
-    if (lengthM === graph.getArcLength(arc)) {
-      parts.push({ arc, lengthM, line });
-    } else if (lengthM >= MIN_TRIMMED_LENGTH_M) {
-      const startM = arcIndex === 0 ? path.startTrimM : 0;
-      parts.push({ arc, lengthM, line: sliceLine(line, startM, lengthM) });
-    }
-  });
-  return parts;
+function appendPoint(polyline, lonLat) {
+  const point = [lonLat[1], lonLat[0]];
+  const previous = polyline.at(-1);
+  if (point[0] !== previous?.[0] || point[1] !== previous?.[1]) polyline.push(point);
 }
 
-const reversePart = ({ arc, lengthM, line }) => ({
-  arc: reverseArc(arc),
-  lengthM,
-  line: line.toReversed(),
-});
+function tracePath(graph, path) {
+  const polyline = [];
+  const spans = [];
+  path.arcs.forEach((arc, arcIndex) => {
+    const lengthM = getTrimmedLength(graph, path, arcIndex);
+    let line = graph.getArcLine(arc);
+    if (lengthM !== graph.getArcLength(arc)) {
+      if (lengthM < MIN_TRIMMED_LENGTH_M) return;
+      line = sliceLine(line, arcIndex === 0 ? path.startTrimM : 0, lengthM);
+    }
+    if (polyline.length === 0) appendPoint(polyline, line[0]);
+    spans.push({ arc, lengthM, pointIndex: polyline.length - 1 });
+    for (let i = 1; i < line.length; i++) appendPoint(polyline, line[i]);
+  });
+  return { polyline, spans };
+}
+
+function appendReturn({ polyline, spans }) {
+  const turnIndex = polyline.length - 1;
+  const returnSpans = spans.map(({ arc, lengthM }, index) => {
+    const endIndex = spans[index + 1]?.pointIndex ?? turnIndex;
+    return { arc: reverseArc(arc), lengthM, pointIndex: 2 * turnIndex - endIndex };
+  });
+  return {
+    polyline: polyline.concat(polyline.slice(0, turnIndex).reverse()),
+    spans: spans.concat(returnSpans.reverse()),
+  };
+}
 
 /**
  * Returns a candidate's whole geometry as `[lat, lon]` pairs, and its spans.
@@ -47,19 +61,8 @@ const reversePart = ({ arc, lengthM, line }) => ({
  * @returns {{ polyline: number[][], spans: Span[] }}
  */
 export function traceRoute(graph, { path, routeType }) {
-  const parts = getArcParts(graph, path);
-  if (routeType === 'outAndBack') parts.push(...parts.map(reversePart).reverse());
-
-  const polyline = [parts[0].line[0].toReversed()];
-  const spans = parts.map(({ arc, lengthM, line }) => {
-    const pointIndex = polyline.length - 1;
-    for (let i = 1; i < line.length; i++) {
-      const point = [line[i][1], line[i][0]];
-      const previous = polyline[polyline.length - 1];
-      if (point[0] !== previous[0] || point[1] !== previous[1]) polyline.push(point);
-    }
-    return { arc, lengthM, pointIndex };
-  });
+  const { polyline, spans } = tracePath(graph, path);
+  if (routeType === 'outAndBack') return appendReturn({ polyline, spans });
   // The two ends are interpolated separately, so rounding can leave them a microdegree apart.
   if (routeType === 'loop') polyline[polyline.length - 1] = [...polyline[0]];
   return { polyline, spans };

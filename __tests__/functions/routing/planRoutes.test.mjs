@@ -39,6 +39,39 @@ test('a ring more than 5 % off the target gives out-and-backs instead', async ()
   assert.deepEqual(summarizeRoutes(routes), ['outAndBack 1500', 'outAndBack 1500']);
 });
 
+//  0,150 --- 150,150
+//    |          |         The block is 600 m around.
+//   0,0 ----- 150,0 ----- 1000,0
+for (const [targetDistanceM, expectedRoute] of [
+  [524, 'outAndBack 524'],
+  [526, 'loop 600'],
+  [674, 'loop 600'],
+  [676, 'outAndBack 676'],
+]) {
+  test(`a target of ${targetDistanceM} m beside a 600 m block gives ${expectedRoute}`, async () => {
+    const street = createStreet('150,0 150,150 0,150 0,0 150,0 1000,0');
+    assert.equal(
+      summarizeRoutes(await findRoutes([street], { targetDistanceM }))[0],
+      expectedRoute,
+    );
+  });
+}
+
+// Two squares in a park meet at 1000,1000. The plain ring to the south-west is as long as both.
+test('a plain ring ranks before a greener figure of eight', async () => {
+  const elements = [
+    createStreet('0,0 1000,0 1000,1000 1000,2000 2000,2000 2000,1000 1000,1000 0,1000 0,0'),
+    createWay('0,0 2000,0 2000,2000 0,2000 0,0', { leisure: 'park' }),
+    createStreet('0,0 -2000,0 -2000,-2000 0,-2000 0,0', 'Ring Road'),
+  ];
+  const routes = await findRoutes(elements, { targetDistanceM: 8000 });
+  const loops = routes.filter(({ routeType }) => routeType === 'loop');
+  assert.deepEqual(
+    loops.map(({ name }) => name),
+    ['Ring Road', null],
+  );
+});
+
 test('an out-and-back turns around mid-edge at half the target', async () => {
   const [route] = await findRoutes([createStreet('0,0 200,0 400,0 2000,0')], {
     targetDistanceM: 620,
