@@ -44,6 +44,9 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/__tests__/**/*.test.js']),
-    createProject('android', ['<rootDir>/__tests__/{services,entryPoints}/**/*.test.js']),
+    createProject('android', [
+      '<rootDir>/__tests__/{services,entryPoints}/**/*.test.js',
+      '<rootDir>/__tests__/**/*.android.test.js',
+    ]),
   ],
 };

@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
-import { createPosition } from '../support/builders';
+import { createPosition, MORNING_WINDOW } from '../support/builders';
 import { advanceTime, createLocalTime } from '../support/fakeClock';
 import { launchApp, quitApp, renderApp } from '../support/renderApp';
-import { getAqiCleanerAtNine, MORNING_WINDOW } from '../support/screenScenario';
+import { getAqiCleanerAtNine } from '../support/screenScenario';
 import {
   getAlert,
   getButton,

@@ -4,7 +4,7 @@ const THIRTY_DAYS_MS = 30 * 24 * 3_600_000;
 
 let notifications;
 
-const scheduleAfter = (delayMs) =>
+const scheduleReminderAfter = (delayMs) =>
   notifications.scheduleReminder({
     fireAtMs: Date.now() + delayMs,
     scheduledRouteId: 'scheduled-1',
@@ -19,7 +19,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test.each([60_000, THIRTY_DAYS_MS])('a reminder fires after exactly %i ms', async (delayMs) => {
-  await scheduleAfter(delayMs);
+  await scheduleReminderAfter(delayMs);
 
   jest.advanceTimersByTime(delayMs - 1);
   expect(notifications.getFiredReminders()).toHaveLength(0);
@@ -28,7 +28,7 @@ test.each([60_000, THIRTY_DAYS_MS])('a reminder fires after exactly %i ms', asyn
 });
 
 test('a cancelled reminder never fires', async () => {
-  await notifications.cancelReminder(await scheduleAfter(60_000));
+  await notifications.cancelReminder(await scheduleReminderAfter(60_000));
 
   jest.runAllTimers();
 
@@ -37,7 +37,7 @@ test('a cancelled reminder never fires', async () => {
 
 test('a tap with no subscriber reaches only the first later subscriber', async () => {
   const listener = jest.fn();
-  const reminderId = await scheduleAfter(60_000);
+  const reminderId = await scheduleReminderAfter(60_000);
   jest.runAllTimers();
 
   notifications.tapReminder(reminderId);

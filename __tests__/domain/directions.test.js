@@ -113,11 +113,16 @@ describe('the link of any route', () => {
     });
   });
 
-  test('has at most 8 waypoints and under 2,048 characters', () => {
+  test('has at most 8 waypoints', () => {
     assertProperty(routeArbitrary, (route) => {
-      const { url, waypoints = '' } = parseLink(route, 'android');
+      const { waypoints = '' } = parseLink(route, 'android');
       expect(waypoints.split('|').length).toBeLessThanOrEqual(8);
-      expect(url.length).toBeLessThan(2048);
+    });
+  });
+
+  test('has under 2,048 characters', () => {
+    assertProperty(routeArbitrary, (route) => {
+      expect(parseLink(route, 'android').url.length).toBeLessThan(2048);
     });
   });
 });

@@ -34,7 +34,7 @@ export function createOccurrence(start, end) {
 
 /**
  * Creates a spatially uniform grid. The keys of `aqiByTime` are arguments of `parseLocalTime` that
- * fall on whole UTC hours, so the calling test file needs timeZoneEnvironment.js.
+ * fall on whole UTC hours.
  */
 export function createHourlyAqiGrid({ nowMs, aqiByTime = {}, defaultAqi = 70 }) {
   const aqiByTimeMs = new Map(

@@ -9,7 +9,7 @@ const getTimeFit = (route) => route.scoreTerms.timeFit;
 /** Maps each reason, trait and badge code to whether its claim holds for `route`. */
 function evaluateClaims({ route, otherRoutes, targetDistanceM }, values = {}) {
   const { rank, aqiDifference, distanceM, durationS } = values;
-  const cited = otherRoutes.find((other) => other.rank === rank) ?? route;
+  const referenceRoute = otherRoutes.find((other) => other.rank === rank) ?? route;
   const getDeviationM = (other) => Math.abs(other.distanceM - targetDistanceM);
   const aqiLeads = otherRoutes.map((other) => getAqiLead(route, other));
   const hasTopScore = otherRoutes.every((other) => route.rankScore > other.rankScore - 1e-9);
@@ -23,20 +23,20 @@ function evaluateClaims({ route, otherRoutes, targetDistanceM }, values = {}) {
     lessGreen: hasTopScore && route.greenShare < otherRoutes[0]?.greenShare,
     notGreen: hasTopScore && route.greenShare === 0,
     cleanest: minAqiLead >= 3 && (aqiDifference ?? minAqiLead) === minAqiLead,
-    lowerAqi: aqiDifference >= 3 && getAqiLead(route, cited) === aqiDifference,
-    higherAqi: aqiDifference >= 3 && getAqiLead(cited, route) === aqiDifference,
+    lowerAqi: aqiDifference >= 3 && getAqiLead(route, referenceRoute) === aqiDifference,
+    higherAqi: aqiDifference >= 3 && getAqiLead(referenceRoute, route) === aqiDifference,
     similarAqi: aqiLeads.every((lead) => Math.abs(lead) < 3),
-    similarAqiTo: cited !== route && Math.abs(getAqiLead(route, cited)) < 3,
+    similarAqiTo: referenceRoute !== route && Math.abs(getAqiLead(route, referenceRoute)) < 3,
     noEstimate: route.estAqi === null,
-    otherHasNoEstimate: route.estAqi !== null && cited.estAqi === null,
+    otherHasNoEstimate: route.estAqi !== null && referenceRoute.estAqi === null,
     bestTimeFit: otherRoutes.every((other) => getTimeFit(route) >= getTimeFit(other)),
-    betterTimeFit: getTimeFit(route) > getTimeFit(cited),
+    betterTimeFit: getTimeFit(route) > getTimeFit(referenceRoute),
     outsideWindow:
       durationS > 0 && Math.abs(route.durationS * (1 - getTimeFit(route)) - durationS) < 1,
     closestToTarget: isClosest,
-    closerToTarget: getDeviationM(route) < getDeviationM(cited),
+    closerToTarget: getDeviationM(route) < getDeviationM(referenceRoute),
     shortest: isShortest,
-    shorter: route.distanceM < cited.distanceM,
+    shorter: route.distanceM < referenceRoute.distanceM,
     detour: distanceM > 0 && route.distanceM === targetDistanceM + distanceM,
     overTarget: distanceM > 0 && route.distanceM === targetDistanceM + distanceM,
     underTarget: distanceM > 0 && route.distanceM === targetDistanceM - distanceM,
@@ -96,8 +96,8 @@ describe('the text of a reason', () => {
 
   test('differs from that of the neighbouring cards', () => {
     assertForEachCard(({ route, otherRoutes }) => {
-      const neighbours = otherRoutes.filter(({ rank }) => Math.abs(rank - route.rank) === 1);
-      expect(neighbours.map(getText)).not.toContain(getText(route));
+      const adjacentRoutes = otherRoutes.filter(({ rank }) => Math.abs(rank - route.rank) === 1);
+      expect(adjacentRoutes.map(getText)).not.toContain(getText(route));
     });
   });
 

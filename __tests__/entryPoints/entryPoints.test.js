@@ -2,7 +2,7 @@ import { renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as TaskManager from 'expo-task-manager';
 
-import './mockAndroidPickerModules';
+import '../support/mockAndroidPickerModules';
 import '../support/failOnDiagnostics';
 import { flushUpdates } from '../support/fakeClock';
 

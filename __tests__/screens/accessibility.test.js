@@ -1,12 +1,8 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
+import { MORNING_WINDOW } from '../support/builders';
 import { launchApp, renderApp } from '../support/renderApp';
-import {
-  BUCEO,
-  createScenario,
-  getAqiCleanerAtNine,
-  MORNING_WINDOW,
-} from '../support/screenScenario';
+import { BUCEO, createScenario, getAqiCleanerAtNine } from '../support/screenScenario';
 import {
   enterSearchText,
   openRoute,

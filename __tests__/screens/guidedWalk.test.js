@@ -40,7 +40,7 @@ test('shows the next turn, the distance and the time on the phone and on the wat
   });
 });
 
-test('the recap keeps the AQI of the start after the air has changed, and says what it is not', async () => {
+test('the recap keeps the AQI of the start after the air has changed', async () => {
   await renderPlusApp({ getAqi: ({ hour }) => (hour === 6 ? 38 : 90) });
   await startGuidedWalk('Park loop');
   await suspendApp(70 * MINUTE_MS);
@@ -49,6 +49,14 @@ test('the recap keeps the AQI of the start after the air has changed, and says w
 
   expect(screen.getByLabelText(/Estimated AQI 38, Good$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Time, 1:10:00')).toBeOnTheScreen();
+});
+
+test('the recap says that its AQI is not personal exposure', async () => {
+  await renderPlusApp();
+  await startGuidedWalk('Park loop');
+
+  await pressButton('End walk');
+
   expect(screen.getByText(/isn’t a measure of your personal exposure/)).toBeOnTheScreen();
 });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { MORNING_WINDOW } from '../support/builders';
 import { advanceTime, createLocalTime } from '../support/fakeClock';
 import { renderApp, suspendApp } from '../support/renderApp';
-import { createScenario, getAqiCleanerAtNine, MORNING_WINDOW } from '../support/screenScenario';
+import { createScenario, getAqiCleanerAtNine } from '../support/screenScenario';
 import {
   getAlert,
   getButton,
@@ -115,9 +116,13 @@ describe('outcomes', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 
-  test('states the renewal terms and links to the terms of use', async () => {
+  test('states the renewal terms', async () => {
     await openPaywall();
     expect(screen.getByText(/^Renews automatically.*Cancel in your store/)).toBeOnTheScreen();
+  });
+
+  test('links to the terms of use', async () => {
+    await openPaywall();
 
     await pressButton('Terms of use');
 
@@ -129,7 +134,7 @@ describe('resuming the action after a purchase', () => {
   const renderMorningPlan = () =>
     renderApp({ outdoorWindow: MORNING_WINDOW, getAqi: getAqiCleanerAtNine });
 
-  async function purchaseThrough(actionLabel, headline) {
+  async function purchasePlusFromAction(actionLabel, headline) {
     await pressButton(actionLabel);
     expect(getHeading(headline)).toBeOnTheScreen();
     await purchasePlus();
@@ -138,7 +143,7 @@ describe('resuming the action after a purchase', () => {
   test('the locked route becomes a fourth card', async () => {
     await renderMorningPlan();
 
-    await purchaseThrough('One more route to compare', 'Compare a fourth route');
+    await purchasePlusFromAction('One more route to compare', 'Compare a fourth route');
 
     expect(listRouteCards()).toHaveLength(4);
   });
@@ -146,7 +151,10 @@ describe('resuming the action after a purchase', () => {
   test('the locked cleaner-later hour is selected', async () => {
     await renderMorningPlan();
 
-    await purchaseThrough(/^The cleanest hour/, 'Find the cleanest hour of the next two days');
+    await purchasePlusFromAction(
+      /^The cleanest hour/,
+      'Find the cleanest hour of the next two days',
+    );
 
     expect(screen.getByText('Leaving at 09:00 · Route 1')).toBeOnTheScreen();
   });
@@ -159,7 +167,7 @@ describe('resuming the action after a purchase', () => {
     await renderMorningPlan();
     await openRoute('Park loop');
 
-    await purchaseThrough(actionLabel, headline);
+    await purchasePlusFromAction(actionLabel, headline);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -177,7 +185,7 @@ describe('resuming the action after a purchase', () => {
   test('a desktop can start planning', async () => {
     await renderApp({ deviceType: 'desktop', place: null });
 
-    await purchaseThrough('Start planning', 'Plan routes on your desktop');
+    await purchasePlusFromAction('Start planning', 'Plan routes on your desktop');
 
     expect(getButton('Choose a start')).toBeOnTheScreen();
   });

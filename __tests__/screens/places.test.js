@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { SECOND_MS } from '../../constants/time';
+import { createStarts } from '../support/builders';
 import { advanceTime } from '../support/fakeClock';
 import { renderApp } from '../support/renderApp';
-import { BUCEO, createPlaces, POCITOS } from '../support/screenScenario';
+import { BUCEO, POCITOS } from '../support/screenScenario';
 import {
   enterSearchText,
   enterText,
@@ -149,7 +150,7 @@ describe('saved places', () => {
   });
 
   test('an eleventh active place gets an explanation that sells nothing', async () => {
-    await openPlaces(createPlaces(10));
+    await openPlaces(createStarts(10));
 
     await pressButton('Add a place');
     await pickSearchResult('Buceo');

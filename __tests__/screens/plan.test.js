@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import maxBy from 'lodash/maxBy';
 import { Dimensions } from 'react-native';
 
-import { createPosition } from '../support/builders';
+import { createPosition, MORNING_WINDOW } from '../support/builders';
 import { createLocalTime } from '../support/fakeClock';
 import { renderApp } from '../support/renderApp';
-import { MORNING_WINDOW, POCITOS } from '../support/screenScenario';
+import { POCITOS } from '../support/screenScenario';
 import {
   getAlert,
   getButton,

@@ -31,7 +31,7 @@ test('the header repeats the card for the hour chosen on Plan', async () => {
   expect(getHeading('Why it ranks #2')).toBeOnTheScreen();
 });
 
-test('varied air colours the polyline by band and names the highest and lowest stretches', async () => {
+test('varied AQI colours the polyline by band', async () => {
   await openParkLoop({ getAqi: ({ northM }) => (northM > 400 ? 80 : 30) });
 
   const [, ...bandLines] = screen.getAllByTestId('Polyline');
@@ -40,6 +40,11 @@ test('varied air colours the polyline by band and names the highest and lowest s
     '#F7CE3E',
     '#52D078',
   ]);
+});
+
+test('varied AQI names the highest and the lowest segment range', async () => {
+  await openParkLoop({ getAqi: ({ northM }) => (northM > 400 ? 80 : 30) });
+
   expect(screen.getByText('0.4–1.8 km, along Second Street, AQI 80')).toBeOnTheScreen();
   expect(screen.getByText('0.0–0.4 km, along First Street, AQI 30')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: /from 30 to 80$/ })).toBeOnTheScreen();

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { MORNING_WINDOW } from '../support/builders';
 import { advanceTime, createLocalTime } from '../support/fakeClock';
 import { launchApp, quitApp, renderApp, suspendApp } from '../support/renderApp';
-import { createScenario, getAqiCleanerAtNine, MORNING_WINDOW } from '../support/screenScenario';
+import { createScenario, getAqiCleanerAtNine } from '../support/screenScenario';
 import {
   getAlert,
   getButton,

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { MORNING_WINDOW } from '../support/builders';
 import { createLocalTime } from '../support/fakeClock';
 import { renderApp, suspendApp } from '../support/renderApp';
-import { createScenario, MORNING_WINDOW, POCITOS } from '../support/screenScenario';
+import { createScenario, POCITOS } from '../support/screenScenario';
 import {
   getAlert,
   getButton,

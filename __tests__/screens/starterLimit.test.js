@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../constants/time';
-import { createPosition } from '../support/builders';
+import { createPosition, createStarts } from '../support/builders';
 import { renderApp, suspendApp } from '../support/renderApp';
-import { BUCEO, createPlaces, POCITOS } from '../support/screenScenario';
+import { BUCEO, POCITOS } from '../support/screenScenario';
 import {
   dropPin,
   getButton,
@@ -144,7 +144,7 @@ describe('after a lapse', () => {
   });
 
   test('a renewal that restores 10 active places explains why an eleventh is refused', async () => {
-    await renderLapsedApp(createPlaces(10));
+    await renderLapsedApp(createStarts(10));
     await searchForBuceo();
 
     await purchasePlus();

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../constants/time';
+import { MORNING_WINDOW } from '../support/builders';
 import { advanceTime, createLocalTime } from '../support/fakeClock';
 import { quitApp, renderApp } from '../support/renderApp';
-import {
-  BUCEO,
-  createScenario,
-  getAqiCleanerAtNine,
-  MORNING_WINDOW,
-  POCITOS,
-} from '../support/screenScenario';
+import { BUCEO, createScenario, getAqiCleanerAtNine, POCITOS } from '../support/screenScenario';
 import {
   getButton,
   getHeading,

@@ -8,6 +8,7 @@ import { placeRenamed } from '../../store/places/slice';
 import { selectUnits, selectWindows } from '../../store/settings/selectors';
 import { settingsChanged } from '../../store/settings/slice';
 import { saveWindow } from '../../store/settings/thunks';
+import { MORNING_WINDOW } from '../support/builders';
 
 const USER_DATA = { placeNames: ['Home'], windowStarts: ['07:00'], units: 'imperial' };
 const USER_DATA_KEYS = ['persist:root', 'persist:summaries', 'persist:scheduledRoutes'];
@@ -15,7 +16,7 @@ const USER_DATA_KEYS = ['persist:root', 'persist:summaries', 'persist:scheduledR
 let app;
 beforeEach(async () => {
   app = await launchAppAtHome();
-  app.dispatch(saveWindow({ weekday: null, start: '07:00', end: '08:00' }));
+  app.dispatch(saveWindow(MORNING_WINDOW));
   app.dispatch(settingsChanged({ units: 'imperial' }));
 });
 

@@ -1,10 +1,9 @@
 import { getLocalTimeMs, HOME, launchApp, launchAppAtHome } from './storeHarness';
 import { HOUR_MS } from '../../constants/time';
-import { locateUser } from '../../store/device/thunks';
 import { shareGpx } from '../../store/plan/exportThunks';
 import { changeStartTime } from '../../store/plan/thunks';
 import { saveWindow } from '../../store/settings/thunks';
-import { createRoute } from '../support/builders';
+import { createRoute, MORNING_WINDOW } from '../support/builders';
 
 describe('choosing an hour', () => {
   let app;
@@ -48,24 +47,8 @@ test.each([
   ['19:00', getLocalTimeMs('07:00', 1)],
 ])('at %s Plan opens on a 07:00 window only if it starts within 12 h', async (time, expectedMs) => {
   const app = await launchAppAtHome({ nowMs: getLocalTimeMs(time) });
-  app.dispatch(saveWindow({ weekday: null, start: '07:00', end: '08:00' }));
+  app.dispatch(saveWindow(MORNING_WINDOW));
   expect(app.getPlanView().startMs).toBe(expectedMs);
-});
-
-describe('locateUser', () => {
-  test('fails when the permission is denied', async () => {
-    const app = await launchApp();
-    expect(await app.dispatch(locateUser())).toMatchObject({ error: 'locationDenied' });
-  });
-
-  test('fails when no position arrives in 10 s', async () => {
-    const app = await launchApp();
-    app.location.setPermission('granted');
-    app.location.setPosition(null);
-    const result = app.dispatch(locateUser());
-    await jest.advanceTimersByTimeAsync(10_000);
-    expect(await result).toMatchObject({ error: 'locationUnavailable' });
-  });
 });
 
 test('shareGpx shares a file named after the route', async () => {

@@ -2,7 +2,6 @@ import {
   AT_LIMIT,
   BEACH,
   createRequest,
-  createStarts,
   flushPromises,
   getLocalTimeMs,
   HOME,
@@ -15,7 +14,7 @@ import { selectPlanPlace } from '../../store/plan/selectors';
 import { selectTargetAqi, selectWindows } from '../../store/settings/selectors';
 import { settingsChanged } from '../../store/settings/slice';
 import { saveWindow } from '../../store/settings/thunks';
-import { createPosition } from '../support/builders';
+import { createPosition, createStarts, MORNING_WINDOW } from '../support/builders';
 
 let app;
 beforeEach(async () => {
@@ -152,16 +151,19 @@ describe('after a lapse', () => {
   beforeEach(async () => {
     await app.savePlaces([HOME, WORK]);
     await app.choosePlace(BEACH);
-    app.dispatch(saveWindow({ weekday: null, start: '07:00', end: '08:00' }));
+    app.dispatch(saveWindow(MORNING_WINDOW));
     app.dispatch(saveWindow({ weekday: 6, start: '10:00', end: '12:00' }));
     app.dispatch(settingsChanged({ targetAqi: 35 }));
     placesBeforeLapse = app.select(selectPlaces);
     await app.setTier('starter');
   });
 
-  test('the Starter limits apply, with the earliest-created place', () => {
+  test('only the earliest-created place is active', () => {
     expect(app.getActiveNames()).toEqual(['Home']);
     expect(app.getPlanView().place.name).toBe('Home');
+  });
+
+  test('Starter’s route, window and target limits apply', () => {
     expect(app.getPlanView().routes).toHaveLength(3);
     expect(app.select(selectWindows)).toMatchObject([{ weekday: null }]);
     expect(app.select(selectTargetAqi)).toBe(50);

@@ -28,7 +28,7 @@ beforeEach(async () => {
   ({ place, selectedRoute: route } = app.getPlanView());
 });
 
-function scheduleAt(startMs, options) {
+function scheduleRouteAt(startMs, options) {
   return app.dispatch(
     scheduleRoute({ place, route, startMs, hasReminder: true, hasCalendarEvent: true, ...options }),
   );
@@ -53,7 +53,7 @@ function openDirectionsAt(clockTime) {
 
 describe('scheduling', () => {
   test('creates a reminder at the start and an event for the route’s duration', async () => {
-    expect(await scheduleAt(START_MS)).toEqual({ status: 'success' });
+    expect(await scheduleRouteAt(START_MS)).toEqual({ status: 'success' });
     expect(getFirstItem()).toMatchObject({ status: 'scheduled', routeId: route.id });
     expect(app.notifications.getPendingReminders()).toMatchObject([{ fireAtMs: START_MS }]);
     expect(app.calendar.getEvents()).toMatchObject([
@@ -62,17 +62,17 @@ describe('scheduling', () => {
   });
 
   test('creates neither when neither is asked for', async () => {
-    await scheduleAt(START_MS, { hasReminder: false, hasCalendarEvent: false });
+    await scheduleRouteAt(START_MS, { hasReminder: false, hasCalendarEvent: false });
     expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 0, eventCount: 0 });
   });
 
   test('refuses a past time before it asks for a permission', async () => {
-    expect(await scheduleAt(getLocalTimeMs('05:59'))).toMatchObject({ error: 'pastTime' });
+    expect(await scheduleRouteAt(getLocalTimeMs('05:59'))).toMatchObject({ error: 'pastTime' });
     expect(await app.notifications.getPermission()).toBe('undetermined');
   });
 
   test('refuses a time that passes during the permission prompt', async () => {
-    const result = scheduleAt(getLocalTimeMs('06:01'));
+    const result = scheduleRouteAt(getLocalTimeMs('06:01'));
     jest.setSystemTime(getLocalTimeMs('06:02'));
     expect(await result).toMatchObject({ error: 'pastTime' });
     expect(getCounts()).toEqual(NOTHING_SCHEDULED);
@@ -80,7 +80,7 @@ describe('scheduling', () => {
 
   test.each(['notifications', 'calendar'])('creates nothing if %s is denied', async (name) => {
     app[name].setPermission('denied');
-    expect(await scheduleAt(START_MS)).toEqual({ status: 'failure', error: `${name}Denied` });
+    expect(await scheduleRouteAt(START_MS)).toEqual({ status: 'failure', error: `${name}Denied` });
     expect(getCounts()).toEqual(NOTHING_SCHEDULED);
   });
 
@@ -89,33 +89,38 @@ describe('scheduling', () => {
     ['calendar', 'createEvent'],
   ])('leaves no orphan when %s.%s fails', async (serviceName, methodName) => {
     jest.spyOn(app[serviceName], methodName).mockRejectedValue(new Error('Native failure.'));
-    expect(await scheduleAt(START_MS)).toMatchObject({ error: 'scheduleFailed' });
+    expect(await scheduleRouteAt(START_MS)).toMatchObject({ error: 'scheduleFailed' });
     expect(getCounts()).toEqual(NOTHING_SCHEDULED);
   });
 
-  test('schedules once on a double tap, and refuses a later duplicate', async () => {
-    await Promise.all([scheduleAt(START_MS), scheduleAt(START_MS)]);
-    expect(await scheduleAt(START_MS)).toMatchObject({ error: 'duplicate' });
+  test('schedules once on a double tap', async () => {
+    await Promise.all([scheduleRouteAt(START_MS), scheduleRouteAt(START_MS)]);
+    expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
+  });
+
+  test('refuses a duplicate', async () => {
+    await scheduleRouteAt(START_MS);
+    expect(await scheduleRouteAt(START_MS)).toMatchObject({ error: 'duplicate' });
     expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
   });
 
   test('keeps both of two concurrent requests for different times', async () => {
-    await Promise.all([scheduleAt(START_MS), scheduleAt(START_MS + HOUR_MS)]);
+    await Promise.all([scheduleRouteAt(START_MS), scheduleRouteAt(START_MS + HOUR_MS)]);
     expect(getCounts()).toEqual({ itemCount: 2, reminderCount: 2, eventCount: 2 });
   });
 
   test('allows 50 pending routes, also under concurrent requests', async () => {
     const results = await Promise.all(
-      range(51).map((index) => scheduleAt(START_MS + index * MINUTE_MS)),
+      range(51).map((index) => scheduleRouteAt(START_MS + index * MINUTE_MS)),
     );
     expect(results[50]).toMatchObject({ error: 'pendingLimit' });
     expect(getCounts()).toEqual({ itemCount: 50, reminderCount: 50, eventCount: 50 });
   });
 
   test('does not count a cancelled route towards the 50', async () => {
-    await Promise.all(range(50).map((index) => scheduleAt(START_MS + index * MINUTE_MS)));
+    await Promise.all(range(50).map((index) => scheduleRouteAt(START_MS + index * MINUTE_MS)));
     await app.dispatch(cancelScheduledRoute(getFirstItem().id));
-    expect(await scheduleAt(START_MS)).toEqual({ status: 'success' });
+    expect(await scheduleRouteAt(START_MS)).toEqual({ status: 'success' });
   });
 });
 
@@ -125,7 +130,7 @@ test('50 routes of 2,700 points fit in Android’s 2 MB value limit and reopen u
     (-156_150_001 - index * 83) / 1e6,
   ]);
   for (const index of range(50)) {
-    await scheduleAt(START_MS + index * MINUTE_MS, { route: { ...route, polyline } });
+    await scheduleRouteAt(START_MS + index * MINUTE_MS, { route: { ...route, polyline } });
   }
   app = await app.restart();
   expect(app.storage.getEntries()['persist:scheduledRoutes'].length).toBeLessThan(2_000_000);
@@ -135,7 +140,7 @@ test('50 routes of 2,700 points fit in Android’s 2 MB value limit and reopen u
 describe('a route scheduled for 09:00', () => {
   let id;
   beforeEach(async () => {
-    await scheduleAt(START_MS);
+    await scheduleRouteAt(START_MS);
     ({ id } = getFirstItem());
   });
 
@@ -228,7 +233,7 @@ describe('a route scheduled for 09:00', () => {
   test.each([
     ['cancelling', () => app.dispatch(cancelScheduledRoute(id))],
     ['deleting', () => app.dispatch(deleteScheduledRoute(id))],
-    ['scheduling another', () => scheduleAt(START_MS + HOUR_MS)],
+    ['scheduling another', () => scheduleRouteAt(START_MS + HOUR_MS)],
   ])('after a lapse stays as it is, and %s needs Plus', async (_, changeSchedule) => {
     await app.setTier('starter');
     expect(await changeSchedule()).toMatchObject({ status: 'plusRequired' });

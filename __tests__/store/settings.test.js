@@ -39,11 +39,19 @@ describe('saveWindow', () => {
   });
 });
 
-test('units default from the device, and the user’s choice survives a restart', async () => {
+function launchOnImperialDevice() {
   const services = setUpServices();
   services.device.setLocalePreferences({ units: 'imperial' });
-  const app = await launchApp(services);
+  return launchApp(services);
+}
+
+test('units default from the device', async () => {
+  const app = await launchOnImperialDevice();
   expect(app.select(selectUnits)).toBe('imperial');
+});
+
+test('the user’s units override the device’s after a restart', async () => {
+  const app = await launchOnImperialDevice();
   app.dispatch(settingsChanged({ units: 'metric' }));
   expect((await app.restart()).select(selectUnits)).toBe('metric');
 });

@@ -21,7 +21,7 @@ import {
 } from '../../store/plan/thunks';
 import { saveWindow } from '../../store/settings/thunks';
 import { refreshSummaries } from '../../store/summaries/thunks';
-import { createPosition } from '../support/builders';
+import { createPosition, MORNING_WINDOW } from '../support/builders';
 
 describe('the first choice of the day', () => {
   test('a search result becomes active with three routes', async () => {
@@ -231,7 +231,7 @@ describe('on desktop', () => {
 
   test('Starter sends no request for a launch, a choice or a refresh', async () => {
     const phoneApp = await launchAppAtHome();
-    phoneApp.dispatch(saveWindow({ weekday: null, start: '07:00', end: '08:00' }));
+    phoneApp.dispatch(saveWindow(MORNING_WINDOW));
     phoneApp.device.setDeviceType('desktop');
     const requestCount = phoneApp.api.getRequests().length;
     const app = await phoneApp.restart();

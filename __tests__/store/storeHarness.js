@@ -1,5 +1,4 @@
 import pickBy from 'lodash/pickBy';
-import range from 'lodash/range';
 
 import { initLocalization } from '../../locales/initLocalization';
 import { createStore } from '../../store/createStore';
@@ -12,7 +11,7 @@ import { savePlace } from '../../store/places/thunks';
 import { selectPlanQuery } from '../../store/plan/selectors';
 import { choosePlace } from '../../store/plan/thunks';
 import { selectPlanView } from '../../store/plan/viewSelectors';
-import { createPosition, START } from '../support/builders';
+import { START } from '../support/builders';
 import '../support/failOnDiagnostics';
 import { createTestServices } from '../support/testServices';
 
@@ -22,17 +21,9 @@ export const BEACH = { name: 'Beach', lat: -34.89, lon: -56.05 };
 
 export const AT_LIMIT = { status: 'plusRequired', feature: 'activePlaces' };
 
-/** Returns a `HH:MM` time in the machine's time zone, `dayOffset` days after Wednesday 10 June. */
+/** Returns a local `HH:MM` time, `dayOffset` days after Wednesday 10 June 2026. */
 export function getLocalTimeMs(clockTime, dayOffset = 0) {
   return new Date(2026, 5, 10 + dayOffset, ...clockTime.split(':').map(Number)).getTime();
-}
-
-/** Returns `count` starts, 1 km apart, named from "Place 1". */
-export function createStarts(count) {
-  return range(1, count + 1).map((number) => ({
-    name: `Place ${number}`,
-    ...createPosition({ northM: number * 1000 }),
-  }));
 }
 
 export function createRequest(targetDistanceM) {

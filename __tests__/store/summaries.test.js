@@ -1,6 +1,5 @@
 import {
   createRequest,
-  createStarts,
   flushPromises,
   getLocalTimeMs,
   HOME,
@@ -19,6 +18,7 @@ import { selectSummaryViews } from '../../store/summaries/selectors';
 import { selectLastRefreshedAt, selectSummaries } from '../../store/summaries/slice';
 import { prepareDueSummaries, refreshSummaries } from '../../store/summaries/thunks';
 import { getEpochHour } from '../../utils/time';
+import { createStarts } from '../support/builders';
 
 const EVENING_WINDOW = { weekday: null, start: '19:00', end: '22:00' };
 
@@ -37,7 +37,7 @@ function getFirstView() {
   return app.select(selectSummaryViews)[0];
 }
 
-async function prepareAt(clockTime, dayOffset) {
+async function prepareSummaryAt(clockTime, dayOffset) {
   app.setTime(getLocalTimeMs(clockTime, dayOffset));
   await app.dispatch(prepareDueSummaries());
   return getFirstView().summary;
@@ -62,8 +62,8 @@ describe('in the foreground', () => {
   });
 
   test('a summary is prepared from 12 h before the window, as not refreshed', async () => {
-    expect(await prepareAt('06:59')).toBeNull();
-    expect(await prepareAt('07:00')).toMatchObject({
+    expect(await prepareSummaryAt('06:59')).toBeNull();
+    expect(await prepareSummaryAt('07:00')).toMatchObject({
       date: '2026-06-10',
       dataState: 'forecast',
       preparedAt: getIsoTime('07:00'),
@@ -71,30 +71,34 @@ describe('in the foreground', () => {
     });
   });
 
-  test('it names the lowest-AQI start inside the window and copies the best route', async () => {
+  test('it names the lowest-AQI start inside the window', async () => {
     setHourlyAqi({ '18:00': 10, '20:00': 45, '22:00': 10 });
-    const summary = await prepareAt('12:00');
+    const summary = await prepareSummaryAt('12:00');
     expect(summary).toMatchObject({ bestWindowStart: getIsoTime('20:00'), estAqi: 45 });
+  });
+
+  test('it holds a copy of the best route', async () => {
+    const summary = await prepareSummaryAt('12:00');
     expect(summary.bestRoute).toMatchObject({ id: summary.bestRouteId, name: 'Harbour' });
   });
 
   test('once the best hour has passed, it names the best start that is left', async () => {
     setHourlyAqi({ '19:00': 30, '21:00': 50 });
-    await prepareAt('12:00');
-    expect(await prepareAt('20:05')).toMatchObject({ bestWindowStart: getIsoTime('21:00') });
+    await prepareSummaryAt('12:00');
+    expect(await prepareSummaryAt('20:05')).toMatchObject({ bestWindowStart: getIsoTime('21:00') });
   });
 
   test('it is refreshed from 30 min before the start', async () => {
-    await prepareAt('07:00');
-    expect((await prepareAt('18:29')).refreshedAt).toBeNull();
-    expect(await prepareAt('18:30')).toMatchObject({
+    await prepareSummaryAt('07:00');
+    expect((await prepareSummaryAt('18:29')).refreshedAt).toBeNull();
+    expect(await prepareSummaryAt('18:30')).toMatchObject({
       preparedAt: getIsoTime('07:00'),
       refreshedAt: getIsoTime('18:30'),
     });
   });
 
   test('Refresh fetches new data and records its time', async () => {
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     app.api.setAqi(60);
     jest.setSystemTime(getLocalTimeMs('09:00'));
     await app.dispatch(refreshSummaries());
@@ -103,7 +107,7 @@ describe('in the foreground', () => {
   });
 
   test('a failed Refresh keeps the summary, as cached and not refreshed', async () => {
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     app.api.failCalls('getAqiGrid');
     jest.setSystemTime(getLocalTimeMs('09:00'));
     await app.dispatch(refreshSummaries());
@@ -117,7 +121,7 @@ describe('in the foreground', () => {
   test('a failed Refresh does not replace the summary with an older stored grid', async () => {
     const olderEntries = app.getCacheEntries();
     app.api.setAqi(160);
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     app.storage.setEntries(olderEntries);
     app = await app.restartOffline();
     await app.dispatch(refreshSummaries());
@@ -125,9 +129,9 @@ describe('in the foreground', () => {
   });
 
   test('its data state becomes "limited" when its grid is over 24 h old', async () => {
-    await prepareAt('12:00');
+    await prepareSummaryAt('12:00');
     app.network.setIsConnected(false);
-    await prepareAt('12:00', 1);
+    await prepareSummaryAt('12:00', 1);
     expect(getFirstView().freshness.dataState).toBe('cached');
     app.advanceTime(1);
     expect(getFirstView().freshness.dataState).toBe('limited');
@@ -135,7 +139,7 @@ describe('in the foreground', () => {
 
   test('a summary prepared offline is updated on reconnect', async () => {
     app.network.setIsConnected(false);
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     app.api.setAqi(60);
     app.network.setIsConnected(true);
     await flushPromises();
@@ -144,26 +148,26 @@ describe('in the foreground', () => {
 
   test('preparing again while the routes load sends no further request', async () => {
     app.api.hangCalls('getRoutes');
-    prepareAt('07:00');
+    prepareSummaryAt('07:00');
     await flushPromises();
     const requestCount = app.api.getRequests().length;
-    prepareAt('07:00');
+    prepareSummaryAt('07:00');
     expect(app.api.getRequests()).toHaveLength(requestCount);
   });
 
   test('it follows the place’s last request', async () => {
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     await app.dispatch(changeRequest(createRequest(5000)));
-    expect((await prepareAt('07:01')).bestRoute.distanceM).toBe(5000);
+    expect((await prepareSummaryAt('07:01')).bestRoute.distanceM).toBe(5000);
   });
 
   test('outside route coverage it has an AQI and no route', async () => {
     app.api.setNotFound({ reason: 'no-coverage' });
-    expect(await prepareAt('07:00')).toMatchObject({ bestRouteId: null, estAqi: 40 });
+    expect(await prepareSummaryAt('07:00')).toMatchObject({ bestRouteId: null, estAqi: 40 });
   });
 
   test('a place that is deleted during a refresh leaves no summary', async () => {
-    await prepareAt('07:00');
+    await prepareSummaryAt('07:00');
     const refresh = app.dispatch(refreshSummaries());
     app.dispatch(placeDeleted({ placeId: app.findPlace('Home').id }));
     await refresh;
@@ -182,6 +186,11 @@ describe('in the background task', () => {
     app.network.setIsConnected(false);
     app = await launchApp({ ...app.services, storage });
   }
+
+  test('it is registered at launch', async () => {
+    app = await launchApp();
+    expect(app.backgroundTask.getIsRegistered()).toBe(true);
+  });
 
   test('it refreshes the carried-over place’s summary without activating the place', async () => {
     await launchWithWindow('starter');

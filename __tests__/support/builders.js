@@ -2,11 +2,13 @@ import CheapRuler from 'cheap-ruler';
 import range from 'lodash/range';
 
 import { HOUR_MS } from '../../constants/time';
+import { getTargetDurationS } from '../../domain/routeRequest';
 
 /** The default start of routes and centre of grids: Pocitos, Montevideo. */
 export const START = { lat: -34.91, lon: -56.15 };
 
-const SPEEDS_M_PER_S = { walk: 5000 / 3600, jog: 9000 / 3600 };
+export const MORNING_WINDOW = { weekday: null, start: '07:00', end: '08:00' };
+
 const PAST_HOUR_COUNT = 6;
 
 // Each leg has an equal share of the distance. `turnDeg` is relative to the first leg.
@@ -29,6 +31,14 @@ export function createPosition({ northM = 0, eastM = 0, origin = START } = {}) {
   const ruler = new CheapRuler(origin.lat, 'meters');
   const [lon, lat] = ruler.offset([origin.lon, origin.lat], eastM, northM);
   return { lat, lon };
+}
+
+/** Returns `count` starts, 1 km apart, named from "Place 1". */
+export function createStarts(count) {
+  return range(1, count + 1).map((number) => ({
+    name: `Place ${number}`,
+    ...createPosition({ northM: number * 1000 }),
+  }));
 }
 
 function createPolyline({ start, bearingDeg, routeType, distanceM }) {
@@ -60,7 +70,7 @@ export function createRoute({ start = START, bearingDeg = 0, ...overrides } = {}
     routeType,
     polyline: createPolyline({ start, bearingDeg, routeType, distanceM }),
     distanceM,
-    durationS: Math.round(distanceM / SPEEDS_M_PER_S[mode]),
+    durationS: Math.round(getTargetDurationS({ mode, targetDistanceM: distanceM })),
     greenShare: 0,
     majorRoadShare: 0,
     hasStairs: false,

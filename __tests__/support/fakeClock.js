@@ -1,8 +1,6 @@
 // Importing this module starts every test on fake timers, at 06:00 on Wednesday 13 January 2027.
 import { act } from '@testing-library/react-native';
 
-import { setTimeZoneBeforeEach } from './timeZone';
-
 /** Returns a local `HH:MM` time on the test's first day, or `dayOffset` days later. */
 export function createLocalTime(clockTime, { dayOffset = 0 } = {}) {
   return new Date(2027, 0, 13 + dayOffset, ...clockTime.split(':').map(Number));
@@ -18,8 +16,6 @@ export async function advanceTime(durationMs) {
 export async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
-
-setTimeZoneBeforeEach('America/Montevideo');
 
 beforeEach(() => {
   jest.useFakeTimers({

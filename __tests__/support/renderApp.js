@@ -29,13 +29,16 @@ initLocalization();
 // Recorded mock calls would keep every rendered tree in memory.
 afterEach(() => jest.clearAllMocks());
 
-async function mountApp({ store, persistor }, components) {
+async function mountApp({ store, persistor }, { components, renderSibling } = {}) {
   await renderAsync(
-    <App
-      store={store}
-      persistor={persistor}
-      components={{ ...fakeNativeComponents, ...components }}
-    />,
+    <>
+      <App
+        store={store}
+        persistor={persistor}
+        components={{ ...fakeNativeComponents, ...components }}
+      />
+      {renderSibling?.(store)}
+    </>,
   );
   await flushUpdates();
 }
@@ -51,12 +54,14 @@ export function launchApp(services) {
  * @param {object} options.services Defaults to `createScenario` of the remaining options.
  * @param {object | null} options.place The start that is active today.
  * @param {object[]} options.savedPlaces Places to save and activate first, which requires Plus.
+ * @param {Function} options.renderSibling Returns an element to mount beside the app, from the store.
  */
 export async function renderApp({
   place = POCITOS,
   savedPlaces = [],
   outdoorWindow,
   components,
+  renderSibling,
   ...options
 } = {}) {
   const services = options.services ?? createScenario(options);
@@ -67,7 +72,7 @@ export async function renderApp({
   if (outdoorWindow) store.dispatch(saveWindow(outdoorWindow));
   for (const savedPlace of savedPlaces) await store.dispatch(savePlace(savedPlace));
   if (place) await store.dispatch(choosePlace({ start: place }));
-  await mountApp({ store, persistor }, components);
+  await mountApp({ store, persistor }, { components, renderSibling });
   return services;
 }
 

@@ -66,17 +66,7 @@ export function createScenario({
   return services;
 }
 
-export const MORNING_WINDOW = { weekday: null, start: '07:00', end: '08:00' };
-
 /** A `getAqi` option: 55 at 09:00 and 70 at every other hour, on every route. */
 export function getAqiCleanerAtNine({ hour }) {
   return hour === 9 ? 55 : 70;
-}
-
-/** Returns starts named "Place 1" and upward, 1 km apart. */
-export function createPlaces(count) {
-  return Array.from({ length: count }, (_, index) => ({
-    name: `Place ${index + 1}`,
-    ...createPosition({ northM: (index + 1) * 1000 }),
-  }));
 }

@@ -1,18 +1,13 @@
-import { renderAsync, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { App } from '../../../App';
 import { SECOND_MS } from '../../../constants/time';
 import { DevMenu } from '../../../dev/menu/DevMenu';
 import { EdgeTab } from '../../../dev/menu/EdgeTab';
 import { createMenuServices } from '../../../dev/menu/menuServices';
-import { createStore } from '../../../store/createStore';
-import { choosePlace } from '../../../store/plan/thunks';
-import { onboardingCompleted } from '../../../store/settings/onboardingSlice';
-import { saveWindow } from '../../../store/settings/thunks';
-import { advanceTime, flushUpdates } from '../../support/fakeClock';
-import { fakeNativeComponents } from '../../support/fakeNativeComponents';
-import { launchApp, quitApp } from '../../support/renderApp';
-import { createScenario, MORNING_WINDOW, POCITOS } from '../../support/screenScenario';
+import { MORNING_WINDOW } from '../../support/builders';
+import { advanceTime } from '../../support/fakeClock';
+import { launchApp, quitApp, renderApp } from '../../support/renderApp';
+import { createScenario } from '../../support/screenScenario';
 import {
   getButton,
   getRouteCard,
@@ -24,21 +19,13 @@ import {
   startGuidedWalk,
 } from '../../support/userActions';
 
-async function renderAppWithMenu(scenarioOptions) {
+function renderAppWithMenu(scenarioOptions) {
   const services = createMenuServices(createScenario(scenarioOptions));
-  const { store, persistor, rehydration } = createStore(services);
-  await rehydration;
-  store.dispatch(onboardingCompleted());
-  store.dispatch(saveWindow(MORNING_WINDOW));
-  await store.dispatch(choosePlace({ start: POCITOS }));
-  await renderAsync(
-    <>
-      <App store={store} persistor={persistor} components={fakeNativeComponents} />
-      <DevMenu store={store} services={services} Launcher={EdgeTab} />
-    </>,
-  );
-  await flushUpdates();
-  return services;
+  return renderApp({
+    services,
+    outdoorWindow: MORNING_WINDOW,
+    renderSibling: (store) => <DevMenu store={store} services={services} Launcher={EdgeTab} />,
+  });
 }
 
 async function selectMenuOption(title, label) {

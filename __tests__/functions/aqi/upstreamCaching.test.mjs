@@ -10,7 +10,7 @@ import {
   startHarness,
 } from './aqiHarness.mjs';
 
-function sendOnce(context, harness, methodName, send) {
+function mockResponseOnce(context, harness, methodName, send) {
   context.mock.method(harness, methodName, send, { times: 1 });
 }
 
@@ -78,7 +78,9 @@ for (const [description, buildBody] of Object.entries({
 })) {
   test(`${description} forecast is not cached`, async (context) => {
     const harness = await startHarness(context);
-    sendOnce(context, harness, 'sendForecast', (url, response) => response.end(buildBody(url)));
+    mockResponseOnce(context, harness, 'sendForecast', (url, response) =>
+      response.end(buildBody(url)),
+    );
     assert.equal(getCenterAqi(await harness.getAqiGrid(), 48), null);
     assert.equal(getCenterAqi(await harness.getAqiGrid(), 48), 28);
   });
@@ -99,7 +101,7 @@ for (const [retryAfter, expectedDelayS] of [
 ]) {
   test(`Retry-After: ${retryAfter} stops fetches for every area for ${expectedDelayS} s`, async (context) => {
     const harness = await startHarness(context);
-    sendOnce(context, harness, 'sendForecast', (url, response) =>
+    mockResponseOnce(context, harness, 'sendForecast', (url, response) =>
       response.writeHead(429, { 'retry-after': retryAfter }).end(),
     );
     await assert.rejects(harness.getAqiGrid(), { code: 'unavailable' });

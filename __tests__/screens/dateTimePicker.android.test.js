@@ -1,4 +1,4 @@
-import './mockAndroidPickerModules';
+import '../support/mockAndroidPickerModules';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
