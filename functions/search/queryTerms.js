@@ -5,6 +5,8 @@ import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
 const MAX_TERM_COUNT = 16;
 /** "Walla Walla" and "New York, New York" need two; more only add work. */
 const MAX_REPEAT_COUNT = 2;
+/** As in "m l k way". Each one-letter prefix costs a scan of a large part of the index. */
+const MAX_INITIAL_COUNT = 3;
 const MIN_SELECTIVE_LENGTH = 3;
 const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
 const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
@@ -44,11 +46,14 @@ function parseQueryTerms(query) {
   const isSelective = tokens.some(
     (text) => text.length >= MIN_SELECTIVE_LENGTH && getTermKind(text) === 'word',
   );
-  const isPrefix = tokens.length === 1 || tokens.some((text) => text.length > 1);
+  const letterCount = tokens.filter((text) => text.length === 1).length;
+  const areLettersPrefixes =
+    letterCount === 1 || (letterCount <= MAX_INITIAL_COUNT && letterCount < tokens.length);
   const isNumeric = tokens.every((text) => getTermKind(text) === 'number');
   return tokens.map((text) => {
     const kind = getTermKind(text);
     const isRequired = isSelective ? kind === 'word' : kind !== 'number' || isNumeric;
+    const isPrefix = text.length > 1 || areLettersPrefixes;
     return { text, kind, isPrefix, isRequired, alternatives: listSynonyms(text) };
   });
 }

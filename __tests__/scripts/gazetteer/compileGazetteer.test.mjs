@@ -50,6 +50,7 @@ const STREET_SPELLINGS = [
   ["O'Farrell Street", 'o farrell'],
   ['Hauptstraße', 'haupt str.'],
   ['Bergheimer Straße', 'bergheimerstrasse'],
+  ['Martin Luther King Way', 'm l k way'],
   ['Biltstraat', 'bilt straat'],
   ['Avenida Paulista', 'rua paulista'],
   ['Königstuhlweg', 'koenigstuhlweg'],
