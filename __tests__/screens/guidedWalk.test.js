@@ -40,6 +40,20 @@ test('shows the next turn, the distance and the time on the phone and on the wat
   });
 });
 
+test.each([
+  [0, 1],
+  [500, 0],
+])('%i ms after End walk, %i guards cover the Done button', async (elapsedMs, expectedCount) => {
+  await renderPlusApp();
+  await startGuidedWalk('Park loop');
+  await advanceTime(MINUTE_MS);
+
+  await pressButton('End walk');
+  await advanceTime(elapsedMs);
+
+  expect(screen.queryAllByTestId('doubleTapGuard')).toHaveLength(expectedCount);
+});
+
 test('the recap keeps the AQI of the start after the air has changed', async () => {
   await renderPlusApp({ getAqi: ({ hour }) => (hour === 6 ? 38 : 90) });
   await startGuidedWalk('Park loop');

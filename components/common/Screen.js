@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Row } from './Stack';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
 import { usePendingAction } from '../../hooks/usePendingAction';
@@ -82,7 +83,16 @@ export function StackScreen({ title, isModal, canGoBack = true, footer, children
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame
+      footer={
+        footer && (
+          <>
+            {footer}
+            <DoubleTapGuard />
+          </>
+        )
+      }
+    >
       <Row style={styles.titleBar}>
         <View style={styles.titleBarSlot}>
           {canGoBack && (
