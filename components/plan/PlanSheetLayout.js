@@ -9,6 +9,7 @@ import { PlanMap } from './PlanMap';
 import { PlanResults } from './PlanResults';
 import { RequestChips } from './RequestChips';
 import { StartBar } from './StartBar';
+import { useSnapIndex } from './useSnapIndex';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { usePlanActions } from '../../hooks/usePlanActions';
@@ -57,7 +58,7 @@ export function PlanSheetLayout({ view }) {
   const scrollViewRef = useRef(null);
   const tableRef = useRef({ bottom: 0, shouldReveal: false });
   const [height, setHeight] = useState(CARDS_SNAP_HEIGHT + MIN_MAP_HEIGHT + insets.top);
-  const [snapIndex, setSnapIndex] = useState(SNAP_INDEX.cards);
+  const [snapIndex, animatedIndex] = useSnapIndex(SNAP_INDEX.cards);
   const snapPoints = useMemo(() => getSnapPoints(height - insets.top), [height, insets.top]);
   const isExpanded = snapIndex === SNAP_INDEX.table;
   const mapPadding = {
@@ -74,7 +75,6 @@ export function PlanSheetLayout({ view }) {
 
   // The sheet's content cannot scroll until the sheet is fully open.
   function handleSnap(index) {
-    setSnapIndex(index);
     if (tableRef.current.shouldReveal) {
       const viewportHeight = snapPoints[SNAP_INDEX.table] - SHEET_HEADER_HEIGHT - GUTTER;
       scrollViewRef.current.scrollTo({ y: Math.max(0, tableRef.current.bottom - viewportHeight) });
@@ -115,6 +115,7 @@ export function PlanSheetLayout({ view }) {
           <BottomSheet
             ref={sheetRef}
             index={SNAP_INDEX.cards}
+            animatedIndex={animatedIndex}
             snapPoints={snapPoints}
             enableDynamicSizing={false}
             animateOnMount={false}
