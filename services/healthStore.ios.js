@@ -9,8 +9,6 @@ import {
   WorkoutTypeIdentifier,
 } from '@kingstinct/react-native-healthkit';
 
-import { measurePolyline } from '../utils/polyline';
-
 // Core Location reads a negative accuracy, course or speed as unknown.
 const UNKNOWN_VALUE = -1;
 
@@ -25,11 +23,6 @@ function createRouteLocation(sample) {
     speed: sample.speedMps ?? UNKNOWN_VALUE,
     course: sample.courseDeg ?? UNKNOWN_VALUE,
   };
-}
-
-function measureDistanceM(route) {
-  if (route.length === 0) return 0;
-  return measurePolyline(route.map(({ lat, lon }) => [lat, lon])).lengthM;
 }
 
 export async function getPermission() {
@@ -47,9 +40,9 @@ export async function requestPermission() {
 }
 
 /** Writes the workout to HealthKit, with its route unless the user withheld that permission. */
-export async function writeWalk({ route, start, end }) {
+export async function writeWalk({ route, start, end, distanceM }) {
   const workout = await saveWorkoutSample(WorkoutActivityType.walking, [], start, end, {
-    distance: measureDistanceM(route),
+    distance: distanceM,
   });
   const canWriteRoute =
     authorizationStatusFor(WorkoutRouteTypeIdentifier) === AuthorizationStatus.sharingAuthorized;

@@ -49,15 +49,15 @@ test('requestPermission returns "denied" on a device without HealthKit', async (
   expect(HealthKit.requestAuthorization).not.toHaveBeenCalled();
 });
 
-test('saveWalk saves a walking workout (52) with the distance of the track', async () => {
-  await health.saveWalk(createWalk([createSample(), createSample({ offsetS: 80, lat: -34.911 })]));
+test('saveWalk saves a walking workout (52) with distanceM', async () => {
+  await health.saveWalk({ ...createWalk(), distanceM: 111 });
 
   expect(HealthKit.saveWorkoutSample).toHaveBeenCalledWith(
     52,
     [],
     new Date('2027-01-08T10:00:00Z'),
     new Date('2027-01-08T10:30:00Z'),
-    { distance: expect.closeTo(111, 0) },
+    { distance: 111 },
   );
 });
 

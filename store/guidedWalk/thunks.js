@@ -90,7 +90,7 @@ export function startGuidedWalk(route) {
   };
 }
 
-function saveWalk({ track, startedAt, endedAt }) {
+function saveWalk({ track, progress, startedAt, endedAt }) {
   return async (dispatch, getState, { health }) => {
     const setSaveStatus = (saveStatus) => dispatch(saveStatusChanged({ startedAt, saveStatus }));
     if (!selectSettings(getState()).healthEnabled) {
@@ -98,7 +98,12 @@ function saveWalk({ track, startedAt, endedAt }) {
       return;
     }
     try {
-      await health.saveWalk({ route: track, start: new Date(startedAt), end: new Date(endedAt) });
+      await health.saveWalk({
+        route: track,
+        start: new Date(startedAt),
+        end: new Date(endedAt),
+        distanceM: progress.walkedM,
+      });
       setSaveStatus('saved');
     } catch (error) {
       setSaveStatus(error.code === 'denied' ? 'denied' : 'failed');
