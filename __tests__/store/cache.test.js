@@ -8,7 +8,7 @@ function listCacheKeys(app, type = '') {
   return Object.keys(app.getCacheEntries()).filter((key) => key.includes(type));
 }
 
-/** Each whole number of kilometres has its own route set and its own grid. */
+/** Each whole number of kilometres has its own route set and grid. No smaller grid covers 25 km. */
 async function requestDistances(app, distancesKm) {
   for (const distanceKm of distancesKm) {
     await app.dispatch(changeRequest(createRequest(distanceKm * 1000)));
@@ -31,21 +31,32 @@ describe('limits', () => {
     [20, { routeStatus: 'failed', aqiStatus: 'failed' }],
   ])('after %i other requests, the first opens offline as %j', async (count, expected) => {
     const app = await launchAppAtHome();
-    await requestDistances(app, range(4, 4 + count));
-    expect(await requestDistances(await app.restartOffline(), [3])).toMatchObject(expected);
+    await requestDistances(app, [25, ...range(4, 4 + count)]);
+    expect(await requestDistances(await app.restartOffline(), [25])).toMatchObject(expected);
   });
 
   test('an entry that was used offline is evicted last, also across a restart', async () => {
     let app = await launchAppAtHome();
-    await requestDistances(app, range(4, 15));
+    await requestDistances(app, range(25, 13));
     app = await app.restartOffline();
-    await requestDistances(app, [3, 14]);
+    await requestDistances(app, [25, 14]);
     app.network.setIsConnected(true);
-    await requestDistances(app, [15]);
+    await requestDistances(app, [13]);
     app = await app.restartOffline();
-    expect((await requestDistances(app, [3])).aqiStatus).toBe('ready');
-    expect((await requestDistances(app, [4])).aqiStatus).toBe('failed');
+    expect((await requestDistances(app, [25])).aqiStatus).toBe('ready');
+    expect(listCacheKeys(app, '"radiusM":12500')).toEqual([]);
   });
+
+  test.each([
+    [2, 'ready'],
+    [5, 'failed'],
+  ])(
+    'offline with a stored 3 km grid, the grid of a %i km request is %s',
+    async (distanceKm, expected) => {
+      const app = await (await launchAppAtHome()).restartOffline();
+      expect((await requestDistances(app, [distanceKm])).aqiStatus).toBe(expected);
+    },
+  );
 });
 
 describe('faults', () => {

@@ -1,8 +1,8 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
 
 import { RESOURCE_TYPES } from './resourceTypes';
-import { resourceReceived, resourceRequested, resourceRestored } from './slice';
+import { resourceReceived, resourceRequested } from './slice';
 
 function moveToFront(state, { payload: { type, key } }) {
   state[type] = uniq([key, ...state[type]]).slice(0, RESOURCE_TYPES[type].maxEntryCount);
@@ -19,7 +19,7 @@ export const cacheIndexSlice = createSlice({
         const { type, key } = action.payload;
         if (state[type].includes(key)) moveToFront(state, action);
       })
-      .addMatcher(isAnyOf(resourceRestored, resourceReceived), moveToFront),
+      .addCase(resourceReceived, moveToFront),
   selectors: { selectCacheIndex: (state) => state },
 });
 

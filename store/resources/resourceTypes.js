@@ -20,17 +20,24 @@ async function fetchAqiGrid(api, params) {
   return { ...grid, fetchedAt: toIsoString(Date.now()) };
 }
 
+/** A grid can stand in for a request around the same centre that is no larger. */
+function canSubstituteGrid(storedParams, { lat, lon, radiusM }) {
+  return storedParams.lat === lat && storedParams.lon === lon && storedParams.radiusM >= radiusM;
+}
+
 export const RESOURCE_TYPES = {
   routeSets: {
     createParams: createRouteParams,
     fetchData: fetchRouteSet,
     schema: routeSetSchema,
+    canSubstitute: () => false,
     maxEntryCount: 20,
   },
   aqiGrids: {
     createParams: createAqiGridParams,
     fetchData: fetchAqiGrid,
     schema: aqiGridSchema,
+    canSubstitute: canSubstituteGrid,
     maxEntryCount: 12,
   },
 };
@@ -39,6 +46,13 @@ export const RESOURCE_TYPES = {
 export function describeResource(type, place) {
   const params = RESOURCE_TYPES[type].createParams(place, place.lastRequest);
   return { params, key: JSON.stringify(params) };
+}
+
+/** Returns `key`, or the first of `storedKeys` that can stand in for it when it is not stored. */
+export function findStoredKey(type, key, storedKeys) {
+  if (storedKeys.includes(key)) return key;
+  const { canSubstitute } = RESOURCE_TYPES[type];
+  return storedKeys.find((other) => canSubstitute(JSON.parse(other), JSON.parse(key))) ?? key;
 }
 
 /** Validates a reply or a cache entry. Freezing it stops Immer from traversing its large arrays. */

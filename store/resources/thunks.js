@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../constants/time';
 import { deduplicateThunk } from '../deduplication';
 import { selectCacheIndex } from './cacheIndexSlice';
 import { readCacheEntry, writeCacheEntry } from './cacheStorage';
-import { describeResource, parseResource, RESOURCE_TYPES } from './resourceTypes';
+import { describeResource, findStoredKey, parseResource, RESOURCE_TYPES } from './resourceTypes';
 import {
   resourceFailed,
   resourceReceived,
@@ -22,7 +22,8 @@ const CACHE_READ_TIMEOUT_MS = 3 * SECOND_MS;
 function restoreResource(type, key) {
   return async (dispatch, getState, { storage }) => {
     if (getState().resources[type][key].data) return;
-    const data = await readCacheEntry(storage, type, key);
+    const storedKey = findStoredKey(type, key, selectCacheIndex(getState())[type]);
+    const data = await readCacheEntry(storage, type, storedKey);
     // During a slow read, a reply can arrive and can even be evicted again.
     const isDataMissing = getState().resources[type][key]?.data === null;
     if (data && isDataMissing) dispatch(resourceRestored({ type, key, data }));
