@@ -30,6 +30,21 @@ function listStreetRanges({ streets, turnCues }, path) {
   }));
 }
 
+/** Splits a street's range at each turn inside it, where the route turns but the name stays. */
+function splitAtTurns(streetRange, turnCues, { offsetsM }) {
+  const turns = turnCues
+    .map(({ pointIndex, turnDirection }) => ({ startM: offsetsM[pointIndex], turnDirection }))
+    .filter(
+      ({ startM }) =>
+        startM > streetRange.startM + MAX_CUE_GAP_M && startM < streetRange.endM - MAX_CUE_GAP_M,
+    );
+  return [streetRange, ...turns].map((part, index) => ({
+    ...streetRange,
+    ...part,
+    endM: turns[index]?.startM ?? streetRange.endM,
+  }));
+}
+
 function listCategoryRanges(segments, path) {
   const ranges = [];
   for (const { startM, endM, estAqi } of segments) {
@@ -91,7 +106,7 @@ export function analyzeRoute(route, segments) {
   return {
     path,
     segments,
-    streetRanges,
+    streetRanges: streetRanges.flatMap((range) => splitAtTurns(range, route.turnCues, path)),
     categoryRanges: listCategoryRanges(segments, path),
     extremeRanges: findExtremeRanges({ segments, streetRanges, path }),
   };

@@ -25,6 +25,16 @@ test('streetRanges lists the streets in order, each with the turn into it', () =
   ]);
 });
 
+test('streetRanges has a row for a turn that stays on the same street', () => {
+  const streets = [{ pointIndex: 0, name: 'Ring Road', wayType: 'street' }];
+  const turnCues = [{ pointIndex: 2, turnDirection: 'left', streetName: 'Ring Road' }];
+  const { streetRanges } = analyzeLoop([40, 40, 40, 40], { streets, turnCues });
+  expect(streetRanges.map((range) => [range.turnDirection, Math.round(range.endM)])).toEqual([
+    [null, 400],
+    ['left', 800],
+  ]);
+});
+
 test('categoryRanges has one polyline per run of a category, with null for a gap', () => {
   const { categoryRanges } = analyzeLoop([10, 50, 51, null, null, 40]);
   const getLengthM = ({ polyline }) => Math.round(measurePolyline(polyline).lengthM);
