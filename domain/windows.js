@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
-import { getLocalDate, getTimeOnDayMs } from '../utils/time';
+import { getClockTime, getLocalDate, getTimeOnDayMs, toReferenceTimeMs } from '../utils/time';
 
 // These days cover every window within 2 h of the next 48 h, including those across midnight.
 const DAY_OFFSETS = range(-2, 4);
@@ -11,6 +11,13 @@ const DAY_OFFSETS = range(-2, 4);
 /** A window may cross midnight, but `start` and `end` must differ. */
 export function isWindowValid({ start, end }) {
   return start !== end;
+}
+
+/** Returns the window moved to begin at `start` (`HH:MM`), with its duration unchanged. */
+export function moveWindowStart(outdoorWindow, start) {
+  const shiftMs = toReferenceTimeMs(start) - toReferenceTimeMs(outdoorWindow.start);
+  const end = getClockTime(toReferenceTimeMs(outdoorWindow.end) + shiftMs);
+  return { ...outdoorWindow, start, end };
 }
 
 /** Returns the window of a weekday (0 is Sunday), or null when it has none or is turned off. */

@@ -5,6 +5,7 @@ import {
   getWeekdayWindow,
   isWindowValid,
   listWindowOccurrences,
+  moveWindowStart,
 } from '../../domain/windows';
 import { setTimeZoneBeforeEach } from '../support/timeZone';
 
@@ -77,4 +78,11 @@ test.each([
   const occurrences = [createOccurrence('23:00', '2027-01-08T01:00')];
   const [startMs, endMs] = [start, end].map(parseLocalTime);
   expect(getTimeFit({ startMs, endMs, occurrences })).toBe(expected);
+});
+
+test.each([
+  ['18:30', '19:30'],
+  ['23:30', '00:30'],
+])('moveWindowStart moves 07:00–08:00 to %s–%s', (start, end) => {
+  expect(moveWindowStart({ start: '07:00', end: '08:00' }, start)).toEqual({ start, end });
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { isWindowValid } from '../../domain/windows';
+import { isWindowValid, moveWindowStart } from '../../domain/windows';
 import { usePlusAction } from '../../hooks/usePlusAction';
 import { saveWindow } from '../../store/settings/thunks';
 import { windowRemoved } from '../../store/settings/windowsSlice';
@@ -61,16 +61,22 @@ export function WindowSheet({ initialWindow, isStored, onClose }) {
             onChange={(isEnabled) => setDraft({ ...(isValid ? draft : initialWindow), isEnabled })}
           />
         )}
-        {draft.isEnabled &&
-          ['start', 'end'].map((field) => (
-            <DateTimeRow
-              key={field}
-              title={t(`windows.${field}`)}
-              mode="time"
-              timeMs={toReferenceTimeMs(draft[field])}
-              onChange={(timeMs) => setDraft({ ...draft, [field]: getClockTime(timeMs) })}
-            />
-          ))}
+        {draft.isEnabled && (
+          <DateTimeRow
+            title={t('windows.start')}
+            mode="time"
+            timeMs={toReferenceTimeMs(draft.start)}
+            onChange={(timeMs) => setDraft(moveWindowStart(draft, getClockTime(timeMs)))}
+          />
+        )}
+        {draft.isEnabled && (
+          <DateTimeRow
+            title={t('windows.end')}
+            mode="time"
+            timeMs={toReferenceTimeMs(draft.end)}
+            onChange={(timeMs) => setDraft({ ...draft, end: getClockTime(timeMs) })}
+          />
+        )}
       </ListGroup>
       {!isValid && <Banner icon="alert-circle" message={t('errors.emptyWindow')} />}
       {draft.isEnabled && draft.end < draft.start && (
