@@ -17,14 +17,15 @@ export function getAgeMs(isoTime, nowMs) {
  * the observation for `recent`, and of the grid otherwise.
  *
  * @returns {{ dataState: 'recent' | 'forecast' | 'cached' | 'limited', ageMs: number,
- *   limitedCause?: 'noData' | 'age' | 'coverage' }}
+ *   limitedCause?: 'noData' | 'age' | 'beyondForecast' | 'coverage' }}
  */
 export function getFreshness({ estimate, fetchedAt, isCached, nowMs }) {
   if (fetchedAt === null) return { dataState: 'limited', limitedCause: 'noData', ageMs: Infinity };
   const ageMs = getAgeMs(fetchedAt, nowMs);
   if (ageMs > MAX_DATA_AGE_MS) return { dataState: 'limited', limitedCause: 'age', ageMs };
   if (estimate.missingShare > MAX_MISSING_SHARE) {
-    return { dataState: 'limited', limitedCause: 'coverage', ageMs };
+    const limitedCause = estimate.source === null ? 'beyondForecast' : 'coverage';
+    return { dataState: 'limited', limitedCause, ageMs };
   }
   if (isCached) return { dataState: 'cached', ageMs };
   if (estimate.source === 'observed') {

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 
 import { getAqiCategory } from './aqi';
 import { createRouteAqiSeries, getEstimate } from './aqiSeries';
@@ -6,25 +7,12 @@ import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
 import { getTargetDistanceM } from './routeRequest';
 import { TIER_LIMITS } from './tiers';
-import {
-  findFarthestPoint,
-  getCompassDirection,
-  getPointAtOffset,
-  measurePolyline,
-} from '../utils/polyline';
-
-/** Returns the point that carries a route's rank on the map. One-way routes can share their end. */
-function getLabelPoint({ polyline, routeType }) {
-  if (routeType !== 'oneWay') return findFarthestPoint(polyline);
-  const path = measurePolyline(polyline);
-  return getPointAtOffset(path, path.lengthM / 2);
-}
+import { getCompassDirection } from '../utils/polyline';
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
 export function createCandidates(routes, grid) {
   return routes.map((route) => ({
     ...route,
-    labelPoint: getLabelPoint(route),
     compassDirection: getCompassDirection(route.polyline),
     aqiSeries: createRouteAqiSeries(route.polyline, grid),
   }));
@@ -32,7 +20,7 @@ export function createCandidates(routes, grid) {
 
 /**
  * Ranks every candidate for a start at `startMs`, cuts the list to the tier's limit, and explains
- * what remains. The route with `requiredRouteId` is kept even when it ranks below the limit.
+ * what remains. The route with `requiredRouteId` takes the last position if it ranks below that.
  */
 export function rankCandidates({
   candidates,
@@ -52,15 +40,19 @@ export function rankCandidates({
   const targetDistanceM = hasDestination
     ? minBy(routes, 'distanceM').distanceM
     : getTargetDistanceM(request);
-  const visibleRoutes = rankRoutes({ routes, targetDistanceM, startMs, occurrences }).filter(
-    ({ id }, index) => index < TIER_LIMITS[tier].routeCount || id === requiredRouteId,
-  );
+  const rankedRoutes = rankRoutes({ routes, targetDistanceM, startMs, occurrences });
+  const visibleRoutes = rankedRoutes.slice(0, TIER_LIMITS[tier].routeCount);
+  const requiredRoute = rankedRoutes.find(({ id }) => id === requiredRouteId);
+  if (requiredRoute && !visibleRoutes.includes(requiredRoute)) {
+    visibleRoutes[visibleRoutes.length - 1] = requiredRoute;
+  }
   return explainRanking(visibleRoutes, { targetDistanceM, hasDestination });
 }
 
 /**
  * Builds the routes × hours table. `bestCell` has the lowest AQI among the hours that have a
  * baseline (around a window, or daytime without one), so that it is never a night-time outlier.
+ * The earliest hour wins a tie.
  *
  * @returns {{ rows: { route, cells: { routeId, hour, estAqi }[] }[], bestCell }}
  */
@@ -72,6 +64,9 @@ export function createRouteHourTable(routes, hours) {
       return { routeId: route.id, hour, estAqi, meanAqi };
     }),
   }));
-  const comparableCells = rows.flatMap(({ cells }) => cells).filter(({ hour }) => hour.baseline);
-  return { rows, bestCell: minBy(comparableCells, 'meanAqi') ?? null };
+  const comparableCells = rows
+    .flatMap(({ cells }) => cells)
+    .filter(({ hour, estAqi }) => hour.baseline && estAqi !== null);
+  const [bestCell = null] = sortBy(comparableCells, ['estAqi', 'hour.startMs', 'meanAqi']);
+  return { rows, bestCell };
 }

@@ -4,7 +4,7 @@ import { useDispatch, useStore } from 'react-redux';
 
 import { usePlusAction } from './usePlusAction';
 import { selectPlanQuery } from '../store/plan/selectors';
-import { selectionChanged } from '../store/plan/slice';
+import { choiceSettled, selectionChanged } from '../store/plan/slice';
 import {
   changeRequest,
   changeStartTime,
@@ -31,6 +31,7 @@ export function usePlanActions() {
         await runAction((options) => choosePlace({ start, ...options }));
       },
       changeRequest: (request) => runAction(() => changeRequest(request)),
+      discardChoice: () => dispatch(choiceSettled()),
       changeStartTime: ({ startMs }) => dispatch(changeStartTime(startMs)),
       changeSelection: ({ routeId, startMs }) => dispatch(selectionChanged({ routeId, startMs })),
       async openRoute(route) {

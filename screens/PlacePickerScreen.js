@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { AppText } from '../components/common/AppText';
 import { IconButton } from '../components/common/Button';
@@ -9,6 +10,7 @@ import { PickerShortcuts } from '../components/places/PickerShortcuts';
 import { SearchResults } from '../components/places/SearchResults';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
+import { selectPlaces } from '../store/places/slice';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -20,6 +22,12 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
   const search = usePlaceSearch(text);
   const selectPlace = usePlaceSelection(purpose);
   const dropPin = () => navigation.navigate('PinPicker', { purpose });
+  const hasSavedPlaces = useSelector(selectPlaces).some(({ saved }) => saved);
+
+  function selectFirstResult() {
+    const isAnswered = !search.isLoading && search.answeredQuery !== '';
+    if (isAnswered && search.places?.length > 0) selectPlace(search.places[0]);
+  }
 
   return (
     <StackScreen title={t(`picker.title.${purpose}`)}>
@@ -30,9 +38,12 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
           icon="search"
           value={text}
           maxLength={MAX_QUERY_LENGTH}
+          // The keyboard would cover a list of saved places.
+          autoFocus={!hasSavedPlaces}
           autoCorrect={false}
           returnKeyType="search"
           onChangeText={setText}
+          onSubmitEditing={selectFirstResult}
           accessory={
             text !== '' && (
               <IconButton

@@ -48,3 +48,9 @@ test.each([
 ])('ageMs is %s', (title, input, expected) => {
   expect(classifyData(input).ageMs).toBe(expected);
 });
+
+test('an hour that the grid does not reach has the cause "beyondForecast"', () => {
+  const estimate = { missingShare: 1, source: null };
+  const freshness = getFreshness({ estimate, fetchedAt: toIsoString(nowMs), nowMs });
+  expect(freshness).toMatchObject({ dataState: 'limited', limitedCause: 'beyondForecast' });
+});

@@ -33,8 +33,8 @@ describe('rankCandidates', () => {
     expect(listRankedIds({ tier })).toEqual(expected);
   });
 
-  test('keeps requiredRouteId below the limit', () => {
-    expect(listRankedIds({ requiredRouteId: 'south' })).toContain('south');
+  test('gives requiredRouteId the last position when it ranks below the limit', () => {
+    expect(listRankedIds({ requiredRouteId: 'south' }).slice(2)).toEqual(['south']);
   });
 
   test.each([
@@ -73,6 +73,11 @@ describe('createRouteHourTable', () => {
 
   test('marks the lowest cell within 2 h of the window', () => {
     expect(createTable({ aqiByTime }).bestCell).toMatchObject({ routeId: 'first', estAqi: 55 });
+  });
+
+  test('marks the earlier of two cells that show the same value', () => {
+    const { bestCell } = createTable({ aqiByTime: { '09:00': 55.4, '10:00': 54.6 } });
+    expect(bestCell.meanAqi).toBeCloseTo(55.4);
   });
 
   test('marks no cell when none has a value', () => {

@@ -152,8 +152,8 @@ describe('resuming the action after a purchase', () => {
     await renderMorningPlan();
 
     await purchasePlusFromAction(
-      /^The cleanest hour/,
-      'Find the cleanest hour of the next two days',
+      /^Cleaner-later hours/,
+      'See cleaner hours around your routine, two days ahead',
     );
 
     expect(screen.getByText('Leaving at 09:00 · Route 1')).toBeOnTheScreen();

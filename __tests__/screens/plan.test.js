@@ -121,12 +121,13 @@ describe('advice', () => {
   });
 
   test.each([
-    [101, /heart or lung condition, cut back/],
-    [151, /^Everyone should cut back/],
+    [101, 'Sensitive groups should cut back'],
+    [151, 'Everyone should cut back'],
+    [301, 'Hazardous air: stay in'],
   ])('adds a health caution at AQI %i', async (aqi, caution) => {
     await renderApp({ getAqi: () => aqi });
 
-    expect(getAlert(caution)).toBeOnTheScreen();
+    expect(screen.getByText(caution)).toBeOnTheScreen();
   });
 });
 

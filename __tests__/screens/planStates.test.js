@@ -88,7 +88,7 @@ describe('loading and errors', () => {
     expect(getHeading(nextHeading)).toBeOnTheScreen();
   });
 
-  test('offers a covered city within 50 km', async () => {
+  test('moves Starter to a covered city within 50 km, with no Paywall', async () => {
     const nearestRegion = { name: 'Montevideo', ...createPosition({ eastM: 49_000 }) };
     const services = await planFromPocitos((api) =>
       api.setNotFound({ reason: 'no-coverage', nearestRegion }),
@@ -96,9 +96,20 @@ describe('loading and errors', () => {
     services.api.restoreCalls('getRoutes');
 
     await pressButton('Plan in Montevideo');
-    await pressButton('Replace today’s place instead');
 
     expect(getButton('Start: Montevideo. Change')).toBeOnTheScreen();
+    expect(listRouteCards()).toHaveLength(3);
+  });
+
+  test('a failed request offers the last plan again', async () => {
+    const { network } = await renderApp();
+    await simulateServiceEvent(() => network.setIsConnected(false));
+    await pressButton('Length: 3 km. Change');
+    await pressButton('5 km');
+    await pressButton('Show routes');
+
+    await pressButton('Back to your last plan');
+
     expect(listRouteCards()).toHaveLength(3);
   });
 

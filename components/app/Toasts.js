@@ -11,8 +11,8 @@ import { selectHasCacheWriteFailed, selectHasUnsavedChanges } from '../../store/
 import { showErrorToast } from '../../utils/toast';
 import { Banner } from '../common/Banner';
 
-// Clears the tab bar and a screen's footer, so that a toast never covers the main action.
-const BOTTOM_OFFSET = 96;
+// Clears Plan's hours and a screen's footer, so that a toast never covers the main action.
+const BOTTOM_OFFSET = 156;
 
 function ToastBanner(props) {
   const styles = useStyles(createStyles);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { MIN_TARGET_SIZE } from '../../constants/layout';
-import { getHourAdvice } from '../../domain/advice';
+import { getCautionCategory, getHourAdvice } from '../../domain/advice';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { useStyles } from '../../hooks/useTheme';
@@ -25,11 +25,21 @@ export function AdviceLine({ view }) {
   const { changeStartTime } = usePlanActions();
   const hasWindow = useSelector(selectWindows).length > 0;
   const advice = getHourAdvice(view.visibleHours);
+  const cautionCategory = getCautionCategory(view.estAqi);
+  const caution = cautionCategory && t(`advice.caution.${cautionCategory}`);
   const { title, detail } = formatAdvice(advice, { formatter, nowMs: view.nowMs });
 
   const text = (
     <Column isFlexible>
-      <AppText variant="label">{title}</AppText>
+      {caution && (
+        <Row gap={6}>
+          <Icon name="warning" size={14} tone="text" />
+          <AppText variant="label" style={styles.caution}>
+            {caution}
+          </AppText>
+        </Row>
+      )}
+      <AppText variant={caution ? 'caption' : 'label'}>{title}</AppText>
       <AppText variant="footnote" tone="textSecondary">
         {detail}
       </AppText>
@@ -39,7 +49,7 @@ export function AdviceLine({ view }) {
     <Row align="stretch" style={styles.line}>
       {advice.hour ? (
         <Touchable
-          aria-label={joinLabel(title, detail)}
+          aria-label={joinLabel(caution, title, detail)}
           onPress={() => changeStartTime(advice.hour)}
           style={styles.advice}
         >
@@ -74,6 +84,7 @@ const createStyles = (colors) =>
       paddingRight: 8,
       paddingVertical: 5,
     },
+    caution: { flex: 1 },
     setWindow: {
       width: 76,
       justifyContent: 'center',

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { RequestSheet } from './RequestSheet';
 import { findNearbyRegion, MAX_START_SNAP_M } from '../../domain/routeRequest';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanActions } from '../../hooks/usePlanActions';
+import { selectIsPlus } from '../../store/entitlement/selectors';
 import { MessageCard } from '../common/MessageCard';
 
 /** Says why a plan has no routes, and offers the action that can fix it. */
@@ -12,6 +14,8 @@ export function NoRoutesCard({ view: { place, notFound } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { refreshPlan, chooseStart, openPicker } = usePlanActions();
+  // On Starter, moving to a covered city replaces the air-only place instead of opening the Paywall.
+  const isReplacement = !useSelector(selectIsPlus);
   const [isEditing, setIsEditing] = useState(false);
 
   if (notFound === null) {
@@ -35,7 +39,11 @@ export function NoRoutesCard({ view: { place, notFound } }) {
         actionLabel={
           region ? t('plan.planInRegion', { name: region.name }) : t('plan.seeCoveredCities')
         }
-        onAction={() => (region ? chooseStart(region) : openPicker('start'))}
+        onAction={() =>
+          region
+            ? chooseStart(region, { isReplacement })
+            : openPicker(isReplacement ? 'replace' : 'start')
+        }
       />
     );
   }

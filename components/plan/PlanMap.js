@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RankBadge } from './RankBadge';
+import { findLabelPositions } from '../../domain/routeLabels';
 import { useTheme } from '../../hooks/useTheme';
-import { toPosition } from '../../utils/geo';
 import { FittedMap } from '../map/FittedMap';
 import { CenteredMarker, EndpointMarkers, RouteLine, StartMarker } from '../map/MapOverlays';
 
@@ -24,6 +24,7 @@ export function PlanMap({ view, mapPadding, onSelect }) {
     () => [[lat, lon], ...candidates.flatMap(({ polyline }) => polyline)],
     [candidates, lat, lon],
   );
+  const labelPositions = useMemo(() => findLabelPositions(candidates), [candidates]);
 
   return (
     <FittedMap
@@ -45,7 +46,7 @@ export function PlanMap({ view, mapPadding, onSelect }) {
               onPress={selectRoute}
             />
             <CenteredMarker
-              position={toPosition(route.labelPoint)}
+              position={labelPositions[route.id]}
               zIndex={isSelected ? 4 : 3}
               onPress={selectRoute}
             >

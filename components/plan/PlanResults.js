@@ -7,12 +7,12 @@ import { NoRoutesCard } from './NoRoutesCard';
 import { PlanFooter } from './PlanFooter';
 import { RouteCard } from './RouteCard';
 import { RouteHourTable } from './RouteHourTable';
-import { getCautionCategory } from '../../domain/advice';
 import { listCleanerLaterHours } from '../../domain/hours';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { selectIsPlus } from '../../store/entitlement/selectors';
+import { selectCanDiscardChoice } from '../../store/plan/selectors';
 import { LimitedWarning } from '../aqi/LimitedWarning';
-import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { LockedRow } from '../common/LockedRow';
 import { MessageCard } from '../common/MessageCard';
 import { Skeleton } from '../common/Skeleton';
@@ -35,12 +35,10 @@ function AqiSummary({ view }) {
       />
     );
   }
-  const cautionCategory = getCautionCategory(view.estAqi);
   const limitedRoute = view.routes.find(({ freshness }) => freshness.dataState === 'limited');
   return (
     <>
       <AdviceLine view={view} />
-      {cautionCategory && <Banner icon="medkit" message={t(`aqi.caution.${cautionCategory}`)} />}
       <LimitedWarning freshness={(limitedRoute ?? view).freshness} />
     </>
   );
@@ -71,8 +69,9 @@ function RouteList({ view }) {
 /** The advice, the ranked cards, the routes × hours table, and what Plus adds to them. */
 export function PlanResults({ view, onTableLayout }) {
   const { t } = useTranslation();
-  const { changeStartTime, changeSelection } = usePlanActions();
+  const { changeStartTime, changeSelection, discardChoice } = usePlanActions();
   const isPlus = useSelector(selectIsPlus);
+  const canDiscardChoice = useSelector(selectCanDiscardChoice);
   const [cleanerLaterHour] = listCleanerLaterHours(view.forecastHours);
   const selectCleanerLaterHour = () => changeStartTime(cleanerLaterHour);
 
@@ -80,6 +79,9 @@ export function PlanResults({ view, onTableLayout }) {
     <Column gap={11}>
       <AqiSummary view={view} />
       <RouteList view={view} />
+      {view.routeStatus === 'failed' && canDiscardChoice && (
+        <Button variant="plain" label={t('plan.restoreLastPlan')} onPress={discardChoice} />
+      )}
       {view.hasTable && (
         <Column key={view.candidates[0].id} onLayout={onTableLayout}>
           <RouteHourTable view={view} onSelect={changeSelection} />

@@ -119,7 +119,7 @@ export function RouteHourTable({ view, onSelect }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 12, paddingBottom: 4, paddingLeft: 10, paddingRight: 0, overflow: 'hidden' },
-  routeColumn: { width: 112 },
+  routeColumn: { width: 112, overflow: 'hidden' },
   routeHeading: { height: MIN_TARGET_SIZE },
   hourHeading: { width: HOUR_CELL_WIDTH },
   bestPair: {
@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
     paddingLeft: 2,
     paddingRight: 12,
   },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
 });

@@ -23,6 +23,11 @@ export function selectPlanPlace(state) {
   );
 }
 
+/** True when discarding the pending choice returns Plan to an earlier plan. */
+export function selectCanDiscardChoice(state) {
+  return selectPendingChoice(state) !== null && selectCurrentPlaces(state).length > 0;
+}
+
 /** True when a resource of `place` was never requested, is 30 min old, or failed 2 min ago. */
 export function selectIsRefreshDue(state, place) {
   if (!place || selectIsPlanningBlocked(state)) return false;

@@ -57,7 +57,7 @@ const selectRankedRoutes = createStructuredLruSelector(
     startMs: selectStartMs,
     occurrences: selectWindowOccurrences,
     tier: selectTier,
-    requiredRouteId: (state, query) => query.storedRoute?.id,
+    requiredRouteId: (state, query) => query.routeId,
   },
   rankCandidates,
 );

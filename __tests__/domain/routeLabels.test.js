@@ -1,0 +1,19 @@
+import { findLabelPositions } from '../../domain/routeLabels';
+
+const START = [0, 0];
+const END = [0.02, 0];
+
+test('routes that share both ends are labelled where they diverge most', () => {
+  const { east, west } = findLabelPositions([
+    { id: 'east', polyline: [START, [0.01, 0.005], END] },
+    { id: 'west', polyline: [START, [0.01, -0.005], END] },
+  ]);
+
+  expect([east.lon, west.lon]).toEqual([expect.closeTo(0.005, 5), expect.closeTo(-0.005, 5)]);
+});
+
+test('a single route is labelled away from its start', () => {
+  const { only } = findLabelPositions([{ id: 'only', polyline: [START, END] }]);
+
+  expect(only.lat).toBeCloseTo(0.004, 5);
+});
