@@ -6,8 +6,11 @@ import { startApp } from '../startApp';
 import { DevMenu } from './menu/DevMenu';
 import { createMenuServices } from './menu/menuServices';
 import { BrowserLauncher } from './preview/BrowserLauncher';
+import { enableMouseScrolling } from './preview/mouseScrolling';
 import { createPreviewComponents } from './preview/previewComponents';
 import { createPreviewServices } from './preview/previewServices';
+
+enableMouseScrolling();
 
 const services = createMenuServices(createPreviewServices());
 const store = startApp({ services, components: createPreviewComponents(services) });

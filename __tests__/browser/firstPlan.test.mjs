@@ -4,6 +4,7 @@ import {
   chooseSearchResult,
   clickControl,
   getRouteCards,
+  getStripHours,
   waitForRouteCards,
 } from '../../dev/preview/previewDriver.mjs';
 import { testPreview } from './testPreview.mjs';
@@ -17,11 +18,6 @@ const CARD_PATTERNS = [
   /^(Recent|Forecast) · /m,
 ];
 const GOOD_AND_MODERATE_COLORS = ['#52D078', '#F7CE3E'];
-
-/** The cells of the strip. Those of the routes × hours table have no category in their name. */
-function getStripHours(page) {
-  return page.getByRole('button', { name: /^(Now|Today|Tomorrow), .*Estimated AQI \d+/ });
-}
 
 /** True when the top and bottom edges of `locator` are in the viewport, unclipped and uncovered. */
 function isFullyVisible(locator) {

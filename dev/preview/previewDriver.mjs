@@ -58,6 +58,11 @@ export function getRouteCards(page) {
   return page.getByRole('link', { name: /^Route \d/ });
 }
 
+/** The cells of the strip. Those of the routes × hours table have no category in their name. */
+export function getStripHours(page) {
+  return page.getByRole('button', { name: /^(Now|Today|Tomorrow), .*Estimated AQI \d+/ });
+}
+
 /** Waits until Plan's sheet has slid in. An earlier click would scroll the sheet's container. */
 export async function waitForRouteCards(page) {
   const card = await getRouteCards(page).first().elementHandle();

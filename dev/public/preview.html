@@ -17,6 +17,10 @@
       #root {
         display: flex;
       }
+      /* A mouse drag scrolls, so it must not select text. Text fields are unaffected. */
+      body {
+        user-select: none;
+      }
       /* Unlike a phone, react-native-web ignores thumbColor while a switch is on. */
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
