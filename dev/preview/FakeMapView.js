@@ -89,7 +89,12 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
 
   return (
     <View style={props.style} aria-label={props.accessibilityLabel} onLayout={handleLayout}>
-      <div ref={surfaceRef} style={surfaceStyle} onClick={handleClick}>
+      <div
+        ref={surfaceRef}
+        data-map
+        style={surfaceStyle}
+        onClick={isReady ? handleClick : undefined}
+      >
         <canvas ref={canvasRef} style={canvasStyle} />
         {isReady && <MapTransformContext value={transform}>{props.children}</MapTransformContext>}
         <small style={{ ...creditStyle, bottom: mapPadding?.bottom ?? 0 }}>© OpenStreetMap</small>
