@@ -1,14 +1,22 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectDeviceType, selectPermissions } from '../../store/device/slice';
+import {
+  selectDeviceType,
+  selectPermissions,
+  selectUses24HourClock,
+} from '../../store/device/slice';
 import { ChoiceSection } from './ChoiceSection';
-import { setDeviceType, setPermission, setReplaySpeed } from './thunks';
+import { setDeviceType, setPermission, setReplaySpeed, setUses24HourClock } from './thunks';
 
 const DEVICE_TYPE_OPTIONS = [
   { value: 'phone', label: 'Phone' },
   { value: 'tablet', label: 'Tablet' },
   { value: 'desktop', label: 'Desktop' },
+];
+const CLOCK_OPTIONS = [
+  { value: true, label: '24 h' },
+  { value: false, label: '12 h' },
 ];
 const PERMISSION_OPTIONS = [
   { value: 'undetermined', label: 'Not asked' },
@@ -38,6 +46,7 @@ function PermissionChoice({ title, serviceName }) {
 export function DeviceControls({ services: { location } }) {
   const dispatch = useDispatch();
   const deviceType = useSelector(selectDeviceType);
+  const uses24HourClock = useSelector(selectUses24HourClock);
   const [speedFactor, setSpeedFactor] = useState(location.getReplaySpeedFactor);
 
   function changeReplaySpeed(value) {
@@ -52,6 +61,12 @@ export function DeviceControls({ services: { location } }) {
         options={DEVICE_TYPE_OPTIONS}
         value={deviceType}
         onChange={(value) => dispatch(setDeviceType(value))}
+      />
+      <ChoiceSection
+        title="Clock"
+        options={CLOCK_OPTIONS}
+        value={uses24HourClock}
+        onChange={(value) => dispatch(setUses24HourClock(value))}
       />
       <PermissionChoice title="Health permission" serviceName="health" />
       {/* On a phone, the system owns the location permission. */}

@@ -2,13 +2,18 @@ import { addEntitlementPersistence } from './entitlementPersistence';
 import { addLocationReplay } from './locationReplay';
 import { addOfflineSwitch } from './offlineSwitch';
 
-function addDeviceTypeOverride(device) {
+function addDeviceOverrides(device) {
   let deviceType = null;
+  const localeOverrides = {};
   return {
     ...device,
     getDeviceType: () => deviceType ?? device.getDeviceType(),
     setDeviceType(value) {
       deviceType = value;
+    },
+    getLocalePreferences: () => ({ ...device.getLocalePreferences(), ...localeOverrides }),
+    setUses24HourClock(value) {
+      localeOverrides.uses24HourClock = value;
     },
   };
 }
@@ -22,7 +27,7 @@ export function createMenuServices(services) {
   return {
     ...services,
     ...addOfflineSwitch({ ...services, billing }),
-    device: addDeviceTypeOverride(services.device),
+    device: addDeviceOverrides(services.device),
     location: addLocationReplay(services.location),
   };
 }

@@ -30,6 +30,13 @@ export function setDeviceType(deviceType) {
   };
 }
 
+export function setUses24HourClock(uses24HourClock) {
+  return (dispatch, getState, { device }) => {
+    device.setUses24HourClock(uses24HourClock);
+    return dispatch(refreshOnForeground());
+  };
+}
+
 /** An age above 0 also goes offline, since a refresh would replace the data. 0 goes online. */
 export function setDataAge(ageHours) {
   return async (dispatch, getState, { network }) => {

@@ -104,6 +104,12 @@ test('Desktop blocks planning for Starter', async () => {
   expect(getButton('Start planning')).toBeOnTheScreen();
 });
 
+test('the 12 h clock applies to the hour strip', async () => {
+  await renderAppWithMenu();
+  await selectMenuOption('Clock', '12 h');
+  expect(getButton(/^Today, 3:00\sPM.*Estimated AQI/)).toBeOnTheScreen();
+});
+
 test('Run starts the background task', async () => {
   const { backgroundTask } = await renderAppWithMenu();
   const handleRefresh = jest.fn();
