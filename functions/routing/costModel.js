@@ -28,44 +28,46 @@ export const getTurnCost = (fromHeading, toHeading) =>
   TURN_COSTS[(toHeading - fromHeading) & (HEADING_COUNT - 1)];
 
 /**
- * @typedef {object} CostModel What a search minimises and which arcs it may use.
- * @property {Float32Array} edgeCosts
- * @property {number} stepsCostFactor
- * @property {number} nonGreenCostFactor Applies to the part of an edge that is not green.
- * @property {number} turnCostFactor
- * @property {number} excludedArcFlags
+ * What a search minimises and which arcs it may use. It is a class because the search reads it for
+ * every arc, and V8 gives objects copied by spreading a different hidden class each.
  */
-
-/** @returns {CostModel} Prefers quiet, green and straight ways. */
-export function createComfortModel(graph, { mode, avoidStairs }) {
-  return {
-    edgeCosts: graph.edgeCosts,
-    stepsCostFactor: STEPS_COST_FACTORS[mode],
-    nonGreenCostFactor: 1,
-    turnCostFactor: 1,
-    excludedArcFlags: avoidStairs ? ArcFlag.STEPS : 0,
-  };
-}
-
-/** @returns {CostModel} Minimises length over the arcs that the given model may use. */
-export function createLengthModel(graph, { excludedArcFlags }) {
-  return {
-    edgeCosts: graph.edgeLengthsM,
-    stepsCostFactor: 1,
-    nonGreenCostFactor: 1,
-    turnCostFactor: 0,
+export class CostModel {
+  constructor({
+    edgeCosts,
     excludedArcFlags,
-  };
+    stepsCostFactor = 1,
+    nonGreenCostFactor = 1,
+    turnCostFactor = 1,
+  }) {
+    this.edgeCosts = edgeCosts;
+    this.excludedArcFlags = excludedArcFlags;
+    this.stepsCostFactor = stepsCostFactor;
+    this.nonGreenCostFactor = nonGreenCostFactor; // For the part of an edge that is not green.
+    this.turnCostFactor = turnCostFactor;
+  }
 }
 
-/** @returns {CostModel} */
+/** Prefers quiet, green and straight ways. */
+export function createComfortModel(graph, { mode, avoidStairs }) {
+  return new CostModel({
+    edgeCosts: graph.edgeCosts,
+    excludedArcFlags: avoidStairs ? ArcFlag.STEPS : 0,
+    stepsCostFactor: STEPS_COST_FACTORS[mode],
+  });
+}
+
+/** Minimises length over the arcs that the given model may use. */
+export function createLengthModel(graph, { excludedArcFlags }) {
+  return new CostModel({ edgeCosts: graph.edgeLengthsM, excludedArcFlags, turnCostFactor: 0 });
+}
+
 export function excludeDeadEnds(costModel) {
-  return { ...costModel, excludedArcFlags: costModel.excludedArcFlags | ArcFlag.DEAD_END };
+  const excludedArcFlags = costModel.excludedArcFlags | ArcFlag.DEAD_END;
+  return new CostModel({ ...costModel, excludedArcFlags });
 }
 
-/** @returns {CostModel} */
 export function preferGreenery(costModel) {
-  return { ...costModel, nonGreenCostFactor: GREEN_ROUTE_COST_FACTOR };
+  return new CostModel({ ...costModel, nonGreenCostFactor: GREEN_ROUTE_COST_FACTOR });
 }
 
 export function getArcCost(graph, { edgeCosts, stepsCostFactor, nonGreenCostFactor }, arc) {

@@ -1,7 +1,7 @@
 import { MAX_ROUTE_COUNT } from './CandidateSet.js';
 import { closeLoop } from './closeLoop.js';
 import { excludeDeadEnds, preferGreenery } from './costModel.js';
-import { createSnapSources } from './searchContext.js';
+import { createSearchContext, createSnapSources } from './searchContext.js';
 import { ViaSelector } from './ViaSelector.js';
 
 // A loop runs start → via node → closing node → start. Its first and last parts lie in one tree
@@ -61,7 +61,7 @@ function hasEnoughGoodLoops(candidates) {
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  */
 export function addLoops(baseContext, request, candidates) {
-  const context = { ...baseContext, costModel: excludeDeadEnds(baseContext.costModel) };
+  const context = createSearchContext(baseContext.graph, excludeDeadEnds(baseContext.costModel));
   const addLoop = (via, legCostModel) => {
     const loop = via === undefined ? undefined : closeLoop(context, request, via, legCostModel);
     if (loop) candidates.add(loop);

@@ -1,6 +1,7 @@
 import { addAlternatives } from './alternatives.js';
 import { CandidateSet } from './CandidateSet.js';
 import { getLengthTolerance } from './closeLoop.js';
+import { createComfortModel } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { addLoops } from './loops.js';
 import { addOpenPaths } from './openPaths.js';
@@ -61,6 +62,6 @@ function planToLength(context, request) {
  *   first, or null if the start or the destination has no usable way within snapping distance.
  */
 export function planRoutes(graph, request) {
-  const context = createSearchContext(graph, request);
+  const context = createSearchContext(graph, createComfortModel(graph, request));
   return request.destination ? planToDestination(context, request) : planToLength(context, request);
 }

@@ -1,4 +1,4 @@
-import { createComfortModel, getArcCost } from './costModel.js';
+import { getArcCost } from './costModel.js';
 import { EdgeUsage } from './EdgeUsage.js';
 import { SearchTree } from './SearchTree.js';
 import { getForwardArc, reverseArc } from './StreetGraph.js';
@@ -17,7 +17,7 @@ import { getForwardArc, reverseArc } from './StreetGraph.js';
 const buffersByGraph = new WeakMap();
 
 /** @returns {SearchContext} */
-export function createSearchContext(graph, { mode, avoidStairs }) {
+export function createSearchContext(graph, costModel) {
   if (!buffersByGraph.has(graph)) {
     buffersByGraph.set(graph, {
       rootTree: new SearchTree(graph),
@@ -26,7 +26,6 @@ export function createSearchContext(graph, { mode, avoidStairs }) {
       scratchUsage: new EdgeUsage(graph),
     });
   }
-  const costModel = createComfortModel(graph, { mode, avoidStairs });
   return { graph, costModel, ...buffersByGraph.get(graph) };
 }
 
