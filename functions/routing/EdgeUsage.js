@@ -7,27 +7,34 @@ import { FULL_SHARE, getEdge } from './StreetGraph.js';
  */
 export class EdgeUsage {
   #graph;
-  #usedEdges = [];
-  #visitedNodes = [];
   #isNodeVisited;
+  // The indices that `clear` has to reset.
+  #usedEdges;
+  #usedEdgeCount = 0;
+  #visitedNodes;
+  #visitedNodeCount = 0;
 
   constructor(graph) {
     this.#graph = graph;
     this.#isNodeVisited = new Uint8Array(graph.nodeCount);
+    this.#usedEdges = new Int32Array(graph.edgeCount);
+    this.#visitedNodes = new Int32Array(graph.nodeCount);
     /** By edge, from 0 to FULL_SHARE. */
     this.shares = new Uint8Array(graph.edgeCount);
   }
 
   clear() {
-    while (this.#usedEdges.length > 0) this.shares[this.#usedEdges.pop()] = 0;
-    while (this.#visitedNodes.length > 0) this.#isNodeVisited[this.#visitedNodes.pop()] = 0;
+    for (let i = 0; i < this.#usedEdgeCount; i++) this.shares[this.#usedEdges[i]] = 0;
+    for (let i = 0; i < this.#visitedNodeCount; i++) this.#isNodeVisited[this.#visitedNodes[i]] = 0;
+    this.#usedEdgeCount = 0;
+    this.#visitedNodeCount = 0;
   }
 
   /** Records an arc of the route that is being built. */
   addOwnArc(arc) {
     const node = this.#graph.arcHeadNodes[arc];
+    if (this.#isNodeVisited[node] === 0) this.#visitedNodes[this.#visitedNodeCount++] = node;
     this.#isNodeVisited[node] = 1;
-    this.#visitedNodes.push(node);
     this.addArc(arc, 1);
   }
 
@@ -42,7 +49,7 @@ export class EdgeUsage {
   }
 
   #addShare(edge, share) {
-    if (this.shares[edge] === 0) this.#usedEdges.push(edge);
+    if (this.shares[edge] === 0 && share >= 1) this.#usedEdges[this.#usedEdgeCount++] = edge;
     this.shares[edge] = Math.min(this.shares[edge] + share, FULL_SHARE);
   }
 

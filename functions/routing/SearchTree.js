@@ -122,6 +122,15 @@ export class SearchTree {
     return arcs.reverse();
   }
 
+  /** Lists the arcs from `node` back to the root, ending with the reverse of its source's arc. */
+  getReturnArcs(node) {
+    const arcs = [];
+    for (let current = node; current !== NO_NODE; current = this.parentNodes[current]) {
+      arcs.push(reverseArc(this.parentArcs[current]));
+    }
+    return arcs;
+  }
+
   /**
    * Returns `getPathSum(node)`: the sum of `getArcValue(arc, arcLengthM)` over the path from a
    * source to a settled node. It memoizes, and is valid until the next call of this method.

@@ -3,6 +3,8 @@ import Flatbush from 'flatbush';
 export const MICRODEGREES_PER_DEGREE = 1e6;
 /** Headings are stored clockwise from north, in this many steps per full turn. */
 export const HEADING_COUNT = 256;
+/** XOR with this reverses a heading, because HEADING_COUNT is a power of two. */
+const HALF_TURN = HEADING_COUNT / 2;
 /** The stored value of a share that covers a whole edge. */
 export const FULL_SHARE = 255;
 export const NO_COMPONENT = -1;
@@ -67,18 +69,8 @@ export class StreetGraph {
     return this.edgeIndex.search(...box.map((degrees) => degrees * MICRODEGREES_PER_DEGREE));
   }
 
-  /** Lists the arcs that continue from `arc`, apart from its reverse. */
-  getNextArcs(arc) {
-    const node = this.arcHeadNodes[arc];
-    const nextArcs = [];
-    for (let i = this.nodeArcOffsets[node]; i < this.nodeArcOffsets[node + 1]; i++) {
-      if (this.outgoingArcs[i] !== reverseArc(arc)) nextArcs.push(this.outgoingArcs[i]);
-    }
-    return nextArcs;
-  }
-
   getArrivalHeading(arc) {
-    return (this.arcHeadings[reverseArc(arc)] + HEADING_COUNT / 2) % HEADING_COUNT;
+    return this.arcHeadings[reverseArc(arc)] ^ HALF_TURN;
   }
 
   /** Straight-line distance in metres. */

@@ -1,7 +1,7 @@
 import { createCandidate } from './CandidateSet.js';
 import { createLengthModel } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
-import { createPathBetween, reverseArcs } from './paths.js';
+import { createPathBetween } from './paths.js';
 import { createSnapSources } from './searchContext.js';
 import { NO_NODE } from './SearchTree.js';
 import { getForwardArc, reverseArc } from './StreetGraph.js';
@@ -34,7 +34,7 @@ function findShortestArcs(context, startSnap, endSnap) {
       (Math.min(getLengthVia(exits[0]), getLengthVia(exits[1])) * (1 + MAX_STRETCH)) / 2,
   });
   const { arc } = findMinimum(exits, getLengthVia);
-  return [arc, ...reverseArcs(rootTree.getArcs(graph.arcHeadNodes[arc]))];
+  return [arc, ...rootTree.getReturnArcs(graph.arcHeadNodes[arc])];
 }
 
 /** Returns the arcs of the cheapest path to the root of `rootTree`, or undefined. */

@@ -2,7 +2,7 @@ import { createCandidate } from './CandidateSet.js';
 import { getTurnCost } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
-import { createPathBetween, getRoundness, reverseArcs } from './paths.js';
+import { createPathBetween, getRoundness } from './paths.js';
 import { reverseArc } from './StreetGraph.js';
 
 /** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
@@ -78,7 +78,7 @@ function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
 
 function createLoopCandidate(context, { snap, targetM }, prefix, closingNode) {
   const { graph, rootTree, legTree } = context;
-  const returnArcs = reverseArcs(rootTree.getArcs(closingNode));
+  const returnArcs = rootTree.getReturnArcs(closingNode);
   const arcs = prefix.arcs.concat(legTree.getArcs(closingNode), returnArcs);
   const path = createPathBetween(graph, arcs, snap, snap);
   return createCandidate(context, 'loop', path, (lengthM) => {

@@ -11,8 +11,6 @@ import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from './StreetGraph.js';
 const RETURN_START_SHARE = 0.8;
 const MIN_SPUR_LENGTH_M = 30;
 
-export const reverseArcs = (arcs) => arcs.map(reverseArc).reverse();
-
 /** @returns {Path} The part of `arcs` between snapped points on its first and last arc. */
 export function createPathBetween(graph, arcs, startSnap, endSnap) {
   return {

@@ -36,7 +36,8 @@ export function listStreets(graph, spans) {
   let pendingPointIndex = 0;
   runs.forEach((run, index) => {
     if (!shouldListRun(run)) return;
-    listedRuns.push({ ...run, pointIndex: pendingPointIndex ?? run.pointIndex });
+    run.pointIndex = pendingPointIndex ?? run.pointIndex;
+    listedRuns.push(run);
     pendingPointIndex = run.wayType === 'steps' ? runs[index + 1]?.pointIndex : undefined;
   });
 

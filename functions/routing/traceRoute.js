@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 import { getTrimmedLength } from './paths.js';
-import { MICRODEGREES_PER_DEGREE, reverseArc } from './StreetGraph.js';
+import { getEdge, getForwardArc, MICRODEGREES_PER_DEGREE, reverseArc } from './StreetGraph.js';
 
 /** A path that starts or ends on a junction has a remnant of an arc there, shorter than this. */
 const MIN_TRIMMED_LENGTH_M = 0.2;
@@ -13,17 +13,33 @@ const MIN_TRIMMED_LENGTH_M = 0.2;
 const roundDegrees = (degrees) =>
   Math.round(degrees * MICRODEGREES_PER_DEGREE) / MICRODEGREES_PER_DEGREE;
 
-function sliceLine(line, startM, lengthM) {
-  const ruler = new CheapRuler(line[0][1], 'meters');
-  return ruler
-    .lineSliceAlong(startM, startM + lengthM, line)
-    .map((point) => point.map(roundDegrees));
+function appendPoint(polyline, lat, lon) {
+  const previous = polyline.at(-1);
+  if (!previous || lat !== previous[0] || lon !== previous[1]) polyline.push([lat, lon]);
 }
 
-function appendPoint(polyline, lonLat) {
-  const point = [lonLat[1], lonLat[0]];
-  const previous = polyline.at(-1);
-  if (point[0] !== previous?.[0] || point[1] !== previous?.[1]) polyline.push(point);
+/** Appends the points of `arc`. Its tail is already the last point of a non-empty `polyline`. */
+function appendArc(polyline, { edgePointOffsets, pointLatsE6, pointLonsE6 }, arc) {
+  const edge = getEdge(arc);
+  const firstPoint = edgePointOffsets[edge];
+  const lastPoint = edgePointOffsets[edge + 1] - 1;
+  for (let i = polyline.length === 0 ? 0 : 1; i <= lastPoint - firstPoint; i++) {
+    const point = arc === getForwardArc(edge) ? firstPoint + i : lastPoint - i;
+    appendPoint(
+      polyline,
+      pointLatsE6[point] / MICRODEGREES_PER_DEGREE,
+      pointLonsE6[point] / MICRODEGREES_PER_DEGREE,
+    );
+  }
+}
+
+/** Like `appendArc`, for the `lengthM` of `arc` that follow its first `startM`. */
+function appendArcSlice(polyline, graph, arc, startM, lengthM) {
+  const line = graph.getArcLine(arc);
+  const slice = new CheapRuler(line[0][1], 'meters').lineSliceAlong(startM, startM + lengthM, line);
+  for (const [lon, lat] of slice.slice(polyline.length === 0 ? 0 : 1)) {
+    appendPoint(polyline, roundDegrees(lat), roundDegrees(lon));
+  }
 }
 
 function tracePath(graph, path) {
@@ -31,14 +47,11 @@ function tracePath(graph, path) {
   const spans = [];
   path.arcs.forEach((arc, arcIndex) => {
     const lengthM = getTrimmedLength(graph, path, arcIndex);
-    let line = graph.getArcLine(arc);
-    if (lengthM !== graph.getArcLength(arc)) {
-      if (lengthM < MIN_TRIMMED_LENGTH_M) return;
-      line = sliceLine(line, arcIndex === 0 ? path.startTrimM : 0, lengthM);
-    }
-    if (polyline.length === 0) appendPoint(polyline, line[0]);
-    spans.push({ arc, lengthM, pointIndex: polyline.length - 1 });
-    for (let i = 1; i < line.length; i++) appendPoint(polyline, line[i]);
+    const isWholeArc = lengthM === graph.getArcLength(arc);
+    if (!isWholeArc && lengthM < MIN_TRIMMED_LENGTH_M) return;
+    spans.push({ arc, lengthM, pointIndex: Math.max(polyline.length - 1, 0) });
+    if (isWholeArc) appendArc(polyline, graph, arc);
+    else appendArcSlice(polyline, graph, arc, arcIndex === 0 ? path.startTrimM : 0, lengthM);
   });
   return { polyline, spans };
 }

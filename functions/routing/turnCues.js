@@ -1,5 +1,4 @@
 import { getTurnAngle } from './costModel.js';
-import { findMinimum } from './findMinimum.js';
 import { reverseArc } from './StreetGraph.js';
 
 const MIN_SLIGHT_TURN_DEG = 20;
@@ -18,14 +17,31 @@ function getTurnDirection(angleDeg, alternativeAngleDeg) {
   return isRight ? 'sharpRight' : 'sharpLeft';
 }
 
+const getArcTurnAngle = (graph, fromArc, toArc) =>
+  getTurnAngle(graph.getArrivalHeading(fromArc), graph.arcHeadings[toArc]);
+
+/** Returns the straightest arc after `fromArc` besides `toArc` and a U-turn, or undefined. */
+function findStraightestOtherArc(graph, fromArc, toArc) {
+  const node = graph.arcHeadNodes[fromArc];
+  let straightestArc;
+  let minDeviationDeg = Infinity;
+  for (let i = graph.nodeArcOffsets[node]; i < graph.nodeArcOffsets[node + 1]; i++) {
+    const arc = graph.outgoingArcs[i];
+    if (arc === toArc || arc === reverseArc(fromArc)) continue;
+    const deviationDeg = Math.abs(getArcTurnAngle(graph, fromArc, arc));
+    if (deviationDeg >= minDeviationDeg) continue;
+    straightestArc = arc;
+    minDeviationDeg = deviationDeg;
+  }
+  return straightestArc;
+}
+
 /**
  * Returns the angle of the straightest other way that a walker who arrives by `fromArc` might
  * take instead of `toArc`, or undefined if the route's way is the only or the obvious one.
  */
 function findAlternativeAngle(graph, fromArc, toArc) {
-  const heading = graph.getArrivalHeading(fromArc);
-  const getAngle = (arc) => getTurnAngle(heading, graph.arcHeadings[arc]);
-  const deviationDeg = Math.abs(getAngle(toArc));
+  const deviationDeg = Math.abs(getArcTurnAngle(graph, fromArc, toArc));
   const isTurn = deviationDeg >= MIN_TURN_DEG;
   const streetName = graph.getStreetName(toArc);
   // A park's paths all share its name, so only a street's name shows the way on.
@@ -35,8 +51,9 @@ function findAlternativeAngle(graph, fromArc, toArc) {
     graph.getWayType(toArc) === 'street';
   if (staysOnStreet && !isTurn) return undefined;
 
-  const otherArcs = graph.getNextArcs(fromArc).filter((arc) => arc !== toArc);
-  const angleDeg = findMinimum(otherArcs.map(getAngle), Math.abs);
+  const otherArc = findStraightestOtherArc(graph, fromArc, toArc);
+  if (otherArc === undefined) return undefined;
+  const angleDeg = getArcTurnAngle(graph, fromArc, otherArc);
   return isTurn || Math.abs(angleDeg) < deviationDeg + OBVIOUS_MARGIN_DEG ? angleDeg : undefined;
 }
 
@@ -74,7 +91,7 @@ export function listTurnCues(graph, spans) {
 
     index = findExitIndex(spans, index);
     const exitArc = spans[index].arc;
-    const angleDeg = getTurnAngle(graph.getArrivalHeading(fromArc), graph.arcHeadings[exitArc]);
+    const angleDeg = getArcTurnAngle(graph, fromArc, exitArc);
     const isStaggeredCrossing = exitArc !== arc && Math.abs(angleDeg) < MIN_SLIGHT_TURN_DEG;
     if (isStaggeredCrossing) continue;
     const turnDirection = getTurnDirection(angleDeg, alternativeAngleDeg);
