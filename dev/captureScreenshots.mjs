@@ -32,9 +32,7 @@ function convertToPalettePng(pngBuffer) {
 async function preparePlan(page) {
   await planFromPocitos(page);
   await clickControl(page, 'Set your usual time');
-  const timeInputs = page.locator('input[type="time"]');
-  await timeInputs.last().fill('09:00');
-  await timeInputs.first().fill('08:00');
+  await page.locator('input[type="time"]').first().fill('08:00');
   await clickControl(page, 'Save');
   await clickControl(page, 'Back');
   await page.getByText('Window saved.').waitFor({ state: 'hidden' });
