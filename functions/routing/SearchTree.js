@@ -1,4 +1,4 @@
-import FlatQueue from 'flatqueue';
+import { BucketQueue } from './BucketQueue.js';
 import { getArcCost, getTurnCost } from './costModel.js';
 import { reverseArc } from './StreetGraph.js';
 
@@ -8,6 +8,7 @@ export const NO_NODE = -1;
 export class SearchTree {
   #graph;
   #queue;
+  #bucketsPerCost = 1;
   #settledNodes;
   // A node is settled if its mark is #settledMark and queued if it is one less. Raising
   // #settledMark therefore resets every node without touching the array.
@@ -20,7 +21,7 @@ export class SearchTree {
   constructor(graph) {
     this.#graph = graph;
     // Each arc is queued at most once, and a source's arc once more.
-    this.#queue = new FlatQueue(graph.outgoingArcs.length + 2, Float32Array, Int32Array);
+    this.#queue = new BucketQueue(graph.outgoingArcs.length + 2);
     this.#settledNodes = new Int32Array(graph.nodeCount);
     this.#pathSums = new Float32Array(graph.nodeCount);
     this.#pathSumMarks = new Int32Array(graph.nodeCount);
@@ -58,6 +59,7 @@ export class SearchTree {
     let settledCount = 0;
 
     queue.clear();
+    this.#bucketsPerCost = 1 / costModel.costResolution;
     for (const { arc, lengthM, cost } of sources) this.#relaxArc(NO_NODE, arc, lengthM, cost, 0);
 
     while (queue.length > 0) {
@@ -102,7 +104,7 @@ export class SearchTree {
     this.lengthsM[head] = lengthM;
     this.parentArcs[head] = arc;
     this.parentNodes[head] = tail;
-    this.#queue.push(head, cost + remainingCost);
+    this.#queue.push(head, (cost + remainingCost) * this.#bucketsPerCost);
   }
 
   hasNode(node) {

@@ -1,11 +1,10 @@
-import { findMinimum } from './findMinimum.js';
 import { NO_NODE } from './SearchTree.js';
 import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
 // Bonuses and penalties, in cost per metre of the path to a via node.
 const DIRECTNESS_BONUS = 1;
 const PREVIOUS_VIA_PENALTY = 1.5;
-const GREEN_BONUS_PER_M = 2;
+const NON_GREEN_PENALTY = 2;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
 const GREEN_AHEAD_SHARE = 0.4;
 /** The tree must go on this far beyond a via node, as a share of its path: no cul-de-sacs. */
@@ -25,8 +24,10 @@ export class ViaSelector {
   constructor({ graph, rootTree }) {
     this.#graph = graph;
     this.#tree = rootTree;
-    const farthestNode = findMinimum(rootTree.nodes, (node) => -rootTree.lengthsM[node]);
-    this.#maxViaLengthM = rootTree.lengthsM[farthestNode] * MAX_DEPTH_SHARE;
+    const { nodes, lengthsM } = rootTree;
+    let maxLengthM = 0;
+    for (let i = 0; i < nodes.length; i++) maxLengthM = Math.max(maxLengthM, lengthsM[nodes[i]]);
+    this.#maxViaLengthM = maxLengthM * MAX_DEPTH_SHARE;
   }
 
   /** Lists the first node at or beyond `lengthM` of each branch that continues past it. */
@@ -53,21 +54,32 @@ export class ViaSelector {
     return this.#viasByLength.get(lengthM);
   }
 
-  #chooseBestVia(lengthM, getExtraCost) {
+  #getBaseScore(node) {
     const { costs, lengthsM, nodes } = this.#tree;
-    const via = findMinimum(this.#listVias(lengthM), (node) => {
-      const directness = this.#graph.getNodeDistance(nodes[0], node) / lengthsM[node];
-      let score =
-        (costs[node] + getExtraCost(node)) / lengthsM[node] - DIRECTNESS_BONUS * directness;
-      for (const previousVia of this.#previousVias) {
-        if (previousVia === node) return Infinity;
-        const proximity = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
-        score += PREVIOUS_VIA_PENALTY * Math.max(proximity, 0);
+    const distanceM = this.#graph.getNodeDistance(nodes[0], node);
+    let score = (costs[node] - DIRECTNESS_BONUS * distanceM) / lengthsM[node];
+    for (const previousVia of this.#previousVias) {
+      if (previousVia === node) return Infinity;
+      const proximity = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
+      score += PREVIOUS_VIA_PENALTY * Math.max(proximity, 0);
+    }
+    return score;
+  }
+
+  /** `getExtraCost(node)` is at least 0, so only a node that can still win needs it computed. */
+  #chooseBestVia(lengthM, getExtraCost) {
+    let bestVia;
+    let bestScore = Infinity;
+    for (const node of this.#listVias(lengthM)) {
+      let score = this.#getBaseScore(node);
+      if (score < bestScore) score += getExtraCost(node) / this.#tree.lengthsM[node];
+      if (score < bestScore) {
+        bestVia = node;
+        bestScore = score;
       }
-      return score;
-    });
-    if (via !== undefined) this.#previousVias.push(via);
-    return via;
+    }
+    if (bestVia !== undefined) this.#previousVias.push(bestVia);
+    return bestVia;
   }
 
   /**
@@ -81,12 +93,13 @@ export class ViaSelector {
 
   /** Like `chooseVia`, but for a path that runs through greenery and ends in it. */
   chooseGreenVia(lengthM) {
-    const getGreenLength = (arc, arcLengthM) =>
-      (arcLengthM * this.#graph.edgeGreenShares[getEdge(arc)]) / FULL_SHARE;
-    const getPathGreenLength = this.#tree.createPathSumGetter(getGreenLength);
+    const { parentArcs, lengthsM } = this.#tree;
+    const getNonGreenLength = (arc, arcLengthM) =>
+      arcLengthM * (1 - this.#graph.edgeGreenShares[getEdge(arc)] / FULL_SHARE);
+    const getPathNonGreenLength = this.#tree.createPathSumGetter(getNonGreenLength);
     return this.#chooseBestVia(lengthM, (node) => {
-      const aheadM = getGreenLength(this.#tree.parentArcs[node], GREEN_AHEAD_SHARE * lengthM);
-      return -GREEN_BONUS_PER_M * (getPathGreenLength(node) + aheadM);
+      const aheadM = getNonGreenLength(parentArcs[node], GREEN_AHEAD_SHARE * lengthsM[node]);
+      return NON_GREEN_PENALTY * (getPathNonGreenLength(node) + aheadM);
     });
   }
 }

@@ -3,6 +3,7 @@ import { getTurnCost } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
 import { createPathBetween, getRoundness } from './paths.js';
+import { NO_NODE } from './SearchTree.js';
 import { reverseArc } from './StreetGraph.js';
 
 /** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
@@ -14,9 +15,8 @@ const MIN_LENGTH_TOLERANCE_M = 75;
 const START_CLEARANCE_SHARE = 0.45;
 /** The search ends once it has used up this share of the penalties of its best closing node. */
 const SEARCH_MARGIN_SHARE = 0.4;
-/** The most promising closing nodes are built and measured until this many have no spur. */
-const COMPARED_LOOP_COUNT = 2;
-const MAX_MEASURED_CLOSING_COUNT = 8;
+/** The most promising closing nodes are built and measured until one has no spur. */
+const MAX_MEASURED_CLOSING_COUNT = 5;
 
 // Penalties, in cost per metre of the loop.
 const LENGTH_ERROR_PENALTY = 15;
@@ -28,6 +28,14 @@ export const getLengthTolerance = (targetM) =>
   Math.max(LENGTH_TOLERANCE_SHARE * targetM, MIN_LENGTH_TOLERANCE_M);
 
 const getLengthError = (lengthM, targetM) => Math.abs(lengthM - targetM) / targetM;
+
+/** False for a U-turn, and where the leg already follows `rootTree` back from an earlier node. */
+function closesNewLoop({ rootTree, legTree }, node) {
+  const arc = legTree.parentArcs[node];
+  const tail = legTree.parentNodes[node];
+  if (arc === rootTree.parentArcs[node]) return false;
+  return tail === NO_NODE || arc !== reverseArc(rootTree.parentArcs[tail]);
+}
 
 /**
  * Searches a leg from `prefix`. Each node that it shares with `rootTree` closes a loop whose length
@@ -66,8 +74,7 @@ function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
     visitNode(node) {
       const cost = legTree.costs[node] + rootTree.costs[node];
       const lengthM = legTree.lengthsM[node] + rootTree.lengthsM[node];
-      const isUTurn = legTree.parentArcs[node] === rootTree.parentArcs[node];
-      if (Math.abs(lengthM - targetM) <= toleranceM && !isUTurn) {
+      if (Math.abs(lengthM - targetM) <= toleranceM && closesNewLoop(context, node)) {
         addClosing(node, cost, lengthM);
       }
       return cost > maxCost;
@@ -92,9 +99,9 @@ function createLoopCandidate(context, { snap, targetM }, prefix, closingNode) {
 function chooseLoop(context, request, prefix, closings) {
   const loops = [];
   for (const { node, estimate } of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
-    loops.push({ candidate: createLoopCandidate(context, request, prefix, node), estimate });
-    const spurFreeLoopCount = loops.filter(({ candidate }) => !candidate.hasSpur).length;
-    if (spurFreeLoopCount === COMPARED_LOOP_COUNT) break;
+    const candidate = createLoopCandidate(context, request, prefix, node);
+    loops.push({ candidate, estimate });
+    if (!candidate.hasSpur) break;
   }
   // The score is exact, but only the estimate includes the overlap with earlier candidates.
   return findMinimum(loops, ({ candidate, estimate }) =>

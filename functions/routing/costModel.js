@@ -11,6 +11,8 @@ const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
 const GREEN_ROUTE_COST_FACTOR = 2.5;
 const RIGHT_ANGLE_TURN_COST = 70;
 const MAX_FREE_TURN_DEG = 30;
+/** About 10 m of quiet street. A finer resolution is slower and gives no better routes. */
+const COMFORT_COST_RESOLUTION = 16;
 
 /** Returns the change of direction in degrees, from -180 up to 180; positive is to the right. */
 export function getTurnAngle(fromHeading, toHeading) {
@@ -38,12 +40,14 @@ export class CostModel {
     stepsCostFactor = 1,
     nonGreenCostFactor = 1,
     turnCostFactor = 1,
+    costResolution = 1,
   }) {
     this.edgeCosts = edgeCosts;
     this.excludedArcFlags = excludedArcFlags;
     this.stepsCostFactor = stepsCostFactor;
     this.nonGreenCostFactor = nonGreenCostFactor; // For the part of an edge that is not green.
     this.turnCostFactor = turnCostFactor;
+    this.costResolution = costResolution; // Nodes closer in cost may be settled in either order.
   }
 }
 
@@ -53,6 +57,7 @@ export function createComfortModel(graph, { mode, avoidStairs }) {
     edgeCosts: graph.edgeCosts,
     excludedArcFlags: avoidStairs ? ArcFlag.STEPS : 0,
     stepsCostFactor: STEPS_COST_FACTORS[mode],
+    costResolution: COMFORT_COST_RESOLUTION,
   });
 }
 
