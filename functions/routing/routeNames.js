@@ -2,6 +2,8 @@ import { getTrimmedLength } from './paths.js';
 
 /** A park or a waterside describes a route better than a street of the same length. */
 const OUTDOOR_PLACE_WEIGHT = 3;
+/** Beside a smaller share of the route it loses weight in proportion: the route only passes it. */
+const MIN_FULL_WEIGHT_OUTDOOR_PLACE_SHARE = 0.25;
 const MIN_NAME_WEIGHT = 0.05;
 /** How much of a name's weight in another route is held against it. */
 const SHARED_NAME_DISCOUNT = 0.6;
@@ -11,12 +13,18 @@ const MAX_FULL_WEIGHT_NAME_LENGTH = 26;
 /** Maps each name along a candidate to its weighted share of the length. */
 function getNameWeights(graph, { path, lengthM }) {
   const weights = new Map();
-  const addWeight = (name, weight) => name && weights.set(name, (weights.get(name) ?? 0) + weight);
+  const outdoorPlaceShares = new Map();
+  const addToName = (sums, name, value) => name && sums.set(name, (sums.get(name) ?? 0) + value);
   path.arcs.forEach((arc, arcIndex) => {
     const share = getTrimmedLength(graph, path, arcIndex) / lengthM;
+    const streetName = graph.getStreetName(arc);
     const outdoorPlaceName = graph.getOutdoorPlaceName(arc);
-    addWeight(outdoorPlaceName, share * OUTDOOR_PLACE_WEIGHT);
-    if (graph.getStreetName(arc) !== outdoorPlaceName) addWeight(graph.getStreetName(arc), share);
+    addToName(outdoorPlaceShares, outdoorPlaceName, share);
+    if (streetName !== outdoorPlaceName) addToName(weights, streetName, share);
+  });
+  outdoorPlaceShares.forEach((share, name) => {
+    const shareFactor = Math.min(share / MIN_FULL_WEIGHT_OUTDOOR_PLACE_SHARE, 1);
+    addToName(weights, name, share * OUTDOOR_PLACE_WEIGHT * shareFactor);
   });
   return weights;
 }

@@ -157,6 +157,20 @@ test('routes are named after the park or street that the others do not use', asy
   );
 });
 
+test('a route is not named after a small park that it only passes', async () => {
+  const [route] = await findRoutes(
+    [
+      createStreet('0,0 500,0', 'Elm Road'),
+      createStreet('500,0 900,0', 'Ash Road'),
+      createStreet('900,0 1100,0', 'Park Road'),
+      createStreet('1100,0 2000,0'),
+      createWay('900,10 1100,10 1100,60 900,60 900,10', { leisure: 'park', name: 'Oak Green' }),
+    ],
+    { to: '2000,0' },
+  );
+  assert.equal(route.name, 'Elm Road');
+});
+
 test('a route on unnamed ways has the name null', async () => {
   const [route] = await findRoutes([createStreet('0,0 1200,0')], { to: '1200,0' });
   assert.equal(route.name, null);
