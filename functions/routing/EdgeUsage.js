@@ -1,6 +1,8 @@
 import { CROSSING_COST, RETRACE_COST_PER_M } from './costModel.js';
 import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
+const RETRACE_COST_PER_SHARE_M = RETRACE_COST_PER_M / FULL_SHARE;
+
 /**
  * Records how much of each edge has been walked. Walking an edge also uses the edges beside it,
  * so the opposite sidewalk or carriageway does not pass for a new street.
@@ -61,7 +63,7 @@ export class EdgeUsage {
 
   /** The extra cost of walking `lengthM` of `arc`, for retracing or for meeting the route again. */
   getCost(arc, lengthM) {
-    const retraceCost = lengthM * this.shares[getEdge(arc)] * (RETRACE_COST_PER_M / FULL_SHARE);
+    const retraceCost = lengthM * this.shares[getEdge(arc)] * RETRACE_COST_PER_SHARE_M;
     return retraceCost + (this.isCrossing(arc) ? CROSSING_COST : 0);
   }
 }

@@ -27,11 +27,10 @@ export function getTrimmedLength(graph, { arcs, startTrimM, endTrimM }, arcIndex
 }
 
 /** Metres of the path that `edgeShares`, which run from 0 to FULL_SHARE, cover. */
-export function getCoveredLength(graph, path, edgeShares) {
+export function getCoveredLength({ edgeLengthsM }, { arcs, startTrimM, endTrimM }, edgeShares) {
   let sum = 0;
-  for (let i = 0; i < path.arcs.length; i++) {
-    sum += getTrimmedLength(graph, path, i) * edgeShares[getEdge(path.arcs[i])];
-  }
+  for (const arc of arcs) sum += edgeLengthsM[getEdge(arc)] * edgeShares[getEdge(arc)];
+  sum -= startTrimM * edgeShares[getEdge(arcs[0])] + endTrimM * edgeShares[getEdge(arcs.at(-1))];
   return sum / FULL_SHARE;
 }
 
