@@ -34,6 +34,8 @@ export class StreetGraph {
 
     this.nodeArcOffsets = arrays.nodeArcOffsets;
     this.outgoingArcs = arrays.outgoingArcs;
+    // The head of each outgoing arc, which saves the search a dependent memory load.
+    this.neighborNodes = arrays.outgoingArcs.map((arc) => arrays.arcHeadNodes[arc]);
 
     this.arcHeadNodes = arrays.arcHeadNodes;
     this.arcHeadings = arrays.arcHeadings; // On leaving the tail node.

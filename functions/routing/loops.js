@@ -24,7 +24,7 @@ const PASSES = [
     radiusShare: 0.53,
     maxCostRatio: Infinity,
     greenViaShares: [0.43],
-    viaShares: [0.43, 0.3, 0.15, 0.43, 0.3, 0.2, 0.35],
+    viaShares: [0.35, 0.27, 0.43, 0.2, 0.3, 0.15],
   },
 ];
 
