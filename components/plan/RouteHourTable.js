@@ -119,7 +119,7 @@ export function RouteHourTable({ view, onSelect }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 12, paddingBottom: 4, paddingLeft: 10, paddingRight: 0, overflow: 'hidden' },
-  routeColumn: { width: 112, overflow: 'hidden' },
+  routeColumn: { width: 100, overflow: 'hidden' },
   routeHeading: { height: MIN_TARGET_SIZE },
   hourHeading: { width: HOUR_CELL_WIDTH },
   bestPair: {
