@@ -71,8 +71,8 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
               {title}
             </AppText>
           </Row>
-          <Row canWrap style={styles.facts}>
-            <AppText variant="caption" tone="textSecondary">
+          <Row canWrap>
+            <AppText variant="caption" tone="textSecondary" style={styles.size}>
               {formatRouteSize(route, formatter)}
             </AppText>
             <Row gap={6} justify="flex-end" style={styles.aqi}>
@@ -106,7 +106,7 @@ const createStyles = (colors) =>
     badges: { position: 'absolute', top: -8, left: 10 },
     badge: { paddingVertical: 1 },
     title: { flex: 1 },
-    facts: { columnGap: 8 },
+    size: { marginRight: 6 },
     aqi: { flexGrow: 1, flexShrink: 1 },
     category: { flexShrink: 1 },
     tags: { marginTop: 1 },

@@ -57,7 +57,7 @@ export function TargetEditor({ request, onChange }) {
           {...getStepProps(1)}
         />
       </Row>
-      <Row justify="center" canWrap style={{ columnGap: 6 }}>
+      <Row gap={6} justify="center" canWrap>
         {listPresetRequests(request, units).map((preset) => {
           const label = formatRequestTarget(preset, formatter);
           return (
