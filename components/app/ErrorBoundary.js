@@ -4,24 +4,19 @@ import { useDispatch } from 'react-redux';
 
 import { restartApp } from '../../store/device/thunks';
 import { Button } from '../common/Button';
-import { Hero } from '../common/Hero';
-import { ScreenFrame, ScrollContent } from '../common/Screen';
+import { NoticeScreen } from '../common/NoticeScreen';
 
 function CrashNotice() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   return (
-    <ScreenFrame
+    <NoticeScreen
+      icon="alert-circle-outline"
+      title={t('app.crashTitle')}
+      message={t('app.crashMessage')}
+
       footer={<Button label={t('app.restart')} onPress={() => dispatch(restartApp())} />}
-    >
-      <ScrollContent isCentered>
-        <Hero
-          icon="alert-circle-outline"
-          title={t('app.crashTitle')}
-          message={t('app.crashMessage')}
-        />
-      </ScrollContent>
-    </ScreenFrame>
+    />
   );
 }
 

@@ -6,9 +6,8 @@ import { restartApp } from '../../store/device/thunks';
 import { eraseUnreadableData } from '../../store/persistence/thunks';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Hero } from '../common/Hero';
 import { ModalSheet } from '../common/ModalSheet';
-import { ScreenFrame, ScrollContent } from '../common/Screen';
+import { NoticeScreen } from '../common/NoticeScreen';
 
 /** Replaces the app when stored data could not be read, so that nothing overwrites that data. */
 export function ReadFailureNotice() {
@@ -22,14 +21,12 @@ export function ReadFailureNotice() {
     </>
   );
   return (
-    <ScreenFrame footer={footer}>
-      <ScrollContent isCentered>
-        <Hero
-          icon="file-tray-outline"
-          title={t('app.readFailedTitle')}
-          message={t('app.readFailedMessage')}
-        />
-      </ScrollContent>
+    <NoticeScreen
+      icon="file-tray-outline"
+      title={t('app.readFailedTitle')}
+      message={t('app.readFailedMessage')}
+      footer={footer}
+    >
       {isConfirming && (
         <ModalSheet
           title={t('app.eraseTitle')}
@@ -41,6 +38,6 @@ export function ReadFailureNotice() {
           <AppText>{t('app.eraseMessage')}</AppText>
         </ModalSheet>
       )}
-    </ScreenFrame>
+    </NoticeScreen>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { Button } from '../common/Button';
-import { Hero } from '../common/Hero';
-import { ScreenFrame, ScrollContent } from '../common/Screen';
+import { NoticeScreen } from '../common/NoticeScreen';
 
 /** `onFinish` receives the navigation routes to open above the tabs. */
 export function LocationStep({ onFinish }) {
@@ -30,14 +29,11 @@ export function LocationStep({ onFinish }) {
     </>
   );
   return (
-    <ScreenFrame footer={footer}>
-      <ScrollContent isCentered>
-        <Hero
-          icon="location"
-          title={t('onboarding.locationTitle')}
-          message={t('onboarding.locationMessage')}
-        />
-      </ScrollContent>
-    </ScreenFrame>
+    <NoticeScreen
+      icon="location"
+      title={t('onboarding.locationTitle')}
+      message={t('onboarding.locationMessage')}
+      footer={footer}
+    />
   );
 }
