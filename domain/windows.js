@@ -15,8 +15,7 @@ export function isWindowValid({ start, end }) {
 
 /** Returns the window moved to begin at `start` (`HH:MM`), with its duration unchanged. */
 export function moveWindowStart(outdoorWindow, start) {
-  const shiftMs = toReferenceTimeMs(start) - toReferenceTimeMs(outdoorWindow.start);
-  const end = getClockTime(toReferenceTimeMs(outdoorWindow.end) + shiftMs);
+  const end = getClockTime(toReferenceTimeMs(start) + getWallClockDurationMs(outdoorWindow));
   return { ...outdoorWindow, start, end };
 }
 
