@@ -5,7 +5,7 @@ import { mean, median, quantile, sum } from 'd3-array';
 import * as fc from 'fast-check';
 import { createRegionStore } from '../../../functions/regions/regionStore.js';
 import { createGetRoutes } from '../../../functions/routing/getRoutes.js';
-import { runTrials } from '../../../scripts/benchmarks/routing/runTrials.mjs';
+import { runTrials } from '../../../dev/benchmarks/routing/runTrials.mjs';
 import { compileExtract } from '../../../scripts/regions/compileExtract.mjs';
 import { DEFAULT_EXTRACT_DIRECTORY } from '../../../scripts/regions/extractFiles.mjs';
 import { writeCompiledRegions } from '../../../scripts/regions/writeCompiledRegions.mjs';

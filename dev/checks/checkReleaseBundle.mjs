@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 import { execa } from 'execa';
 
-const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const PLATFORMS = ['ios', 'android'];
 
 // Metro writes source paths from the workspace root.

@@ -7,12 +7,12 @@ import {
   createDistanceMeasurer,
   filterNearbyReadings,
   interpolateReadings,
-} from '../functions/aqi/monitorInterpolation.js';
-import { computeSubIndex } from '../functions/aqi/subIndex.js';
+} from '../../functions/aqi/monitorInterpolation.js';
+import { computeSubIndex } from '../../functions/aqi/subIndex.js';
 import { csvNumberSchema, readCsvRows } from './readCsvRows.mjs';
 
 const USAGE =
-  'Usage: node scripts/checkInterpolation.mjs <stations.csv> <hourly.csv> [<stations.csv> <hourly.csv> …]';
+  'Usage: node dev/checks/checkInterpolation.mjs <stations.csv> <hourly.csv> [<stations.csv> <hourly.csv> …]';
 
 const stationSchema = z.object({
   station_id: z.string(),

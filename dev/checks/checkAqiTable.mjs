@@ -1,16 +1,16 @@
 // Checks published concentration-to-AQI pairs, directly and through each path of the pipeline.
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { getLatticeCenter, listLatticePoints } from '../functions/aqi/forecastLattice.js';
-import { createGrid } from '../functions/aqi/gridGeometry.js';
-import { buildHourlyGrids } from '../functions/aqi/hourlyGrids.js';
-import { parseForecast } from '../functions/aqi/parseForecast.js';
-import { mapPollutants } from '../functions/aqi/pollutants.js';
-import { computeSubIndex } from '../functions/aqi/subIndex.js';
-import { listHourStartsMs, PAST_HOUR_COUNT } from '../functions/aqi/time.js';
+import { getLatticeCenter, listLatticePoints } from '../../functions/aqi/forecastLattice.js';
+import { createGrid } from '../../functions/aqi/gridGeometry.js';
+import { buildHourlyGrids } from '../../functions/aqi/hourlyGrids.js';
+import { parseForecast } from '../../functions/aqi/parseForecast.js';
+import { mapPollutants } from '../../functions/aqi/pollutants.js';
+import { computeSubIndex } from '../../functions/aqi/subIndex.js';
+import { listHourStartsMs, PAST_HOUR_COUNT } from '../../functions/aqi/time.js';
 import { csvNumberSchema, readCsvRows } from './readCsvRows.mjs';
 
-const USAGE = 'Usage: node scripts/checkAqiTable.mjs <pairs.csv>';
+const USAGE = 'Usage: node dev/checks/checkAqiTable.mjs <pairs.csv>';
 
 /** `scale` converts the file's unit to the table's, and `ugm3PerUnit` that to the forecast's. */
 const MEASURES = {

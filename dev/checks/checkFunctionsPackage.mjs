@@ -6,12 +6,12 @@ import path from 'node:path';
 import { execa } from 'execa';
 
 import { buildStaleRegions } from '../../scripts/regions/buildStaleRegions.mjs';
-import { startSimulatedAqiSource } from './aqiSource.mjs';
-import { createCallableClient } from './callableClient.mjs';
-import { startEmulators } from './emulators.mjs';
-import { ROOT_DIRECTORY } from './project.mjs';
-import { runCommand } from './runCommand.mjs';
-import { createTemporaryDirectory } from './temporaryDirectory.mjs';
+import { startSimulatedAqiSource } from '../tooling/aqiSource.mjs';
+import { createCallableClient } from '../tooling/callableClient.mjs';
+import { startEmulators } from '../tooling/emulators.mjs';
+import { ROOT_DIRECTORY } from '../tooling/project.mjs';
+import { runCommand } from '../tooling/runCommand.mjs';
+import { createTemporaryDirectory } from '../tooling/temporaryDirectory.mjs';
 
 await runCommand(async (addCleanup) => {
   await buildStaleRegions();
