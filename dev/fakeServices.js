@@ -4,6 +4,7 @@ import { createFakeCalendar } from './fakeCalendar';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeHealth } from './fakeHealth';
 import { createFakeLocation } from './fakeLocation';
+import { createFakeLog } from './fakeLog';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeSharing } from './fakeSharing';
@@ -18,6 +19,7 @@ export function createFakeServices() {
     device: createFakeDevice(),
     health: createFakeHealth(),
     location: createFakeLocation(),
+    log: createFakeLog(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     sharing: createFakeSharing(),

@@ -1,5 +1,6 @@
 import { createCalendar } from './calendar';
 import { createDevice } from './device';
+import { createLog } from './log';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createSharing } from './sharing';
@@ -10,6 +11,7 @@ export function createCommonServices() {
   return {
     calendar: createCalendar(),
     device: createDevice(),
+    log: createLog(),
     network: createNetwork(),
     notifications: createNotifications(),
     sharing: createSharing(),
