@@ -18,6 +18,7 @@ module.exports = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      LSApplicationQueriesSchemes: ['comgooglemaps'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },

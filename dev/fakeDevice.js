@@ -3,12 +3,16 @@ export function createFakeDevice() {
   const openedUrls = [];
   let deviceType = 'phone';
   let localePreferences = { units: 'metric', uses24HourClock: true };
+  let osVersion = '18.4';
+  let isGoogleMapsInstalled = false;
   let settingsOpenCount = 0;
   let restartCount = 0;
 
   return {
     getDeviceType: () => deviceType,
     getLocalePreferences: () => localePreferences,
+    getOsVersion: () => osVersion,
+    getIsGoogleMapsInstalled: async () => isGoogleMapsInstalled,
     // Random, because a counter would repeat the ids that an earlier launch stored.
     createId: () => Math.random().toString(36).slice(2),
     async openUrl(url) {
@@ -29,6 +33,12 @@ export function createFakeDevice() {
     },
     setLocalePreferences(changes) {
       localePreferences = { ...localePreferences, ...changes };
+    },
+    setOsVersion(value) {
+      osVersion = value;
+    },
+    setIsGoogleMapsInstalled(value) {
+      isGoogleMapsInstalled = value;
     },
     getOpenedUrls: () => [...openedUrls],
     getSettingsOpenCount: () => settingsOpenCount,

@@ -1,3 +1,4 @@
+import { createFakeEmitter } from './fakeEmitter';
 import { assertGranted, createFakePermission } from './fakePermission';
 
 const POCITOS_POSITION = { lat: -34.9106, lon: -56.1504 };
@@ -9,9 +10,12 @@ export const UNKNOWN_SAMPLE_FIELDS = {
   courseDeg: null,
 };
 
+const createSample = (fields) => ({ timeMs: Date.now(), ...UNKNOWN_SAMPLE_FIELDS, ...fields });
+
 /** A location provider in Pocitos, Montevideo, whose permission prompt is denied by default. */
 export function createFakeLocation() {
   const permission = createFakePermission({ promptResponse: 'denied' });
+  const watchEmitter = createFakeEmitter();
   let position = POCITOS_POSITION;
   let sampleListener = null;
 
@@ -20,6 +24,15 @@ export function createFakeLocation() {
     async getCurrentPosition() {
       await assertGranted(permission, 'location');
       return position ?? new Promise(() => {});
+    },
+    async getLastKnownPosition() {
+      await assertGranted(permission, 'location');
+      return position;
+    },
+    async watchPosition(onSample) {
+      await assertGranted(permission, 'location');
+      if (position) onSample(createSample(position));
+      return watchEmitter.subscribe(onSample);
     },
     async startTracking({ onSamples }) {
       await assertGranted(permission, 'location');
@@ -33,13 +46,14 @@ export function createFakeLocation() {
     setPosition(value) {
       position = value;
     },
-    /** Moves to the last sample, and delivers all while tracking. Each needs `lat` and `lon`. */
+    /** Moves to the last sample, and delivers all to the listeners. Each needs `lat` and `lon`. */
     emitSamples(samples) {
       for (const { lat, lon } of samples) position = { lat, lon };
-      sampleListener?.(
-        samples.map((sample) => ({ timeMs: Date.now(), ...UNKNOWN_SAMPLE_FIELDS, ...sample })),
-      );
+      const completeSamples = samples.map(createSample);
+      sampleListener?.(completeSamples);
+      completeSamples.forEach((sample) => watchEmitter.emit(sample));
     },
+    getIsWatching: watchEmitter.hasListeners,
     getIsTracking: () => sampleListener !== null,
   };
 }

@@ -4,12 +4,13 @@ import { assertGranted, createFakePermission } from './fakePermission';
 // setTimeout fires at once when its delay exceeds a signed 32-bit integer (about 25 days).
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-/** Reminders that fire by timer. `onReminderFired` receives each one, with its `id`. */
-export function createFakeNotifications({ onReminderFired } = {}) {
+/** Alerts, and reminders that fire by timer. `onReminderFired` receives each with its `id`. */
+export function createFakeNotifications({ onReminderFired, onAlertShown } = {}) {
   const permission = createFakePermission();
   const tapEmitter = createFakeEmitter();
   const pendingById = new Map();
   const firedReminders = [];
+  const shownAlerts = [];
   let reminderCount = 0;
   let coldStartRouteId = null;
 
@@ -32,6 +33,11 @@ export function createFakeNotifications({ onReminderFired } = {}) {
 
   return {
     ...permission,
+    async showAlert(alert) {
+      await assertGranted(permission, 'notifications');
+      shownAlerts.push(alert);
+      onAlertShown?.(alert);
+    },
     async scheduleReminder(reminder) {
       await assertGranted(permission, 'notifications');
       reminderCount += 1;
@@ -50,6 +56,7 @@ export function createFakeNotifications({ onReminderFired } = {}) {
       return tapEmitter.subscribe(listener);
     },
 
+    getShownAlerts: () => [...shownAlerts],
     getPendingReminders: () => [...pendingById.values()].map(({ reminder }) => reminder),
     getFiredReminders: () => [...firedReminders],
     /** Taps a fired reminder. With no subscriber, the next one receives it as a cold start. */

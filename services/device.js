@@ -25,6 +25,10 @@ export function createDevice() {
   return {
     getDeviceType,
     getLocalePreferences,
+    /** For example "18.4.1". */
+    getOsVersion: () => Device.osVersion,
+    /** iOS only. Rejects unless `LSApplicationQueriesSchemes` lists the scheme. */
+    getIsGoogleMapsInstalled: () => Linking.canOpenURL('comgooglemaps://'),
     createId: () => randomUUID(),
     openUrl: (url) => Linking.openURL(url),
     openSystemSettings: () => Linking.openSettings(),

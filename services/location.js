@@ -1,5 +1,15 @@
 import * as Location from 'expo-location';
 
+const UPDATE_OPTIONS = {
+  accuracy: Location.Accuracy.Highest,
+  distanceInterval: 5,
+  timeInterval: 2000,
+};
+const LAST_KNOWN_MAX_AGE_MS = 120_000;
+const LAST_KNOWN_MAX_ACCURACY_M = 100;
+
+const readPosition = ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude });
+
 // An unknown value is negative on iOS; an unknown accuracy is 0 on Android.
 function createSample({ coords, timestamp }) {
   const hasAltitude = coords.altitudeAccuracy > 0;
@@ -15,6 +25,23 @@ function createSample({ coords, timestamp }) {
   };
 }
 
+/** Resolves to a recent, accurate position or null. Rejects without the permission. */
+async function getLastKnownPosition() {
+  const location = await Location.getLastKnownPositionAsync({
+    maxAge: LAST_KNOWN_MAX_AGE_MS,
+    requiredAccuracy: LAST_KNOWN_MAX_ACCURACY_M,
+  });
+  return location && readPosition(location);
+}
+
+/** Delivers samples in the foreground only. Resolves to the function that stops them. */
+async function watchPosition(onSample) {
+  const subscription = await Location.watchPositionAsync(UPDATE_OPTIONS, (location) =>
+    onSample(createSample(location)),
+  );
+  return () => subscription.remove();
+}
+
 /**
  * The location service. `tracker` delivers expo-location's location objects:
  * `{ startUpdates({ locationOptions, notification, onLocations }), stopUpdates() }`.
@@ -23,19 +50,15 @@ export function createLocation(tracker) {
   return {
     getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
     requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-    async getCurrentPosition() {
-      const { coords } = await Location.getCurrentPositionAsync({
-        accuracy: Location.Accuracy.Balanced,
-      });
-      return { lat: coords.latitude, lon: coords.longitude };
-    },
+    getCurrentPosition: async () =>
+      readPosition(
+        await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      ),
+    getLastKnownPosition,
+    watchPosition,
     startTracking: ({ onSamples, notificationTitle, notificationBody }) =>
       tracker.startUpdates({
-        locationOptions: {
-          accuracy: Location.Accuracy.Highest,
-          distanceInterval: 5,
-          timeInterval: 2000,
-        },
+        locationOptions: UPDATE_OPTIONS,
         notification: { notificationTitle, notificationBody },
         onLocations: (locations) => onSamples(locations.map(createSample)),
       }),

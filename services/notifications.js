@@ -1,17 +1,20 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { WATCH_STATUS_ID } from './watchStatus';
+
 const REMINDER_CHANNEL_ID = 'reminders';
+const ALERT_CHANNEL_ID = 'aqiAlerts';
 
 const getScheduledRouteId = (notification) => notification.request.content.data?.scheduledRouteId;
 
-/** In the foreground only a reminder interrupts: the watch status repeats what is on screen. */
+/** In the foreground the watch status does not interrupt, since it repeats what is on screen. */
 async function getForegroundBehavior(notification) {
-  const isReminder = Boolean(getScheduledRouteId(notification));
+  const isInterrupting = notification.request.identifier !== WATCH_STATUS_ID;
   return {
-    shouldShowBanner: isReminder,
+    shouldShowBanner: isInterrupting,
     shouldShowList: true,
-    shouldPlaySound: isReminder,
+    shouldPlaySound: isInterrupting,
     shouldSetBadge: false,
   };
 }
@@ -29,13 +32,26 @@ async function requestPermission() {
   return status;
 }
 
+async function createChannel(channelId, name) {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** Shows a notification now. It replaces an earlier one with the same `alertId`. */
+async function showAlert({ alertId, title, body, channelName }) {
+  await createChannel(ALERT_CHANNEL_ID, channelName);
+  await Notifications.scheduleNotificationAsync({
+    identifier: alertId,
+    content: { title, body, sound: true },
+    trigger: { channelId: ALERT_CHANNEL_ID },
+  });
+}
+
 async function scheduleReminder({ title, body, channelName, fireAtMs, scheduledRouteId }) {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createChannel(REMINDER_CHANNEL_ID, channelName);
   return Notifications.scheduleNotificationAsync({
     content: { title, body, sound: true, data: { scheduledRouteId } },
     trigger: {
@@ -70,6 +86,7 @@ export function createNotifications() {
   return {
     getPermission,
     requestPermission,
+    showAlert,
     scheduleReminder,
     cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
     subscribeToReminderTaps,

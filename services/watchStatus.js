@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 // Identifies the notification, its channel and its category. A category id allows no ":" or "-".
-const WATCH_STATUS_ID = 'guidedWalk';
+export const WATCH_STATUS_ID = 'guidedWalk';
 const END_ACTION_ID = 'endGuidedWalk';
 
 /** Replaces the previous status. Each call alerts the wrist. */

@@ -20,10 +20,17 @@ const WATCH_STATUS = {
   endActionLabel: 'End',
 };
 const REMINDER_TAP = createResponse({ data: { scheduledRouteId: 'scheduled-1' } });
-const WATCH_END_PRESS = createResponse({ actionIdentifier: 'endGuidedWalk' });
+const WATCH_END_PRESS = createResponse({
+  identifier: 'guidedWalk',
+  actionIdentifier: 'endGuidedWalk',
+});
 
-function createResponse({ data, actionIdentifier = Notifications.DEFAULT_ACTION_IDENTIFIER }) {
-  return { actionIdentifier, notification: { request: { identifier: 'id-1', content: { data } } } };
+function createResponse({
+  identifier = 'id-1',
+  data,
+  actionIdentifier = Notifications.DEFAULT_ACTION_IDENTIFIER,
+}) {
+  return { actionIdentifier, notification: { request: { identifier, content: { data } } } };
 }
 
 const responseListeners = new Set();
@@ -108,6 +115,21 @@ describe('reminders', () => {
       shouldPlaySound: expected,
       shouldSetBadge: false,
     });
+  });
+});
+
+test('showAlert posts a notification at once, under alertId', async () => {
+  await notifications.showAlert({
+    alertId: 'place-1',
+    title: 'Stay in',
+    body: 'AQI 246',
+    channelName: 'Air alerts',
+  });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'place-1',
+    content: { title: 'Stay in', body: 'AQI 246', sound: true },
+    trigger: { channelId: 'aqiAlerts' },
   });
 });
 

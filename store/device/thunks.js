@@ -8,7 +8,10 @@ const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
 function updatePermission(serviceName, methodName) {
   return async (dispatch, getState, services) => {
-    const permission = await services[serviceName][methodName]().catch(() => 'undetermined');
+    const permission = await services[serviceName][methodName]().catch((error) => {
+      services.log.reportError(`${serviceName}.${methodName}`, error);
+      return 'undetermined';
+    });
     dispatch(permissionChanged({ serviceName, permission }));
     return permission === 'granted';
   };
@@ -30,17 +33,57 @@ export function refreshPermissions() {
 
 /** On success the result has a `{ lat, lon }` `position`. */
 export function locateUser() {
-  return async (dispatch, getState, { location }) => {
+  return async (dispatch, getState, { location, log }) => {
     if (!(await dispatch(requestPermission('location')))) return createFailure('locationDenied');
     try {
       const position = await pTimeout(location.getCurrentPosition(), {
         milliseconds: POSITION_TIMEOUT_MS,
       });
       return { ...SUCCESS, position };
-    } catch {
+    } catch (error) {
+      log.reportError('getCurrentPosition', error);
       return createFailure('locationUnavailable');
     }
   };
+}
+
+/** Resolves to a `{ lat, lon }` from the last 2 minutes, or null. It shows no prompt. */
+export function getLastKnownPosition() {
+  return async (dispatch, getState, { location, log }) => {
+    if (!(await dispatch(updatePermission('location', 'getPermission')))) return null;
+    try {
+      return await location.getLastKnownPosition();
+    } catch (error) {
+      log.reportError('getLastKnownPosition', error);
+      return null;
+    }
+  };
+}
+
+/**
+ * Calls `onSample` with each foreground location sample. It needs the permission and shows no
+ * prompt for it. Returns the function that unsubscribes.
+ */
+export function subscribeToPosition(onSample) {
+  return (dispatch, getState, { location, log }) => {
+    const pendingWatch = location
+      .watchPosition(onSample)
+      .catch((error) => log.reportError('watchPosition', error));
+    return () => {
+      pendingWatch.then((stopWatching) => stopWatching?.());
+    };
+  };
+}
+
+/** Resolves to `{ osVersion, isGoogleMapsInstalled }`. Both concern iOS only. */
+export function getMapsAppSupport() {
+  return async (dispatch, getState, { device, log }) => ({
+    osVersion: device.getOsVersion(),
+    isGoogleMapsInstalled: await device.getIsGoogleMapsInstalled().catch((error) => {
+      log.reportError('getIsGoogleMapsInstalled', error);
+      return false;
+    }),
+  });
 }
 
 export function restartApp() {
