@@ -2,14 +2,15 @@ import CheapRuler from 'cheap-ruler';
 import range from 'lodash/range';
 
 import { HOUR_MS } from '../../constants/time';
-import { getTargetDurationS } from '../../domain/routeRequest';
 
 /** The default start of routes and centre of grids: Pocitos, Montevideo. */
 export const START = { lat: -34.91, lon: -56.15 };
 
 export const MORNING_WINDOW = { weekday: null, start: '07:00', end: '08:00' };
 
-const PAST_HOUR_COUNT = 6;
+export const SPEED_MPS_BY_MODE = { walk: 5000 / 3600, jog: 2.5 };
+
+const PROFILE_INTERVAL_M = 50;
 
 // Each leg has an equal share of the distance. `turnDeg` is relative to the first leg.
 const LEGS_BY_ROUTE_TYPE = {
@@ -52,6 +53,11 @@ function createPolyline({ start, bearingDeg, routeType, distanceM }) {
   return points.map(([lon, lat]) => [lat, lon]);
 }
 
+/** Returns `trafficLevels` or `elevationsM`: `getValue(startM)` for each 50 m of `distanceM`. */
+export function createProfile(distanceM, getValue) {
+  return range(0, distanceM, PROFILE_INTERVAL_M).map((startM) => getValue(startM));
+}
+
 /**
  * Creates a route of a `getRoutes` reply, which has no `fetchedAt`. Its polyline is `distanceM`
  * long and leaves `start` at `bearingDeg`: a clockwise square for a loop, otherwise a line.
@@ -70,10 +76,19 @@ export function createRoute({ start = START, bearingDeg = 0, ...overrides } = {}
     routeType,
     polyline: createPolyline({ start, bearingDeg, routeType, distanceM }),
     distanceM,
-    durationS: Math.round(getTargetDurationS({ mode, targetDistanceM: distanceM })),
+    durationS: Math.round(distanceM / SPEED_MPS_BY_MODE[mode]),
     greenShare: 0,
     majorRoadShare: 0,
+    waterfrontShare: 0,
+    unlitShare: 0,
     hasStairs: false,
+    startOffsetM: 0,
+    trafficLevels: createProfile(distanceM, () => 0),
+    accessRestrictions: [],
+    ascentM: null,
+    descentM: null,
+    maxGrade: null,
+    elevationsM: null,
     turnCues: legs.slice(1),
     streets: legs.map(({ pointIndex, streetName }) => ({
       pointIndex,
@@ -86,18 +101,24 @@ export function createRoute({ start = START, bearingDeg = 0, ...overrides } = {}
 
 /**
  * Creates a `getAqiGrid` reply of `sideCount` × `sideCount` samples within `radiusM` of `center`,
- * for the 6 hours before the UTC hour of `nowMs`, that hour and `hours` more.
+ * for `pastHourCount` hours before the UTC hour of `nowMs`, that hour and `hours` more.
  * `getAqi({ lat, lon, northM, eastM, timeMs })` returns a sample's value or null; `northM` and
  * `eastM` are offsets from `center`. With `observedAt` (ISO) the current hour is `observed`.
+ * `getRoadsideAqi` also receives the sample's `aqi`, which is its default. `utcOffsetMinutes`
+ * defaults to the offset of the test's time zone.
  */
 export function createAqiGrid({
   center = START,
   radiusM = 2400,
   sideCount = 25,
   hours = 48,
+  pastHourCount = 6,
   nowMs = Date.now(),
   observedAt = null,
+  isMonitorAdjusted = false,
+  utcOffsetMinutes,
   getAqi = () => 40,
+  getRoadsideAqi = ({ aqi }) => aqi,
   ...overrides
 } = {}) {
   const stepM = (2 * radiusM) / (sideCount - 1);
@@ -109,16 +130,20 @@ export function createAqiGrid({
       ...createPosition({ northM, eastM, origin: center }),
     })),
   );
-  const hourlyGrids = range(-PAST_HOUR_COUNT, hours + 1).map((hourOffset) => {
+  const hourlyGrids = range(-pastHourCount, hours + 1).map((hourOffset) => {
     const timeMs = (Math.floor(nowMs / HOUR_MS) + hourOffset) * HOUR_MS;
     const isObserved = hourOffset === 0 && observedAt !== null;
+    const aqiValues = samples.map((sample) => getAqi({ ...sample, timeMs }));
     return {
       time: new Date(timeMs).toISOString(),
       source: isObserved ? 'observed' : 'forecast',
       observedAt: isObserved ? observedAt : null,
       dominantPollutant: 'pm25',
-      aqiValues: samples.map(({ lat, lon, northM, eastM }) =>
-        getAqi({ lat, lon, northM, eastM, timeMs }),
+      isMonitorAdjusted: isObserved || isMonitorAdjusted,
+      utcOffsetMinutes: utcOffsetMinutes ?? 0 - new Date(timeMs).getTimezoneOffset(),
+      aqiValues,
+      roadsideAqiValues: aqiValues.map((aqi, index) =>
+        aqi === null ? null : getRoadsideAqi({ ...samples[index], timeMs, aqi }),
       ),
     };
   });

@@ -1,5 +1,4 @@
-import { createAqiGrid, createRoute, START } from './builders';
-import { getTargetDistanceM } from '../../domain/routeRequest';
+import { createAqiGrid, createRoute, SPEED_MPS_BY_MODE, START } from './builders';
 import { getDistanceM } from '../../utils/geo';
 
 const DEFAULT_ROUTE_NAMES = ['Harbour', 'Park', 'Market', 'River'];
@@ -10,16 +9,18 @@ const DEFAULT_PLACES = [
 ];
 
 function createDefaultRoutes(request) {
-  const { lat, lon, mode, loop, destination } = request;
-  const distanceM = destination ? getDistanceM(request, destination) : getTargetDistanceM(request);
+  const { lat, lon, mode, loop, destination, speedMps = SPEED_MPS_BY_MODE[mode] } = request;
+  const targetDistanceM = request.targetDistanceM ?? request.targetDurationS * speedMps;
+  const distanceM = destination ? getDistanceM(request, destination) : targetDistanceM;
   return DEFAULT_ROUTE_NAMES.map((name, index) =>
     createRoute({
       name,
       mode,
       start: { lat, lon },
-      bearingDeg: index * 90,
+      bearingDeg: index * 90 + (request.variationIndex ?? 0) * 10,
       routeType: loop ? 'loop' : 'oneWay',
       distanceM: Math.round(distanceM),
+      durationS: Math.round(distanceM / speedMps),
     }),
   );
 }
@@ -43,6 +44,7 @@ export function createFakeApi(network) {
   const calls = [];
   const interceptors = new Map();
   let createRoutes = createDefaultRoutes;
+  let directRoute = null;
   let gridOptions = {};
   let places = DEFAULT_PLACES;
 
@@ -64,15 +66,20 @@ export function createFakeApi(network) {
     getRoutes: createCallable('getRoutes', (request) => ({
       attribution: 'Test map data',
       routes: createRoutes(request),
+      directRoute: request.destination ? directRoute : null,
     })),
-    getAqiGrid: createCallable('getAqiGrid', ({ lat, lon, hours, radiusM }) =>
-      createAqiGrid({ center: { lat, lon }, hours, radiusM, sideCount: 9, ...gridOptions }),
+    getAqiGrid: createCallable('getAqiGrid', ({ lat, lon, ...extent }) =>
+      createAqiGrid({ center: { lat, lon }, ...extent, sideCount: 9, ...gridOptions }),
     ),
     searchPlace: createCallable('searchPlace', ({ q }) => ({ places: findPlaces(places, q) })),
 
     /** Takes an array of `createRoute` results, or a function from the request to one. */
     setRoutes(routes) {
       createRoutes = typeof routes === 'function' ? routes : () => routes;
+    },
+    /** Sets the `{ distanceM, durationS, trafficLevels }` of replies to a destination. */
+    setDirectRoute(value) {
+      directRoute = value;
     },
     /** `aqi` is a number, null or a `getAqi` function; `options` are those of `createAqiGrid`. */
     setAqi(aqi, options) {

@@ -1,4 +1,5 @@
 import { createMigrate } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { polylineTransform } from '../scheduledRoutes/polylineTransform';
 
@@ -23,6 +24,7 @@ export function createPersistConfig(key, storage) {
     storage,
     whitelist: PERSISTED_FIELDS[key],
     transforms: TRANSFORMS[key],
+    stateReconciler: autoMergeLevel2,
     version: SCHEMA_VERSION,
     migrate: createMigrate(MIGRATIONS[key]),
     // After a read timeout, redux-persist would write the initial state over the stored data.

@@ -1,14 +1,21 @@
 // A resource is one cached callable reply: a route set or an AQI grid.
-import { aqiGridSchema, routeSetSchema } from './schemas';
+import * as v from 'valibot';
+
+import { aqiGridReplySchema } from './replySchemas';
+import { routeSetSchema } from './schemas';
 import { createAqiGridParams, createRouteParams } from '../../domain/routeRequest';
 import { toIsoString } from '../../utils/time';
 
 // In both fetch functions, `fetchedAt` is when the device received the reply.
 async function fetchRouteSet(api, params) {
   try {
-    const { routes } = await api.getRoutes(params);
+    const { routes, directRoute } = await api.getRoutes(params);
     const fetchedAt = toIsoString(Date.now());
-    return { routes: routes.map((route) => ({ ...route, fetchedAt })), notFound: null };
+    return {
+      routes: routes.map((route) => ({ ...route, fetchedAt })),
+      directRoute,
+      notFound: null,
+    };
   } catch (error) {
     if (error.code !== 'functions/not-found' || !error.details) throw error;
     return { routes: [], notFound: error.details };
@@ -36,15 +43,15 @@ export const RESOURCE_TYPES = {
   aqiGrids: {
     createParams: createAqiGridParams,
     fetchData: fetchAqiGrid,
-    schema: aqiGridSchema,
+    schema: aqiGridReplySchema,
     canSubstitute: canSubstituteGrid,
     maxEntryCount: 12,
   },
 };
 
 /** Returns the callable's parameters for a place's `lastRequest`, and their cache key. */
-export function describeResource(type, place) {
-  const params = RESOURCE_TYPES[type].createParams(place, place.lastRequest);
+export function describeResource(type, place, speedMpsByMode) {
+  const params = RESOURCE_TYPES[type].createParams(place, place.lastRequest, speedMpsByMode);
   return { params, key: JSON.stringify(params) };
 }
 
@@ -57,5 +64,5 @@ export function findStoredKey(type, key, storedKeys) {
 
 /** Validates a reply or a cache entry. Freezing it stops Immer from traversing its large arrays. */
 export function parseResource(type, value) {
-  return Object.freeze(RESOURCE_TYPES[type].schema.parse(value));
+  return Object.freeze(v.parse(RESOURCE_TYPES[type].schema, value));
 }

@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { describeResource } from './resourceTypes';
 import { connectivityChanged } from '../device/slice';
+import { selectSpeedMpsByMode } from '../settings/selectors';
 
 /** `isUnreachable` is true when the device went offline or a request failed since the last reply. */
 const INITIAL_ENTRY = { data: null, isFetching: true, isUnreachable: false, requestedAtMs: null };
@@ -40,12 +41,6 @@ export const resourcesSlice = createSlice({
       if (isConnected) return;
       for (const entry of Object.values(state.aqiGrids)) entry.isUnreachable = true;
     }),
-  selectors: {
-    selectRouteSetEntry: (state, place) =>
-      state.routeSets[describeResource('routeSets', place).key] ?? INITIAL_ENTRY,
-    selectAqiGridEntry: (state, place) =>
-      state.aqiGrids[describeResource('aqiGrids', place).key] ?? INITIAL_ENTRY,
-  },
 });
 
 export const {
@@ -55,7 +50,14 @@ export const {
   resourceFailed,
   resourcesPruned,
 } = resourcesSlice.actions;
-export const { selectRouteSetEntry, selectAqiGridEntry } = resourcesSlice.selectors;
+
+function selectEntry(state, type, place) {
+  const { key } = describeResource(type, place, selectSpeedMpsByMode(state));
+  return state.resources[type][key] ?? INITIAL_ENTRY;
+}
+
+export const selectRouteSetEntry = (state, place) => selectEntry(state, 'routeSets', place);
+export const selectAqiGridEntry = (state, place) => selectEntry(state, 'aqiGrids', place);
 
 /** True when a place's `lastRequest` has routes, or air data alone outside route coverage. */
 export function selectHasPlanLoaded(state, place) {

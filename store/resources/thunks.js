@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '../../constants/time';
+import { roundPosition } from '../../utils/geo';
 import { deduplicateThunk } from '../deduplication';
 import { selectCacheIndex } from './cacheIndexSlice';
 import { readCacheEntry, writeCacheEntry } from './cacheStorage';
@@ -15,9 +16,11 @@ import {
 import { selectIsOffline, syncClock } from '../device/slice';
 import { selectIsPlanningBlocked } from '../entitlement/selectors';
 import { cacheWriteSettled } from '../persistence/slice';
+import { selectSpeedMpsByMode } from '../settings/selectors';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const CACHE_READ_TIMEOUT_MS = 3 * SECOND_MS;
+const BIAS_DECIMAL_COUNT = 2;
 
 function restoreResource(type, key) {
   return async (dispatch, getState, { storage }) => {
@@ -44,7 +47,11 @@ function storeResource({ type, key, data }) {
 
 /** Shows the stored entry at once and replaces it with the reply. It never rejects. */
 export function loadResource(type, place) {
-  const { params, key } = describeResource(type, place);
+  return (dispatch, getState) =>
+    dispatch(fetchResource(type, describeResource(type, place, selectSpeedMpsByMode(getState()))));
+}
+
+function fetchResource(type, { params, key }) {
   return deduplicateThunk(`${type}:${key}`, async (dispatch, getState, { api }) => {
     if (selectIsPlanningBlocked(getState())) return;
     const isOffline = selectIsOffline(getState());
@@ -73,11 +80,21 @@ export function loadPlanResources(place) {
   };
 }
 
-/** Resolves to the matching places, or to null on failure. An empty query lists covered regions. */
-export function searchPlaces(query) {
-  return (dispatch, getState, { api }) =>
-    pTimeout(api.searchPlace({ q: query }), { milliseconds: REQUEST_TIMEOUT_MS }).then(
-      ({ places }) => places,
-      () => null,
-    );
+/**
+ * Resolves to the matching places, or to null on failure. An empty `query` lists covered regions.
+ * Places near the optional `position` come first; it is sent rounded to about 1 km.
+ */
+export function searchPlaces(query, position) {
+  return async (dispatch, getState, { api, log }) => {
+    const bias = position && { biasPosition: roundPosition(position, BIAS_DECIMAL_COUNT) };
+    try {
+      const reply = await pTimeout(api.searchPlace({ q: query, ...bias }), {
+        milliseconds: REQUEST_TIMEOUT_MS,
+      });
+      return reply.places;
+    } catch (error) {
+      log.reportError('searchPlaces', error);
+      return null;
+    }
+  };
 }

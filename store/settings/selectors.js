@@ -11,6 +11,14 @@ export function selectUnits(state) {
   return selectSettings(state).units;
 }
 
+export function selectIsSensitiveGroup(state) {
+  return selectSettings(state).isSensitiveGroup;
+}
+
+export function selectSpeedMpsByMode(state) {
+  return selectSettings(state).speedMpsByMode;
+}
+
 export function selectTargetAqi(state) {
   return getEffectiveTargetAqi(selectSettings(state).targetAqi, selectTier(state));
 }

@@ -7,7 +7,10 @@ export const settingsSlice = createSlice({
   initialState: {
     targetAqi: DEFAULT_TARGET_AQI,
     units: 'metric',
+    isSensitiveGroup: false,
+    speedMpsByMode: { walk: 5000 / 3600, jog: 2.5 },
     // Each also needs its system permission.
+    areAqiAlertsEnabled: false,
     healthEnabled: true,
     calendarEnabled: false,
     isWatchPaired: false,

@@ -11,6 +11,7 @@ export const SERVICE_NAME_BY_SETTING = {
   healthEnabled: 'health',
   calendarEnabled: 'calendar',
   isWatchPaired: 'notifications',
+  areAqiAlertsEnabled: 'notifications',
 };
 
 /** Saves `{ weekday, start, end, isEnabled? }`. The first window that is saved is the shared one. */
