@@ -5,6 +5,7 @@ import { deduplicationMiddleware } from './deduplication';
 import { deviceSlice, readDeviceState } from './device/slice';
 import { billingSequenceSlice, entitlementSlice } from './entitlement/slice';
 import { guidedWalkSlice } from './guidedWalk/slice';
+import { createListeners } from './listeners';
 import { createPersistConfig } from './persistence/config';
 import { createPersistenceMiddleware } from './persistence/middleware';
 import { storageStatusSlice, writeStatusChanged } from './persistence/slice';
@@ -70,7 +71,7 @@ export function createStore(services) {
         immutableCheck: { ignoredPaths: UNCHECKED_PATHS },
         serializableCheck: { ignoredPaths: UNCHECKED_PATHS, ignoreActions: true },
       })
-        .prepend(deduplicationMiddleware)
+        .prepend(deduplicationMiddleware, createListeners(services).middleware)
         .concat(createPersistenceMiddleware(userDataStorage)),
   });
   let persistor;

@@ -11,7 +11,7 @@ describe('saveWindow', () => {
   test('refuses a window that ends when it starts, and keeps the stored one', async () => {
     const app = await launchApp();
     app.dispatch(saveWindow(SHARED_WINDOW));
-    const result = app.dispatch(saveWindow({ ...SHARED_WINDOW, end: '07:00' }));
+    const result = await app.dispatch(saveWindow({ ...SHARED_WINDOW, end: '07:00' }));
     expect(result).toEqual({ status: 'failure', error: 'emptyWindow' });
     expect(app.select(selectStoredWindows)).toMatchObject([SHARED_WINDOW]);
   });
@@ -19,7 +19,7 @@ describe('saveWindow', () => {
   test('needs Plus for a weekday window', async () => {
     const app = await launchApp();
     app.dispatch(saveWindow(SHARED_WINDOW));
-    const result = app.dispatch(saveWindow(SATURDAY_WINDOW));
+    const result = await app.dispatch(saveWindow(SATURDAY_WINDOW));
     expect(result).toEqual({ status: 'plusRequired', feature: 'weekdayWindows' });
   });
 

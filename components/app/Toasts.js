@@ -35,7 +35,7 @@ export function Toasts() {
   const hasCacheWriteFailed = useSelector(selectHasCacheWriteFailed);
 
   useEffect(() => {
-    if (hasUnsavedChanges) showErrorToast(t('app.writeFailed'));
+    if (hasUnsavedChanges) showErrorToast(t('errors.writeFailed'));
     else if (hasCacheWriteFailed) showErrorToast(t('app.cacheWriteFailed'));
   }, [hasCacheWriteFailed, hasUnsavedChanges, t]);
 

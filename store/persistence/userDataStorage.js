@@ -27,8 +27,6 @@ export function createUserDataStorage({ storage, onStatusChange }) {
       latestValueByKey.set(key, value);
       return writeLatestValue(key);
     },
-    retryFailedWrites() {
-      failedKeys.forEach(writeLatestValue);
-    },
+    retryFailedWrites: () => Promise.all([...failedKeys].map(writeLatestValue)),
   };
 }

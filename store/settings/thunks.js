@@ -1,6 +1,7 @@
 import { isWindowValid } from '../../domain/windows';
 import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
+import { flushUserData } from '../persistence/thunks';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
 import { selectWindows } from './selectors';
 import { settingsChanged } from './slice';
@@ -16,14 +17,14 @@ export const SERVICE_NAME_BY_SETTING = {
 
 /** Saves `{ weekday, start, end, isEnabled? }`. The first window that is saved is the shared one. */
 export function saveWindow(outdoorWindow) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     if (!isWindowValid(outdoorWindow)) return createFailure('emptyWindow');
     const weekday = selectWindows(getState()).length > 0 ? outdoorWindow.weekday : null;
     if (weekday !== null && !selectIsPlus(getState())) {
       return createPlusRequirement('weekdayWindows');
     }
     dispatch(windowSaved({ ...outdoorWindow, weekday }));
-    return SUCCESS;
+    return dispatch(flushUserData());
   };
 }
 
