@@ -1,5 +1,7 @@
-// A request is `{ mode, targetDistanceM | targetDurationS, loop, avoidStairs, destination? }`.
+// A request has the fields of `DEFAULT_REQUEST`. `targetDurationS` can replace `targetDistanceM`,
+// and a `destination` (`{ lat, lon, name }`) overrides either target.
 import clamp from 'lodash/clamp';
+import pick from 'lodash/pick';
 
 import { FORECAST_HOUR_COUNT } from './hours';
 import { getDistanceM, roundPosition } from '../utils/geo';
@@ -9,14 +11,20 @@ export const DEFAULT_REQUEST = {
   targetDistanceM: 3000,
   loop: true,
   avoidStairs: false,
+  avoidHills: false,
+  preferLit: false,
+  variationIndex: 0,
 };
 
+/** Level-ground speeds, until the user sets a pace. */
+export const DEFAULT_SPEED_MPS_BY_MODE = { walk: 5000 / 3600, jog: 2.5 };
+
+export const TARGET_DISTANCE_RANGE_M = { min: 500, max: 30_000 };
 export const DESTINATION_RANGE_M = { min: 100, max: 15_000 };
 
 /** The server moves a start to a path at most this far away. */
 export const MAX_START_SNAP_M = 500;
 
-const SPEEDS_M_PER_S = { walk: 5000 / 3600, jog: 9000 / 3600 };
 const ROUTE_DECIMAL_COUNT = 4;
 const AQI_DECIMAL_COUNT = 3;
 const NEARBY_REGION_DISTANCE_M = 50_000;
@@ -25,12 +33,17 @@ const MAX_RADIUS_M = 30_000;
 // Alternatives to a destination stay within this multiple of the straight-line distance.
 const DESTINATION_REACH_FACTOR = 1.5;
 
-export function getTargetDistanceM({ mode, targetDistanceM, targetDurationS }) {
-  return targetDistanceM ?? targetDurationS * SPEEDS_M_PER_S[mode];
+/** A stored duration is clamped, because a change of pace can take it out of the routable range. */
+export function getTargetDurationS(request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
+  const speedMps = speedMpsByMode[request.mode];
+  if (request.targetDistanceM) return request.targetDistanceM / speedMps;
+  const { min, max } = TARGET_DISTANCE_RANGE_M;
+  return clamp(request.targetDurationS, Math.ceil(min / speedMps), Math.floor(max / speedMps));
 }
 
-export function getTargetDurationS({ mode, targetDistanceM, targetDurationS }) {
-  return targetDurationS ?? targetDistanceM / SPEEDS_M_PER_S[mode];
+export function getTargetDistanceM(request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
+  const speedMps = speedMpsByMode[request.mode];
+  return request.targetDistanceM ?? getTargetDurationS(request, speedMpsByMode) * speedMps;
 }
 
 /** @returns {'tooNear' | 'tooFar' | null} */
@@ -47,26 +60,30 @@ export function findNearbyRegion(start, nearestRegion) {
 }
 
 /** Builds the `getRoutes` parameters: rounded coordinates, and no name or identifier. */
-export function createRouteParams(start, { destination, ...request }) {
-  const position = roundPosition(start, ROUTE_DECIMAL_COUNT);
-  const { mode, loop, avoidStairs, targetDistanceM, targetDurationS } = request;
-  const params = { ...position, mode, loop, avoidStairs };
+export function createRouteParams(start, request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
+  const { destination, targetDistanceM } = request;
+  const params = {
+    ...roundPosition(start, ROUTE_DECIMAL_COUNT),
+    ...pick(request, ['mode', 'loop', 'avoidStairs', 'avoidHills', 'preferLit', 'variationIndex']),
+    speedMps: speedMpsByMode[request.mode],
+  };
   if (destination) {
     return { ...params, destination: roundPosition(destination, ROUTE_DECIMAL_COUNT) };
   }
-  return targetDistanceM ? { ...params, targetDistanceM } : { ...params, targetDurationS };
+  if (targetDistanceM) return { ...params, targetDistanceM };
+  return { ...params, targetDurationS: getTargetDurationS(request, speedMpsByMode) };
 }
 
-function getMaxReachM(start, request) {
+function getMaxReachM(start, request, speedMpsByMode) {
   if (request.destination) {
     return getDistanceM(start, request.destination) * DESTINATION_REACH_FACTOR;
   }
-  return getTargetDistanceM(request) / (request.loop ? 2 : 1);
+  return getTargetDistanceM(request, speedMpsByMode) / (request.loop ? 2 : 1);
 }
 
 /** Builds the `getAqiGrid` parameters, with a radius that covers every route of the request. */
-export function createAqiGridParams(start, request) {
-  const reachM = getMaxReachM(start, request) + MAX_START_SNAP_M;
+export function createAqiGridParams(start, request, speedMpsByMode) {
+  const reachM = getMaxReachM(start, request, speedMpsByMode) + MAX_START_SNAP_M;
   return {
     ...roundPosition(start, AQI_DECIMAL_COUNT),
     hours: FORECAST_HOUR_COUNT,

@@ -8,6 +8,7 @@ import {
 import { createPosition, START } from '../support/builders';
 
 const place = { id: 'home', name: 'Home', lat: -34.912345, lon: -56.156789 };
+const SPEED_MPS_BY_MODE = { walk: 1, jog: 3 };
 
 test.each([
   [99, 'tooNear'],
@@ -34,18 +35,34 @@ test.each([
     { destination: { lat: -34.9, lon: -56.2001 } },
   ],
 ])('createRouteParams for %j has 4 decimals and no name or identifier', (target, expected) => {
-  const options = { mode: 'jog', loop: false, avoidStairs: true };
-  expect(createRouteParams(place, { ...options, ...target })).toStrictEqual({
+  const options = {
+    mode: 'jog',
+    loop: false,
+    avoidStairs: true,
+    avoidHills: true,
+    preferLit: true,
+    variationIndex: 3,
+  };
+  expect(createRouteParams(place, { ...options, ...target }, SPEED_MPS_BY_MODE)).toStrictEqual({
     lat: -34.9123,
     lon: -56.1568,
+    speedMps: 3,
     ...options,
     ...expected,
   });
 });
 
+test.each([
+  [{ targetDurationS: 600, speedMps: 0.5 }, 1000],
+  [{ targetDurationS: 12_000, speedMps: 5 }, 6000],
+])('createRouteParams clamps %j to a routable %i s', ({ targetDurationS, speedMps }, expected) => {
+  const params = createRouteParams(place, { mode: 'walk', targetDurationS }, { walk: speedMps });
+  expect(params.targetDurationS).toBe(expected);
+});
+
 describe('createAqiGridParams', () => {
   test('has 3 decimals and no name or identifier', () => {
-    expect(createAqiGridParams(place, DEFAULT_REQUEST)).toStrictEqual({
+    expect(createAqiGridParams(place, DEFAULT_REQUEST, SPEED_MPS_BY_MODE)).toStrictEqual({
       lat: -34.912,
       lon: -56.157,
       hours: 48,
@@ -56,10 +73,11 @@ describe('createAqiGridParams', () => {
   test.each([
     [{ loop: true, targetDistanceM: 10_000 }, 5500],
     [{ loop: false, targetDistanceM: 3000 }, 3500],
-    [{ loop: false, targetDurationS: 3600 }, 9500],
+    [{ loop: false, targetDurationS: 3600 }, 11_500],
     [{ loop: false, targetDistanceM: 30_000 }, 30_000],
     [{ loop: false, destination: createPosition({ northM: 1900 }) }, 3500],
   ])('covers a jog of %j with radiusM %i', (request, expected) => {
-    expect(createAqiGridParams(START, { mode: 'jog', ...request }).radiusM).toBe(expected);
+    const params = createAqiGridParams(START, { mode: 'jog', ...request }, SPEED_MPS_BY_MODE);
+    expect(params.radiusM).toBe(expected);
   });
 });
