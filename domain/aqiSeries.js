@@ -1,8 +1,12 @@
 // An AQI series holds the estimates of one route, or one position, for every hour of a grid.
-import once from 'lodash/once';
+import meanBy from 'lodash/meanBy';
 
 import { averageSegmentAqi, splitIntoSegments } from './segments';
+import { getMeanTrafficLevel } from './traffic';
 import { getEpochHour } from '../utils/time';
+
+// The assumed duration of an activity at a position that has no routes.
+const POSITION_ACTIVITY_DURATION_S = 30 * 60;
 
 const MISSING_ESTIMATE = {
   meanAqi: null,
@@ -11,6 +15,7 @@ const MISSING_ESTIMATE = {
   source: null,
   observedAt: null,
   dominantPollutant: null,
+  isMonitorAdjusted: false,
 };
 
 /** Returns the index of the sample nearest to a position, or null outside the grid. */
@@ -23,51 +28,67 @@ export function getCellIndex(grid, { lat, lon }) {
   return isInside ? row * grid.columnCount + column : null;
 }
 
-function getSegmentAqi({ cellIndex }, aqiValues) {
-  return cellIndex === null ? null : aqiValues[cellIndex];
+/** Returns the unrounded background AQI plus `trafficLevel` times the roadside excess, or null. */
+function getSegmentAqi({ cellIndex, trafficLevel }, { aqiValues, roadsideAqiValues }) {
+  const backgroundAqi = cellIndex === null ? null : aqiValues[cellIndex];
+  if (backgroundAqi === null) return null;
+  const roadsideAqi = roadsideAqiValues?.[cellIndex] ?? backgroundAqi;
+  return backgroundAqi + trafficLevel * Math.max(0, roadsideAqi - backgroundAqi);
 }
 
-function createAqiSeries(unmappedSegments, grid) {
+function createAqiSeries({ unmappedSegments, durationS, grid }) {
   const segments = unmappedSegments.map((segment) => ({
     ...segment,
     cellIndex: grid ? getCellIndex(grid, segment.midpoint) : null,
   }));
   const hours = new Map();
   for (const hourlyGrid of grid?.hourlyGrids ?? []) {
-    const { time, aqiValues, source, observedAt, dominantPollutant } = hourlyGrid;
-    // Lazy, because a summary reads only the few hours of its window.
-    const getHourEstimate = once(() => {
-      const average = averageSegmentAqi(segments, (segment) => getSegmentAqi(segment, aqiValues));
-      return { ...average, source, observedAt, dominantPollutant };
-    });
-    hours.set(getEpochHour(Date.parse(time)), { aqiValues, getHourEstimate });
+    const { time, source, observedAt, dominantPollutant, isMonitorAdjusted = false } = hourlyGrid;
+    const average = averageSegmentAqi(segments, (segment) => getSegmentAqi(segment, hourlyGrid));
+    const estimate = { ...average, source, observedAt, dominantPollutant, isMonitorAdjusted };
+    hours.set(getEpochHour(Date.parse(time)), { hourlyGrid, estimate });
   }
-  return { segments, hours };
+  return { segments, hours, durationS, fetchedAt: grid?.fetchedAt ?? null };
 }
 
 /** Maps a route's segments to grid cells once. `grid` is a `getAqiGrid` reply, or null. */
-export function createRouteAqiSeries(polyline, grid) {
-  return createAqiSeries(splitIntoSegments(polyline), grid);
+export function createRouteAqiSeries(route, grid) {
+  const unmappedSegments = splitIntoSegments(route.polyline).map((segment) => ({
+    ...segment,
+    trafficLevel: getMeanTrafficLevel(route, segment.startM, segment.endM),
+  }));
+  return createAqiSeries({ unmappedSegments, durationS: route.durationS, grid });
 }
 
-/** Creates the series of one `{ lat, lon }` position, for a start that has no routes. */
+/** Creates the series of the background air at one `{ lat, lon }` position. */
 export function createPositionAqiSeries(position, grid) {
-  return createAqiSeries([{ startM: 0, endM: 1, midpoint: position }], grid);
+  const unmappedSegments = [{ startM: 0, endM: 1, midpoint: position, trafficLevel: 0 }];
+  return createAqiSeries({ unmappedSegments, durationS: POSITION_ACTIVITY_DURATION_S, grid });
 }
 
 /**
- * Returns `{ meanAqi, estAqi, missingShare, source, observedAt, dominantPollutant }` for a start
- * at `startMs`. Outside the grid's hours `missingShare` is 1 and every other field is null.
+ * Returns `{ meanAqi, estAqi, missingShare, source, observedAt, dominantPollutant,
+ * isMonitorAdjusted }` for a start at `startMs`. Outside the grid's hours `source` is null.
  */
 export function getEstimate(aqiSeries, startMs) {
-  return aqiSeries.hours.get(getEpochHour(startMs))?.getHourEstimate() ?? MISSING_ESTIMATE;
+  return aqiSeries.hours.get(getEpochHour(startMs))?.estimate ?? MISSING_ESTIMATE;
 }
 
-/** Returns the series' segments, each with its `estAqi` (or null) for a start at `startMs`. */
+/** Returns `{ meanAqi, estAqi, missingShare }`, averaged over the hours that have a value. */
+export function getMeanEstimate(aqiSeries) {
+  const estimates = [...aqiSeries.hours.values()]
+    .map(({ estimate }) => estimate)
+    .filter(({ meanAqi }) => meanAqi !== null);
+  if (estimates.length === 0) return MISSING_ESTIMATE;
+  const meanAqi = meanBy(estimates, 'meanAqi');
+  return { meanAqi, estAqi: Math.round(meanAqi), missingShare: meanBy(estimates, 'missingShare') };
+}
+
+/** Returns the series' segments, each with its rounded `estAqi` (or null) at `startMs`. */
 export function getSegmentEstimates(aqiSeries, startMs) {
   const hour = aqiSeries.hours.get(getEpochHour(startMs));
-  return aqiSeries.segments.map((segment) => ({
-    ...segment,
-    estAqi: hour ? getSegmentAqi(segment, hour.aqiValues) : null,
-  }));
+  return aqiSeries.segments.map((segment) => {
+    const aqi = hour ? getSegmentAqi(segment, hour.hourlyGrid) : null;
+    return { ...segment, estAqi: aqi === null ? null : Math.round(aqi) };
+  });
 }

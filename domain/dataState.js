@@ -11,22 +11,31 @@ export function getAgeMs(isoTime, nowMs) {
   return ageMs >= -MAX_CLOCK_SKEW_MS ? Math.max(0, ageMs) : Infinity;
 }
 
+/** True when at most 30 % of an estimate's segments have no sample. */
+export function hasCoverage({ missingShare }) {
+  return missingShare <= MAX_MISSING_SHARE;
+}
+
+/** @returns {'noData' | 'age' | 'beyondForecast' | 'coverage' | null} null unless `limited`. */
+export function getLimitedCause({ estimate, fetchedAt, nowMs }) {
+  if (fetchedAt === null) return 'noData';
+  if (getAgeMs(fetchedAt, nowMs) > MAX_DATA_AGE_MS) return 'age';
+  if (hasCoverage(estimate)) return null;
+  return estimate.source === null ? 'beyondForecast' : 'coverage';
+}
+
 /**
- * Classifies an estimate. `fetchedAt` is when the device received the grid (null without one), and
- * `isCached` is true when the device is offline or the last refresh failed. `ageMs` is the age of
- * the observation for `recent`, and of the grid otherwise.
+ * Classifies an estimate. `fetchedAt` is when the grid's forecast was read upstream (null without a
+ * grid), and `isCached` is true when the device is offline or the last refresh failed. `ageMs` is
+ * the age of the observation for `recent`, and of the forecast otherwise.
  *
  * @returns {{ dataState: 'recent' | 'forecast' | 'cached' | 'limited', ageMs: number,
- *   limitedCause?: 'noData' | 'age' | 'beyondForecast' | 'coverage' }}
+ *   limitedCause?: string }}
  */
 export function getFreshness({ estimate, fetchedAt, isCached, nowMs }) {
-  if (fetchedAt === null) return { dataState: 'limited', limitedCause: 'noData', ageMs: Infinity };
-  const ageMs = getAgeMs(fetchedAt, nowMs);
-  if (ageMs > MAX_DATA_AGE_MS) return { dataState: 'limited', limitedCause: 'age', ageMs };
-  if (estimate.missingShare > MAX_MISSING_SHARE) {
-    const limitedCause = estimate.source === null ? 'beyondForecast' : 'coverage';
-    return { dataState: 'limited', limitedCause, ageMs };
-  }
+  const ageMs = fetchedAt === null ? Infinity : getAgeMs(fetchedAt, nowMs);
+  const limitedCause = getLimitedCause({ estimate, fetchedAt, nowMs });
+  if (limitedCause) return { dataState: 'limited', limitedCause, ageMs };
   if (isCached) return { dataState: 'cached', ageMs };
   if (estimate.source === 'observed') {
     const observationAgeMs = getAgeMs(estimate.observedAt, nowMs);

@@ -1,9 +1,12 @@
 import clamp from 'lodash/clamp';
+import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
+import { hasCoverage } from './dataState';
+import { getMeanTrafficLevel } from './traffic';
 import { getTimeFit } from './windows';
 import { SECOND_MS } from '../constants/time';
 
@@ -13,44 +16,89 @@ export const SCORE_TERMS = Object.keys(SCORE_WEIGHTS);
 /** Absorbs floating-point error at a threshold or a tie: 0.3 - 0.1 is less than 0.2. */
 export const EPSILON = 1e-9;
 
-const AQI_NORMALIZATION_RANGE = 50;
+// The AQI excess over the cleanest route at which `normAqi` is 0.5. Routes typically differ by 1 or
+// 2, so the curve is steep near 0: an excess of 1 costs as much as an 11 % length error.
+const HALF_SCORE_AQI_EXCESS = 20;
+// The smallest difference in length that a walker notices.
+const DISTANCE_TOLERANCE = { share: 0.05, minM: 100, maxM: 500 };
 const GREEN_OVERRIDE = { minGreenShareLead: 0.2, maxAqiExcess: 5, maxDistanceDeviation: 0.1 };
 
-function scoreRoute(route, { lowestMeanAqi, targetDistanceM, startMs, occurrences }) {
-  const { meanAqi, distanceM, durationS } = route;
-  const scoreTerms = {
-    normAqi:
-      meanAqi === null ? 0 : clamp(1 - (meanAqi - lowestMeanAqi) / AQI_NORMALIZATION_RANGE, 0, 1),
-    distanceFit: clamp(1 - Math.abs(distanceM - targetDistanceM) / targetDistanceM, 0, 1),
-    timeFit: getTimeFit({ startMs, endMs: startMs + durationS * SECOND_MS, occurrences }),
-  };
-  const rankScore = sumBy(SCORE_TERMS, (term) => SCORE_WEIGHTS[term] * scoreTerms[term]);
-  return { ...route, scoreTerms, rankScore, hasGreenOverride: false };
+/**
+ * Replaces each value with the lowest one that steps smaller than `tolerance` lead to. Unlike
+ * rounding, this never separates two values that are within `tolerance` of each other.
+ */
+function mergeSimilarValues(values, tolerance) {
+  function findClusterMinimum(value) {
+    const lowerValue = values.find((other) => other < value && value - other < tolerance - EPSILON);
+    return lowerValue === undefined ? value : findClusterMinimum(lowerValue);
+  }
+  return values.map(findClusterMinimum);
+}
+
+/** Returns each route's `meanAqi`, or null where it lacks the coverage that another route has. */
+function listComparableAqiValues(routes) {
+  const isAnyCovered = routes.some(({ estimate }) => hasCoverage(estimate));
+  return routes.map(({ estimate }) =>
+    isAnyCovered && !hasCoverage(estimate) ? null : estimate.meanAqi,
+  );
+}
+
+/** Returns the signed share by which a route's distance, or its duration, exceeds the target's. */
+export function getTargetDeviation({ distanceM, durationS }, { targetDistanceM, targetDurationS }) {
+  return targetDistanceM ? distanceM / targetDistanceM - 1 : durationS / targetDurationS - 1;
+}
+
+function listScoreTerms({ routes, target, startMs, occurrences }) {
+  const aqiValues = listComparableAqiValues(routes);
+  const lowestAqi = min(aqiValues);
+
+  const { share, minM, maxM } = DISTANCE_TOLERANCE;
+  const referenceDistanceM = target.targetDistanceM ?? routes[0].distanceM;
+  const toleranceM = clamp(share * referenceDistanceM, minM, maxM);
+  const deviations = mergeSimilarValues(
+    routes.map((route) => Math.abs(getTargetDeviation(route, target))),
+    toleranceM / referenceDistanceM,
+  );
+  const durationsS = mergeSimilarValues(
+    routes.map(({ durationS }) => durationS),
+    max(routes.map(({ distanceM, durationS }) => (toleranceM * durationS) / distanceM)),
+  );
+
+  return aqiValues.map((aqi, index) => ({
+    normAqi: aqi === null ? 0 : 1 / (1 + (aqi - lowestAqi) / HALF_SCORE_AQI_EXCESS),
+    distanceFit: Math.max(0, 1 - deviations[index]),
+    timeFit: getTimeFit({ startMs, endMs: startMs + durationsS[index] * SECOND_MS, occurrences }),
+  }));
 }
 
 function qualifiesForGreenOverride(route, leader) {
-  if (route.estAqi === null || leader.estAqi === null) return false;
+  if (route.scoreTerms.normAqi === 0 || leader.scoreTerms.normAqi === 0) return false;
   const distanceDeviation = Math.abs(route.distanceM - leader.distanceM) / leader.distanceM;
   return (
     route.greenShare - leader.greenShare >= GREEN_OVERRIDE.minGreenShareLead - EPSILON &&
-    route.estAqi - leader.estAqi <= GREEN_OVERRIDE.maxAqiExcess &&
+    route.estimate.estAqi - leader.estimate.estAqi <= GREEN_OVERRIDE.maxAqiExcess &&
     distanceDeviation <= GREEN_OVERRIDE.maxDistanceDeviation + EPSILON
   );
 }
 
 /**
- * Orders routes best first for a start at `startMs`; ties keep the input order. Each route needs
- * `meanAqi` and `estAqi` for that start, and gains `scoreTerms`, `rankScore` and `hasGreenOverride`.
+ * Orders routes best first for a start at `startMs`. A tie goes to the route with less traffic, then
+ * to the input order. Each route needs its `estimate` for that start, and gains `scoreTerms`,
+ * `rankScore` and `hasGreenOverride`. `target` is `{ targetDistanceM }` or `{ targetDurationS }`.
  */
-export function rankRoutes({ routes, targetDistanceM, startMs, occurrences }) {
-  const lowestMeanAqi = min(routes.map(({ meanAqi }) => meanAqi));
-  const scoredRoutes = routes.map((route) =>
-    scoreRoute(route, { lowestMeanAqi, targetDistanceM, startMs, occurrences }),
+export function rankRoutes({ routes, target, startMs, occurrences }) {
+  const scoredRoutes = listScoreTerms({ routes, target, startMs, occurrences }).map(
+    (scoreTerms, index) => ({
+      ...routes[index],
+      scoreTerms,
+      rankScore: sumBy(SCORE_TERMS, (term) => SCORE_WEIGHTS[term] * scoreTerms[term]),
+      hasGreenOverride: false,
+    }),
   );
   const sortedRoutes = orderBy(
     scoredRoutes,
-    ({ rankScore }) => Math.round(rankScore / EPSILON),
-    'desc',
+    [({ rankScore }) => Math.round(rankScore / EPSILON), (route) => getMeanTrafficLevel(route)],
+    ['desc', 'asc'],
   );
   const greenRoute = sortedRoutes.find((route) =>
     qualifiesForGreenOverride(route, sortedRoutes[0]),

@@ -2,11 +2,11 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import { getAqiCategory } from './aqi';
-import { createRouteAqiSeries, getEstimate } from './aqiSeries';
+import { createRouteAqiSeries, getEstimate, getMeanEstimate } from './aqiSeries';
 import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
-import { getTargetDistanceM } from './routeRequest';
 import { TIER_LIMITS } from './tiers';
+import { getMainRoadMinutes } from './traffic';
 import { getCompassDirection } from '../utils/polyline';
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
@@ -14,39 +14,46 @@ export function createCandidates(routes, grid) {
   return routes.map((route) => ({
     ...route,
     compassDirection: getCompassDirection(route.polyline),
-    aqiSeries: createRouteAqiSeries(route.polyline, grid),
+    mainRoadMinutes: getMainRoadMinutes(route),
+    aqiSeries: createRouteAqiSeries(route, grid),
   }));
 }
 
+/** With a destination, the target is the shortest route. */
+function getTarget(routes, { destination, targetDistanceM, targetDurationS }) {
+  return destination
+    ? { hasDestination: true, targetDistanceM: minBy(routes, 'distanceM').distanceM }
+    : { hasDestination: false, targetDistanceM, targetDurationS };
+}
+
 /**
- * Ranks every candidate for a start at `startMs`, cuts the list to the tier's limit, and explains
- * what remains. The route with `requiredRouteId` takes the last position if it ranks below that.
+ * Keeps as many candidates as `tier` allows: those that rank best over all hours of the grid. The
+ * result does not depend on a start time, so every hour compares the same routes.
  */
-export function rankCandidates({
-  candidates,
-  request,
-  startMs,
-  occurrences,
-  tier,
-  requiredRouteId,
-}) {
+export function limitCandidates({ candidates, request, tier }) {
+  const { routeCount } = TIER_LIMITS[tier];
+  if (candidates.length <= routeCount) return candidates;
+  const routes = candidates.map((route) => ({
+    ...route,
+    estimate: getMeanEstimate(route.aqiSeries),
+  }));
+  const target = getTarget(routes, request);
+  const allowedIds = rankRoutes({ routes, target, startMs: 0, occurrences: [] })
+    .slice(0, routeCount)
+    .map(({ id }) => id);
+  return candidates.filter(({ id }) => allowedIds.includes(id));
+}
+
+/** Estimates, ranks and explains `candidates` for a start at `startMs`. */
+export function rankCandidates({ candidates, request, startMs, occurrences }) {
   if (candidates.length === 0) return [];
-  const routes = candidates.map((candidate) => {
-    const estimate = getEstimate(candidate.aqiSeries, startMs);
-    const { meanAqi, estAqi } = estimate;
-    return { ...candidate, estimate, meanAqi, estAqi, category: getAqiCategory(estAqi) };
+  const routes = candidates.map((route) => {
+    const estimate = getEstimate(route.aqiSeries, startMs);
+    const { estAqi } = estimate;
+    return { ...route, estimate, estAqi, category: getAqiCategory(estAqi) };
   });
-  const hasDestination = Boolean(request.destination);
-  const targetDistanceM = hasDestination
-    ? minBy(routes, 'distanceM').distanceM
-    : getTargetDistanceM(request);
-  const rankedRoutes = rankRoutes({ routes, targetDistanceM, startMs, occurrences });
-  const visibleRoutes = rankedRoutes.slice(0, TIER_LIMITS[tier].routeCount);
-  const requiredRoute = rankedRoutes.find(({ id }) => id === requiredRouteId);
-  if (requiredRoute && !visibleRoutes.includes(requiredRoute)) {
-    visibleRoutes[visibleRoutes.length - 1] = requiredRoute;
-  }
-  return explainRanking(visibleRoutes, { targetDistanceM, hasDestination });
+  const target = getTarget(routes, request);
+  return explainRanking(rankRoutes({ routes, target, startMs, occurrences }), target);
 }
 
 /**

@@ -11,7 +11,7 @@ import {
 import { createAqiGrid, createPosition, createRoute, START } from '../support/builders';
 
 const nowMs = Date.parse('2027-01-07T10:20Z');
-const { polyline: northwardPolyline } = createRoute({ routeType: 'oneWay', distanceM: 800 });
+const northwardRoute = createRoute({ routeType: 'oneWay', distanceM: 800 });
 
 function listSegmentAqi(aqiSeries, startMs = nowMs) {
   return getSegmentEstimates(aqiSeries, startMs).map(({ estAqi }) => estAqi);
@@ -43,17 +43,17 @@ describe('createRouteAqiSeries', () => {
   test('takes the sample nearest to the midpoint of each segment', () => {
     const getAqi = ({ northM }) => 40 + northM / 100;
     const grid = createAqiGrid({ nowMs, radiusM: 1200, getAqi });
-    expect(listSegmentAqi(createRouteAqiSeries(northwardPolyline, grid))).toEqual([41, 43, 45, 47]);
+    expect(listSegmentAqi(createRouteAqiSeries(northwardRoute, grid))).toEqual([41, 43, 45, 47]);
   });
 
   test('counts a segment outside the grid as missing', () => {
     const grid = createAqiGrid({ nowMs, radiusM: 500, sideCount: 11 });
-    const estimate = getEstimate(createRouteAqiSeries(northwardPolyline, grid), nowMs);
+    const estimate = getEstimate(createRouteAqiSeries(northwardRoute, grid), nowMs);
     expect(estimate).toMatchObject({ estAqi: 40, missingShare: 0.25 });
   });
 
   test('has no values without a grid', () => {
-    const aqiSeries = createRouteAqiSeries(northwardPolyline, null);
+    const aqiSeries = createRouteAqiSeries(northwardRoute, null);
     expect(getEstimate(aqiSeries, nowMs)).toMatchObject({ estAqi: null, missingShare: 1 });
     expect(listSegmentAqi(aqiSeries)).toEqual([null, null, null, null]);
   });
@@ -69,7 +69,7 @@ describe('createRouteAqiSeries', () => {
       (shape, aqiStream) => {
         const getAqi = () => aqiStream.next().value;
         const grid = createAqiGrid({ nowMs, hours: 0, sideCount: 9, getAqi });
-        const aqiSeries = createRouteAqiSeries(createRoute(shape).polyline, grid);
+        const aqiSeries = createRouteAqiSeries(createRoute(shape), grid);
         const segmentValues = listSegmentAqi(aqiSeries).filter((aqi) => aqi !== null);
         fc.pre(segmentValues.length > 0);
 
@@ -78,6 +78,43 @@ describe('createRouteAqiSeries', () => {
         expect(meanAqi).toBeLessThanOrEqual(Math.max(...segmentValues));
       },
     );
+  });
+});
+
+describe('traffic', () => {
+  /** Creates the series of a route with one 50 m interval per level, under background AQI 32. */
+  function createTrafficSeries({ trafficLevels, roadsideAqi = 40, distanceM = 400 }) {
+    const grid = createAqiGrid({ nowMs, sideCount: 3, getAqi: () => 32 });
+    for (const hourlyGrid of grid.hourlyGrids) {
+      hourlyGrid.roadsideAqiValues = Array(9).fill(roadsideAqi);
+    }
+    const route = createRoute({ routeType: 'oneWay', distanceM, trafficLevels });
+    return createRouteAqiSeries(route, grid);
+  }
+
+  const mainRoadLevels = [1, 1, 1, 1, 1, 1, 1, 1];
+
+  test('adds the mean level of a segment times the roadside excess', () => {
+    const aqiSeries = createTrafficSeries({ trafficLevels: [0, 0, 0, 1, 2, 2, 1, 1] });
+    expect(listSegmentAqi(aqiSeries)).toEqual([34, 44]);
+  });
+
+  test('gives a short last segment only its own levels', () => {
+    const aqiSeries = createTrafficSeries({ trafficLevels: [0, 0, 0, 0, 1], distanceM: 230 });
+    expect(listSegmentAqi(aqiSeries)).toEqual([32, 40]);
+  });
+
+  test('averages the segments before it rounds them', () => {
+    const aqiSeries = createTrafficSeries({ trafficLevels: [0.2, 0, 0, 0, 0.2, 0, 0, 0] });
+    expect(getEstimate(aqiSeries, nowMs).meanAqi).toBeCloseTo(32.4);
+  });
+
+  test.each([
+    ['the route has no trafficLevels', { trafficLevels: undefined }],
+    ['the roadside value is lower', { trafficLevels: mainRoadLevels, roadsideAqi: 25 }],
+    ['the roadside value is null', { trafficLevels: mainRoadLevels, roadsideAqi: null }],
+  ])('leaves the background value when %s', (condition, options) => {
+    expect(listSegmentAqi(createTrafficSeries(options))).toEqual([32, 32]);
   });
 });
 

@@ -12,9 +12,14 @@ export function explainRoutes(
 ) {
   const rankedRoutes = rankRoutes({
     routes: routeOverrides.map(({ estAqi = 40, ...overrides }) =>
-      createRoute({ estAqi, meanAqi: estAqi, compassDirection: 'north', ...overrides }),
+      createRoute({
+        estAqi,
+        estimate: { estAqi, meanAqi: estAqi, missingShare: estAqi === null ? 1 : 0 },
+        compassDirection: 'north',
+        ...overrides,
+      }),
     ),
-    targetDistanceM,
+    target: { targetDistanceM },
     startMs: parseLocalTime('07:00'),
     occurrences: windowTimes ? [createOccurrence(...windowTimes)] : [],
   });

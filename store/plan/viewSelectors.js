@@ -6,7 +6,7 @@ import { getTargetFit } from '../../domain/aqi';
 import { createPositionAqiSeries, getEstimate } from '../../domain/aqiSeries';
 import { getFreshness } from '../../domain/dataState';
 import { estimateHours, findHour, getVisibleHours, listHours } from '../../domain/hours';
-import { createCandidates, rankCandidates } from '../../domain/routeCandidates';
+import { createCandidates, limitCandidates, rankCandidates } from '../../domain/routeCandidates';
 import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
 import { selectNowMs } from '../device/slice';
 import { selectTier } from '../entitlement/selectors';
@@ -40,8 +40,13 @@ const selectServerCandidates = createSelector([selectRouteSet, selectGrid], (rou
   createCandidates(routeSet?.routes ?? [], grid),
 );
 
+const selectAllowedCandidates = createSelector(
+  [selectServerCandidates, (state, query) => query.place.lastRequest, selectTier],
+  (candidates, request, tier) => limitCandidates({ candidates, request, tier }),
+);
+
 const selectCandidates = createSelector(
-  [selectServerCandidates, selectStoredRoute, selectGrid],
+  [selectAllowedCandidates, selectStoredRoute, selectGrid],
   (candidates, storedRoute, grid) => {
     const isMissing = storedRoute && !candidates.some(({ id }) => id === storedRoute.id);
     return isMissing ? [...candidates, ...createCandidates([storedRoute], grid)] : candidates;
@@ -56,8 +61,6 @@ const selectRankedRoutes = createStructuredLruSelector(
     request: (state, query) => query.place.lastRequest,
     startMs: selectStartMs,
     occurrences: selectWindowOccurrences,
-    tier: selectTier,
-    requiredRouteId: (state, query) => query.routeId,
   },
   rankCandidates,
 );
@@ -100,7 +103,7 @@ function createPlanView({ aqiSeries, routeEntry, gridEntry, ...viewFields }) {
     ...viewFields,
     isNow: startMs === nowMs,
     hasTable: routes.length > 0 && gridEntry.data !== null,
-    hasLockedRoute: candidates.length > routes.length,
+    hasLockedRoute: routeEntry.data?.routes.length > candidates.length,
     routeStatus: getEntryStatus(routeEntry),
     notFound: routeEntry.data?.notFound ?? null,
     selectedHour: findHour(visibleHours, startMs),
