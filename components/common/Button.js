@@ -14,6 +14,7 @@ function BaseButton({
   tone,
   isBusy = false,
   isDisabled = false,
+  isRepeatable,
   onPress,
   style,
   children,
@@ -25,6 +26,7 @@ function BaseButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[style, isDisabled && styles.disabled]}
     >
@@ -35,7 +37,10 @@ function BaseButton({
   );
 }
 
-/** Takes `label`, `icon`, `isBusy`, `isDisabled` and a 'primary', 'secondary' or 'plain' `variant`. */
+/**
+ * Takes `label`, `icon`, `isBusy`, `isDisabled`, `isRepeatable` and a 'primary', 'secondary' or
+ * 'plain' `variant`.
+ */
 export function Button({ variant = 'primary', ...props }) {
   const styles = useStyles(createStyles);
   const isPrimary = variant === 'primary';

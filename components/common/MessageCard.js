@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -20,12 +22,32 @@ export function Message({ icon, title, message }) {
   );
 }
 
-/** An empty or error state: what happened, and at most one action. */
-export function MessageCard({ actionLabel, onAction, ...messageProps }) {
+/** An empty or error state: what happened, its action, and at most one alternative beside it. */
+export function MessageCard({
+  actionLabel,
+  onAction,
+  isBusy,
+  secondaryLabel,
+  onSecondaryAction,
+  ...messageProps
+}) {
   return (
     <Card>
       <Message {...messageProps} />
-      {actionLabel && <Button variant="secondary" label={actionLabel} onPress={onAction} />}
+      {actionLabel && (
+        <Row gap={8} canWrap>
+          <Column style={styles.action}>
+            <Button variant="secondary" label={actionLabel} isBusy={isBusy} onPress={onAction} />
+          </Column>
+          {secondaryLabel && (
+            <Column style={styles.action}>
+              <Button variant="plain" label={secondaryLabel} onPress={onSecondaryAction} />
+            </Column>
+          )}
+        </Row>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { DoubleTapGuard, useDoubleTapGuard } from './DoubleTapGuard';
 import { Row } from './Stack';
 import { GUTTER, MAX_CONTENT_WIDTH } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
@@ -16,6 +17,13 @@ export function ModalSheet({ title, hasUnsavedInput, onClose, footer, children }
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const guardPress = useDoubleTapGuard();
+
+  function handleBackdropPress(event) {
+    guardPress(event);
+    onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -32,7 +40,7 @@ export function ModalSheet({ title, hasUnsavedInput, onClose, footer, children }
           aria-hidden
           tabIndex={-1}
           disabled={hasUnsavedInput}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + GUTTER }]}>
@@ -48,6 +56,7 @@ export function ModalSheet({ title, hasUnsavedInput, onClose, footer, children }
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

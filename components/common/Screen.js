@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { Row } from './Stack';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
 import { usePendingAction } from '../../hooks/usePendingAction';
@@ -83,16 +82,7 @@ export function StackScreen({ title, isModal, canGoBack = true, footer, children
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
-    <ScreenFrame
-      footer={
-        footer && (
-          <>
-            {footer}
-            <DoubleTapGuard />
-          </>
-        )
-      }
-    >
+    <ScreenFrame footer={footer}>
       <Row style={styles.titleBar}>
         <View style={styles.titleBarSlot}>
           {canGoBack && (

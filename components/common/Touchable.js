@@ -1,11 +1,24 @@
 import { Pressable } from 'react-native';
 
-/** A Pressable that has the button role by default and dims while pressed. */
-export function Touchable({ style, ...props }) {
+import { useDoubleTapGuard } from './DoubleTapGuard';
+
+/**
+ * A Pressable that has the button role by default and dims while pressed. A double tap counts as
+ * one press, unless the control `isRepeatable`, as a stepper's buttons are.
+ */
+export function Touchable({ isRepeatable, onPress, style, ...props }) {
+  const guardPress = useDoubleTapGuard();
+
+  function handlePress(event) {
+    if (!isRepeatable) guardPress(event);
+    onPress(event);
+  }
+
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
     />
   );

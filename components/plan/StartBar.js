@@ -13,15 +13,15 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-/** The start and the current-location button, floating over the map. */
-export function StartBar({ place, style }) {
+/** The start, `children` and the current-location button, floating over the map. */
+export function StartBar({ place, style, children }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { chooseStart, openPicker } = usePlanActions();
   const [locateUser, isLocating] = useCurrentLocation({ onPosition: chooseStart });
   const name = formatPlaceName(place);
   return (
-    <Row gap={12} justify="space-between" style={[styles.bar, style]}>
+    <Row gap={8} justify="space-between" style={[styles.bar, style]}>
       <Touchable
         aria-label={t('plan.startLabel', { name })}
         onPress={() => openPicker('start')}
@@ -33,13 +33,16 @@ export function StartBar({ place, style }) {
         </AppText>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      <IconButton
-        label={t('onboarding.useLocation')}
-        icon="locate"
-        variant="floating"
-        isBusy={isLocating}
-        onPress={locateUser}
-      />
+      <Row gap={8} style={styles.controls}>
+        {children}
+        <IconButton
+          label={t('onboarding.useLocation')}
+          icon="locate"
+          variant="floating"
+          isBusy={isLocating}
+          onPress={locateUser}
+        />
+      </Row>
     </Row>
   );
 }
@@ -57,5 +60,6 @@ const createStyles = (colors) =>
       paddingHorizontal: 14,
       borderRadius: MIN_TARGET_SIZE / 2,
     },
+    controls: { pointerEvents: 'box-none' },
     name: { flexShrink: 1 },
   });

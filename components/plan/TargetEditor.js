@@ -45,6 +45,7 @@ export function TargetEditor({ request, onChange }) {
           label={t('request.shorter')}
           icon="remove"
           variant="secondary"
+          isRepeatable
           {...getStepProps(-1)}
         />
         <AppText variant="display" accessibilityLiveRegion="polite">
@@ -54,6 +55,7 @@ export function TargetEditor({ request, onChange }) {
           label={t('request.longer')}
           icon="add"
           variant="secondary"
+          isRepeatable
           {...getStepProps(1)}
         />
       </Row>
