@@ -12,6 +12,12 @@ export const AQI_BANDS = [
 export const MIN_SIGNIFICANT_AQI_DIFFERENCE = 3;
 
 const NEAR_TARGET_MARGIN = 10;
+const MAX_MODERATE_AQI = 100;
+
+/** True above the Moderate band, where the air is unhealthy at least for sensitive groups. */
+export function isAqiUnhealthy(estAqi) {
+  return estAqi !== null && estAqi > MAX_MODERATE_AQI;
+}
 
 /** Returns the category of a rounded AQI, or null when `estAqi` is null. */
 export function getAqiCategory(estAqi) {

@@ -5,18 +5,20 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { getPosition as getSunPosition } from 'suncalc';
 
-import { getAqiCategory } from './aqi';
+import { estimateActivity } from './activity';
 import { getEstimate } from './aqiSeries';
+import { hasCoverage } from './dataState';
+import { getPlaceTime } from './placeTime';
 import { findNextOccurrence, findOccurrenceOnDay } from './windows';
 import { HOUR_MS } from '../constants/time';
-import { getHourStartMs } from '../utils/time';
+import { getLocalHourStartMs } from '../utils/time';
 
 export const FORECAST_HOUR_COUNT = 48;
-const VISIBLE_HOUR_COUNT = 24;
+export const VISIBLE_HOUR_COUNT = 24;
 
 const WINDOW_MARGIN_MS = 2 * HOUR_MS;
 const MIN_CLEANER_AQI_DECREASE = 10;
-const DAYTIME = { firstHour: 6, lastHour: 21 };
+const DAYTIME = { firstMinute: 6 * 60, lastMinute: 21 * 60 };
 const DEFAULT_START_LOOKAHEAD_MS = 12 * HOUR_MS;
 const CIVIL_TWILIGHT_ALTITUDE_DEG = -6;
 
@@ -35,68 +37,101 @@ function listStartTimesInHour(hourStartMs, occurrences, nowMs) {
   return windowStartMs ? [nowMs, windowStartMs] : [nowMs];
 }
 
-/** Returns the `{ scope, startMs }` that an hour is compared with, or null when it has none. */
-function findBaseline({ startMs, hourStartMs }, occurrences, nowMs) {
+/** True when the sun is more than 6° below the horizon at a `{ lat, lon }` position. */
+export function isDarkAt({ lat, lon }, timeMs) {
+  return getSunPosition(new Date(timeMs), lat, lon).altitude < CIVIL_TWILIGHT_ALTITUDE_DEG;
+}
+
+/** Returns the nearest occurrence if it is within 2 h of an hour, else null. */
+function findNearbyOccurrence({ startMs, hourStartMs }, occurrences) {
   const getGapMs = (occurrence) =>
     Math.max(0, occurrence.startMs - startMs, hourStartMs - occurrence.endMs);
   const nearest = minBy(occurrences, getGapMs);
-  if (nearest && getGapMs(nearest) <= WINDOW_MARGIN_MS) {
-    return { scope: 'window', startMs: nearest.startMs };
-  }
-  const clockHour = new Date(hourStartMs).getHours();
-  const isDaytime = clockHour >= DAYTIME.firstHour && clockHour <= DAYTIME.lastHour;
-  if (!isDaytime || findOccurrenceOnDay(occurrences, hourStartMs)) return null;
+  return nearest && getGapMs(nearest) <= WINDOW_MARGIN_MS ? nearest : null;
+}
 
+/** True when a daytime hour is compared with the current one, because its day has no window. */
+function hasDaytimeBaseline(hourStartMs, occurrences, nowMs) {
+  if (findOccurrenceOnDay(occurrences, hourStartMs)) return false;
   // The hours that remain around today's window take priority over a later day without a window.
   const today = findOccurrenceOnDay(occurrences, nowMs);
-  const hasWindowHoursLeft = today && getHourStartMs(nowMs) <= today.endMs + WINDOW_MARGIN_MS;
-  return hasWindowHoursLeft ? null : { scope: 'daytime', startMs: nowMs };
+  return !today || getLocalHourStartMs(nowMs) > today.endMs + WINDOW_MARGIN_MS;
+}
+
+function createHour({ startMs, hourStartMs }, { position, grid, occurrences, nowMs }) {
+  const { minuteOfDay, isDeviceTimeZone } = getPlaceTime(grid, startMs);
+  const isDaytime = minuteOfDay >= DAYTIME.firstMinute && minuteOfDay <= DAYTIME.lastMinute;
+  const nearbyOccurrence = findNearbyOccurrence({ startMs, hourStartMs }, occurrences);
+
+  let baseline = null;
+  if (nearbyOccurrence) {
+    baseline = { scope: 'window', startMs: nearbyOccurrence.startMs };
+  } else if (isDaytime && hasDaytimeBaseline(hourStartMs, occurrences, nowMs)) {
+    baseline = { scope: 'daytime', startMs: nowMs };
+  }
+  return {
+    startMs,
+    hourStartMs,
+    isNow: startMs === nowMs,
+    isInWindow: occurrences.some(
+      (occurrence) => startMs >= occurrence.startMs && startMs < occurrence.endMs,
+    ),
+    isDark: isDarkAt(position, startMs),
+    // Windows are in the device's zone, so they make no night hour of another zone eligible.
+    isEligibleTime: isDaytime || (nearbyOccurrence !== null && isDeviceTimeZone),
+    baseline,
+  };
 }
 
 /**
  * Lists the next 48 hours at `position`, beginning with a start at `nowMs`. The hour in which a
- * window begins starts with that window, at 07:30 for example.
+ * window begins starts with that window, at 07:30 for example. `grid` gives the position's time zone.
+ * `isEligibleTime` marks the times of day that advice may name, and `baseline` is the
+ * `{ scope, startMs }` that the hour is compared with, or null.
  *
- * @returns {{ startMs, hourStartMs, isNow, isInWindow, isDark, baseline }[]}
+ * @param {{ position, grid, occurrences, nowMs }} context
+ * @returns {{ startMs, hourStartMs, isNow, isInWindow, isDark, isEligibleTime, baseline }[]}
  */
-export function listHours({ position, occurrences, nowMs }) {
-  const currentHourStartMs = getHourStartMs(nowMs);
+export function listHours(context) {
+  const { occurrences, nowMs } = context;
+  const currentHourStartMs = getLocalHourStartMs(nowMs);
   return range(FORECAST_HOUR_COUNT).flatMap((hourIndex) => {
     const hourStartMs = currentHourStartMs + hourIndex * HOUR_MS;
-    return listStartTimesInHour(hourStartMs, occurrences, nowMs).map((startMs) => {
-      const sun = getSunPosition(new Date(startMs), position.lat, position.lon);
-      return {
-        startMs,
-        hourStartMs,
-        isNow: startMs === nowMs,
-        isInWindow: occurrences.some(
-          (occurrence) => startMs >= occurrence.startMs && startMs < occurrence.endMs,
-        ),
-        isDark: sun.altitude < CIVIL_TWILIGHT_ALTITUDE_DEG,
-        baseline: findBaseline({ startMs, hourStartMs }, occurrences, nowMs),
-      };
-    });
+    return listStartTimesInHour(hourStartMs, occurrences, nowMs).map((startMs) =>
+      createHour({ startMs, hourStartMs }, context),
+    );
   });
 }
 
+/** Returns the rounded AQI of the hour that contains `startMs`, or null when it lacks coverage. */
+function getCoveredAqi(aqiSeries, startMs) {
+  const estimate = getEstimate(aqiSeries, startMs);
+  return hasCoverage(estimate) ? estimate.estAqi : null;
+}
+
 function estimateBaseline(baseline, aqiSeries, nowMs) {
-  const hasValue = getEstimate(aqiSeries, baseline.startMs).estAqi !== null;
-  const startMs = hasValue ? baseline.startMs : nowMs;
-  const { estAqi } = getEstimate(aqiSeries, startMs);
+  const startMs = getCoveredAqi(aqiSeries, baseline.startMs) === null ? nowMs : baseline.startMs;
+  const estAqi = getCoveredAqi(aqiSeries, startMs);
   return estAqi === null ? null : { ...baseline, startMs, estAqi, isNow: startMs === nowMs };
 }
 
 /**
- * Adds `estAqi`, `category` and `isCleaner` to the result of `listHours`. Each `baseline` gains its
- * own `estAqi`, and becomes null when the hour cannot be compared.
+ * Adds the fields of `estimateActivity`, `isCleaner` and `isRecommendable` to the result of
+ * `listHours`. Each `baseline` gains its own `estAqi`, or becomes null when either hour lacks coverage.
  */
-export function estimateHours({ hours, aqiSeries, nowMs }) {
+export function estimateHours({ hours, aqiSeries, nowMs, isSensitiveGroup }) {
   return hours.map((hour) => {
-    const { estAqi } = getEstimate(aqiSeries, hour.startMs);
-    const isComparable = hour.baseline !== null && estAqi !== null;
+    const { startMs } = hour;
+    const activity = estimateActivity({ aqiSeries, startMs, nowMs, isSensitiveGroup });
+    const isComparable = hour.baseline !== null && getCoveredAqi(aqiSeries, startMs) !== null;
     const baseline = isComparable ? estimateBaseline(hour.baseline, aqiSeries, nowMs) : null;
-    const isCleaner = baseline !== null && baseline.estAqi - estAqi >= MIN_CLEANER_AQI_DECREASE;
-    return { ...hour, estAqi, category: getAqiCategory(estAqi), baseline, isCleaner };
+    return {
+      ...hour,
+      ...activity,
+      baseline,
+      isCleaner: baseline !== null && baseline.estAqi - activity.estAqi >= MIN_CLEANER_AQI_DECREASE,
+      isRecommendable: hour.isEligibleTime && activity.hasAcceptableAqi,
+    };
   });
 }
 
@@ -108,7 +143,7 @@ export function getVisibleHours(hours) {
 
 /** Returns the hour that contains `startMs`, or null. The current clock hour can have two. */
 export function findHour(hours, startMs) {
-  const hourStartMs = getHourStartMs(startMs);
+  const hourStartMs = getLocalHourStartMs(startMs);
   const matchingHours = hours.filter((hour) => hour.hourStartMs === hourStartMs);
   return matchingHours.findLast((hour) => hour.startMs <= startMs) ?? matchingHours[0] ?? null;
 }

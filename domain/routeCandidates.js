@@ -1,10 +1,12 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
-import { getAqiCategory } from './aqi';
+import { estimateActivity } from './activity';
+import { getAqiCategory, getTargetFit } from './aqi';
 import { createRouteAqiSeries, getEstimate, getMeanEstimate } from './aqiSeries';
 import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
+import { getRouteWarnings } from './routeWarnings';
 import { TIER_LIMITS } from './tiers';
 import { getMainRoadMinutes } from './traffic';
 import { getCompassDirection } from '../utils/polyline';
@@ -54,6 +56,31 @@ export function rankCandidates({ candidates, request, startMs, occurrences }) {
   });
   const target = getTarget(routes, request);
   return explainRanking(rankRoutes({ routes, target, startMs, occurrences }), target);
+}
+
+/**
+ * Adds `activity`, `targetFit`, `warnings` and `isBestChoice` to the result of `rankCandidates`.
+ * Nothing is the best choice while the advice, which is the selected route's, is to stay indoors.
+ */
+export function assessRoutes({ routes, selectedRouteId, grid, targetAqi, ...activityInputs }) {
+  const assessedRoutes = routes.map((route) => {
+    const activity = estimateActivity({ ...activityInputs, aqiSeries: route.aqiSeries });
+    const { estAqi, code, startMs } = activity;
+    return {
+      ...route,
+      activity,
+      targetFit: code === 'unknown' ? null : getTargetFit({ estAqi, targetAqi }),
+      warnings: getRouteWarnings({ route, grid, startMs }),
+    };
+  });
+  const selectedCode = assessedRoutes.find(({ id }) => id === selectedRouteId)?.activity.code;
+  return assessedRoutes.map((route) => ({
+    ...route,
+    isBestChoice:
+      route.rank === 1 &&
+      route.activity.limitedCause === null &&
+      ![route.activity.code, selectedCode].includes('stayIndoors'),
+  }));
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
-import { formatAqiDescription } from './aqiText';
+import { formatAqiDescription, formatCategory } from './aqiText';
 import { formatDay, joinFacts, joinLabel } from './formatter';
 
 function formatCleanerHour({ startMs, estAqi, isNow, isDark, baseline }, { formatter, nowMs }) {
@@ -48,6 +48,21 @@ export function formatHourPhrase({ isNow, startMs }, { formatter, nowMs }) {
 /** "Now" or "Tomorrow, 09:00" */
 export function formatHourName({ isNow, startMs }, { formatter, nowMs }) {
   return isNow ? t('time.now') : formatter.formatDayAndTime(startMs, nowMs);
+}
+
+/** "Down from AQI 70 at your usual 07:00" */
+function formatBaseline({ isNow, startMs, estAqi }, { formatter }) {
+  const values = { aqi: estAqi, time: formatter.formatTime(startMs) };
+  return t(isNow ? 'hours.baselineNow' : 'hours.baselineWindow', values);
+}
+
+/** The category and the baseline of a cleaner hour, to show wherever that hour is listed. */
+export function formatCleanerHourDetail({ category, baseline, isDark }, context) {
+  return joinFacts(
+    formatCategory(category),
+    formatBaseline(baseline, context),
+    isDark && t('hours.dark'),
+  );
 }
 
 /** The screen-reader label of an hour from `estimateHours`. */

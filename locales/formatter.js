@@ -96,6 +96,11 @@ function createDistanceFormatter(units) {
 
 function createTimeFormatter(uses24HourClock) {
   const formatTime = (timeMs) => format(timeMs, uses24HourClock ? 'HH:mm' : 'h:mm a');
+  const formatRelativeTime = (keyPrefix, timeMs, nowMs) =>
+    t(`${keyPrefix}.${getDayKey(timeMs, nowMs) ?? 'other'}`, {
+      day: format(timeMs, DATE_PATTERN),
+      time: formatTime(timeMs),
+    });
   return {
     formatTime,
     /** "07:00–08:00", from a window's `HH:MM` times. */
@@ -104,11 +109,9 @@ function createTimeFormatter(uses24HourClock) {
     formatDayAndTime: (timeMs, nowMs) =>
       t('time.dayAndTime', { day: formatDay(timeMs, nowMs), time: formatTime(timeMs) }),
     /** "at 07:00" or "tomorrow at 07:00", for use inside a sentence. */
-    formatTimePhrase: (timeMs, nowMs) =>
-      t(`time.phrase.${getDayKey(timeMs, nowMs) ?? 'other'}`, {
-        day: format(timeMs, DATE_PATTERN),
-        time: formatTime(timeMs),
-      }),
+    formatTimePhrase: (timeMs, nowMs) => formatRelativeTime('time.phrase', timeMs, nowMs),
+    /** "13:00" or "13:00 tomorrow", for use after "until" or "by". */
+    formatTimeWithDay: (timeMs, nowMs) => formatRelativeTime('time.withDay', timeMs, nowMs),
     /** A column heading: "07", "7 AM", "07:30", or the weekday at midnight. */
     formatHour(timeMs) {
       const date = new Date(timeMs);

@@ -28,9 +28,11 @@ export function toReferenceTimeMs(clockTime) {
  * Returns the start of the local clock hour that contains `timeMs`. date-fns's `startOfHour` is
  * unsuitable: it maps the second occurrence of a repeated daylight-saving hour to the first.
  */
-export function getHourStartMs(timeMs) {
+export function getLocalHourStartMs(timeMs) {
   return timeMs - new Date(timeMs).getMinutes() * MINUTE_MS - (timeMs % MINUTE_MS);
 }
+
+export const getHourStartMs = getLocalHourStartMs;
 
 /** Returns the count of whole UTC hours from the Unix epoch to `timeMs`. */
 export function getEpochHour(timeMs) {

@@ -1,6 +1,6 @@
 import {
   getClockTime,
-  getHourStartMs,
+  getLocalHourStartMs,
   getLocalDate,
   getTimeOnDayMs,
   toReferenceTimeMs,
@@ -67,8 +67,8 @@ describe.each([
     expect(`${getLocalDate(timeMs)} ${getClockTime(timeMs)}`).toBe(localTime);
   });
 
-  test(`getHourStartMs is ${hourStart}`, () => {
-    expect(getHourStartMs(timeMs)).toBe(Date.parse(hourStart));
+  test(`getLocalHourStartMs is ${hourStart}`, () => {
+    expect(getLocalHourStartMs(timeMs)).toBe(Date.parse(hourStart));
   });
 
   test(`getTimeOnDayMs of 07:15 is ${timeOnDay}`, () => {

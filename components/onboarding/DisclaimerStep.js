@@ -5,8 +5,10 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Hero } from '../common/Hero';
+import { ListGroup } from '../common/List';
 import { Message } from '../common/MessageCard';
 import { ScreenFrame, ScrollContent } from '../common/Screen';
+import { SensitiveGroupRow } from '../settings/SensitiveGroupRow';
 
 const ICON_BY_TOPIC = { routes: 'map-outline', hours: 'time-outline', freshness: 'radio-outline' };
 
@@ -43,6 +45,12 @@ export function DisclaimerStep({ onAccept }) {
             />
           ))}
         </Card>
+        <ListGroup>
+          <SensitiveGroupRow
+            title={t('sensitiveGroup.question')}
+            subtitle={t('sensitiveGroup.optionalDetail')}
+          />
+        </ListGroup>
       </ScrollContent>
     </ScreenFrame>
   );

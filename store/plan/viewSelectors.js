@@ -1,25 +1,56 @@
-// Every selector here takes a query: `{ place, startMs, routeId, storedRoute? }`. `storedRoute` is
-// Route Detail's copy of its route, which is shown even if the server no longer returns it.
+// Every selector here takes a query: `{ place, startMs, routeId, storedRoute?, nowMs? }`.
+// `storedRoute` is a copy of the selected route, which is shown even if the server no longer returns
+// it. `nowMs` replaces the store's clock, for text that is read later, such as a reminder's.
 import { createSelector } from '@reduxjs/toolkit';
+import { createStructuredSelector } from 'reselect';
 
-import { getTargetFit } from '../../domain/aqi';
+import {
+  getActivityRecommendation,
+  listCleanerLaterHours,
+} from '../../domain/activityRecommendation';
 import { createPositionAqiSeries, getEstimate } from '../../domain/aqiSeries';
 import { getFreshness } from '../../domain/dataState';
 import { estimateHours, findHour, getVisibleHours, listHours } from '../../domain/hours';
-import { createCandidates, limitCandidates, rankCandidates } from '../../domain/routeCandidates';
-import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
+import { getPlaceTime } from '../../domain/placeTime';
+import {
+  assessRoutes,
+  createCandidates,
+  limitCandidates,
+  rankCandidates,
+} from '../../domain/routeCandidates';
 import { selectNowMs } from '../device/slice';
 import { selectTier } from '../entitlement/selectors';
 import { selectAqiGridEntry, selectRouteSetEntry } from '../resources/slice';
-import { selectTargetAqi, selectWindowOccurrences } from '../settings/selectors';
+import {
+  selectIsSensitiveGroup,
+  selectTargetAqi,
+  selectWindowOccurrences,
+} from '../settings/selectors';
 
 const selectPlace = (state, query) => query.place;
+const selectRequest = (state, query) => query.place.lastRequest;
+const selectRouteId = (state, query) => query.routeId;
 const selectStoredRoute = (state, query) => query.storedRoute;
-const selectStartMs = (state, query) => Math.max(query.startMs, selectNowMs(state));
+const selectViewNowMs = (state, query) => query.nowMs ?? selectNowMs(state);
+const selectStartMs = (state, query) => Math.max(query.startMs, selectViewNowMs(state, query));
 const selectRouteEntry = (state, query) => selectRouteSetEntry(state, query.place);
 const selectGridEntry = (state, query) => selectAqiGridEntry(state, query.place);
 const selectRouteSet = (state, query) => selectRouteEntry(state, query).data;
 const selectGrid = (state, query) => selectGridEntry(state, query).data;
+
+/**
+ * Creates a selector that is memoized for any number of queries. `computeResult` receives
+ * `{ occurrences, nowMs }` and the named inputs. The first cache key is `occurrences`, a new array
+ * after each clock tick, so the results of earlier ticks are garbage-collected.
+ */
+function createViewSelector(selectorsByName, computeResult) {
+  const selectInputs = createStructuredSelector({
+    occurrences: selectWindowOccurrences,
+    nowMs: selectViewNowMs,
+    ...selectorsByName,
+  });
+  return createSelector([selectInputs], computeResult);
+}
 
 /** @returns {'ready' | 'loading' | 'failed'} */
 function getEntryStatus({ data, isFetching }) {
@@ -31,6 +62,7 @@ function describeFreshness(estimate, { data: grid, isFetching, isUnreachable }, 
   const fetchedAt = grid?.fetchedAt ?? null;
   return {
     ...getFreshness({ estimate, fetchedAt, isCached: isUnreachable, nowMs }),
+    isMonitorAdjusted: estimate.isMonitorAdjusted,
     isUpdating: isFetching,
     attribution: grid?.attribution ?? null,
   };
@@ -41,7 +73,7 @@ const selectServerCandidates = createSelector([selectRouteSet, selectGrid], (rou
 );
 
 const selectAllowedCandidates = createSelector(
-  [selectServerCandidates, (state, query) => query.place.lastRequest, selectTier],
+  [selectServerCandidates, selectRequest, selectTier],
   (candidates, request, tier) => limitCandidates({ candidates, request, tier }),
 );
 
@@ -53,25 +85,29 @@ const selectCandidates = createSelector(
   },
 );
 
-const selectPlaceAqiSeries = createSelector([selectPlace, selectGrid], createPositionAqiSeries);
-
-const selectRankedRoutes = createStructuredLruSelector(
+const selectRankedRoutes = createViewSelector(
   {
     candidates: selectCandidates,
-    request: (state, query) => query.place.lastRequest,
+    request: selectRequest,
+    directRoute: (state, query) => selectRouteSet(state, query)?.directRoute,
     startMs: selectStartMs,
-    occurrences: selectWindowOccurrences,
   },
   rankCandidates,
 );
 
-const selectRoutes = createLruSelector(
-  [selectRankedRoutes, selectTargetAqi, selectGridEntry, selectNowMs],
-  (routes, targetAqi, gridEntry, nowMs) =>
-    routes.map((route) => ({
+const selectRoutes = createViewSelector(
+  {
+    routes: selectRankedRoutes,
+    gridEntry: selectGridEntry,
+    startMs: selectStartMs,
+    targetAqi: selectTargetAqi,
+    isSensitiveGroup: selectIsSensitiveGroup,
+    selectedRouteId: selectRouteId,
+  },
+  ({ gridEntry, ...inputs }) =>
+    assessRoutes({ ...inputs, grid: gridEntry.data }).map((route) => ({
       ...route,
-      targetFit: getTargetFit({ estAqi: route.estAqi, targetAqi }),
-      freshness: describeFreshness(route.estimate, gridEntry, nowMs),
+      freshness: describeFreshness(route.estimate, gridEntry, inputs.nowMs),
     })),
 );
 
@@ -80,54 +116,71 @@ function selectSelectedRoute(state, query) {
   return routes.find(({ id }) => id === query.routeId) ?? routes[0] ?? null;
 }
 
-function selectSelectedAqiSeries(state, query) {
+const selectPlaceAqiSeries = createSelector([selectPlace, selectGrid], createPositionAqiSeries);
+
+function selectAqiSeries(state, query) {
   return selectSelectedRoute(state, query)?.aqiSeries ?? selectPlaceAqiSeries(state, query);
 }
 
-const selectHours = createStructuredLruSelector(
-  { position: selectPlace, occurrences: selectWindowOccurrences, nowMs: selectNowMs },
-  listHours,
-);
+const selectHours = createViewSelector({ position: selectPlace, grid: selectGrid }, listHours);
 
-const selectForecastHours = createStructuredLruSelector(
-  { hours: selectHours, aqiSeries: selectSelectedAqiSeries, nowMs: selectNowMs },
+const selectForecastHours = createViewSelector(
+  { hours: selectHours, aqiSeries: selectAqiSeries, isSensitiveGroup: selectIsSensitiveGroup },
   estimateHours,
 );
 
-const selectVisibleHours = createLruSelector([selectForecastHours], getVisibleHours);
+const selectVisibleHours = createSelector([selectForecastHours], getVisibleHours);
 
-function createPlanView({ aqiSeries, routeEntry, gridEntry, ...viewFields }) {
-  const { startMs, nowMs, candidates, routes, visibleHours } = viewFields;
+const selectActivityRecommendation = createViewSelector(
+  {
+    hours: selectForecastHours,
+    aqiSeries: selectAqiSeries,
+    startMs: selectStartMs,
+    isSensitiveGroup: selectIsSensitiveGroup,
+    tier: selectTier,
+  },
+  getActivityRecommendation,
+);
+
+function createPlanView({ aqiSeries, routeEntry, gridEntry, occurrences, ...viewFields }) {
+  const { startMs, nowMs, routes, forecastHours, visibleHours } = viewFields;
   const estimate = getEstimate(aqiSeries, startMs);
   return {
     ...viewFields,
     isNow: startMs === nowMs,
+    isDeviceTimeZone: getPlaceTime(gridEntry.data, nowMs).isDeviceTimeZone,
     hasTable: routes.length > 0 && gridEntry.data !== null,
-    hasLockedRoute: routeEntry.data?.routes.length > candidates.length,
+    hasLockedRoute: routes.length < (routeEntry.data?.routes.length ?? 0),
     routeStatus: getEntryStatus(routeEntry),
     notFound: routeEntry.data?.notFound ?? null,
     selectedHour: findHour(visibleHours, startMs),
+    cleanerLaterHours: listCleanerLaterHours(forecastHours, viewFields.activityRecommendation),
     estAqi: estimate.estAqi,
     freshness: describeFreshness(estimate, gridEntry, nowMs),
     aqiStatus: getEntryStatus(gridEntry),
+    routeFailureCause: routeEntry.failureCause,
+    aqiFailureCause: gridEntry.failureCause,
+    isRetrying: [routeEntry, gridEntry].some((entry) => entry.isFetching && entry.failureCause),
   };
 }
 
 /**
  * Everything that Plan and Route Detail show. `forecastHours` (48 h), `visibleHours` (24 h),
- * `estAqi` and `freshness` describe the selected route, or the place itself when it has no routes.
+ * `activityRecommendation`, `estAqi` and `freshness` describe the selected route, or the place itself
+ * when it has no routes.
  */
-export const selectPlanView = createStructuredLruSelector(
+export const selectPlanView = createViewSelector(
   {
     place: selectPlace,
     startMs: selectStartMs,
-    nowMs: selectNowMs,
+    isSensitiveGroup: selectIsSensitiveGroup,
     candidates: selectCandidates,
     routes: selectRoutes,
     selectedRoute: selectSelectedRoute,
     forecastHours: selectForecastHours,
     visibleHours: selectVisibleHours,
-    aqiSeries: selectSelectedAqiSeries,
+    activityRecommendation: selectActivityRecommendation,
+    aqiSeries: selectAqiSeries,
     routeEntry: selectRouteEntry,
     gridEntry: selectGridEntry,
   },
