@@ -14,7 +14,7 @@ import {
   assertJavaInstalled,
   findChromium,
 } from './tooling/prerequisites.mjs';
-import { ROOT_DIRECTORY } from './tooling/project.mjs';
+import { DEV_FUNCTIONS_DIRECTORY, ROOT_DIRECTORY } from './tooling/project.mjs';
 import { runCommand } from './tooling/runCommand.mjs';
 import { startSubprocess } from './tooling/subprocess.mjs';
 
@@ -74,6 +74,7 @@ await runCommand(async (addCleanup) => {
   console.log('Starting the Firebase emulators…');
   const { functionsPort, firestoreHost } = await startEmulators(addCleanup, {
     aqiSource: await startSimulatedAqiSource(addCleanup),
+    functionsDirectory: DEV_FUNCTIONS_DIRECTORY,
     emulatorNames: suiteNames.includes('server') ? ['functions', 'firestore'] : ['functions'],
   });
 

@@ -8,7 +8,7 @@ import { readConfiguredAqiSource, startSimulatedAqiSource } from './tooling/aqiS
 import { startEmulators } from './tooling/emulators.mjs';
 import { fetchExpoGoUrl, startMetro } from './tooling/metro.mjs';
 import { assertFirebaseCliInstalled, resolveFreePort } from './tooling/prerequisites.mjs';
-import { LOOPBACK_HOST } from './tooling/project.mjs';
+import { DEV_FUNCTIONS_DIRECTORY, LOOPBACK_HOST } from './tooling/project.mjs';
 import { runCommand } from './tooling/runCommand.mjs';
 
 await runCommand(async (addCleanup) => {
@@ -27,6 +27,7 @@ await runCommand(async (addCleanup) => {
   const host = expoArgs.includes('--localhost') ? LOOPBACK_HOST : '0.0.0.0';
   const emulators = await startEmulators(addCleanup, {
     aqiSource: configuredAqiSource ?? (await startSimulatedAqiSource(addCleanup)),
+    functionsDirectory: DEV_FUNCTIONS_DIRECTORY,
     functionsAddress: { host, port: functionsPort },
   });
   emulators.subprocess.all.pipe(process.stdout);

@@ -3,7 +3,7 @@ import { defineSecret } from 'firebase-functions/params';
 
 import { createRegionStore, DEFAULT_REGION_DIRECTORY } from './regions/regionStore.js';
 
-/** The app abandons a call after 10 s, so a much longer run has no reader. */
+/** The app abandons a call after 10 s, so the reply of a much longer one is never received. */
 const TIMEOUT_SECONDS = 15;
 
 const aqiForecastUrl = defineSecret('AQI_FORECAST_URL');
@@ -39,10 +39,10 @@ export const getAqiGrid = defineCallable(
   async () => {
     const { createGetAqiGrid } = await import('./aqi/getAqiGrid.js');
     return createGetAqiGrid({
-      regionStore,
       forecastUrl: aqiForecastUrl.value(),
       observationsBaseUrl: process.env.AQI_OBSERVATIONS_BASE_URL,
       attribution: process.env.AQI_ATTRIBUTION,
+      maxFetchesPerHour: process.env.AQI_MAX_FETCHES_PER_HOUR,
     });
   },
 );

@@ -7,6 +7,14 @@ export function createRangeSchema(min, max) {
   return z.number({ error }).min(min, { error }).max(max, { error });
 }
 
+/** Like `createRangeSchema`, for an optional integer that is `defaultValue` when absent or null. */
+export function createOptionalIntegerSchema(min, max, defaultValue) {
+  return createRangeSchema(min, max)
+    .refine(Number.isInteger, `must be an integer from ${min} to ${max}`)
+    .nullish()
+    .transform((value) => value ?? defaultValue);
+}
+
 export const latSchema = createRangeSchema(-90, 90);
 export const lonSchema = createRangeSchema(-180, 180);
 

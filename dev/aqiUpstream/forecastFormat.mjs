@@ -1,5 +1,4 @@
 import { HOUR_MS } from '../../functions/aqi/time.js';
-import { simulateForecast } from './simulation.mjs';
 
 const MAX_HOUR_COUNT = 168;
 
@@ -47,11 +46,11 @@ function parseQuery(query, nowMs) {
 
 /**
  * Builds the JSON value that Open-Meteo's air-quality endpoint gives for `query`. A NaN from
- * `getConcentrations` is serialized as null.
+ * `getConcentrations({ lat, lon, timeMs })` is serialized as null.
  *
  * @throws {RangeError} For an invalid parameter.
  */
-export function buildForecastReply(query, nowMs, getConcentrations = simulateForecast) {
+export function buildForecastReply(query, nowMs, getConcentrations) {
   const { lats, lons, variables, timesMs, isUnixTime } = parseQuery(query, nowMs);
   const mapVariables = (getValue) =>
     Object.fromEntries(variables.map((variable) => [variable, getValue(variable)]));

@@ -1,7 +1,5 @@
 import Papa from 'papaparse';
 
-import { MONITORS, simulateObservation } from './simulation.mjs';
-
 /** Builds one row's 34 fields. The NowCast `*_AQI` columns stay empty, as the format allows. */
 function buildRow({ siteId, name = '', lat, lon, pm25, pm10, o3, no2 }, hourStartMs) {
   const [year, month, day, hour] = new Date(hourStartMs).toISOString().split(/[-T:]/);
@@ -42,16 +40,6 @@ export function formatObservationFile(sites, hourStartMs) {
   const fields = Object.keys(buildRow({}, hourStartMs));
   const data = sites.map((site) => buildRow(site, hourStartMs));
   return `${Papa.unparse({ fields, data }, { quotes: true })}\r\n`;
-}
-
-/** Builds the simulated monitors' file for the hour that starts at `hourStartMs`. */
-export function buildObservationFile(hourStartMs) {
-  const sites = MONITORS.map((monitor, index) => ({
-    siteId: `858${String(index + 1).padStart(9, '0')}`,
-    ...monitor,
-    ...simulateObservation(monitor, hourStartMs),
-  }));
-  return formatObservationFile(sites, hourStartMs);
 }
 
 /** Returns the hour that `…/YYYY/YYYYMMDD/HourlyAQObs_YYYYMMDDHH.dat` names, or else NaN. */

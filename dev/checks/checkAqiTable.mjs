@@ -1,16 +1,10 @@
 // Checks published concentration-to-AQI pairs, directly and through each path of the pipeline.
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { getLatticeCenter, listLatticePoints } from '../../functions/aqi/forecastLattice.js';
-import { createGrid } from '../../functions/aqi/gridGeometry.js';
-import { buildHourlyGrids } from '../../functions/aqi/hourlyGrids.js';
-import { parseForecast } from '../../functions/aqi/parseForecast.js';
-import { mapPollutants } from '../../functions/aqi/pollutants.js';
 import { computeSubIndex } from '../../functions/aqi/subIndex.js';
-import { listHourStartsMs, PAST_HOUR_COUNT } from '../../functions/aqi/time.js';
+import { runCommand } from '../tooling/runCommand.mjs';
+import { estimateAqis } from './estimateAqis.mjs';
 import { csvNumberSchema, readCsvRows } from './readCsvRows.mjs';
-
-const USAGE = 'Usage: node dev/checks/checkAqiTable.mjs <pairs.csv>';
 
 /** `scale` converts the file's unit to the table's, and `ugm3PerUnit` that to the forecast's. */
 const MEASURES = {
@@ -26,81 +20,53 @@ const pairSchema = z.object({
 });
 
 // Arbitrary, but off the lattice, so that every sample has its own inexact weights.
-const CENTER = { lat: 37.773, lon: -122.431 };
-const NOW_MS = Date.UTC(2025, 0, 1);
-const GRID = createGrid({ ...CENTER, radiusM: 12_000, maxSamplesPerSide: 25 });
+const POSITION = { lat: 37.773, lon: -122.431 };
 
-/** Builds a forecast that is `valueUgm3` for `variable` everywhere, and otherwise clean. */
-function createUniformForecast(variable, valueUgm3) {
-  const time = listHourStartsMs(NOW_MS, 0).map((timeMs) => timeMs / 1000);
-  const hourly = { time, pm2_5: time.map(() => 0), [variable]: time.map(() => valueUgm3) };
-  const latticeCenter = getLatticeCenter(CENTER);
-  const body = JSON.stringify(listLatticePoints(latticeCenter).map(() => ({ hourly })));
-  return { latticeCenter, points: parseForecast(body) };
-}
-
-function createUniformReadings(concentration) {
-  return [0.013, -0.071, 0.107].map((offsetDeg) => ({
-    lat: CENTER.lat + offsetDeg,
-    lon: CENTER.lon - offsetDeg / 3,
-    observedAtMs: NOW_MS,
-    concentration,
+function listUniformSites(pollutant, concentration) {
+  return [0.013, -0.071, 0.107].map((offsetDeg, siteId) => ({
+    siteId,
+    lat: POSITION.lat + offsetDeg,
+    lon: POSITION.lon - offsetDeg / 3,
+    [pollutant]: concentration,
   }));
 }
 
-function computeCurrentAqis(forecast, readings) {
-  const hourlyGrids = buildHourlyGrids({
-    grid: GRID,
-    roadProximities: new Float32Array(GRID.positions.length),
-    forecast,
-    readings: { ...mapPollutants(() => []), ...readings },
-    hours: 0,
-    nowMs: NOW_MS,
-  });
-  return hourlyGrids[PAST_HOUR_COUNT].aqiValues;
-}
-
+/** Each path gives AQI values for the concentrations that it accepts as data. */
 const PIPELINE_PATHS = {
-  table: ({ pollutant }, concentration) => [computeSubIndex(pollutant, concentration)],
-  'forecast in µg/m³, interpolated': ({ variable, ugm3PerUnit }, concentration) =>
-    computeCurrentAqis(createUniformForecast(variable, concentration * ugm3PerUnit)),
-  'monitors, interpolated': ({ pollutant }, concentration) =>
-    computeCurrentAqis(createUniformForecast('pm2_5', 0), {
-      [pollutant]: createUniformReadings(concentration),
-    }),
+  table: {
+    isAccepted: () => true,
+    computeAqis: ({ pollutant }, concentration) => [computeSubIndex(pollutant, concentration)],
+  },
+  'forecast in µg/m³, interpolated': {
+    isAccepted: (concentration) => concentration >= 0,
+    computeAqis: ({ variable, ugm3PerUnit }, concentration) =>
+      estimateAqis({
+        position: POSITION,
+        forecastUgm3: { [variable]: concentration * ugm3PerUnit },
+      }).aqiValues,
+  },
+  'monitors, interpolated': {
+    isAccepted: (concentration) => concentration > 0,
+    computeAqis: ({ pollutant }, concentration) =>
+      estimateAqis({ position: POSITION, sites: listUniformSites(pollutant, concentration) })
+        .aqiValues,
+  },
 };
 
-function countMatches(pairs, pathName) {
-  let matchCount = 0;
-  for (const { pollutant, concentration, expected_aqi: expectedAqi } of pairs) {
-    const measure = MEASURES[pollutant];
-    const aqis = new Set(PIPELINE_PATHS[pathName](measure, concentration * measure.scale));
-    if (aqis.size === 1 && aqis.has(expectedAqi)) {
-      matchCount++;
-    } else {
-      const actual = JSON.stringify([...aqis]);
-      console.error(
-        `${pathName}: ${pollutant} ${concentration} gave ${actual}, expected ${expectedAqi}`,
-      );
-    }
-  }
-  return matchCount;
+function isMatch({ pollutant, concentration, expected_aqi: expectedAqi }, computeAqis) {
+  const measure = MEASURES[pollutant];
+  return computeAqis(measure, concentration * measure.scale).every((aqi) => aqi === expectedAqi);
 }
 
-function checkAqiTable() {
+await runCommand(async () => {
   const { positionals: paths } = parseArgs({ allowPositionals: true });
-  if (paths.length !== 1) throw new Error(USAGE);
-  const pairs = readCsvRows(paths[0], pairSchema);
-  for (const pathName of Object.keys(PIPELINE_PATHS)) {
-    const matchCount = countMatches(pairs, pathName);
-    console.log(`${pathName}: ${matchCount} of ${pairs.length} pairs match`);
-    if (matchCount < pairs.length) process.exitCode = 1;
-  }
-}
+  if (paths.length !== 1) throw new Error('Expected the argument <pairs.csv>.');
+  const allPairs = readCsvRows(paths[0], pairSchema);
 
-try {
-  checkAqiTable();
-} catch (error) {
-  console.error(error.message);
-  process.exitCode = 1;
-}
+  for (const [pathName, { isAccepted, computeAqis }] of Object.entries(PIPELINE_PATHS)) {
+    const pairs = allPairs.filter(({ concentration }) => isAccepted(concentration));
+    const mismatches = pairs.filter((pair) => !isMatch(pair, computeAqis));
+    console.log(`${pathName}: ${pairs.length - mismatches.length} of ${pairs.length} pairs match`);
+    if (mismatches.length > 0) throw new Error(`Mismatches: ${JSON.stringify(mismatches)}`);
+  }
+});

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
 import { ModalSheet } from '../../components/common/ModalSheet';
+import { AqiScenarioControls } from './AqiScenarioControls';
 import { BillingControls } from './BillingControls';
 import { DataControls } from './DataControls';
 import { DeviceControls } from './DeviceControls';
@@ -21,6 +22,7 @@ export function DevMenu({ store, services, Launcher }) {
         <SafeAreaProvider style={StyleSheet.absoluteFill}>
           <ModalSheet title="Developer menu" onClose={toggleMenu}>
             <BillingControls services={services} />
+            <AqiScenarioControls services={services} />
             <DataControls services={services} />
             <DeviceControls services={services} />
           </ModalSheet>

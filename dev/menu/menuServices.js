@@ -1,3 +1,4 @@
+import { addAqiScenario } from './aqiScenario';
 import { addEntitlementPersistence } from './entitlementPersistence';
 import { addLocationReplay } from './locationReplay';
 import { addOfflineSwitch } from './offlineSwitch';
@@ -24,9 +25,11 @@ function addDeviceOverrides(device) {
  */
 export function createMenuServices(services) {
   const billing = addEntitlementPersistence(services.billing, services.storage);
+  const { api, aqiScenario } = addAqiScenario(services.api);
   return {
     ...services,
-    ...addOfflineSwitch({ ...services, billing }),
+    ...addOfflineSwitch({ ...services, api, billing }),
+    aqiScenario,
     device: addDeviceOverrides(services.device),
     location: addLocationReplay(services.location),
   };

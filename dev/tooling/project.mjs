@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const DEV_FUNCTIONS_DIRECTORY = fileURLToPath(new URL('../functions', import.meta.url));
 
 /** The "demo-" prefix lets the Firebase emulators run with no login and no real project. */
 export const PROJECT_ID = 'demo-breezeway';

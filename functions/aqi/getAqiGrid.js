@@ -1,84 +1,89 @@
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { createRangeSchema, latSchema, lonSchema, parseRequest } from '../validation.js';
+import {
+  createOptionalIntegerSchema,
+  createRangeSchema,
+  latSchema,
+  lonSchema,
+  parseRequest,
+} from '../validation.js';
 import { createForecastSource } from './forecastSource.js';
 import { createGrid } from './gridGeometry.js';
 import { buildHourlyGrids } from './hourlyGrids.js';
 import { createObservationSource } from './observationSource.js';
-import { MAX_FUTURE_HOUR_COUNT } from './time.js';
+import { MAX_FUTURE_HOUR_COUNT, MAX_PAST_HOUR_COUNT } from './time.js';
 import { isUpstreamUrl, UPSTREAM_URL_REQUIREMENT } from './upstreamClient.js';
 import { UpstreamError } from './upstreamError.js';
 
+const DEFAULT_PAST_HOUR_COUNT = 6;
 const DEFAULT_RADIUS_M = 2500;
 const MAX_RADIUS_M = 30_000;
-const MAX_REPLY_BYTES = 150_000;
-
-// The fine grid fits MAX_REPLY_BYTES with three-digit values. The coarse one fits with any, and
-// serves when many values are longer, as "null" is.
-const FINE_SAMPLES_PER_SIDE = 25;
-const COARSE_SAMPLES_PER_SIDE = 13;
+const DEFAULT_MAX_FETCHES_PER_HOUR = 3000;
 
 const requestSchema = z.object({
   lat: latSchema,
   lon: lonSchema,
-  hours: createRangeSchema(1, MAX_FUTURE_HOUR_COUNT)
-    .refine(Number.isInteger, `must be an integer from 1 to ${MAX_FUTURE_HOUR_COUNT}`)
-    .nullish()
-    .transform((hours) => hours ?? MAX_FUTURE_HOUR_COUNT),
+  hours: createOptionalIntegerSchema(1, MAX_FUTURE_HOUR_COUNT, MAX_FUTURE_HOUR_COUNT),
+  pastHourCount: createOptionalIntegerSchema(0, MAX_PAST_HOUR_COUNT, DEFAULT_PAST_HOUR_COUNT),
   radiusM: createRangeSchema(1, MAX_RADIUS_M)
     .nullish()
     .transform((radiusM) => radiusM ?? DEFAULT_RADIUS_M),
 });
 
-/** The message never quotes `forecastUrl`, which can hold a key. */
-function assertForecastUrl(forecastUrl) {
-  if (isUpstreamUrl(forecastUrl)) return;
-  const state = forecastUrl ? 'malformed' : 'not set';
-  const message = `AQI_FORECAST_URL is ${state}: expected ${UPSTREAM_URL_REQUIREMENT}.`;
-  logger.error(message);
-  throw new HttpsError('failed-precondition', message);
+/** Returns an error message, or null. It never quotes `forecastUrl`, which can hold a key. */
+function findConfigurationError({ forecastUrl, maxFetchesPerHour }) {
+  if (!isUpstreamUrl(forecastUrl)) {
+    const state = forecastUrl ? 'malformed' : 'not set';
+    return `AQI_FORECAST_URL is ${state}: expected ${UPSTREAM_URL_REQUIREMENT}.`;
+  }
+  if (!Number.isInteger(maxFetchesPerHour) || maxFetchesPerHour < 1) {
+    return 'AQI_MAX_FETCHES_PER_HOUR is malformed: expected a positive integer such as 3000.';
+  }
+  return null;
 }
 
 function rethrowAsUnavailable(error) {
   if (!(error instanceof UpstreamError)) throw error;
-  const message = `Forecast upstream failed: ${error.message}.`;
-  logger.warn(message);
-  throw new HttpsError('unavailable', message);
+  throw new HttpsError('unavailable', `Forecast upstream failed: ${error.message}.`);
 }
 
 /**
  * Creates the handler of the `getAqiGrid` callable, which owns the upstream caches and fetch
- * limits. A wrong `forecastUrl` fails each call instead of this factory, so that the other
- * callables still load.
+ * limits. The options are the values of the environment variables, and a wrong one fails each call.
  */
-export function createGetAqiGrid({ regionStore, forecastUrl, observationsBaseUrl, attribution }) {
-  const forecastSource = createForecastSource(forecastUrl);
+export function createGetAqiGrid({
+  forecastUrl,
+  observationsBaseUrl,
+  attribution,
+  maxFetchesPerHour,
+}) {
+  const forecastOptions = {
+    forecastUrl,
+    maxFetchesPerHour: Number(maxFetchesPerHour || DEFAULT_MAX_FETCHES_PER_HOUR),
+  };
+  const configurationError = findConfigurationError(forecastOptions);
+  const forecastSource = createForecastSource(forecastOptions);
   const observationSource = createObservationSource(observationsBaseUrl);
 
-  async function buildReply({ lat, lon, hours, radiusM, forecast, readings }, maxSamplesPerSide) {
-    const grid = createGrid({ lat, lon, radiusM, maxSamplesPerSide });
-    const roadProximities = await regionStore.getRoadProximityGrid(grid.geometry);
-    const nowMs = Date.now();
+  return async function getAqiGrid(data) {
+    const { lat, lon, radiusM, hours, pastHourCount } = parseRequest(requestSchema, data);
+    if (configurationError) {
+      logger.error(configurationError);
+      throw new HttpsError('failed-precondition', configurationError);
+    }
+    const [forecast, networks] = await Promise.all([
+      forecastSource.getForecast({ lat, lon }).catch(rethrowAsUnavailable),
+      observationSource.getNetworks(),
+    ]);
+
+    const grid = createGrid({ lat, lon, radiusM });
+    const timeRange = { nowMs: Date.now(), pastHourCount, futureHourCount: hours };
     return {
       fetchedAt: new Date(forecast.fetchedAtMs).toISOString(),
       attribution: attribution ?? '',
       ...grid.geometry,
-      hourlyGrids: buildHourlyGrids({ grid, roadProximities, forecast, readings, hours, nowMs }),
+      hourlyGrids: buildHourlyGrids({ grid, forecast, networks, timeRange }),
     };
-  }
-
-  return async function getAqiGrid(data) {
-    const request = parseRequest(requestSchema, data);
-    assertForecastUrl(forecastUrl);
-    const [forecast, readings] = await Promise.all([
-      forecastSource.getForecast(request).catch(rethrowAsUnavailable),
-      observationSource.getNearbyReadings(request),
-    ]);
-
-    const inputs = { ...request, forecast, readings };
-    const reply = await buildReply(inputs, FINE_SAMPLES_PER_SIDE);
-    if (Buffer.byteLength(JSON.stringify(reply)) <= MAX_REPLY_BYTES) return reply;
-    return buildReply(inputs, COARSE_SAMPLES_PER_SIDE);
   };
 }

@@ -1,21 +1,20 @@
-const MIN_SAMPLE_SPACING_M = 100;
+import { MIN_METERS_PER_DEGREE } from './distance.js';
 
-// The shortest degree of latitude on the WGS 84 ellipsoid, so that no step is shorter than asked.
-const MIN_METERS_PER_DEGREE = 110_574;
+// Forecast cells and monitors are kilometres apart, so closer samples would repeat their values.
+const TARGET_SAMPLE_SPACING_M = 1500;
+const MIN_SAMPLE_SPACING_M = 100;
+const MAX_STEP_COUNT = 3;
 
 /**
- * Lays out at most `maxSamplesPerSide` (odd) rows and columns that cover `radiusM` around a
+ * Lays out 3, 5 or 7 rows and columns that cover `radiusM` around a
  * sample at `lat`, `lon`. Rows stop at the poles and columns never overlap around them.
  * Longitudes are continuous, so near the antimeridian they pass ±180.
  *
  * @returns `geometry` as in the reply, each sample's `{ lat, lon }` in row-major order, and the
- *   index of the sample at `lat`, `lon`.
+ *   `center` with the index of its sample.
  */
-export function createGrid({ lat, lon, radiusM, maxSamplesPerSide }) {
-  const stepCount = Math.min(
-    (maxSamplesPerSide - 1) / 2,
-    Math.ceil(radiusM / MIN_SAMPLE_SPACING_M),
-  );
+export function createGrid({ lat, lon, radiusM }) {
+  const stepCount = Math.min(MAX_STEP_COUNT, Math.ceil(radiusM / TARGET_SAMPLE_SPACING_M));
   const latStepDeg = Math.max(MIN_SAMPLE_SPACING_M, radiusM / stepCount) / MIN_METERS_PER_DEGREE;
   const southRowCount = Math.min(stepCount, Math.floor((90 + lat) / latStepDeg));
   const northRowCount = Math.min(stepCount, Math.floor((90 - lat) / latStepDeg));
@@ -35,6 +34,7 @@ export function createGrid({ lat, lon, radiusM, maxSamplesPerSide }) {
       lat: originLat + Math.floor(sampleIndex / columnCount) * latStepDeg,
       lon: originLon + (sampleIndex % columnCount) * lonStepDeg,
     })),
+    center: { lat, lon },
     centerIndex: southRowCount * columnCount + westColumnCount,
   };
 }

@@ -1,74 +1,64 @@
-import { estimateConcentrations } from './concentrations.js';
-import { getMedianObservedAtMs } from './monitorInterpolation.js';
+import { getMedianObservedAtMs, interpolateObservations } from './monitorInterpolation.js';
+import { computePollutantLayer } from './pollutantLayer.js';
 import { POLLUTANTS } from './pollutants.js';
-import { computeSubIndex, computeSubIndices } from './subIndex.js';
-import { listHourStartsMs, MINUTE_MS, PAST_HOUR_COUNT } from './time.js';
+import { computeSubIndices } from './subIndex.js';
+import { listHourStartsMs, MINUTE_MS } from './time.js';
+import { listUtcOffsetsMinutes } from './utcOffsets.js';
+
+/** The concentration added at traffic level 1: Dublin's main roads minus its residential streets. */
+const ROADSIDE_INCREMENTS = { pm25: 1.6, pm10: 1.6, o3: 0, no2: 10 };
+
+// Any of these can dominate, so an hour without one has no AQI unless the rest already warns.
+const REQUIRED_POLLUTANTS = new Set(['pm25', 'pm10', 'o3']);
+const MAX_MODERATE_AQI = 100;
 
 const MAX_OBSERVED_AGE_MS = 90 * MINUTE_MS;
+const MIN_OBSERVED_INFLUENCE = 0.5;
 
-/** Unlike Math.max, skips NaN. */
-function findPeak(values) {
-  let peak = 0;
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] > peak) peak = values[index];
-  }
-  return peak;
+/** Returns each hour's AQI or null, from one series of sub-indices for each of POLLUTANTS. */
+function combineSubIndices(subIndexSeries) {
+  return subIndexSeries[0].map((_, hourIndex) => {
+    let aqi = 0;
+    let isComplete = true;
+    for (let pollutantIndex = 0; pollutantIndex < POLLUTANTS.length; pollutantIndex++) {
+      const subIndex = subIndexSeries[pollutantIndex][hourIndex];
+      if (!Number.isNaN(subIndex)) aqi = Math.max(aqi, subIndex);
+      else if (REQUIRED_POLLUTANTS.has(POLLUTANTS[pollutantIndex])) isComplete = false;
+    }
+    return isComplete || aqi > MAX_MODERATE_AQI ? aqi : null;
+  });
 }
 
-/**
- * Returns the highest sub-index that a missing value is assumed to hide: unbounded for PM2.5, and
- * otherwise the pollutant's peak in the area at any hour.
- */
-function computeGapBound({ pollutant, pointSeries, readings }, subIndices) {
-  if (pollutant === 'pm25') return Infinity;
-  const inputs = Float64Array.of(
-    ...pointSeries.flat(),
-    ...readings.map((reading) => reading.concentration),
+function computeSampleAqis(layers, sampleIndex) {
+  const subIndexSeries = layers.map(({ pollutant, sampleSeries }) =>
+    computeSubIndices(pollutant, sampleSeries[sampleIndex]),
   );
-  return Math.max(computeSubIndex(pollutant, findPeak(inputs)), findPeak(subIndices));
-}
-
-/** Returns one pollutant's `gapBound` and `subIndices[sampleIndex * hourCount + hourIndex]`. */
-function computeLayer(pollutant, { grid, roadProximities, forecast, readings, timesMs }) {
-  const background = {
-    pollutant,
-    pointSeries: forecast.points.map((point) =>
-      timesMs.map((timeMs) => point[pollutant].get(timeMs) ?? NaN),
-    ),
-    latticeCenter: forecast.latticeCenter,
-    readings: readings[pollutant],
+  const roadsideSubIndexSeries = layers.map(({ pollutant, sampleSeries }) =>
+    computeSubIndices(pollutant, sampleSeries[sampleIndex], ROADSIDE_INCREMENTS[pollutant]),
+  );
+  return {
+    subIndexSeries,
+    aqis: combineSubIndices(subIndexSeries),
+    roadsideAqis: combineSubIndices(roadsideSubIndexSeries),
   };
-  const concentrations = estimateConcentrations(background, grid.positions, roadProximities);
-  const subIndices = computeSubIndices(pollutant, concentrations);
-  return { pollutant, subIndices, gapBound: computeGapBound(background, subIndices) };
 }
 
-/** Returns the highest sub-index, or null where a missing pollutant could have been higher. */
-function combineLayers(layers, valueIndex) {
-  let aqi = 0;
-  let maxGapBound = 0;
-  for (const { subIndices, gapBound } of layers) {
-    const subIndex = subIndices[valueIndex];
-    if (Number.isNaN(subIndex)) maxGapBound = Math.max(maxGapBound, gapBound);
-    else if (subIndex > aqi) aqi = subIndex;
-  }
-  return aqi >= maxGapBound ? aqi : null;
-}
-
-function findDominantPollutant(layers, valueIndex) {
-  const aqi = combineLayers(layers, valueIndex);
-  return layers.find((layer) => layer.subIndices[valueIndex] === aqi)?.pollutant ?? null;
+function findDominantPollutant({ subIndexSeries, aqis }, hourIndex) {
+  return (
+    POLLUTANTS.find((_, index) => subIndexSeries[index][hourIndex] === aqis[hourIndex]) ?? null
+  );
 }
 
 /**
- * Dates the current hour by the monitors of its dominant pollutant, or else those of PM2.5.
- * Monitors of any other pollutant did not shape the figure, so they do not make it `observed`.
+ * Dates the current hour by the monitors of its dominant pollutant, or else those of PM2.5. Other
+ * monitors, and those too distant to outweigh the forecast, do not make it `observed`.
  */
-function describeObservation({ readings, dominantPollutant, center, nowMs }) {
-  const observedAtMs =
-    getMedianObservedAtMs(readings[dominantPollutant] ?? [], center) ??
-    getMedianObservedAtMs(readings.pm25, center);
-  if (observedAtMs === undefined) return {};
+function describeObservation({ layers, dominantPollutant, center, nowMs }) {
+  const observations = [dominantPollutant, 'pm25']
+    .map((name) => layers.find(({ pollutant }) => pollutant === name).observations)
+    .find((items) => interpolateObservations(items, center)?.influence >= MIN_OBSERVED_INFLUENCE);
+  if (!observations) return {};
+  const observedAtMs = getMedianObservedAtMs(observations, center);
   return {
     source: nowMs - observedAtMs <= MAX_OBSERVED_AGE_MS ? 'observed' : 'forecast',
     observedAt: new Date(observedAtMs).toISOString(),
@@ -76,27 +66,36 @@ function describeObservation({ readings, dominantPollutant, center, nowMs }) {
 }
 
 /**
- * Builds the reply's `hourlyGrids`. `forecast` comes from the forecast source, and `readings` from
- * the observation source.
+ * Builds the reply's `hourlyGrids` from an AreaForecast and each pollutant's MonitorNetwork.
+ * `timeRange` is the argument of `listHourStartsMs`.
  */
-export function buildHourlyGrids({ grid, roadProximities, forecast, readings, hours, nowMs }) {
-  const timesMs = listHourStartsMs(nowMs, hours);
-  const layers = POLLUTANTS.map((pollutant) =>
-    computeLayer(pollutant, { grid, roadProximities, forecast, readings, timesMs }),
+export function buildHourlyGrids({ grid, forecast, networks, timeRange }) {
+  const { nowMs, pastHourCount: currentHourIndex } = timeRange;
+  const { center, centerIndex, positions } = grid;
+  const timesMs = listHourStartsMs(timeRange);
+  const layers = POLLUTANTS.map((pollutant) => {
+    const network = networks[pollutant];
+    return computePollutantLayer({ pollutant, grid, forecast, network, timesMs, currentHourIndex });
+  });
+  const samples = positions.map((_, sampleIndex) => computeSampleAqis(layers, sampleIndex));
+  const centerForecastAqis = combineSubIndices(
+    layers.map((layer) => computeSubIndices(layer.pollutant, layer.centerForecastSeries)),
   );
-  const center = grid.positions[grid.centerIndex];
+  const utcOffsetsMinutes = listUtcOffsetsMinutes(center, timesMs);
 
   return timesMs.map((timeMs, hourIndex) => {
-    const getValueIndex = (sampleIndex) => sampleIndex * timesMs.length + hourIndex;
-    const dominantPollutant = findDominantPollutant(layers, getValueIndex(grid.centerIndex));
-    const isCurrentHour = hourIndex === PAST_HOUR_COUNT;
+    const dominantPollutant = findDominantPollutant(samples[centerIndex], hourIndex);
+    const canBeObserved = hourIndex === currentHourIndex && dominantPollutant !== null;
     return {
       time: new Date(timeMs).toISOString(),
+      utcOffsetMinutes: utcOffsetsMinutes[hourIndex],
       source: 'forecast',
       observedAt: null,
-      ...(isCurrentHour && describeObservation({ readings, dominantPollutant, center, nowMs })),
+      ...(canBeObserved && describeObservation({ layers, dominantPollutant, center, nowMs })),
+      isMonitorAdjusted: samples[centerIndex].aqis[hourIndex] !== centerForecastAqis[hourIndex],
       dominantPollutant,
-      aqiValues: grid.positions.map((_, index) => combineLayers(layers, getValueIndex(index))),
+      aqiValues: samples.map(({ aqis }) => aqis[hourIndex]),
+      roadsideAqiValues: samples.map(({ roadsideAqis }) => roadsideAqis[hourIndex]),
     };
   });
 }

@@ -1,50 +1,96 @@
-import CheapRuler from 'cheap-ruler';
+import { createDistanceMeasurer } from './distance.js';
 
-const MAX_MONITOR_DISTANCE_M = 40_000;
+/**
+ * @typedef {object} Observation One monitor's latest valid reading.
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number} observedAtMs
+ * @property {number} concentration
+ * @property {number} residual `concentration` minus the forecast for that position and hour.
+ * @property {boolean} isIsolatedExcess Such a residual says nothing about the wider area.
+ */
+
+export const MAX_MONITOR_DISTANCE_M = 60_000;
+
+// A monitor's influence falls linearly from 1 to 0 over these distances, so that no estimate jumps
+// with the position. Clean air far away is weaker evidence than polluted air far away.
+const UPWARD_RANGE = { fullM: 25_000, zeroM: MAX_MONITOR_DISTANCE_M };
+const DOWNWARD_RANGE = { fullM: 10_000, zeroM: 40_000 };
 
 // Keeps the weight finite at a monitor's own position.
 const MIN_MONITOR_DISTANCE_M = 1;
 
-/** Returns a function for the distance from `position` to `{ lat, lon }`, across ±180° too. */
-export function createDistanceMeasurer(position) {
-  const ruler = new CheapRuler(position.lat, 'meters');
-  const origin = [position.lon, position.lat];
-  return ({ lat, lon }) => ruler.distance(origin, [lon, lat]);
+function getInfluence(distanceM, { fullM, zeroM }) {
+  return Math.max(0, Math.min(1, (zeroM - distanceM) / (zeroM - fullM)));
 }
 
-/** Keeps the readings of monitors within 40 km of `position`. */
-export function filterNearbyReadings(readings, position) {
+function weighObservations(observations, position) {
   const measureDistanceM = createDistanceMeasurer(position);
-  return readings.filter((reading) => measureDistanceM(reading) <= MAX_MONITOR_DISTANCE_M);
+  return observations
+    .map((observation) => {
+      const distanceM = Math.max(measureDistanceM(observation), MIN_MONITOR_DISTANCE_M);
+      const areaWeight = getInfluence(distanceM, UPWARD_RANGE);
+      return { observation, distanceM, areaWeight, localWeight: areaWeight / distanceM ** 2 };
+    })
+    .filter(({ areaWeight }) => areaWeight > 0);
 }
 
-function computeWeightedMean(readings, position, getValue) {
-  const measureDistanceM = createDistanceMeasurer(position);
+function computeWeightedMean(entries, getWeight, getValue) {
   let weightedSum = 0;
   let weightSum = 0;
-  for (const reading of readings) {
-    const distanceM = Math.max(measureDistanceM(reading), MIN_MONITOR_DISTANCE_M);
-    const weight = 1 / (distanceM * distanceM);
-    weightedSum += weight * getValue(reading);
-    weightSum += weight;
+  for (const entry of entries) {
+    weightedSum += getWeight(entry) * getValue(entry.observation);
+    weightSum += getWeight(entry);
   }
   return weightedSum / weightSum;
 }
 
-/** Returns the inverse-distance-squared mean of `readings` at `position`, or NaN with none. */
-export function interpolateReadings(readings, position) {
-  return computeWeightedMean(readings, position, (reading) => reading.concentration);
+const computeLocalMean = (entries, getValue) =>
+  computeWeightedMean(entries, ({ localWeight }) => localWeight, getValue);
+const computeAreaMean = (entries, getValue) =>
+  computeWeightedMean(entries, ({ areaWeight }) => areaWeight, getValue);
+
+/** Returns the share of `residual` to apply. Several distant monitors count for more than one. */
+function combineInfluences(entries, residual) {
+  const range = residual < 0 ? DOWNWARD_RANGE : UPWARD_RANGE;
+  return (
+    1 - entries.reduce((rest, { distanceM }) => rest * (1 - getInfluence(distanceM, range)), 1)
+  );
 }
 
 /**
- * Returns the weighted median `observedAtMs` of the readings behind the mean at `position`, or
- * undefined with none. One distant monitor that reports early thus cannot make the mean look
- * fresh, and one that reports late cannot make it look stale.
+ * Interpolates `observations` at `position`, or returns null when none is within range.
+ *
+ * @returns {{ concentration, influence, localCorrection, areaCorrection } | null} `concentration`
+ *   and `localCorrection` are weighted by inverse squared distance, and `areaCorrection` evenly.
+ *   The corrections are mean residuals scaled by the monitors' `influence`, from 0 to 1.
  */
-export function getMedianObservedAtMs(readings, position) {
+export function interpolateObservations(observations, position) {
+  const entries = weighObservations(observations, position);
+  if (entries.length === 0) return null;
+  const localResidual = computeLocalMean(entries, ({ residual }) => residual);
+  const areaResidual = computeAreaMean(entries, ({ residual, isIsolatedExcess }) =>
+    isIsolatedExcess ? 0 : residual,
+  );
+  const influence = combineInfluences(entries, localResidual);
+  return {
+    concentration: computeLocalMean(entries, ({ concentration }) => concentration),
+    influence,
+    localCorrection: localResidual * influence,
+    areaCorrection: areaResidual * combineInfluences(entries, areaResidual),
+  };
+}
+
+/**
+ * Returns the weighted median `observedAtMs` of the observations in range of `position`. One
+ * distant monitor that reports early thus cannot make the mean look fresh, and one that reports
+ * late cannot make it look stale.
+ */
+export function getMedianObservedAtMs(observations, position) {
+  const entries = weighObservations(observations, position);
   const getWeightShareSince = (timeMs) =>
-    computeWeightedMean(readings, position, (reading) => (reading.observedAtMs >= timeMs ? 1 : 0));
-  return [...new Set(readings.map((reading) => reading.observedAtMs))]
+    computeLocalMean(entries, ({ observedAtMs }) => (observedAtMs >= timeMs ? 1 : 0));
+  return [...new Set(observations.map(({ observedAtMs }) => observedAtMs))]
     .sort((first, second) => second - first)
     .find((timeMs) => getWeightShareSince(timeMs) >= 0.5);
 }

@@ -1,18 +1,17 @@
 import * as logger from 'firebase-functions/logger';
-import { filterNearbyReadings } from './monitorInterpolation.js';
+import { createNetworks } from './MonitorNetwork.js';
 import { parseObservations } from './parseObservations.js';
-import { mapPollutants } from './pollutants.js';
-import { getHourStartMs, HOUR_MS, MINUTE_MS } from './time.js';
+import { floorToUtcHour, HOUR_MS, MINUTE_MS } from './time.js';
 import { createUpstreamCache } from './upstreamCache.js';
 import { createUpstreamClient, isUpstreamUrl, UPSTREAM_URL_REQUIREMENT } from './upstreamClient.js';
 import { UpstreamError } from './upstreamError.js';
 
 const MAX_READING_AGE_HOURS = 3;
-const CACHE_TTL_MS = 10 * MINUTE_MS;
-// Long enough that a silent upstream does not cost every call a timeout.
-const FAILURE_TTL_MS = MINUTE_MS;
+const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 const MAX_FETCHES_PER_HOUR = 200;
 const MAX_BODY_BYTES = 8_000_000;
+
+const NO_READINGS = Object.freeze([]);
 
 function buildFilePath(hourStartMs) {
   const [year, month, day, hour] = new Date(hourStartMs).toISOString().split(/[-T:]/);
@@ -22,7 +21,7 @@ function buildFilePath(hourStartMs) {
 /** Lists the files of the hours that have ended within MAX_READING_AGE_HOURS. */
 function listRecentFilePaths(nowMs) {
   return Array.from({ length: MAX_READING_AGE_HOURS }, (_, index) =>
-    buildFilePath(getHourStartMs(nowMs) - (index + 1) * HOUR_MS),
+    buildFilePath(floorToUtcHour(nowMs) - (index + 1) * HOUR_MS),
   );
 }
 
@@ -40,55 +39,66 @@ function isRecent({ observedAtMs }, nowMs) {
   return observedAtMs <= nowMs && nowMs - observedAtMs <= MAX_READING_AGE_HOURS * HOUR_MS;
 }
 
-function selectLatestPerSite(readings) {
-  const oldestFirst = readings.toSorted(
-    (first, second) => first.observedAtMs - second.observedAtMs,
-  );
-  return [...new Map(oldestFirst.map((reading) => [reading.siteId, reading])).values()];
+/** Files are rewritten for hours, and a version that is cut short must not lose a reading. */
+function mergeReadings(previousReadings, readings) {
+  const getKey = ({ siteId, pollutant, observedAtMs }) => `${siteId} ${pollutant} ${observedAtMs}`;
+  const entries = [...previousReadings, ...readings].map((reading) => [getKey(reading), reading]);
+  return [...new Map(entries).values()];
 }
 
 /**
- * Creates the cached monitor reader. `getNearbyReadings(position)` resolves to
- * `{ [pollutant]: readings }` with each nearby monitor's latest recent reading. A file that fails
- * is logged and gives no readings, and so does an unset `baseUrl`, without the log entry.
+ * Creates the cached monitor reader. `getNetworks()` resolves to `{ [pollutant]: MonitorNetwork }`
+ * with the readings of the last 3 h. A file that fails is logged and keeps the readings that it had.
+ * An unset `baseUrl` gives no readings.
  */
 export function createObservationSource(baseUrl) {
-  const cache = createUpstreamCache({ maxEntryCount: MAX_READING_AGE_HOURS + 1 });
   const client = createUpstreamClient({
     maxFetchesPerHour: MAX_FETCHES_PER_HOUR,
     maxBodyBytes: MAX_BODY_BYTES,
   });
+  const cache = createUpstreamCache({
+    upstreamName: 'Observation',
+    maxEntryCount: MAX_READING_AGE_HOURS + 1,
+    maxAgeMs: MAX_READING_AGE_HOURS * HOUR_MS,
+  });
+  let snapshot = { files: [], networks: createNetworks([]) };
 
-  async function loadFile(filePath) {
+  async function fetchReadings(filePath) {
     try {
-      const text = await client.fetchText(buildFileUrl(baseUrl, filePath));
-      const { readings, rowErrors } = parseObservations(text);
+      const url = buildFileUrl(baseUrl, filePath);
+      const { readings, rowErrors } = await client.fetchValue(url, parseObservations);
       if (rowErrors.length > 0) {
         logger.warn(`Observation rows skipped: ${rowErrors.length}, first at ${rowErrors[0]}.`);
       }
-      return { value: readings, ttlMs: CACHE_TTL_MS };
+      return readings;
     } catch (error) {
-      if (!(error instanceof UpstreamError)) throw error;
       // The latest hour's file is normally not published until well into the next hour.
-      if (error.httpStatus === 404) return { value: [], ttlMs: CACHE_TTL_MS };
-      logger.warn(`Observation upstream failed: ${error.message}.`);
-      return { value: [], ttlMs: FAILURE_TTL_MS };
+      if (error.httpStatus === 404) return NO_READINGS;
+      throw error;
     }
   }
 
-  async function getNearbyReadings(position) {
-    const nowMs = Date.now();
-    const filePaths = baseUrl ? listRecentFilePaths(nowMs) : [];
-    const files = await Promise.all(
-      filePaths.map((filePath) => cache.getOrLoad(filePath, () => loadFile(filePath))),
-    );
-    const readings = files
-      .flatMap((fileReadings) => filterNearbyReadings(fileReadings, position))
-      .filter((reading) => isRecent(reading, nowMs));
-    return mapPollutants((pollutant) =>
-      selectLatestPerSite(readings.filter((reading) => reading.pollutant === pollutant)),
-    );
+  async function getFile(filePath) {
+    try {
+      return await cache.getOrLoad(filePath, async (previousReadings = NO_READINGS) => ({
+        value: mergeReadings(previousReadings, await fetchReadings(filePath)),
+        refreshIntervalMs: REFRESH_INTERVAL_MS,
+      }));
+    } catch (error) {
+      if (error instanceof UpstreamError) return NO_READINGS;
+      throw error;
+    }
   }
 
-  return { getNearbyReadings };
+  async function getNetworks() {
+    const nowMs = Date.now();
+    const files = await Promise.all(baseUrl ? listRecentFilePaths(nowMs).map(getFile) : []);
+    if (files.some((file, index) => file !== snapshot.files[index])) {
+      const readings = files.flat().filter((reading) => isRecent(reading, nowMs));
+      snapshot = { files, networks: createNetworks(readings) };
+    }
+    return snapshot.networks;
+  }
+
+  return { getNetworks };
 }

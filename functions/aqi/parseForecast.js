@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mapPollutants, sanitizeConcentration } from './pollutants.js';
+import { HOUR_MS } from './time.js';
 import { UpstreamError } from './upstreamError.js';
 
 /** Open-Meteo reports every pollutant in µg/m³. For the gases, `divisor` converts that to ppb. */
@@ -9,6 +10,9 @@ const VARIABLES = {
   o3: { name: 'ozone', divisor: 1.96 },
   no2: { name: 'nitrogen_dioxide', divisor: 1.88 },
 };
+
+// In the year 5138. A larger number is a time in milliseconds.
+const MAX_UNIX_TIME_S = 1e11;
 
 export const FORECAST_VARIABLE_NAMES = Object.values(VARIABLES).map(({ name }) => name);
 
@@ -36,7 +40,13 @@ function parseJson(text) {
 
 /** Unix seconds are UTC. ISO times are local to `utcOffsetS` and carry no offset of their own. */
 function parseTimeMs(time, utcOffsetS) {
-  return typeof time === 'number' ? time * 1000 : Date.parse(`${time}Z`) - utcOffsetS * 1000;
+  if (time > MAX_UNIX_TIME_S) {
+    throw new UpstreamError('hourly.time is in milliseconds, expected Unix seconds');
+  }
+  const timeMs =
+    typeof time === 'number' ? time * 1000 : Date.parse(`${time}Z`) - utcOffsetS * 1000;
+  if (timeMs % HOUR_MS !== 0) throw new UpstreamError('hourly.time is not on whole UTC hours');
+  return timeMs;
 }
 
 function parsePoint(json) {
@@ -69,6 +79,10 @@ function parsePoint(json) {
  * @returns One `{ [pollutant]: Map<timeMs, concentration> }` per coordinate, in request order.
  * @throws {UpstreamError} Naming the field that is wrong.
  */
-export function parseForecast(text) {
-  return [parseJson(text)].flat().map(parsePoint);
+export function parseForecast(text, expectedPointCount) {
+  const points = [parseJson(text)].flat().map(parsePoint);
+  if (points.length !== expectedPointCount) {
+    throw new UpstreamError(`location count is ${points.length}, expected ${expectedPointCount}`);
+  }
+  return points;
 }

@@ -43,7 +43,8 @@ function parseConcentration(getField, pollutant) {
   if (getField(unitColumn).toUpperCase() !== unit) {
     throw new UpstreamError(`${unitColumn} is not ${unit}`);
   }
-  return sanitizeConcentration(concentration);
+  // A failed instrument reports 0, and outdoor air practically never has none.
+  return concentration === 0 ? NaN : sanitizeConcentration(concentration);
 }
 
 function parseRow(getField) {

@@ -4,8 +4,6 @@
  */
 export const POLLUTANTS = ['pm25', 'pm10', 'o3', 'no2'];
 
-// Instrument noise gives small negative readings. Values such as -99 and -999 mark missing data.
-const MIN_PLAUSIBLE_CONCENTRATION = -50;
 const MAX_PLAUSIBLE_CONCENTRATION = 50_000;
 
 /** Returns `{ [pollutant]: getValue(pollutant) }` for every pollutant. */
@@ -13,9 +11,7 @@ export function mapPollutants(getValue) {
   return Object.fromEntries(POLLUTANTS.map((pollutant) => [pollutant, getValue(pollutant)]));
 }
 
-/** Returns NaN for a sentinel value, 0 for negative noise, and otherwise `concentration`. */
+/** Returns NaN for a negative value or a fill value, and otherwise `concentration`. */
 export function sanitizeConcentration(concentration) {
-  const isPlausible =
-    concentration >= MIN_PLAUSIBLE_CONCENTRATION && concentration <= MAX_PLAUSIBLE_CONCENTRATION;
-  return isPlausible ? Math.max(0, concentration) : NaN;
+  return concentration >= 0 && concentration <= MAX_PLAUSIBLE_CONCENTRATION ? concentration : NaN;
 }

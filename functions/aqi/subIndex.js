@@ -1,7 +1,7 @@
 const CATEGORY_MAX_AQIS = [50, 100, 150, 200, 300, 500];
 
-// In truncation steps. Interpolation can turn 9.1 into 9.099999999999998, which must not
-// truncate to 9.0. Measurements have far fewer digits, so no real value is moved.
+// A relative tolerance. Float32 storage turns 225.4 into 225.399994, which must not
+// truncate to 225.3. Measurements have far fewer digits, so no real value is moved.
 const TRUNCATION_TOLERANCE = 1e-6;
 
 /** Rows hold concentrations as integer counts of truncation steps, so that halves are exact. */
@@ -25,7 +25,7 @@ const BREAKPOINT_TABLES = {
 };
 
 function applyTable({ stepsPerUnit, rows }, concentration) {
-  const step = Math.max(0, Math.floor(concentration * stepsPerUnit + TRUNCATION_TOLERANCE));
+  const step = Math.max(0, Math.floor(concentration * stepsPerUnit * (1 + TRUNCATION_TOLERANCE)));
   let rowIndex = 0;
   while (rowIndex < rows.length - 1 && step > rows[rowIndex].highStep) rowIndex++;
   const { lowStep, highStep, lowAqi, highAqi } = rows[rowIndex];
@@ -40,12 +40,8 @@ export function computeSubIndex(pollutant, concentration) {
   return applyTable(BREAKPOINT_TABLES[pollutant], concentration);
 }
 
-/** Returns `computeSubIndex` of each concentration as a Float32Array. */
-export function computeSubIndices(pollutant, concentrations) {
+/** Returns `computeSubIndex` of each of `concentrations` plus `increment`. */
+export function computeSubIndices(pollutant, concentrations, increment = 0) {
   const table = BREAKPOINT_TABLES[pollutant];
-  const subIndices = new Float32Array(concentrations.length);
-  for (let index = 0; index < subIndices.length; index++) {
-    subIndices[index] = applyTable(table, concentrations[index]);
-  }
-  return subIndices;
+  return concentrations.map((concentration) => applyTable(table, concentration + increment));
 }

@@ -1,34 +1,64 @@
+import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
+import { MINUTE_MS } from './time.js';
+import { ThrottledError, UpstreamError } from './upstreamError.js';
+
+const MIN_RETRY_DELAY_MS = MINUTE_MS / 2;
+const MAX_RETRY_DELAY_MS = 4 * MINUTE_MS;
+
+function getRetryDelayMs(error, previousDelayMs = 0) {
+  // A throttled load cost no fetch, and the client decides when the next may start.
+  if (error instanceof ThrottledError) return 0;
+  return Math.min(Math.max(2 * previousDelayMs, MIN_RETRY_DELAY_MS), MAX_RETRY_DELAY_MS);
+}
 
 /**
- * Creates a bounded cache. `getOrLoad(key, load)` resolves to the cached value, or else to that of
- * `load()`, which concurrent callers share. `load` resolves to `{ value, ttlMs }`; a rejection or
- * a `ttlMs` of 0 stores nothing.
+ * Creates a bounded cache that serves stale values on error.
+ *
+ * `getOrLoad(key, load)` calls `load(previousValue)` when the key is absent or due, and concurrent
+ * callers share that call. `load` resolves to `{ value, refreshIntervalMs }`. If it rejects with
+ * UpstreamError, the error is logged and the key is retried with exponential backoff. Until then
+ * callers get the value that was loaded within `maxAgeMs`, or else the error.
  */
-export function createUpstreamCache({ maxEntryCount }) {
+export function createUpstreamCache({ upstreamName, maxEntryCount, maxAgeMs }) {
   // Entries age by the wall clock, as the timestamps inside them do.
-  const values = new LRUCache({
+  const entries = new LRUCache({
     max: maxEntryCount,
+    ttl: maxAgeMs,
     perf: { now: () => Date.now() },
     ttlResolution: 0,
   });
-  // Not LRUCache.fetch, whose pending loads take a slot: failing loads would evict good entries.
+  // Failures and pending loads are stored apart, so that they never evict an entry.
+  const failures = new LRUCache({ max: maxEntryCount });
   const pendingLoads = new Map();
 
-  async function loadAndStore(key, load) {
-    const { value, ttlMs } = await load();
-    if (ttlMs > 0) values.set(key, value, { ttl: ttlMs });
-    return value;
+  async function loadEntry(key, load) {
+    try {
+      const { value, refreshIntervalMs } = await load(entries.get(key)?.value);
+      entries.set(key, { value, dueAtMs: Date.now() + refreshIntervalMs });
+      failures.delete(key);
+    } catch (error) {
+      if (!(error instanceof UpstreamError)) throw error;
+      logger.warn(`${upstreamName} upstream failed: ${error.message}.`);
+      const delayMs = getRetryDelayMs(error, failures.get(key)?.delayMs);
+      failures.set(key, { error, delayMs, dueAtMs: Date.now() + delayMs });
+    }
+  }
+
+  function isLoadDue(key) {
+    const lastOutcome = failures.get(key) ?? entries.get(key);
+    return !lastOutcome || Date.now() >= lastOutcome.dueAtMs;
   }
 
   async function getOrLoad(key, load) {
-    const cachedValue = values.get(key);
-    if (cachedValue !== undefined) return cachedValue;
-    if (!pendingLoads.has(key)) {
-      const pendingLoad = loadAndStore(key, load).finally(() => pendingLoads.delete(key));
+    if (isLoadDue(key) && !pendingLoads.has(key)) {
+      const pendingLoad = loadEntry(key, load).finally(() => pendingLoads.delete(key));
       pendingLoads.set(key, pendingLoad);
     }
-    return pendingLoads.get(key);
+    await pendingLoads.get(key);
+    const entry = entries.get(key);
+    if (!entry) throw failures.get(key).error;
+    return entry.value;
   }
 
   return { getOrLoad };

@@ -1,8 +1,12 @@
 import { HOUR_MS } from './time.js';
-import { UpstreamError } from './upstreamError.js';
+import { ThrottledError, UpstreamError } from './upstreamError.js';
 
 const TIMEOUT_MS = 4000;
 const MAX_RETRY_AFTER_MS = 24 * HOUR_MS;
+
+// A circuit breaker: an outage spends at most 360 fetches of the hourly limit.
+const OUTAGE_FAILURE_COUNT = 20;
+const OUTAGE_FETCH_INTERVAL_MS = 10_000;
 
 export const UPSTREAM_URL_REQUIREMENT = 'an http or https URL without a user name or password';
 
@@ -37,27 +41,32 @@ function convertToUpstreamError(error) {
 }
 
 /**
- * Creates the HTTP client of one upstream. `fetchText(url)` rejects only with UpstreamError, and
- * sends nothing during a Retry-After delay or beyond `maxFetchesPerHour` in any 60 minutes.
+ * Creates the HTTP client of one upstream. `fetchValue(url, parseBody)` resolves to
+ * `parseBody(text)`, and every expected failure is an UpstreamError. It sends nothing during a
+ * Retry-After delay or beyond `maxFetchesPerHour` in any 60 minutes.
  */
 export function createUpstreamClient({ maxFetchesPerHour, maxBodyBytes }) {
   let fetchTimesMs = [];
   let retryAtMs = 0;
+  let consecutiveFailureCount = 0;
 
   function reserveFetch() {
     const nowMs = Date.now();
     if (nowMs < retryAtMs) {
-      throw new UpstreamError(`Retry-After ends in ${Math.ceil((retryAtMs - nowMs) / 1000)} s`);
+      throw new ThrottledError(`Retry-After ends in ${Math.ceil((retryAtMs - nowMs) / 1000)} s`);
+    }
+    const isOutage = consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
+    if (isOutage && nowMs - fetchTimesMs.at(-1) < OUTAGE_FETCH_INTERVAL_MS) {
+      throw new ThrottledError(`the last ${consecutiveFailureCount} fetches failed`);
     }
     fetchTimesMs = fetchTimesMs.filter((timeMs) => nowMs - timeMs < HOUR_MS);
     if (fetchTimesMs.length >= maxFetchesPerHour) {
-      throw new UpstreamError(`limit of ${maxFetchesPerHour} fetches per hour reached`);
+      throw new ThrottledError(`limit of ${maxFetchesPerHour} fetches per hour reached`);
     }
     fetchTimesMs.push(nowMs);
   }
 
   async function fetchText(url) {
-    reserveFetch();
     try {
       const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS) });
       if (response.ok) return await readText(response, maxBodyBytes);
@@ -70,5 +79,17 @@ export function createUpstreamClient({ maxFetchesPerHour, maxBodyBytes }) {
     }
   }
 
-  return { fetchText };
+  async function fetchValue(url, parseBody) {
+    reserveFetch();
+    try {
+      const value = parseBody(await fetchText(url));
+      consecutiveFailureCount = 0;
+      return value;
+    } catch (error) {
+      if (error.httpStatus !== 404) consecutiveFailureCount++;
+      throw error;
+    }
+  }
+
+  return { fetchValue };
 }

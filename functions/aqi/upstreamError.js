@@ -10,3 +10,6 @@ export class UpstreamError extends Error {
     this.httpStatus = httpStatus;
   }
 }
+
+/** The client sent no request, because of a limit that applies to the whole upstream. */
+export class ThrottledError extends UpstreamError {}

@@ -1,61 +1,48 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { getScenarioAqiGrid } from '../../../dev/aqiUpstream/getScenarioAqiGrid.mjs';
 import { startAqiUpstream } from '../../../dev/aqiUpstream/startAqiUpstream.mjs';
 import { createGetAqiGrid } from '../../../functions/aqi/getAqiGrid.js';
 import { HOUR_MS } from '../../../functions/aqi/time.js';
-import {
-  createFakeRegionStore,
-  getCenterAqi,
-  getHourlyGrid,
-} from '../../functions/aqi/aqiHarness.mjs';
+import { getHourlyGrid, listCenterAqis } from '../../functions/aqi/aqiHarness.mjs';
 
 const POCITOS = { lat: -34.907, lon: -56.146 };
 
 const upstream = await startAqiUpstream();
 after(upstream.close);
 
-const createHandler = () => createGetAqiGrid({ ...upstream, regionStore: createFakeRegionStore() });
+const createHandler = () => createGetAqiGrid(upstream);
 const fetchForecast = (query) => fetch(`${upstream.forecastUrl}?hourly=pm2_5&${query}`);
 
-function listNext24Hours(reply) {
-  return Array.from({ length: 24 }, (_, hourOffset) => ({
-    utcHour: new Date(getHourlyGrid(reply, hourOffset).time).getUTCHours(),
-    aqi: getCenterAqi(reply, hourOffset),
-  }));
+const NOW_MS = Date.parse('2027-01-07T10:40Z');
+const NEXT_24_HOURS = Array.from({ length: 24 }, (_, hourOffset) => hourOffset);
+
+for (const [name, description, isExpected] of [
+  [
+    'ordinary',
+    'has Good and Moderate hours',
+    (aqis) => Math.min(...aqis) <= 50 && Math.max(...aqis) > 50,
+  ],
+  ['clean', 'stays Good', (aqis) => Math.max(...aqis) <= 50],
+  ['ozone', 'turns Unhealthy in the afternoon', (aqis) => aqis[0] <= 100 && aqis[9] > 150],
+  [
+    'smoke',
+    'turns Very Unhealthy 12 h after its onset',
+    (aqis) => aqis[0] <= 100 && aqis[12] > 200,
+  ],
+  ['gaps', 'has hours without a value', (aqis) => aqis[0] !== null && aqis.includes(null)],
+]) {
+  test(`the ${name} scenario ${description}`, async (context) => {
+    context.mock.timers.enable({ apis: ['Date'], now: NOW_MS });
+    const reply = await getScenarioAqiGrid({ ...POCITOS, scenario: { name, onsetMs: NOW_MS } });
+    const aqis = listCenterAqis(reply, NEXT_24_HOURS);
+    assert.ok(isExpected(aqis), `The next 24 h are ${aqis}`);
+  });
 }
 
-const POCITOS_EXPECTATIONS = {
-  'the current hour is observed': (reply) => getHourlyGrid(reply).source === 'observed',
-  'the air within 700 m differs by at least 5 points': (reply) => {
-    const { aqiValues } = getHourlyGrid(reply);
-    return Math.max(...aqiValues) - Math.min(...aqiValues) >= 5;
-  },
-  'the next 24 h have both Good and Moderate hours': (reply) => {
-    const aqis = listNext24Hours(reply).map(({ aqi }) => aqi);
-    return Math.min(...aqis) <= 50 && Math.max(...aqis) > 50 && Math.max(...aqis) <= 100;
-  },
-  // 09:00 to 21:00 UTC is within 06:00 to 21:00 both in UTC and in America/Montevideo.
-  'a daytime hour is at least 10 points cleaner': (reply) =>
-    listNext24Hours(reply).some(
-      ({ utcHour, aqi }) => utcHour >= 9 && utcHour <= 21 && aqi <= getCenterAqi(reply) - 10,
-    ),
-};
-
-test('in Pocitos, at every hour of five days', async (context) => {
-  context.mock.timers.enable({ apis: ['Date'], now: Date.parse('2027-01-07T00:59Z') });
-  const getAqiGrid = createHandler();
-  const replies = [];
-  while (replies.length < 5 * 24) {
-    replies.push(await getAqiGrid({ ...POCITOS, hours: 24, radiusM: 700 }));
-    context.mock.timers.tick(HOUR_MS);
-  }
-
-  for (const [title, isMet] of Object.entries(POCITOS_EXPECTATIONS)) {
-    await context.test(title, () => {
-      const failingTimes = replies.filter((reply) => !isMet(reply)).map((reply) => reply.fetchedAt);
-      assert.deepEqual(failingTimes, []);
-    });
-  }
+test('the current hour in Pocitos is observed', async (context) => {
+  context.mock.timers.enable({ apis: ['Date'], now: NOW_MS });
+  assert.equal(getHourlyGrid(await createHandler()(POCITOS)).source, 'observed');
 });
 
 for (const position of [
@@ -85,8 +72,8 @@ test("an invalid latitude gets Open-Meteo's error body", async () => {
   );
 });
 
-test('the file of an hour that has not ended is absent', async (context) => {
-  context.mock.timers.enable({ apis: ['Date'], now: Date.parse('2027-01-07T10:59Z') });
+test('the file of an hour is absent 94 min after that hour starts', async (context) => {
+  context.mock.timers.enable({ apis: ['Date'], now: Date.parse('2027-01-07T11:34Z') });
   const path = '2027/20270107/HourlyAQObs_2027010710.dat';
   assert.equal((await fetch(`${upstream.observationsBaseUrl}/${path}`)).status, 404);
 });

@@ -7,17 +7,11 @@ import { createGetAqiGrid } from '../../../functions/aqi/getAqiGrid.js';
 import { HOUR_MS } from '../../../functions/aqi/time.js';
 
 export const API_KEY = 'secret-api-key';
-export const CENTER = { lat: 45.5, lon: -122.6 };
+/** A point of the forecast lattice. */
+export const CENTER = { lat: 45.55, lon: -122.65 };
 
 const NOW_MS = Date.parse('2026-03-10T12:20:00Z');
 const CURRENT_HOUR_MS = Date.parse('2026-03-10T12:00:00Z');
-
-export function createFakeRegionStore(roadProximity = 0) {
-  return {
-    getRoadProximityGrid: async ({ rowCount, columnCount }) =>
-      new Float32Array(rowCount * columnCount).fill(roadProximity),
-  };
-}
 
 /**
  * Builds an Open-Meteo body for `url`. `getValues({ lat, lon, hourOffset })` gives variables in
@@ -47,14 +41,24 @@ export function createSite(overrides) {
   return { siteId: 'A', ...CENTER, hourOffset: -1, ...overrides };
 }
 
+export function getLatNorthOfCenter(distanceKm) {
+  return CENTER.lat + distanceKm / 111.14;
+}
+
+/** One monitor for each PM2.5 value: the first at CENTER, and each next one 4 km farther north. */
+export function createSites(pm25Values, hourOffset = -1) {
+  return pm25Values.map((pm25, siteId) =>
+    createSite({ siteId, lat: getLatNorthOfCenter(4 * siteId), pm25, hourOffset }),
+  );
+}
+
+export const sendStatus503 = (url, response) => response.writeHead(503).end();
+
 /**
  * Freezes the clock at 2026-03-10 12:20 UTC, captures the log, and connects a new handler to a
  * loopback upstream. A test can replace `sendForecast` and `sendObservations` on the result.
  */
-export async function startHarness(
-  context,
-  { getValues, sites = [], roadProximity, ...options } = {},
-) {
+export async function startHarness(context, { getValues, sites = [], ...options } = {}) {
   context.mock.timers.enable({ apis: ['Date'], now: NOW_MS });
   const writeLog = context.mock.method(process.stderr, 'write', () => true);
 
@@ -84,7 +88,6 @@ export async function startHarness(
   context.after(server.close);
 
   const handleRequest = createGetAqiGrid({
-    regionStore: createFakeRegionStore(roadProximity),
     forecastUrl: `${server.origin}/forecast?apikey=${API_KEY}`,
     observationsBaseUrl: `${server.origin}/airnow/?token=${API_KEY}`,
     attribution: 'Test data',

@@ -16,12 +16,12 @@ test('the reply carries the configured attribution', async (context) => {
   assert.equal((await getAqiGrid()).attribution, 'Test data');
 });
 
-test('a null radiusM gives 25 × 25 samples that reach 2,500 m', async (context) => {
+test('a null radiusM gives 5 × 5 samples that reach 2,500 m', async (context) => {
   const { getAqiGrid } = await startHarness(context);
   const { rowCount, columnCount, originLat, originLon } = await getAqiGrid({ radiusM: null });
   assert.deepEqual(
     [rowCount, columnCount, originLat.toFixed(4), originLon.toFixed(4)],
-    [25, 25, '45.4774', '-122.6323'],
+    [5, 5, '45.5274', '-122.6823'],
   );
 });
 
@@ -30,6 +30,7 @@ for (const [request, message] of [
   [{ lon: '10' }, 'lon: must be a number from -180 to 180'],
   [{ hours: 49 }, 'hours: must be a number from 1 to 48'],
   [{ hours: 1.5 }, 'hours: must be an integer from 1 to 48'],
+  [{ pastHourCount: 25 }, 'pastHourCount: must be a number from 0 to 24'],
   [{ radiusM: 0 }, 'radiusM: must be a number from 1 to 30000'],
   [{ radiusM: 30_001 }, 'radiusM: must be a number from 1 to 30000'],
 ]) {
@@ -45,11 +46,11 @@ test('the upstream receives its key and lattice points, never the position', asy
   await getAqiGrid({ lat: 45.523, lon: -122.577 });
   assert.deepEqual(Object.fromEntries(forecastUrls[0].searchParams), {
     apikey: 'secret-api-key',
-    latitude: '45.4,45.4,45.4,45.5,45.5,45.5,45.6,45.6,45.6',
-    longitude: '-122.7,-122.6,-122.5,-122.7,-122.6,-122.5,-122.7,-122.6,-122.5',
+    latitude: '45.45,45.45,45.45,45.55,45.55,45.55,45.65,45.65,45.65',
+    longitude: '-122.65,-122.55,-122.45,-122.65,-122.55,-122.45,-122.65,-122.55,-122.45',
     hourly: 'pm2_5,pm10,ozone,nitrogen_dioxide',
-    past_hours: '6',
-    forecast_hours: '50',
+    past_hours: '24',
+    forecast_hours: '73',
     timeformat: 'unixtime',
     timezone: 'GMT',
   });
@@ -72,59 +73,69 @@ for (const [values, expected] of [
 }
 
 test('concentrations, not indices, are interpolated between lattice points', async (context) => {
-  const getValues = ({ lat }) => ({ pm2_5: lat === 45.6 ? 45 : 5 });
+  const getValues = ({ lat }) => ({ pm2_5: lat === 45.65 ? 45 : 5 });
   const { getAqiGrid } = await startHarness(context, { getValues });
   // A quarter of the way from 5 to 45 µg/m³ is 15 µg/m³.
-  assert.equal(getCenterAqi(await getAqiGrid({ lat: 45.525 })), 62);
+  assert.equal(getCenterAqi(await getAqiGrid({ lat: 45.575 })), 62);
 });
 
 test('samples beyond the lattice take its edge values, row-major from the south-west', async (context) => {
-  const getValues = ({ lat, lon }) => ({ pm2_5: lat === 45.4 && lon === -122.5 ? 35.4 : 5 });
+  const getValues = ({ lat, lon }) => ({ pm2_5: lat === 45.45 && lon === -122.55 ? 35.4 : 5 });
   const { getAqiGrid } = await startHarness(context, { getValues });
   const { aqiValues } = getHourlyGrid(await getAqiGrid({ radiusM: 30_000 }));
-  assert.deepEqual(
-    [aqiValues[0], aqiValues[24], aqiValues[600], aqiValues[624]],
-    [28, 100, 28, 28],
-  );
+  assert.deepEqual([aqiValues[0], aqiValues[6], aqiValues[42], aqiValues[48]], [28, 100, 28, 28]);
 });
 
-for (const [increment, roadProximity, values, expectedAqi] of [
-  ['1.0 µg/m³ of PM2.5', 1, { pm2_5: 8.1 }, 51],
-  ['0.7 µg/m³ of PM2.5, despite float32 error', 0.7, { pm2_5: 8.4 }, 51],
-  ['7 ppb of NO2', 1, { nitrogen_dioxide: 47 * 1.88 }, 51],
-  ['no ozone', 1, { ozone: 54 * 1.96 }, 50],
+for (const [increment, values, expectedAqis] of [
+  ['1.6 µg/m³ of PM2.5', { pm2_5: 5 }, [28, 37]],
+  ['10 ppb of NO2', { nitrogen_dioxide: 44 * 1.88 }, [42, 51]],
+  ['no ozone', { ozone: 54 * 1.96 }, [50, 50]],
 ]) {
-  test(`road proximity ${roadProximity} adds ${increment}`, async (context) => {
-    const { getAqiGrid } = await startHarness(context, { roadProximity, getValues: () => values });
-    assert.deepEqual(listDistinctAqis(await getAqiGrid()), [expectedAqi]);
+  test(`roadsideAqiValues adds ${increment} to the background`, async (context) => {
+    const { getAqiGrid } = await startHarness(context, { getValues: () => values });
+    const { aqiValues, roadsideAqiValues } = getHourlyGrid(await getAqiGrid());
+    assert.deepEqual([aqiValues[0], roadsideAqiValues[0]], expectedAqis);
   });
 }
 
+test("the European model's cell that contains the position is read at its center", async (context) => {
+  const getValues = ({ lat, lon }) => ({ pm2_5: lat === 52.55 && lon === 13.45 ? 35.4 : 5 });
+  const { getAqiGrid } = await startHarness(context, { getValues });
+  assert.equal(getCenterAqi(await getAqiGrid({ lat: 52.55, lon: 13.45 })), 100);
+});
+
 test('the forecast is interpolated across the antimeridian', async (context) => {
-  const getValues = ({ lon }) => ({ pm2_5: lon === -179.9 ? 35.4 : 5 });
+  const getValues = ({ lon }) => ({ pm2_5: lon < 0 ? 35.4 : 5 });
   const { getAqiGrid } = await startHarness(context, { getValues });
   const { aqiValues } = getHourlyGrid(await getAqiGrid({ lat: -16.8, lon: 180, radiusM: 20_000 }));
-  assert.deepEqual([aqiValues[0], aqiValues[24]], [28, 100]);
+  assert.deepEqual([aqiValues[0], aqiValues[6]], [28, 100]);
 });
 
 for (const lat of [-90, 90]) {
   test(`at latitude ${lat} the grid is one column that stops at the pole`, async (context) => {
     const { getAqiGrid } = await startHarness(context);
     const reply = await getAqiGrid({ lat });
-    assert.deepEqual([reply.rowCount, reply.columnCount, listDistinctAqis(reply)], [13, 1, [28]]);
+    assert.deepEqual([reply.rowCount, reply.columnCount, listDistinctAqis(reply)], [3, 1, [28]]);
   });
 }
 
-for (const [description, pm25, expectedRowCount] of [
-  ['three-digit values', 300, 25],
-  ['nulls', null, 13],
-  ['four-digit values', 900, 13],
-  ['five-digit values', 50_000, 13],
-]) {
-  test(`a reply of ${description} fits 150 KB with ${expectedRowCount} rows`, async (context) => {
-    const { getAqiGrid } = await startHarness(context, { getValues: () => ({ pm2_5: pm25 }) });
-    const reply = await getAqiGrid({ radiusM: 30_000 });
-    assert.equal(reply.rowCount, expectedRowCount);
-    assert.ok(JSON.stringify(reply).length <= 150_000);
-  });
-}
+test('pastHourCount 24 starts the reply a day earlier, with values', async (context) => {
+  const { getAqiGrid } = await startHarness(context);
+  const [{ time, aqiValues }] = (await getAqiGrid({ pastHourCount: 24 })).hourlyGrids;
+  assert.deepEqual([time, aqiValues[0]], ['2026-03-09T12:00:00.000Z', 28]);
+});
+
+test("utcOffsetMinutes follows the position's change to daylight saving time", async (context) => {
+  const { getAqiGrid } = await startHarness(context);
+  context.mock.timers.setTime(Date.parse('2027-03-14T09:20Z'));
+  const reply = await getAqiGrid();
+  assert.deepEqual(
+    [getHourlyGrid(reply, 0).utcOffsetMinutes, getHourlyGrid(reply, 1).utcOffsetMinutes],
+    [-480, -420],
+  );
+});
+
+test('the largest grid of two-digit values fits 30 KB', async (context) => {
+  const { getAqiGrid } = await startHarness(context);
+  assert.ok(JSON.stringify(await getAqiGrid({ radiusM: 30_000 })).length <= 30_000);
+});

@@ -8,7 +8,7 @@ function createLocation(hourly, otherFields) {
   return { hourly: { time: [1773144000], ...hourly }, ...otherFields };
 }
 
-const parseValue = (value) => parseForecast(JSON.stringify(value));
+const parseValue = (value) => parseForecast(JSON.stringify(value), [value].flat().length);
 
 for (const [behavior, location, pollutant, expected] of [
   ['keeps PM10 in µg/m³', createLocation({ pm10: [20.5] }), 'pm10', 20.5],
@@ -59,6 +59,16 @@ for (const [fault, value, message] of [
     'an unknown time format',
     createLocation({ time: ['noon'] }),
     'hourly.time.0 is missing or invalid',
+  ],
+  [
+    'times in milliseconds',
+    createLocation({ time: [TIME_MS] }),
+    'hourly.time is in milliseconds, expected Unix seconds',
+  ],
+  [
+    'times at half past',
+    createLocation({ time: [1773145800] }),
+    'hourly.time is not on whole UTC hours',
   ],
   ['a short series', createLocation({ pm2_5: [] }), 'hourly.pm2_5 has 0 values, expected 1'],
   [

@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS } from '../../../functions/aqi/time.js';
+import { formatObservationFile } from '../../../dev/aqiUpstream/observationFormat.mjs';
+import { HOUR_MS, MINUTE_MS } from '../../../functions/aqi/time.js';
 import { createUpstreamCache } from '../../../functions/aqi/upstreamCache.js';
 import {
   buildForecastBody,
   createSite,
   getCenterAqi,
   listDistinctAqis,
+  sendStatus503,
   startHarness,
 } from './aqiHarness.mjs';
 
-function mockResponseOnce(context, harness, methodName, send) {
-  context.mock.method(harness, methodName, send, { times: 1 });
-}
+const NO_VALUES = { pm2_5: null, pm10: null, ozone: null, nitrogen_dioxide: null };
 
 test('200 concurrent requests in one area share one fetch of each file', async (context) => {
   const { getAqiGrid, forecastUrls, observationUrls } = await startHarness(context);
@@ -26,7 +26,7 @@ test('200 concurrent requests in one area share one fetch of each file', async (
 
 test('200 concurrent requests share one failed fetch too', async (context) => {
   const harness = await startHarness(context);
-  harness.sendForecast = (url, response) => response.writeHead(503).end();
+  harness.sendForecast = sendStatus503;
   await Promise.all(
     Array.from({ length: 200 }, () =>
       assert.rejects(harness.getAqiGrid(), { code: 'unavailable' }),
@@ -36,8 +36,8 @@ test('200 concurrent requests share one failed fetch too', async (context) => {
 });
 
 for (const [elapsedMinutes, expectedFetchedAt] of [
-  [29, '2026-03-10T12:20:00.000Z'],
-  [31, '2026-03-10T12:51:00.000Z'],
+  [179, '2026-03-10T12:20:00.000Z'],
+  [181, '2026-03-10T15:21:00.000Z'],
 ]) {
   test(`${elapsedMinutes} min after a fetch, fetchedAt is ${expectedFetchedAt}`, async (context) => {
     const { getAqiGrid } = await startHarness(context);
@@ -73,17 +73,67 @@ test('a forecast cached in the previous hour still covers all 55 hours', async (
 });
 
 for (const [description, buildBody] of Object.entries({
-  'an all-null': (url) => buildForecastBody(url, () => ({ pm2_5: null })),
-  'a day-old': (url) => buildForecastBody(url, undefined, Date.parse('2026-03-09T12:20Z')),
+  'is all null': (url) => buildForecastBody(url, () => NO_VALUES),
+  'ends early': (url) => buildForecastBody(url, undefined, Date.parse('2026-03-08T12:20Z')),
 })) {
-  test(`${description} forecast is not cached`, async (context) => {
+  for (const [elapsedMinutes, expectedAqi] of [
+    [29, null],
+    [30, 28],
+  ]) {
+    test(`${elapsedMinutes} min after a forecast that ${description}, hour 48 is ${expectedAqi}`, async (context) => {
+      const harness = await startHarness(context);
+      const sendBody = (url, response) => response.end(buildBody(url));
+      context.mock.method(harness, 'sendForecast', sendBody, { times: 1 });
+      await harness.getAqiGrid();
+      context.mock.timers.tick(elapsedMinutes * MINUTE_MS);
+      assert.equal(getCenterAqi(await harness.getAqiGrid(), 48), expectedAqi);
+    });
+  }
+}
+
+for (const [fault, sendFault] of Object.entries({
+  'status 503': sendStatus503,
+  'only nulls': (url, response) => response.end(buildForecastBody(url, () => NO_VALUES)),
+})) {
+  test(`while the upstream sends ${fault}, a 20 h old forecast serves with its own fetchedAt`, async (context) => {
     const harness = await startHarness(context);
-    mockResponseOnce(context, harness, 'sendForecast', (url, response) =>
-      response.end(buildBody(url)),
+    await harness.getAqiGrid();
+    harness.sendForecast = sendFault;
+    context.mock.timers.tick(20 * HOUR_MS);
+    const reply = await harness.getAqiGrid();
+    assert.deepEqual(
+      [reply.fetchedAt, listDistinctAqis(reply)],
+      ['2026-03-10T12:20:00.000Z', [28]],
     );
-    assert.equal(getCenterAqi(await harness.getAqiGrid(), 48), null);
-    assert.equal(getCenterAqi(await harness.getAqiGrid(), 48), 28);
   });
+}
+
+test('a forecast over 48 h old does not serve', async (context) => {
+  const harness = await startHarness(context);
+  await harness.getAqiGrid();
+  harness.sendForecast = sendStatus503;
+  context.mock.timers.tick(49 * HOUR_MS);
+  await assert.rejects(harness.getAqiGrid(), { code: 'unavailable' });
+});
+
+for (const [fault, sendFault] of Object.entries({
+  'status 503': sendStatus503,
+  'status 404': (url, response) => response.writeHead(404).end(),
+  'a file with no rows': (url, response) => response.end(formatObservationFile([], 0)),
+})) {
+  for (const [time, expectedAqi] of [
+    ['12:31', 255],
+    ['14:59', 255],
+    ['15:01', 28],
+  ]) {
+    test(`after ${fault}, a reading of 180 that ended at 12:00 gives AQI ${expectedAqi} at ${time}`, async (context) => {
+      const harness = await startHarness(context, { sites: [createSite({ pm25: 180 })] });
+      await harness.getAqiGrid();
+      harness.sendObservations = sendFault;
+      context.mock.timers.setTime(Date.parse(`2026-03-10T${time}Z`));
+      assert.equal(getCenterAqi(await harness.getAqiGrid()), expectedAqi);
+    });
+  }
 }
 
 test('failed observations are fetched again after a minute', async (context) => {
@@ -94,56 +144,14 @@ test('failed observations are fetched again after a minute', async (context) => 
   assert.equal(getCenterAqi(await harness.getAqiGrid()), 50);
 });
 
-for (const [retryAfter, expectedDelayS] of [
-  ['120', 120],
-  ['Tue, 10 Mar 2026 12:25:00 GMT', 300],
-  ['999999999', 86_400],
-]) {
-  test(`Retry-After: ${retryAfter} stops fetches for every area for ${expectedDelayS} s`, async (context) => {
-    const harness = await startHarness(context);
-    mockResponseOnce(context, harness, 'sendForecast', (url, response) =>
-      response.writeHead(429, { 'retry-after': retryAfter }).end(),
-    );
-    await assert.rejects(harness.getAqiGrid(), { code: 'unavailable' });
-    context.mock.timers.tick((expectedDelayS - 1) * 1000);
-    await assert.rejects(harness.getAqiGrid({ lat: 10 }), { message: /Retry-After ends in 1 s/ });
-    context.mock.timers.tick(1000);
-    await harness.getAqiGrid();
-    assert.equal(harness.forecastUrls.length, 2);
-  });
-}
-
-test('after 500 forecast fetches in an hour', async (context) => {
-  const harness = await startHarness(context);
-  await harness.getAqiGrid();
-  context.mock.method(harness, 'sendForecast', (url, response) => response.end(), { times: 499 });
-  for (let index = 0; index < 499; index++) {
-    await assert.rejects(harness.getAqiGrid({ lon: index / 10 }));
-  }
-
-  await context.test('a new area is unavailable without a fetch', async () => {
-    await assert.rejects(harness.getAqiGrid({ lat: 10 }), {
-      code: 'unavailable',
-      message: 'Forecast upstream failed: limit of 500 fetches per hour reached.',
-    });
-    assert.equal(harness.forecastUrls.length, 500);
-  });
-
-  await context.test('a cached area is still served', async () => {
-    assert.equal(getCenterAqi(await harness.getAqiGrid()), 28);
-  });
-
-  await context.test('fetching resumes an hour later', async () => {
-    context.mock.timers.tick(60 * MINUTE_MS);
-    assert.equal(getCenterAqi(await harness.getAqiGrid({ lat: 10 })), 28);
-  });
-});
-
 test('the cache evicts the least recently used entry beyond maxEntryCount', async () => {
-  const cache = createUpstreamCache({ maxEntryCount: 2 });
+  const cache = createUpstreamCache({ maxEntryCount: 2, maxAgeMs: HOUR_MS });
   const loadedKeys = [];
   for (const key of ['a', 'b', 'a', 'c', 'a', 'b']) {
-    await cache.getOrLoad(key, async () => ({ value: loadedKeys.push(key), ttlMs: MINUTE_MS }));
+    await cache.getOrLoad(key, async () => ({
+      value: loadedKeys.push(key),
+      refreshIntervalMs: MINUTE_MS,
+    }));
   }
   assert.deepEqual(loadedKeys, ['a', 'b', 'c', 'b']);
 });

@@ -48,11 +48,12 @@ for (const [fault, sendFault, expectedCause] of FAULTS) {
     assert.doesNotMatch(inspect(error) + harness.getLog(), SENSITIVE_PATTERN);
   });
 
-  test(`${fault} from the forecast is not cached`, async (context) => {
+  test(`${fault} from the forecast is retried after 30 s`, async (context) => {
     const harness = await startHarness(context);
     context.mock.method(harness, 'sendForecast', sendFault);
     await assert.rejects(harness.getAqiGrid());
     harness.sendForecast.mock.restore();
+    context.mock.timers.tick(30_000);
     assert.deepEqual(listDistinctAqis(await harness.getAqiGrid()), [28]);
   });
 
@@ -71,8 +72,8 @@ test('a silent forecast, a stalled forecast body and silent observations all tim
   // The three cases share one test, and so one 4 s wait, by asking for different latitudes.
   harness.sendForecast = (url, response) => {
     const centerLat = url.searchParams.get('latitude').split(',')[4];
-    if (centerLat === '20') response.write('[');
-    if (centerLat === '30') response.end(buildForecastBody(url));
+    if (centerLat === '20.05') response.write('[');
+    if (centerLat === '30.05') response.end(buildForecastBody(url));
   };
   const timeoutError = { code: 'unavailable', message: /timed out after 4000 ms/ };
   const [reply] = await Promise.all([

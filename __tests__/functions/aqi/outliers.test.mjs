@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createSite,
+  createSites,
+  getCenterAqi,
+  getHourlyGrid,
+  getLatNorthOfCenter,
+  startHarness,
+} from './aqiHarness.mjs';
+
+// The first value of each list is the monitor at the requested position.
+for (const [title, forecastPm25, sites, expectedAqi] of [
+  ['a monitor at 0 among others at 80 is ignored', 80, createSites([0, 80, 80, 80, 80]), 168],
+  ['a monitor at 4 in smoke that the forecast misses is ignored', 4, createSites([4, 80, 80]), 168],
+  ['two monitors at 2 among three at 80 are ignored', 80, createSites([2, 2, 80, 80, 80]), 168],
+  ['the only monitor at 3 under a forecast of 150 is ignored', 150, createSites([3]), 225],
+  ['monitors that all report 0 under a forecast of 150 are ignored', 150, createSites([0, 0]), 225],
+  ['two monitors that agree on 5 overrule a forecast of 150', 150, createSites([5, 5]), 28],
+  ['a monitor at 5 beside a single local excess counts', 5, createSites([5, 45]), 28],
+  ['one reading of 985 among others at 5 is ignored', 5, createSites([985, 5, 5]), 28],
+  ['one reading of 985 in smoke of 80 is ignored', 5, createSites([985, 80, 80]), 168],
+  [
+    "a spike is replaced by the monitor's previous reading",
+    5,
+    [...createSites([985, 5]), ...createSites([9, 5], -2)],
+    50,
+  ],
+  ["a neighbor's spike does not discredit a monitor", 5, createSites([60, 985]), 154],
+  ['a local excess of 45 among neighbors at 12 shows', 12, createSites([45, 12, 12, 12]), 124],
+  [
+    'a local excess of 180 shows when a second hour confirms it',
+    5,
+    [...createSites([180, 5]), ...createSites([150, 5], -2)],
+    255,
+  ],
+  ['forecast smoke shows when it reaches the first monitor', 150, createSites([180, 5, 5]), 255],
+  [
+    'smoke that reaches every monitor at once shows',
+    5,
+    [...createSites([180, 180, 180]), ...createSites([5, 5, 5], -2)],
+    255,
+  ],
+  [
+    'smoke that reaches the only monitor shows',
+    5,
+    [...createSites([180]), ...createSites([5], -2)],
+    255,
+  ],
+]) {
+  test(title, async (context) => {
+    const getValues = () => ({ pm2_5: forecastPm25 });
+    const { getAqiGrid } = await startHarness(context, { getValues, sites });
+    assert.equal(getCenterAqi(await getAqiGrid()), expectedAqi);
+  });
+}
+
+test("a monitor stuck at 985 does not raise the next day at another monitor's position", async (context) => {
+  const sites = [...createSites([5, 5, 5, 985]), ...createSites([5, 5, 5, 985], -2)];
+  const { getAqiGrid } = await startHarness(context, { sites });
+  assert.equal(getCenterAqi(await getAqiGrid(), 24), 28);
+});
+
+for (const pm25 of [-15, 0]) {
+  test(`the only monitor, 39 km away at ${pm25}, leaves forecast smoke a forecast`, async (context) => {
+    const { getAqiGrid } = await startHarness(context, {
+      getValues: () => ({ pm2_5: 150 }),
+      sites: [createSite({ lat: getLatNorthOfCenter(39), pm25 })],
+    });
+    const reply = await getAqiGrid();
+    assert.deepEqual([getCenterAqi(reply), getHourlyGrid(reply).source], [225, 'forecast']);
+  });
+}
