@@ -20,7 +20,7 @@ await runCommand(async (addCleanup) => {
     recursive: true,
     filter: (sourcePath) => path.basename(sourcePath) !== 'node_modules',
   });
-  await execa('npm', ['install', '--omit=dev', '--no-audit', '--no-fund'], {
+  await execa('npm', ['ci', '--omit=dev', '--no-audit', '--no-fund'], {
     cwd: functionsDirectory,
   });
 

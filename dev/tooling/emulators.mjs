@@ -1,9 +1,9 @@
-import { mkdir, readFile, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import getPort from 'get-port';
 
-import { LOOPBACK_HOST, PROJECT_ID, ROOT_DIRECTORY } from './project.mjs';
+import { LOOPBACK_HOST, PROJECT_ID, readProjectJson, ROOT_DIRECTORY } from './project.mjs';
 import { startSubprocess, waitUntilReady } from './subprocess.mjs';
 import { createTemporaryDirectory } from './temporaryDirectory.mjs';
 
@@ -13,17 +13,13 @@ const READY_MESSAGE = 'All emulators ready';
 const FUNCTIONS_LOADED_MESSAGE = 'Loaded functions definitions';
 const DISCOVERY_TIMEOUT_S = 60;
 
-async function readJson(relativePath) {
-  return JSON.parse(await readFile(path.join(ROOT_DIRECTORY, relativePath), 'utf8'));
-}
-
 async function allocateAddress() {
   return { host: LOOPBACK_HOST, port: await getPort() };
 }
 
 /** Returns firebase.json with a free port for every emulator. */
 async function createFirebaseConfig(functionsAddress) {
-  const config = await readJson('firebase.json');
+  const config = await readProjectJson('firebase.json');
   config.firestore.rules = path.join(ROOT_DIRECTORY, config.firestore.rules);
   config.emulators.functions = functionsAddress ?? (await allocateAddress());
   config.emulators.firestore = { ...(await allocateAddress()), websocketPort: await getPort() };
@@ -43,7 +39,7 @@ async function writeProject(projectDirectory, config, options) {
     modulesDirectory = path.join(ROOT_DIRECTORY, 'node_modules'),
   } = options;
   const resolvePath = (relativePath) => path.join(projectDirectory, relativePath);
-  const manifest = await readJson('functions/package.json');
+  const manifest = await readProjectJson('functions/package.json');
 
   await mkdir(resolvePath('functions'));
   await Promise.all([

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
@@ -16,3 +18,7 @@ export const OFFLINE_ENV = {
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
 };
+
+export async function readProjectJson(relativePath) {
+  return JSON.parse(await readFile(path.join(ROOT_DIRECTORY, relativePath), 'utf8'));
+}
