@@ -18,8 +18,10 @@ const ES_MODULE_PACKAGES = [
   'firebase',
   '@firebase',
   'cheap-ruler',
+  'p-limit',
   'p-timeout',
   'suncalc',
+  'yocto-queue',
 ];
 
 function createProject(platform, testMatch) {

@@ -4,14 +4,13 @@ import { assertGranted, createFakePermission } from './fakePermission';
 // setTimeout fires at once when its delay exceeds a signed 32-bit integer (about 25 days).
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
-/** Alerts, and reminders that fire by timer. `onReminderFired` receives each with its `id`. */
+/** Alerts, and reminders that fire by timer. */
 export function createFakeNotifications({ onReminderFired, onAlertShown } = {}) {
   const permission = createFakePermission();
   const tapEmitter = createFakeEmitter();
   const pendingById = new Map();
   const firedReminders = [];
   const shownAlerts = [];
-  let reminderCount = 0;
   let coldStartRouteId = null;
 
   function startTimer(reminder) {
@@ -24,6 +23,13 @@ export function createFakeNotifications({ onReminderFired, onAlertShown } = {}) 
     timer.unref?.();
     pendingById.set(reminder.id, { reminder, timer });
   }
+
+  function stopTimer(reminderId) {
+    clearTimeout(pendingById.get(reminderId)?.timer);
+    pendingById.delete(reminderId);
+  }
+
+  const getPendingReminders = () => [...pendingById.values()].map(({ reminder }) => reminder);
 
   function fireReminder(reminder) {
     pendingById.delete(reminder.id);
@@ -39,16 +45,11 @@ export function createFakeNotifications({ onReminderFired, onAlertShown } = {}) 
       onAlertShown?.(alert);
     },
     async scheduleReminder(reminder) {
-      await assertGranted(permission, 'notifications');
-      reminderCount += 1;
-      const id = `reminder-${reminderCount}`;
-      startTimer({ id, ...reminder });
-      return id;
+      stopTimer(reminder.id);
+      startTimer(reminder);
     },
-    async cancelReminder(reminderId) {
-      clearTimeout(pendingById.get(reminderId)?.timer);
-      pendingById.delete(reminderId);
-    },
+    listReminders: async () => getPendingReminders(),
+    cancelReminder: async (reminderId) => stopTimer(reminderId),
     subscribeToReminderTaps(listener) {
       const scheduledRouteId = coldStartRouteId;
       coldStartRouteId = null;
@@ -57,7 +58,7 @@ export function createFakeNotifications({ onReminderFired, onAlertShown } = {}) 
     },
 
     getShownAlerts: () => [...shownAlerts],
-    getPendingReminders: () => [...pendingById.values()].map(({ reminder }) => reminder),
+    getPendingReminders,
     getFiredReminders: () => [...firedReminders],
     /** Taps a fired reminder. With no subscriber, the next one receives it as a cold start. */
     tapReminder(reminderId) {

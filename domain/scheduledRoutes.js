@@ -1,8 +1,17 @@
-import { HOUR_MS } from '../constants/time';
+import minBy from 'lodash/minBy';
 
-const MAX_PENDING_COUNT = 50;
+import { HOUR_MS, MINUTE_MS } from '../constants/time';
 
-const START_TOLERANCE_MS = HOUR_MS;
+export const MAX_PENDING_COUNT = 50;
+
+const EXPIRY_DELAY_MS = HOUR_MS;
+
+// Directions are also opened for a look at the route, so they count only close to the start.
+const MAX_LEAD_MS_BY_START_TYPE = { directions: 10 * MINUTE_MS, guidedWalk: HOUR_MS };
+
+export function getStartMs(scheduledRoute) {
+  return Date.parse(scheduledRoute.startAt);
+}
 
 export function isPending(scheduledRoute) {
   return scheduledRoute.status === 'scheduled';
@@ -10,27 +19,36 @@ export function isPending(scheduledRoute) {
 
 /** True from 1 h after `startAt` for a route that was never started. */
 export function hasExpired(scheduledRoute, nowMs) {
-  const elapsedMs = nowMs - Date.parse(scheduledRoute.startAt);
-  return isPending(scheduledRoute) && elapsedMs >= START_TOLERANCE_MS;
+  return isPending(scheduledRoute) && nowMs - getStartMs(scheduledRoute) >= EXPIRY_DELAY_MS;
 }
 
-/** True when starting the route `routeId` at `nowMs` fulfils `scheduledRoute`. */
-export function isFulfilledByStart(scheduledRoute, { routeId, nowMs }) {
-  const deviationMs = Math.abs(nowMs - Date.parse(scheduledRoute.startAt));
-  return (
-    isPending(scheduledRoute) &&
-    scheduledRoute.routeId === routeId &&
-    deviationMs <= START_TOLERANCE_MS
-  );
+export function hasUpcomingReminder(scheduledRoute, nowMs) {
+  return scheduledRoute.reminderId !== null && getStartMs(scheduledRoute) > nowMs;
 }
 
-/** @returns {'pastTime' | 'duplicate' | 'pendingLimit' | null} */
-export function getScheduleError({ scheduledRoutes, routeId, startMs, nowMs }) {
+/**
+ * Returns the scheduled route that a start makes done, or undefined. `startType` is 'directions'
+ * or 'guidedWalk'.
+ */
+export function findFulfilledByStart(scheduledRoutes, { routeId, startType, startedAtMs }) {
+  const getLeadMs = (item) => getStartMs(item) - startedAtMs;
+  const itemsInRange = scheduledRoutes
+    .filter((item) => item.routeId === routeId && isPending(item) && !hasExpired(item, startedAtMs))
+    .filter((item) => getLeadMs(item) <= MAX_LEAD_MS_BY_START_TYPE[startType]);
+  return minBy(itemsInRange, (item) => Math.abs(getLeadMs(item)));
+}
+
+export function findByRouteAndStart(scheduledRoutes, { routeId, startMs }) {
+  return scheduledRoutes.find((item) => item.routeId === routeId && getStartMs(item) === startMs);
+}
+
+/**
+ * `otherPendingRoutes` excludes the scheduled route that is being changed.
+ *
+ * @returns {'pastTime' | 'duplicate' | 'pendingLimit' | null}
+ */
+export function getScheduleError({ otherPendingRoutes, routeId, startMs, nowMs }) {
   if (startMs <= nowMs) return 'pastTime';
-  const pendingRoutes = scheduledRoutes.filter(isPending);
-  const isDuplicate = pendingRoutes.some(
-    (pending) => pending.routeId === routeId && Date.parse(pending.startAt) === startMs,
-  );
-  if (isDuplicate) return 'duplicate';
-  return pendingRoutes.length >= MAX_PENDING_COUNT ? 'pendingLimit' : null;
+  if (findByRouteAndStart(otherPendingRoutes, { routeId, startMs })) return 'duplicate';
+  return otherPendingRoutes.length >= MAX_PENDING_COUNT ? 'pendingLimit' : null;
 }

@@ -8,14 +8,26 @@ import { usePendingAction } from './usePendingAction';
 import { usePlanView } from './usePlanView';
 import { usePlusAction } from './usePlusAction';
 import { HOUR_MS } from '../constants/time';
+import { getStartMs } from '../domain/scheduledRoutes';
 import { selectNowMs, selectPermissions } from '../store/device/slice';
+import { selectScheduledRouteById } from '../store/scheduledRoutes/selectors';
 import { scheduleRoute } from '../store/scheduledRoutes/thunks';
 import { selectSettings } from '../store/settings/slice';
-import { getHourStartMs } from '../utils/time';
+import { getLocalHourStartMs } from '../utils/time';
 import { showSuccessToast } from '../utils/toast';
 
-/** The Schedule screen's state for a `selectPlanView` query. A successful submit closes the screen. */
-export function useScheduleForm(query) {
+/** Returns the form's initial values: those of `item` when it is being changed. */
+function getInitialValues({ item, query, nowMs, calendarEnabled }) {
+  const startMs = item ? getStartMs(item) : query.startMs;
+  return {
+    startMs: startMs > nowMs ? startMs : getLocalHourStartMs(nowMs) + HOUR_MS,
+    isReminderOn: item ? item.reminderId !== null : true,
+    isCalendarOn: item ? item.calendarEventId !== null : calendarEnabled,
+  };
+}
+
+/** The Schedule screen's state, from its parameters. A successful submit closes the screen. */
+export function useScheduleForm({ query, scheduledRouteId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
@@ -23,15 +35,16 @@ export function useScheduleForm(query) {
   const nowMs = useSelector(selectNowMs);
   const permissions = useSelector(selectPermissions);
   const { calendarEnabled } = useSelector(selectSettings);
-  const [startMs, setStartMs] = useState(
-    query.startMs > nowMs ? query.startMs : getHourStartMs(nowMs) + HOUR_MS,
-  );
-  const [isReminderOn, setIsReminderOn] = useState(true);
-  const [isCalendarOn, setIsCalendarOn] = useState(calendarEnabled);
+  const item = useSelector((state) => selectScheduledRouteById(state, scheduledRouteId));
+  const initialValues = getInitialValues({ item, query, nowMs, calendarEnabled });
+  const [startMs, setStartMs] = useState(initialValues.startMs);
+  const [isReminderOn, setIsReminderOn] = useState(initialValues.isReminderOn);
+  const [isCalendarOn, setIsCalendarOn] = useState(initialValues.isCalendarOn);
   const view = usePlanView(useMemo(() => ({ ...query, startMs }), [query, startMs]));
 
   const [submitSchedule, isSubmitting] = usePendingAction(async () => {
     const options = {
+      scheduledRouteId,
       place: view.place,
       route: view.selectedRoute,
       startMs,

@@ -11,14 +11,14 @@ import { GuardedToggleRow } from '../components/settings/GuardedToggleRow';
 import { useScheduleForm } from '../hooks/useScheduleForm';
 import { formatRouteTitle } from '../locales/routeText';
 
-/** The `query` parameter is Route Detail's. */
+/** Takes Route Detail's `query` and, to change a scheduled route, its `scheduledRouteId`. */
 export function ScheduleScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const form = useScheduleForm(params.query);
+  const form = useScheduleForm(params);
   const { view } = form;
   const footer = (
     <Button
-      label={t('schedule.submit')}
+      label={t(params.scheduledRouteId ? 'schedule.submitChange' : 'schedule.submit')}
       isBusy={form.isSubmitting}
       isDisabled={form.isPast}
       onPress={form.submitSchedule}

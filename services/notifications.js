@@ -6,7 +6,7 @@ import { WATCH_STATUS_ID } from './watchStatus';
 const REMINDER_CHANNEL_ID = 'reminders';
 const ALERT_CHANNEL_ID = 'aqiAlerts';
 
-const getScheduledRouteId = (notification) => notification.request.content.data?.scheduledRouteId;
+const getScheduledRouteId = (request) => request.content.data?.scheduledRouteId;
 
 /** In the foreground the watch status does not interrupt, since it repeats what is on screen. */
 async function getForegroundBehavior(notification) {
@@ -50,9 +50,11 @@ async function showAlert({ alertId, title, body, channelName }) {
   });
 }
 
-async function scheduleReminder({ title, body, channelName, fireAtMs, scheduledRouteId }) {
+/** Replaces a pending reminder with the same `id`. */
+async function scheduleReminder({ id, title, body, channelName, fireAtMs, scheduledRouteId }) {
   await createChannel(REMINDER_CHANNEL_ID, channelName);
-  return Notifications.scheduleNotificationAsync({
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
     content: { title, body, sound: true, data: { scheduledRouteId } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -62,14 +64,24 @@ async function scheduleReminder({ title, body, channelName, fireAtMs, scheduledR
   });
 }
 
+/** Resolves to the `{ id, title, body }` of each reminder that has not fired yet. */
+async function listReminders() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests
+    .filter(getScheduledRouteId)
+    .map(({ identifier, content: { title, body } }) => ({ id: identifier, title, body }));
+}
+
 function subscribeToReminderTaps(listener) {
-  let deliveredReminderId = null;
+  let lastDeliveryKey = null;
 
   function deliverResponse({ notification }) {
-    const scheduledRouteId = getScheduledRouteId(notification);
+    const scheduledRouteId = getScheduledRouteId(notification.request);
+    // A reminder keeps its identifier when its time changes, so it can fire more than once.
+    const deliveryKey = `${notification.request.identifier}:${notification.date}`;
     // A cold-start tap can arrive both as the last response and as an event.
-    if (!scheduledRouteId || notification.request.identifier === deliveredReminderId) return;
-    deliveredReminderId = notification.request.identifier;
+    if (!scheduledRouteId || deliveryKey === lastDeliveryKey) return;
+    lastDeliveryKey = deliveryKey;
     Notifications.clearLastNotificationResponse();
     listener(scheduledRouteId);
   }
@@ -88,6 +100,7 @@ export function createNotifications() {
     requestPermission,
     showAlert,
     scheduleReminder,
+    listReminders,
     cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
     subscribeToReminderTaps,
   };

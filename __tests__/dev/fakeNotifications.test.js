@@ -6,6 +6,7 @@ let notifications;
 
 const scheduleReminderAfter = (delayMs) =>
   notifications.scheduleReminder({
+    id: 'reminder-1',
     fireAtMs: Date.now() + delayMs,
     scheduledRouteId: 'scheduled-1',
   });
@@ -28,7 +29,8 @@ test.each([60_000, THIRTY_DAYS_MS])('a reminder fires after exactly %i ms', asyn
 });
 
 test('a cancelled reminder never fires', async () => {
-  await notifications.cancelReminder(await scheduleReminderAfter(60_000));
+  await scheduleReminderAfter(60_000);
+  await notifications.cancelReminder('reminder-1');
 
   jest.runAllTimers();
 
@@ -37,10 +39,10 @@ test('a cancelled reminder never fires', async () => {
 
 test('a tap with no subscriber reaches only the first later subscriber', async () => {
   const listener = jest.fn();
-  const reminderId = await scheduleReminderAfter(60_000);
+  await scheduleReminderAfter(60_000);
   jest.runAllTimers();
 
-  notifications.tapReminder(reminderId);
+  notifications.tapReminder('reminder-1');
   notifications.subscribeToReminderTaps(listener);
   notifications.subscribeToReminderTaps(listener);
 

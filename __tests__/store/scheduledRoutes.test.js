@@ -3,16 +3,14 @@ import range from 'lodash/range';
 import { flushPromises, getLocalTimeMs, launchApp, launchAppAtHome } from './storeHarness';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { placeDeleted } from '../../store/places/slice';
-import { openDirections } from '../../store/plan/exportThunks';
 import { selectPlanView } from '../../store/plan/viewSelectors';
-import {
-  openScheduledRoute,
-  subscribeToReminderTaps,
-} from '../../store/scheduledRoutes/openThunks';
-import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
+import { openScheduledRoute } from '../../store/scheduledRoutes/openThunks';
+import { syncReminders } from '../../store/scheduledRoutes/reminders';
+import { selectScheduledRouteViews } from '../../store/scheduledRoutes/selectors';
 import {
   cancelScheduledRoute,
   deleteScheduledRoute,
+  markRouteStarted,
   scheduleRoute,
 } from '../../store/scheduledRoutes/thunks';
 import { createRoute } from '../support/builders';
@@ -35,12 +33,12 @@ function scheduleRouteAt(startMs, options) {
 }
 
 function getFirstItem() {
-  return app.select(selectScheduledRoutes)[0];
+  return app.select(selectScheduledRouteViews)[0];
 }
 
 function getCounts() {
   return {
-    itemCount: app.select(selectScheduledRoutes).length,
+    itemCount: app.select(selectScheduledRouteViews).length,
     reminderCount: app.notifications.getPendingReminders().length,
     eventCount: app.calendar.getEvents().length,
   };
@@ -48,7 +46,7 @@ function getCounts() {
 
 function openDirectionsAt(clockTime) {
   jest.setSystemTime(getLocalTimeMs(clockTime));
-  return app.dispatch(openDirections({ routeId: route.id, url: 'maps://route' }));
+  return app.dispatch(markRouteStarted(route.id));
 }
 
 describe('scheduling', () => {
@@ -93,14 +91,22 @@ describe('scheduling', () => {
     expect(getCounts()).toEqual(NOTHING_SCHEDULED);
   });
 
-  test('schedules once on a double tap', async () => {
-    await Promise.all([scheduleRouteAt(START_MS), scheduleRouteAt(START_MS)]);
-    expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
+  test('reports a failure when storage refuses the write', async () => {
+    app.storage.setCapacity(0);
+    expect(await scheduleRouteAt(START_MS)).toMatchObject({ error: 'writeFailed' });
   });
 
-  test('refuses a duplicate', async () => {
-    await scheduleRouteAt(START_MS);
-    expect(await scheduleRouteAt(START_MS)).toMatchObject({ error: 'duplicate' });
+  test('the 51st item removes the route of the oldest finished one only', async () => {
+    await Promise.all(range(50).map((index) => scheduleRouteAt(START_MS + index * MINUTE_MS)));
+    await app.dispatch(cancelScheduledRoute(app.select(selectScheduledRouteViews)[1].id));
+    await app.dispatch(cancelScheduledRoute(app.select(selectScheduledRouteViews)[2].id));
+    await scheduleRouteAt(START_MS + HOUR_MS);
+    const items = app.select(selectScheduledRouteViews);
+    expect(items.filter((item) => item.route === null)).toEqual([items[1]]);
+  });
+
+  test('schedules once on a double tap', async () => {
+    await Promise.all([scheduleRouteAt(START_MS), scheduleRouteAt(START_MS)]);
     expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
   });
 
@@ -144,45 +150,44 @@ describe('a route scheduled for 09:00', () => {
     ({ id } = getFirstItem());
   });
 
-  test('expires at 10:00 and drops its geometry', () => {
-    app.setTime(getLocalTimeMs('09:59'));
-    expect(getFirstItem().status).toBe('scheduled');
-    app.setTime(getLocalTimeMs('10:00'));
-    expect(getFirstItem()).toMatchObject({ status: 'expired', route: null });
-  });
-
   test.each([
-    ['07:59', 'scheduled'],
-    ['08:00', 'done'],
-    ['09:59', 'done'],
-    ['10:01', 'expired'],
-  ])('after directions at %s is %s', async (clockTime, status) => {
-    await openDirectionsAt(clockTime);
+    ['09:59', 'scheduled'],
+    ['10:00', 'expired'],
+  ])('at %s is %s', (clockTime, status) => {
+    app.setTime(getLocalTimeMs(clockTime));
     expect(getFirstItem().status).toBe(status);
   });
 
-  test('loses its reminder and keeps its event when done', async () => {
-    await openDirectionsAt('08:30');
-    expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 0, eventCount: 1 });
+  test('is scheduled again once a clock that was a day ahead is corrected', async () => {
+    app.setTime(getLocalTimeMs('06:00', 1));
+    app = await app.restart();
+    app.setTime(getLocalTimeMs('06:01'));
+    expect(getFirstItem()).toMatchObject({ status: 'scheduled', route: { id: route.id } });
+  });
+
+  test('stays scheduled after directions at 08:05', () => {
+    openDirectionsAt('08:05');
+    expect(getFirstItem().status).toBe('scheduled');
+  });
+
+  test('keeps its reminder and its event when directions make it done', async () => {
+    openDirectionsAt('08:55');
+    await app.dispatch(syncReminders());
+    expect(getFirstItem().status).toBe('done');
+    expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
   });
 
   test('is stored as done although no timer runs after the maps app opens', async () => {
     await app.flushWrites();
-    await openDirectionsAt('08:30');
+    await openDirectionsAt('08:55');
     jest.clearAllTimers();
     app = await launchApp(app.services);
     expect(getFirstItem().status).toBe('done');
   });
 
-  test('stays scheduled when the maps app does not open', async () => {
-    jest.spyOn(app.device, 'openUrl').mockRejectedValue(new Error('No handler.'));
-    expect(await openDirectionsAt('09:00')).toMatchObject({ error: 'directionsFailed' });
-    expect(getFirstItem().status).toBe('scheduled');
-  });
-
-  test('loses its reminder, its event and its geometry when cancelled', async () => {
+  test('loses its reminder and its event when cancelled', async () => {
     await app.dispatch(cancelScheduledRoute(id));
-    expect(getFirstItem()).toMatchObject({ status: 'cancelled', route: null });
+    expect(getFirstItem()).toMatchObject({ status: 'cancelled', reminderId: null });
     expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 0, eventCount: 0 });
   });
 
@@ -197,14 +202,26 @@ describe('a route scheduled for 09:00', () => {
     expect(await app.dispatch(deleteScheduledRoute(id))).toEqual({ status: 'success' });
   });
 
-  test('stays listed until its event has been removed', async () => {
+  test('is deleted with calendar access off, and the user is told that its event remains', async () => {
     app.calendar.setPermission('denied');
-    const result = await app.dispatch(deleteScheduledRoute(id));
-    expect(result).toMatchObject({ error: 'unscheduleFailed' });
-    expect(getFirstItem()).toMatchObject({ calendarEventId: 'event-1' });
+    expect(await app.dispatch(deleteScheduledRoute(id))).toMatchObject({
+      error: 'eventNotRemoved',
+    });
+    expect(getCounts()).toEqual({ itemCount: 0, reminderCount: 0, eventCount: 1 });
+  });
+
+  test('cancelled with calendar access off, loses its event when deleted with access on', async () => {
+    app.calendar.setPermission('denied');
+    await app.dispatch(cancelScheduledRoute(id));
     app.calendar.setPermission('granted');
     await app.dispatch(deleteScheduledRoute(id));
     expect(getCounts()).toEqual(NOTHING_SCHEDULED);
+  });
+
+  test('stays whole when its reminder cannot be cancelled', async () => {
+    jest.spyOn(app.notifications, 'cancelReminder').mockRejectedValue(new Error('Native failure.'));
+    expect(await app.dispatch(deleteScheduledRoute(id))).toMatchObject({ error: 'scheduleFailed' });
+    expect(getCounts()).toEqual({ itemCount: 1, reminderCount: 1, eventCount: 1 });
   });
 
   test('opens with fresh air data after its place and its route are gone', async () => {
@@ -217,17 +234,6 @@ describe('a route scheduled for 09:00', () => {
       startMs: START_MS,
       selectedRoute: { id: route.id, estAqi: 65 },
     });
-  });
-
-  test.each([
-    ['09:05', 'its route', expect.objectContaining({ startMs: START_MS })],
-    ['10:05', 'nothing', null],
-  ])('a cold-start tap on its reminder at %s opens %s', async (clockTime, _, expectedQuery) => {
-    await jest.advanceTimersByTimeAsync(getLocalTimeMs(clockTime) - Date.now());
-    app.notifications.tapReminder('reminder-1');
-    const onOpen = jest.fn();
-    (await app.restart()).dispatch(subscribeToReminderTaps(onOpen));
-    expect(onOpen.mock.calls).toEqual([[expectedQuery]]);
   });
 
   test.each([

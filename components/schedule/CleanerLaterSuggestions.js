@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { listCleanerLaterHours } from '../../domain/hours';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatHourLabel, formatHourName } from '../../locales/adviceText';
+import { formatCleanerHourDetail, formatHourLabel, formatHourName } from '../../locales/adviceText';
 import { AqiBadge } from '../aqi/AqiBadge';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -11,11 +10,11 @@ import { Section } from '../common/Section';
 
 const SUGGESTION_COUNT = 3;
 
-/** The lowest cleaner hours of the next 48 h. `onSelect` receives `startMs`. */
+/** The lowest hours that are recommended over the view's start. `onSelect` receives `startMs`. */
 export function CleanerLaterSuggestions({ view, onSelect }) {
   const { t } = useTranslation();
   const context = { formatter: useFormatter(), nowMs: view.nowMs };
-  const hours = listCleanerLaterHours(view.forecastHours).slice(0, SUGGESTION_COUNT);
+  const hours = view.cleanerLaterHours.slice(0, SUGGESTION_COUNT);
   return (
     <Section title={t('schedule.suggestions')}>
       {hours.length === 0 ? (
@@ -27,9 +26,9 @@ export function CleanerLaterSuggestions({ view, onSelect }) {
           {hours.map((hour) => (
             <ListRow
               key={hour.startMs}
-              icon={hour.startMs === view.startMs ? 'checkmark-circle' : 'star-outline'}
+              icon="star-outline"
               title={formatHourName(hour, context)}
-              subtitle={hour.isDark && t('hours.dark')}
+              subtitle={formatCleanerHourDetail(hour, context)}
               label={formatHourLabel(hour, context)}
               accessory={<AqiBadge estAqi={hour.estAqi} />}
               onPress={() => onSelect(hour.startMs)}

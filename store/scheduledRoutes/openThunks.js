@@ -1,19 +1,20 @@
-import { selectScheduledRouteById } from './slice';
+import { selectScheduledRouteById } from './selectors';
+import { getStartMs } from '../../domain/scheduledRoutes';
 import { syncClock } from '../device/slice';
 import { loadPlanResources } from '../resources/thunks';
 
 /**
- * Starts fetching a pending scheduled route afresh and returns its `selectPlanView` query.
- * Returns null for one that is finished or deleted.
+ * Starts fetching a scheduled route's data and returns its `selectPlanView` query. Returns null for
+ * an item that is deleted or has no `route`.
  */
 export function openScheduledRoute(scheduledRouteId) {
   return (dispatch, getState) => {
     dispatch(syncClock());
     const item = selectScheduledRouteById(getState(), scheduledRouteId);
     if (!item?.route) return null;
-    const { place, routeId, route, startAt } = item;
+    const { place, routeId, route } = item;
     dispatch(loadPlanResources(place));
-    return { place, routeId, storedRoute: route, startMs: Date.parse(startAt) };
+    return { place, routeId, storedRoute: route, startMs: getStartMs(item) };
   };
 }
 

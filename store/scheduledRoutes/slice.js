@@ -1,44 +1,39 @@
 import { createSlice } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
 
-import { hasExpired } from '../../domain/scheduledRoutes';
-import { clockTicked } from '../device/slice';
+import { hasExpired, isPending, MAX_PENDING_COUNT } from '../../domain/scheduledRoutes';
 
-function findItem(state, scheduledRouteId) {
-  return state.items.find(({ id }) => id === scheduledRouteId);
+/** Android cannot read a stored value over 2 MB, so the oldest finished items lose their `route`. */
+function removeExcessRoutes(items, nowMs) {
+  const isUnfinished = (item) => isPending(item) && !hasExpired(item, nowMs);
+  const itemsByPriority = orderBy(items, [isUnfinished, 'startAt'], ['desc', 'desc']);
+  for (const item of itemsByPriority.slice(MAX_PENDING_COUNT)) item.route = null;
 }
 
 /**
- * Beyond the spec's fields, an item has `title`, `place` (name, position and
- * `lastRequest`) and `route`, which becomes null when the item is no longer pending.
+ * Beyond the spec's fields, an item has `title`, `place` (name, position and `lastRequest`) and
+ * `route`, which can be null in a finished item. The selectors derive the status 'expired'.
  */
 export const scheduledRoutesSlice = createSlice({
   name: 'scheduledRoutes',
   initialState: { items: [] },
   reducers: {
-    routeScheduled(state, { payload: scheduledRoute }) {
-      state.items.push(scheduledRoute);
+    /** Adds `item`, or replaces the item with its id. */
+    routeScheduled(state, { payload: { item, nowMs } }) {
+      state.items = [...state.items.filter(({ id }) => id !== item.id), item];
+      removeExcessRoutes(state.items, nowMs);
     },
     scheduledRouteChanged(state, { payload: { id, ...changes } }) {
-      const item = findItem(state, id);
+      const item = state.items.find((other) => other.id === id);
       if (item) Object.assign(item, changes);
     },
     scheduledRouteDeleted(state, { payload: scheduledRouteId }) {
       state.items = state.items.filter(({ id }) => id !== scheduledRouteId);
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(clockTicked, (state, { payload: nowMs }) => {
-      for (const item of state.items) {
-        if (hasExpired(item, nowMs)) Object.assign(item, { status: 'expired', route: null });
-      }
-    }),
-  selectors: {
-    selectScheduledRoutes: (state) => state.items,
-    selectScheduledRouteById: (state, scheduledRouteId) =>
-      findItem(state, scheduledRouteId) ?? null,
-  },
+  selectors: { selectScheduledRoutes: (state) => state.items },
 });
 
 export const { routeScheduled, scheduledRouteChanged, scheduledRouteDeleted } =
   scheduledRoutesSlice.actions;
-export const { selectScheduledRoutes, selectScheduledRouteById } = scheduledRoutesSlice.selectors;
+export const { selectScheduledRoutes } = scheduledRoutesSlice.selectors;

@@ -1,81 +1,55 @@
-import { t } from 'i18next';
 import pick from 'lodash/pick';
 
+import { createCalendarEvent, removeCalendarEvent } from './calendarEvents';
+import { cancelReminder, scheduleReminder, syncReminders } from './reminders';
+import { selectPendingScheduledRoutes, selectScheduledRouteById } from './selectors';
+import { serializeThunk } from './serialization';
 import {
   routeScheduled,
   scheduledRouteChanged,
   scheduledRouteDeleted,
-  selectScheduledRouteById,
   selectScheduledRoutes,
 } from './slice';
-import { SECOND_MS } from '../../constants/time';
-import { getScheduleError, isFulfilledByStart } from '../../domain/scheduledRoutes';
-import { formatRouteSize, formatRouteTitle } from '../../locales/routeText';
+import {
+  findByRouteAndStart,
+  getScheduleError,
+  findFulfilledByStart,
+} from '../../domain/scheduledRoutes';
+import { formatRouteTitle } from '../../locales/routeText';
 import { toIsoString } from '../../utils/time';
-import { deduplicateThunk } from '../deduplication';
 import { syncClock } from '../device/slice';
 import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
+import { flushUserData } from '../persistence/thunks';
 import { toStoredRoute } from '../resources/schemas';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
-import { selectFormatter } from '../settings/selectors';
 
-/** Creates the reminder and the event that were asked for: both, or neither if one fails. */
-function createReminderAndEvent({ id, place, route, startMs, hasReminder, hasCalendarEvent }) {
-  return async (dispatch, getState, { notifications, calendar }) => {
-    const values = {
-      route: formatRouteTitle(route),
-      size: formatRouteSize(route, selectFormatter(getState())),
-      place: place.name,
-    };
-    const reminder = {
-      title: t(`schedule.reminderTitle.${route.mode}`),
-      body: t('schedule.reminderBody', values),
-      channelName: t('schedule.reminderChannel'),
-      fireAtMs: startMs,
-      scheduledRouteId: id,
-    };
-    const event = {
-      title: t(`schedule.eventTitle.${route.mode}`, values),
-      notes: t('schedule.eventNotes', values),
-      location: place.name,
-      startMs,
-      endMs: startMs + route.durationS * SECOND_MS,
-    };
-    const reminderId = hasReminder ? await notifications.scheduleReminder(reminder) : null;
-    try {
-      const calendarEventId = hasCalendarEvent ? await calendar.createEvent(event) : null;
-      return { reminderId, calendarEventId };
-    } catch (error) {
-      if (reminderId) await notifications.cancelReminder(reminderId);
-      throw error;
-    }
-  };
+/** The item that the options of `scheduleRoute` change, or undefined when they add one. */
+function selectReplacedItem(state, { scheduledRouteId, route, startMs }) {
+  return (
+    selectScheduledRouteById(state, scheduledRouteId) ??
+    findByRouteAndStart(selectPendingScheduledRoutes(state), { routeId: route.id, startMs })
+  );
 }
 
-function checkSchedule({ route, startMs }) {
+function checkSchedule(options) {
   return (dispatch, getState) => {
     const { payload: nowMs } = dispatch(syncClock());
     if (!selectIsPlus(getState())) return createPlusRequirement('schedule');
-    const scheduledRoutes = selectScheduledRoutes(getState());
-    const error = getScheduleError({ scheduledRoutes, routeId: route.id, startMs, nowMs });
+    const replacedItem = selectReplacedItem(getState(), options);
+    const error = getScheduleError({
+      otherPendingRoutes: selectPendingScheduledRoutes(getState()).filter(
+        ({ id }) => id !== replacedItem?.id,
+      ),
+      routeId: options.route.id,
+      startMs: options.startMs,
+      nowMs,
+    });
     return error ? createFailure(error) : SUCCESS;
   };
 }
 
-function requestSchedulePermissions({ hasReminder, hasCalendarEvent }) {
-  return async (dispatch) => {
-    if (hasReminder && !(await dispatch(requestPermission('notifications')))) {
-      return createFailure('notificationsDenied');
-    }
-    if (hasCalendarEvent && !(await dispatch(requestPermission('calendar')))) {
-      return createFailure('calendarDenied');
-    }
-    return SUCCESS;
-  };
-}
-
-function createScheduledRoute(id, { place, route, startMs }) {
+function createItem(id, { place, route, startMs }) {
   return {
     id,
     routeId: route.id,
@@ -87,82 +61,111 @@ function createScheduledRoute(id, { place, route, startMs }) {
   };
 }
 
-/** @param {{ place, route, startMs, hasReminder, hasCalendarEvent }} options */
-export function scheduleRoute(options) {
-  const key = `schedule:${options.route.id}:${options.startMs}`;
-  return deduplicateThunk(key, async (dispatch, getState, { device }) => {
-    // `startMs` can pass while a permission prompt is open.
-    for (const createStep of [checkSchedule, requestSchedulePermissions, checkSchedule]) {
-      const stepResult = await dispatch(createStep(options));
-      if (stepResult.status !== 'success') return stepResult;
-    }
-    const id = device.createId();
-    const item = createScheduledRoute(id, options);
-    const systemIds = await dispatch(createReminderAndEvent({ ...options, id })).catch(() => null);
-    if (!systemIds) return createFailure('scheduleFailed');
+/** Waits for storage. An event that remains blocks no change, but the user is told of it. */
+function finishChange({ isEventRemoved }) {
+  return async (dispatch) => {
+    const result = await dispatch(flushUserData());
+    return isEventRemoved || result.status !== 'success'
+      ? result
+      : createFailure('eventNotRemoved');
+  };
+}
 
-    // A concurrent request can have reached the pending limit in the meantime.
-    const result = dispatch(checkSchedule(options));
-    if (result.status === 'success') dispatch(routeScheduled({ ...item, ...systemIds }));
-    else await dispatch(removeReminderAndEvent({ id, ...systemIds }));
-    return result;
+/** Creates the new event and reminder first, so that a failure leaves the previous ones intact. */
+function saveSchedule(options) {
+  return serializeThunk(async (dispatch, getState, { device, log }) => {
+    // `startMs` can pass, and the limit can be reached, during a permission prompt.
+    const checkResult = dispatch(checkSchedule(options));
+    if (checkResult.status !== 'success') return checkResult;
+
+    const previous = selectReplacedItem(getState(), options) ?? {
+      id: device.createId(),
+      reminderId: null,
+      calendarEventId: null,
+    };
+    const reminderId = options.hasReminder ? (previous.reminderId ?? device.createId()) : null;
+    const item = { ...createItem(previous.id, options), reminderId };
+    let newEventId = null;
+    try {
+      if (options.hasCalendarEvent) newEventId = await dispatch(createCalendarEvent(item));
+      await dispatch(reminderId ? scheduleReminder(item) : cancelReminder(previous.reminderId));
+    } catch (error) {
+      log.reportError('saveSchedule', error);
+      await dispatch(removeCalendarEvent(newEventId));
+      return createFailure('scheduleFailed');
+    }
+
+    const isEventRemoved = await dispatch(removeCalendarEvent(previous.calendarEventId));
+    const calendarEventId = newEventId ?? (isEventRemoved ? null : previous.calendarEventId);
+    dispatch(routeScheduled({ item: { ...item, calendarEventId }, nowMs: Date.now() }));
+    return dispatch(finishChange({ isEventRemoved }));
   });
 }
 
-// Each of these clears its id only after the removal succeeds, so that a retry finds what is left.
-function removeReminder({ id, reminderId }) {
-  return async (dispatch, getState, { notifications }) => {
-    if (reminderId) await notifications.cancelReminder(reminderId);
-    dispatch(scheduledRouteChanged({ id, reminderId: null }));
-  };
-}
-
-function removeCalendarEvent({ id, calendarEventId }) {
-  return async (dispatch, getState, { calendar }) => {
-    if (calendarEventId) await calendar.deleteEvent(calendarEventId);
-    dispatch(scheduledRouteChanged({ id, calendarEventId: null }));
-  };
-}
-
-/** Resolves to true when both are gone. */
-function removeReminderAndEvent(item) {
+/**
+ * Adds a scheduled route, or changes the one with `scheduledRouteId` or the same route and start.
+ *
+ * @param {{ scheduledRouteId?, place, route, startMs, hasReminder, hasCalendarEvent }} options
+ */
+export function scheduleRoute(options) {
   return async (dispatch) => {
-    const removals = await Promise.allSettled([
-      dispatch(removeReminder(item)),
-      dispatch(removeCalendarEvent(item)),
-    ]);
-    return removals.every(({ status }) => status === 'fulfilled');
+    const checkResult = dispatch(checkSchedule(options));
+    if (checkResult.status !== 'success') return checkResult;
+    if (options.hasReminder && !(await dispatch(requestPermission('notifications')))) {
+      return createFailure('notificationsDenied');
+    }
+    if (options.hasCalendarEvent && !(await dispatch(requestPermission('calendar')))) {
+      return createFailure('calendarDenied');
+    }
+    return dispatch(saveSchedule(options));
   };
 }
 
-/** Removes the reminder and the event, and dispatches `finalAction` only if both are gone. */
-function unscheduleRoute(scheduledRouteId, finalAction) {
-  return async (dispatch, getState) => {
+/** Removes an item's reminder and event, then dispatches `finalAction`. */
+function unscheduleRoute(id, finalAction) {
+  return serializeThunk(async (dispatch, getState, { log }) => {
     if (!selectIsPlus(getState())) return createPlusRequirement('manageSchedule');
-    const item = selectScheduledRouteById(getState(), scheduledRouteId);
+    const item = selectScheduledRouteById(getState(), id);
     if (!item) return SUCCESS;
-    if (!(await dispatch(removeReminderAndEvent(item)))) return createFailure('unscheduleFailed');
+    try {
+      await dispatch(cancelReminder(item.reminderId));
+    } catch (error) {
+      log.reportError('cancelReminder', error);
+      return createFailure('scheduleFailed');
+    }
+
+    const isEventRemoved = await dispatch(removeCalendarEvent(item.calendarEventId));
+    const calendarEventId = isEventRemoved ? null : item.calendarEventId;
+    dispatch(scheduledRouteChanged({ id, reminderId: null, calendarEventId }));
     dispatch(finalAction);
-    return SUCCESS;
-  };
+    return dispatch(finishChange({ isEventRemoved }));
+  });
 }
 
 export function cancelScheduledRoute(id) {
-  return unscheduleRoute(id, scheduledRouteChanged({ id, status: 'cancelled', route: null }));
+  return unscheduleRoute(id, scheduledRouteChanged({ id, status: 'cancelled' }));
 }
 
 export function deleteScheduledRoute(id) {
   return unscheduleRoute(id, scheduledRouteDeleted(id));
 }
 
-/** Marks the route's schedules within 1 h as done. Their calendar events stay. */
+/** Records that directions were opened. A reminder stays, since the user may not have left yet. */
 export function markRouteStarted(routeId) {
+  return (dispatch, getState) => {
+    const start = { routeId, startType: 'directions', startedAtMs: Date.now() };
+    const item = findFulfilledByStart(selectScheduledRoutes(getState()), start);
+    if (item) dispatch(scheduledRouteChanged({ id: item.id, status: 'done' }));
+  };
+}
+
+/** Records that a guided walk is under way, which makes a reminder for it redundant. */
+export function markRouteWalked({ routeId, startedAt }) {
   return async (dispatch, getState) => {
-    const { payload: nowMs } = dispatch(syncClock());
-    const items = selectScheduledRoutes(getState()).filter((item) =>
-      isFulfilledByStart(item, { routeId, nowMs }),
-    );
-    items.forEach(({ id }) => dispatch(scheduledRouteChanged({ id, status: 'done', route: null })));
-    await Promise.allSettled(items.map((item) => dispatch(removeReminder(item))));
+    const start = { routeId, startType: 'guidedWalk', startedAtMs: Date.parse(startedAt) };
+    const item = findFulfilledByStart(selectScheduledRoutes(getState()), start);
+    if (!item) return;
+    dispatch(scheduledRouteChanged({ id: item.id, status: 'done', reminderId: null }));
+    await dispatch(syncReminders());
   };
 }

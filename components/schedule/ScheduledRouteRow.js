@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { getStartMs, hasUpcomingReminder, isPending } from '../../domain/scheduledRoutes';
+import { joinFacts, joinLabel } from '../../locales/formatter';
+import { selectNowMs, selectPermissions } from '../../store/device/slice';
+import { openScheduledRoute } from '../../store/scheduledRoutes/openThunks';
+import { IconButton } from '../common/Button';
+import { ListRow } from '../common/List';
+
+const ICON_BY_STATUS = {
+  scheduled: 'alarm-outline',
+  done: 'checkmark-circle-outline',
+  cancelled: 'close-circle-outline',
+  expired: 'hourglass-outline',
+};
+
+/** Returns a key under `schedule.facts`, or null. Only a pending item says what it lacks. */
+function getReminderFact(item, { nowMs, permissions }) {
+  if (hasUpcomingReminder(item, nowMs)) {
+    return permissions.notifications === 'granted' ? 'reminder' : 'reminderBlocked';
+  }
+  return isPending(item) && !item.reminderId ? 'noReminder' : null;
+}
+
+function getEventFact(item) {
+  if (item.calendarEventId) return 'event';
+  return isPending(item) ? 'noEvent' : null;
+}
+
+export function ScheduledRouteRow({ item, onOpenOptions }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const nowMs = useSelector(selectNowMs);
+  const permissions = useSelector(selectPermissions);
+  const factKeys = [getReminderFact(item, { nowMs, permissions }), getEventFact(item)];
+  const lines = [
+    joinFacts(
+      t(`schedule.status.${item.status}`),
+      formatter.formatDayAndTime(getStartMs(item), nowMs),
+    ),
+    joinFacts(item.place.name, ...factKeys.map((key) => key && t(`schedule.facts.${key}`))),
+  ];
+
+  function openRoute() {
+    navigation.navigate('RouteDetail', { query: dispatch(openScheduledRoute(item.id)) });
+  }
+
+  return (
+    <ListRow
+      icon={ICON_BY_STATUS[item.status]}
+      title={item.title}
+      subtitle={lines.join('\n')}
+      label={joinLabel(item.title, ...lines)}
+      onPress={item.route && openRoute}
+      control={
+        onOpenOptions && (
+          <IconButton
+            label={t('schedule.optionsLabel', { title: item.title })}
+            icon="ellipsis-horizontal"
+            onPress={onOpenOptions}
+          />
+        )
+      }
+    />
+  );
+}
