@@ -71,8 +71,15 @@ module.exports = {
       },
     ],
     'expo-background-task',
-    // Health Connect requires Android 8 (API level 26).
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect requires Android 8 (API level 26).
+        android: { minSdkVersion: 26 },
+        // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-calendar',
       {

@@ -3,23 +3,20 @@ import { getFunctions } from 'firebase/functions';
 
 import { readFirebaseOptions } from './config/environment';
 import { createApi } from './services/api';
-import { createBackgroundTask } from './services/backgroundTask';
 import { createBilling } from './services/billing';
 import { createCommonServices } from './services/commonServices';
-import { createHealth } from './services/health';
-import { createLocation } from './services/location';
-import { createLocationTaskTracker } from './services/locationTaskTracker';
+import { createNativeBuildServices } from './services/nativeBuildServices';
 import { nativeComponents } from './services/nativeComponents';
 import { startApp } from './startApp';
 
+const commonServices = createCommonServices();
+
 startApp({
   services: {
-    ...createCommonServices(),
+    ...commonServices,
+    ...createNativeBuildServices(commonServices.log),
     api: createApi(getFunctions(initializeApp(readFirebaseOptions()))),
-    backgroundTask: createBackgroundTask(),
     billing: createBilling(),
-    health: createHealth(),
-    location: createLocation(createLocationTaskTracker()),
   },
   components: nativeComponents,
 });

@@ -3,6 +3,7 @@ export function createFakeDevice() {
   const openedUrls = [];
   let deviceType = 'phone';
   let localePreferences = { units: 'metric', uses24HourClock: true };
+  let hasTimeZoneChanged = false;
   let osVersion = '18.4';
   let isGoogleMapsInstalled = false;
   let settingsOpenCount = 0;
@@ -11,6 +12,7 @@ export function createFakeDevice() {
   return {
     getDeviceType: () => deviceType,
     getLocalePreferences: () => localePreferences,
+    getHasTimeZoneChanged: () => hasTimeZoneChanged,
     getOsVersion: () => osVersion,
     getIsGoogleMapsInstalled: async () => isGoogleMapsInstalled,
     // Random, because a counter would repeat the ids that an earlier launch stored.
@@ -33,6 +35,9 @@ export function createFakeDevice() {
     },
     setLocalePreferences(changes) {
       localePreferences = { ...localePreferences, ...changes };
+    },
+    setHasTimeZoneChanged(value) {
+      hasTimeZoneChanged = value;
     },
     setOsVersion(value) {
       osVersion = value;

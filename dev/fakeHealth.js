@@ -1,12 +1,11 @@
-import { createFakeEmitter } from './fakeEmitter';
 import { assertGranted, createFakePermission } from './fakePermission';
 
 /** An in-memory health store and watch. */
 export function createFakeHealth() {
   const permission = createFakePermission();
-  const watchEndEmitter = createFakeEmitter();
   const savedWalks = [];
   let watchStatus = null;
+  let watchEndListener = null;
 
   return {
     ...permission,
@@ -20,10 +19,13 @@ export function createFakeHealth() {
     async clearWatchStatus() {
       watchStatus = null;
     },
-    subscribeToWatchEnd: watchEndEmitter.subscribe,
+    subscribeToWatchEnd: () => () => {},
+    setWatchEndListener(listener) {
+      watchEndListener = listener;
+    },
 
     getSavedWalks: () => [...savedWalks],
     getWatchStatus: () => watchStatus,
-    pressWatchEnd: () => watchEndEmitter.emit(),
+    pressWatchEnd: () => watchEndListener(),
   };
 }

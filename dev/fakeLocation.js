@@ -17,6 +17,7 @@ export function createFakeLocation() {
   const permission = createFakePermission({ promptResponse: 'denied' });
   const watchEmitter = createFakeEmitter();
   let position = POCITOS_POSITION;
+  let trackingError = null;
   let sampleListener = null;
 
   return {
@@ -34,6 +35,8 @@ export function createFakeLocation() {
       if (position) onSample(createSample(position));
       return watchEmitter.subscribe(onSample);
     },
+    getTrackingError: async () =>
+      (await permission.getPermission()) === 'granted' ? trackingError : 'trackingDenied',
     async startTracking({ onSamples }) {
       await assertGranted(permission, 'location');
       sampleListener = onSamples;
@@ -45,6 +48,10 @@ export function createFakeLocation() {
     /** Takes `{ lat, lon }`, or null for a `getCurrentPosition` that never settles. */
     setPosition(value) {
       position = value;
+    },
+    /** Takes 'trackingServicesOff', 'trackingApproximate' or null. */
+    setTrackingError(value) {
+      trackingError = value;
     },
     /** Moves to the last sample, and delivers all to the listeners. Each needs `lat` and `lon`. */
     emitSamples(samples) {

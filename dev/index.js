@@ -1,30 +1,26 @@
-// The entry point for a phone in Expo Go.
-import Constants from 'expo-constants';
-import { AppRegistry } from 'react-native';
+// The entry point for a phone, in Expo Go or in a native debug build.
+import { isRunningInExpoGo } from 'expo';
+import { AppRegistry, NativeModules } from 'react-native';
 
 import { createCommonServices } from '../services/commonServices';
-import { createLocation } from '../services/location';
 import { nativeComponents } from '../services/nativeComponents';
 import { startApp } from '../startApp';
 import { createEmulatorApi, readEmulatorPort } from './emulatorApi';
-import { createFakeBackgroundTask } from './fakeBackgroundTask';
 import { createFakeBilling } from './fakeBilling';
-import { createFakeHealth } from './fakeHealth';
-import { createLocationWatchTracker } from './locationWatchTracker';
 import { DevMenu } from './menu/DevMenu';
 import { EdgeTab } from './menu/EdgeTab';
 import { createMenuServices } from './menu/menuServices';
+import { createDebugBuildServices, createExpoGoServices } from './phoneServices';
 
 // The emulator runs on the computer that serves this bundle.
-const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 
+const commonServices = createCommonServices();
 const services = createMenuServices({
-  ...createCommonServices(),
+  ...commonServices,
+  ...(isRunningInExpoGo() ? createExpoGoServices() : createDebugBuildServices(commonServices.log)),
   api: createEmulatorApi({ host: hostname, port: readEmulatorPort() }),
-  backgroundTask: createFakeBackgroundTask(),
   billing: createFakeBilling(),
-  health: createFakeHealth(),
-  location: createLocation(createLocationWatchTracker()),
 });
 
 const store = startApp({ services, components: nativeComponents });

@@ -6,8 +6,14 @@ export const WALK_DISTANCE_LIMIT_M = 15_000;
 
 const MAX_ROUTE_AGE_MS = 6 * HOUR_MS;
 
-/** @returns {'tooLong' | 'tooOld' | null} null when the route is eligible for a guided walk. */
-export function getIneligibilityReason({ distanceM, fetchedAt }, nowMs) {
-  if (distanceM >= WALK_DISTANCE_LIMIT_M) return 'tooLong';
-  return getAgeMs(fetchedAt, nowMs) > MAX_ROUTE_AGE_MS ? 'tooOld' : null;
+/**
+ * `routeSet` is the latest reply to the route's request, or null. It renews a stored route even if
+ * the server now prefers other routes.
+ *
+ * @returns {'tooLong' | 'tooOld' | null} null when the route is eligible for a guided walk.
+ */
+export function getIneligibilityReason({ route, routeSet, nowMs }) {
+  if (route.distanceM >= WALK_DISTANCE_LIMIT_M) return 'tooLong';
+  const isRecent = ({ fetchedAt }) => getAgeMs(fetchedAt, nowMs) <= MAX_ROUTE_AGE_MS;
+  return isRecent(route) || (routeSet && isRecent(routeSet)) ? null : 'tooOld';
 }

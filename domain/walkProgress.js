@@ -1,117 +1,110 @@
-import minBy from 'lodash/minBy';
+import { advanceHypotheses, createInitialHypotheses } from './walkMatching';
+import { getDistanceM, toPosition } from '../utils/geo';
 
-import { createRuler, getDistanceM } from '../utils/geo';
+/** A shorter walk is no workout, and does not make a scheduled route done. */
+export const MIN_WALK_DISTANCE_M = 50;
 
 const MAX_ACCURACY_M = 50;
 const MIN_STEP_M = 10;
 const STEP_ACCURACY_FACTOR = 3;
-const MAX_DEVIATION_M = 40;
-const CUE_PASSED_MARGIN_M = 10;
-const ARRIVAL_RADIUS_M = 25;
-const DEPARTURE_OFFSET_M = 100;
+const ENDPOINT_RADIUS_M = 25;
+// A round trip ends where it starts, so only the distance walked tells a finish from a return.
+const MIN_FINISH_SHARE = 2 / 3;
 
-// A route can pass one position several times. A match costs its deviation from the route plus
-// these penalties, in metres, for moving along the route by more than the user has moved.
-const FORWARD_PENALTY_PER_M = 0.3;
-const FORWARD_JUMP_PENALTY_M = 60;
-const BACKWARD_JUMP_PENALTY_M = 70;
-const MAX_BACKWARD_DRIFT_M = 100;
-// Two samples can err in opposite directions, so the three limits above grow by twice `accuracyM`.
-const JUMP_ACCURACY_FACTOR = 2;
-
-/**
- * `offsetM` is the position along the planned route and `walkedM` the distance actually covered.
- * `matchedSample` is the last sample on the route, and `anchorSample` the last one in `walkedM`.
- */
 export const INITIAL_PROGRESS = {
+  /** The position along the planned route, and the direction of travel. */
   offsetM: 0,
-  walkedM: 0,
+  isReversed: false,
   isOffRoute: false,
-  matchedSample: null,
-  anchorSample: null,
+  hasArrived: false,
+  /** The distance covered in all, and since the user joined the route or last left its start. */
+  walkedM: 0,
+  departedM: 0,
+  /** The sample that ended the last step. */
+  stepSample: null,
+  /** `{ position, hypotheses }` of the last step on the route, or null before the first. */
+  match: null,
 };
 
 function getAccuracyM(sample) {
   return sample.accuracyM ?? 0;
 }
 
-/** Projects a sample on every edge within 40 m plus its accuracy, as `{ offsetM, deviationM }`. */
-function listMatches({ polyline, offsetsM }, sample) {
-  const { lat, lon } = sample;
-  const ruler = createRuler(lat);
-  const matches = [];
-  for (let index = 1; index < polyline.length; index += 1) {
-    const from = [polyline[index - 1][1], polyline[index - 1][0]];
-    const to = [polyline[index][1], polyline[index][0]];
-    const deviationM = ruler.pointToSegmentDistance([lon, lat], from, to);
-    if (deviationM <= MAX_DEVIATION_M + getAccuracyM(sample)) {
-      const { t: fraction } = ruler.pointOnLine([from, to], [lon, lat]);
-      const edgeLengthM = offsetsM[index] - offsetsM[index - 1];
-      matches.push({ offsetM: offsetsM[index - 1] + fraction * edgeLengthM, deviationM });
-    }
-  }
-  return matches;
-}
-
-function isBackwardDrift(advanceM, toleranceM) {
-  return advanceM < 0 && -advanceM <= MAX_BACKWARD_DRIFT_M + toleranceM;
-}
-
-function getPenaltyM(advanceM, movedM, toleranceM) {
-  if (isBackwardDrift(advanceM, toleranceM)) return -advanceM;
-  if (advanceM < 0) return BACKWARD_JUMP_PENALTY_M + toleranceM;
-  const penaltyM = Math.abs(advanceM - movedM) * FORWARD_PENALTY_PER_M;
-  return Math.min(penaltyM, FORWARD_JUMP_PENALTY_M + toleranceM);
-}
-
-function matchToRoute({ offsetM, walkedM, matchedSample }, sample, path) {
-  const movedM = matchedSample ? getDistanceM(matchedSample, sample) : 0;
-  const toleranceM = getAccuracyM(sample) * JUMP_ACCURACY_FACTOR;
-  // Before departure a round trip's last edges do not match, so walking on them is not an arrival.
-  const maxOffsetM = offsetM < DEPARTURE_OFFSET_M ? path.lengthM / 2 + walkedM : Infinity;
-  const match = minBy(
-    listMatches(path, sample).filter((candidate) => candidate.offsetM <= maxOffsetM),
-    (candidate) =>
-      candidate.deviationM + getPenaltyM(candidate.offsetM - offsetM, movedM, toleranceM),
-  );
-  if (!match) return { isOffRoute: true };
-  const isDrift = isBackwardDrift(match.offsetM - offsetM, toleranceM);
-  return { isOffRoute: false, matchedSample: sample, offsetM: isDrift ? offsetM : match.offsetM };
-}
-
-/** Counts only steps that are long relative to the GPS error, so that jitter adds no distance. */
-function accumulateDistance({ walkedM, anchorSample }, sample) {
-  if (!anchorSample) return { anchorSample: sample };
-  const stepM = getDistanceM(anchorSample, sample);
-  if (stepM < Math.max(MIN_STEP_M, getAccuracyM(sample) * STEP_ACCURACY_FACTOR)) return {};
-  return { walkedM: walkedM + stepM, anchorSample: sample };
-}
-
 export function isSampleAccurate(sample) {
   return getAccuracyM(sample) <= MAX_ACCURACY_M;
 }
 
-/** Returns the progress after a location sample. `path` is a result of `measurePolyline`. */
-export function advanceProgress(progress, sample, path) {
+/** Returns the distance to the end of the route that the user is walking towards. */
+export function getRemainingM({ offsetM, isReversed }, { path }) {
+  return isReversed ? offsetM : path.lengthM - offsetM;
+}
+
+/** False when the end ahead is only a return to the start. */
+export function isFinishAhead(progress, route) {
+  if (route.routeType === 'oneWay') return !progress.isReversed;
+  const totalM = progress.departedM + getRemainingM(progress, route);
+  return totalM >= route.path.lengthM * MIN_FINISH_SHARE;
+}
+
+/** Returns 0 until the distance is long relative to the GPS error, so that jitter is no step. */
+function getStepM({ stepSample }, sample) {
+  const distanceM = stepSample ? getDistanceM(stepSample, sample) : 0;
+  const minStepM = Math.max(MIN_STEP_M, getAccuracyM(sample) * STEP_ACCURACY_FACTOR);
+  return distanceM >= minStepM ? distanceM : 0;
+}
+
+/** Keeps the hypotheses only at a step, so that standing still adds no cost to any of them. */
+function matchSample({ match }, sample, { path, isStep }) {
+  const accuracyM = getAccuracyM(sample);
+  const hypotheses = advanceHypotheses(
+    match?.hypotheses ?? createInitialHypotheses(path, accuracyM),
+    {
+      path,
+      position: sample,
+      movedM: match ? getDistanceM(match.position, sample) : 0,
+      accuracyM,
+    },
+  );
+  if (hypotheses.length === 0) return { isOffRoute: true };
+  const [{ offsetM, isReversed }] = hypotheses;
   return {
-    ...progress,
-    ...matchToRoute(progress, sample, path),
-    ...accumulateDistance(progress, sample),
+    offsetM,
+    isReversed,
+    isOffRoute: false,
+    match: isStep || !match ? { position: sample, hypotheses } : match,
   };
 }
 
+function restartRoute(progress, sample, { path }) {
+  const match = {
+    position: toPosition(path.polyline[0]),
+    hypotheses: createInitialHypotheses(path, getAccuracyM(sample)),
+  };
+  return { ...progress, offsetM: 0, isReversed: false, departedM: 0, match };
+}
+
 /**
- * Returns what the user must do next.
- *
- * @returns {{ type: 'goToStart' | 'offRoute' | 'arrived' } | { type: 'finish', distanceM }
- *   | { type: 'turn', distanceM, pointIndex, turnDirection, streetName }}
+ * Returns the progress after a location sample. `route` is `{ routeType, path }`, where `path` is
+ * a result of `measurePolyline`.
  */
-export function getNextInstruction({ progress, path, turnCues }) {
-  const distanceM = path.lengthM - progress.offsetM;
-  if (distanceM <= ARRIVAL_RADIUS_M) return { type: 'arrived' };
-  if (progress.isOffRoute) return { type: progress.matchedSample ? 'offRoute' : 'goToStart' };
-  const getRemainingM = ({ pointIndex }) => path.offsetsM[pointIndex] - progress.offsetM;
-  const cue = turnCues.find((candidate) => getRemainingM(candidate) > -CUE_PASSED_MARGIN_M);
-  if (cue) return { type: 'turn', distanceM: Math.max(0, getRemainingM(cue)), ...cue };
-  return { type: 'finish', distanceM };
+export function advanceProgress(previous, sample, route) {
+  const stepM = getStepM(previous, sample);
+  const isStep = stepM > 0;
+  const distances = {
+    walkedM: previous.walkedM + stepM,
+    departedM: previous.match ? previous.departedM + stepM : 0,
+    stepSample: isStep ? sample : (previous.stepSample ?? sample),
+  };
+  if (previous.hasArrived) return { ...previous, ...distances };
+
+  const progress = {
+    ...previous,
+    ...distances,
+    ...matchSample(previous, sample, { path: route.path, isStep }),
+  };
+  if (progress.isOffRoute) return progress;
+  const isAtEnd = getRemainingM(progress, route) <= ENDPOINT_RADIUS_M;
+  if (isAtEnd && isFinishAhead(progress, route)) return { ...progress, hasArrived: true };
+  const isAtStart = isAtEnd || progress.offsetM <= ENDPOINT_RADIUS_M;
+  return isAtStart ? restartRoute(progress, sample, route) : progress;
 }

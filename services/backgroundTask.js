@@ -5,7 +5,7 @@ const REFRESH_TASK_NAME = 'refresh-summaries';
 // The shortest interval that the systems accept. They may run the task later, or never.
 const MINIMUM_INTERVAL_MINUTES = 15;
 
-export function createBackgroundTask() {
+export function createBackgroundTask(log) {
   return {
     /** Must be called while the entry module loads. `handler` runs with no React tree. */
     defineRefreshTask(handler) {
@@ -13,7 +13,8 @@ export function createBackgroundTask() {
         try {
           await handler();
           return BackgroundTask.BackgroundTaskResult.Success;
-        } catch {
+        } catch (error) {
+          log.reportError('runRefreshTask', error);
           return BackgroundTask.BackgroundTaskResult.Failed;
         }
       });

@@ -21,10 +21,16 @@ function getLocalePreferences() {
   };
 }
 
+const getTimeZone = () => getCalendars()[0].timeZone;
+
+/** Must be created at launch, when `Date` takes its time zone. */
 export function createDevice() {
+  const launchTimeZone = getTimeZone();
+
   return {
     getDeviceType,
     getLocalePreferences,
+    getHasTimeZoneChanged: () => getTimeZone() !== launchTimeZone,
     /** For example "18.4.1". */
     getOsVersion: () => Device.osVersion,
     /** iOS only. Rejects unless `LSApplicationQueriesSchemes` lists the scheme. */

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import sortedUniqBy from 'lodash/sortedUniqBy';
 
 import { getPermission, requestPermission, writeWalk } from './healthStore';
-import { clearWatchStatus, showWatchStatus, subscribeToWatchEnd } from './watchStatus';
+import { createWatchStatus } from './watchStatus';
 
 /**
  * Keeps the samples in [start, end), at strictly increasing times. Health Connect rejects the whole
@@ -25,12 +25,5 @@ async function saveWalk(walk) {
 
 /** The `Health` interface. Its native modules are absent from Expo Go. */
 export function createHealth() {
-  return {
-    getPermission,
-    requestPermission,
-    saveWalk,
-    showWatchStatus,
-    clearWatchStatus,
-    subscribeToWatchEnd,
-  };
+  return { getPermission, requestPermission, saveWalk, ...createWatchStatus() };
 }

@@ -43,6 +43,18 @@ async function watchPosition(onSample) {
 }
 
 /**
+ * Resolves to why tracking would deliver no usable sample, or to null. Starting it reports neither
+ * an approximate location nor, on Android, that location services are off.
+ */
+async function getTrackingError() {
+  if (!(await Location.hasServicesEnabledAsync())) return 'trackingServicesOff';
+  const { status, ios, android } = await Location.getForegroundPermissionsAsync();
+  if (status !== 'granted') return 'trackingDenied';
+  const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+  return isApproximate ? 'trackingApproximate' : null;
+}
+
+/**
  * The location service. `tracker` delivers expo-location's location objects:
  * `{ startUpdates({ locationOptions, notification, onLocations }), stopUpdates() }`.
  */
@@ -56,6 +68,7 @@ export function createLocation(tracker) {
       ),
     getLastKnownPosition,
     watchPosition,
+    getTrackingError,
     startTracking: ({ onSamples, notificationTitle, notificationBody }) =>
       tracker.startUpdates({
         locationOptions: UPDATE_OPTIONS,

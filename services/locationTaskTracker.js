@@ -7,7 +7,7 @@ const TRACKING_TASK_NAME = 'guided-walk-location';
  * A tracker for `createLocation` that continues under a locked screen, with the foreground
  * permission only. It defines a task, so it must be created while the entry module loads.
  */
-export function createLocationTaskTracker() {
+export function createLocationTaskTracker(log) {
   let locationListener = null;
 
   async function stopUpdates() {
@@ -20,7 +20,8 @@ export function createLocationTaskTracker() {
   TaskManager.defineTask(TRACKING_TASK_NAME, async ({ data, error }) => {
     // With no listener, the task has outlived the process that started it.
     if (!locationListener) await stopUpdates();
-    else if (!error) locationListener(data.locations);
+    else if (error) log.reportError('receiveLocations', error.message);
+    else locationListener(data.locations);
   });
 
   return {
@@ -32,7 +33,8 @@ export function createLocationTaskTracker() {
         // iOS does not resume paused updates in the background.
         pausesUpdatesAutomatically: false,
         showsBackgroundLocationIndicator: true,
-        foregroundService: { ...notification, killServiceOnDestroy: true },
+        // The walk continues when the app is swiped away on Android.
+        foregroundService: { ...notification, killServiceOnDestroy: false },
       });
     },
     stopUpdates,

@@ -7,7 +7,7 @@ export const WATCH_STATUS_ID = 'guidedWalk';
 const END_ACTION_ID = 'endGuidedWalk';
 
 /** Replaces the previous status. Each call alerts the wrist. */
-export async function showWatchStatus({ title, body, channelName, endActionLabel }) {
+async function showWatchStatus({ title, body, channelName, endActionLabel }) {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(WATCH_STATUS_ID, {
       name: channelName,
@@ -29,13 +29,24 @@ export async function showWatchStatus({ title, body, channelName, endActionLabel
   });
 }
 
-export function clearWatchStatus() {
+function clearWatchStatus() {
   return Notifications.dismissNotificationAsync(WATCH_STATUS_ID);
 }
 
-export function subscribeToWatchEnd(listener) {
-  const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-    if (response.actionIdentifier === END_ACTION_ID) listener();
-  });
-  return () => subscription.remove();
+/** The watch's part of the `Health` interface. */
+export function createWatchStatus() {
+  let endSubscription = null;
+
+  return {
+    showWatchStatus,
+    clearWatchStatus,
+    subscribeToWatchEnd: () => () => {},
+    /** Replaces the listener of the End action. */
+    setWatchEndListener(listener) {
+      endSubscription?.remove();
+      endSubscription = Notifications.addNotificationResponseReceivedListener((response) => {
+        if (response.actionIdentifier === END_ACTION_ID) listener();
+      });
+    },
+  };
 }

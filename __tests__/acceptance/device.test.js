@@ -137,6 +137,7 @@ test('acceptance 9: the recap shows the frozen AQI 38, and the health store has 
   }
 
   await pressButton('End walk');
+  await pressButton('End it now');
 
   expect(getHeading('Recap')).toBeOnTheScreen();
   expect(screen.getByText('38')).toBeOnTheScreen();

@@ -110,3 +110,14 @@ test('the theme follows the system', () => {
 test('tablets are supported', () => {
   assert.equal(appConfig.ios.supportsTablet, true);
 });
+
+test('iOS adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+});
+
+test('iOS may ask whether Google Maps is installed', () => {
+  assert.deepEqual(ios.infoPlist.LSApplicationQueriesSchemes, ['comgooglemaps']);
+});

@@ -15,6 +15,20 @@ test.each([
     { type: 'turn', turnDirection: 'uTurn', streetName: 'Rambla', distanceM: 40 },
     'Turn around in 40 m',
   ],
+  [
+    { type: 'depart', compassDirection: 'northEast', streetName: 'Rambla' },
+    'Head north-east on Rambla',
+  ],
+  [{ type: 'depart', compassDirection: 'west', streetName: null }, 'Head west'],
+  [
+    {
+      type: 'depart',
+      compassDirection: 'west',
+      earlyTurn: { turnDirection: 'left', streetName: 'Rambla' },
+    },
+    'Head west, then turn left onto Rambla',
+  ],
+  [{ type: 'start', distanceM: 80 }, 'Back at the start in 80 m'],
   [{ type: 'finish', distanceM: 1200 }, 'Finish in 1.2 km'],
   [{ type: 'arrived' }, 'You’ve reached the finish'],
 ])('formatInstructionWithDistance of %j is "%s"', (instruction, expected) => {

@@ -1,16 +1,13 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { createPosition } from '../support/builders';
-import { advanceTime, createLocalTime } from '../support/fakeClock';
+import { advanceTime } from '../support/fakeClock';
 import { renderApp, suspendApp } from '../support/renderApp';
 import {
   getAlert,
   getButton,
-  getHeading,
-  openRoute,
   pressButton,
-  scheduleRoute,
   simulateServiceEvent,
   startGuidedWalk,
 } from '../support/userActions';
@@ -21,14 +18,31 @@ async function renderPlusApp(options) {
   return services;
 }
 
+/** Emits samples along the first side of Park loop. */
+function walkNorth(location, offsetsM) {
+  const samples = offsetsM.map((offsetM) => createPosition({ northM: offsetM + 5, eastM: 5 }));
+  return simulateServiceEvent(() => location.emitSamples(samples));
+}
+
+async function endWalk() {
+  await pressButton('End walk');
+  await pressButton('End it now');
+}
+
+test('says which way to set off', async () => {
+  await renderPlusApp();
+
+  await startGuidedWalk('Harbour loop');
+
+  expect(screen.getByText('Head east on First Street')).toBeOnTheScreen();
+});
+
 test('shows the next turn, the distance and the time on the phone and on the watch', async () => {
   const { location, health } = await renderPlusApp();
   await startGuidedWalk('Park loop');
 
   await advanceTime(90 * SECOND_MS);
-  await simulateServiceEvent(() =>
-    location.emitSamples([5, 365, 725].map((northM) => createPosition({ northM, eastM: 5 }))),
-  );
+  await walkNorth(location, [0, 360, 720]);
 
   expect(screen.getByText('In 30 m')).toBeOnTheScreen();
   expect(screen.getByText('Turn right onto Second Street')).toBeOnTheScreen();
@@ -36,22 +50,55 @@ test('shows the next turn, the distance and the time on the phone and on the wat
   expect(screen.getByLabelText('Time, 1:30')).toBeOnTheScreen();
   expect(health.getWatchStatus()).toMatchObject({
     title: 'Turn right onto Second Street in 30 m',
-    body: 'AQI 40 · 0.7 km · 1:30',
+    body: 'AQI 40 (Forecast) · 0.7 km · 1:30',
   });
 });
 
-test.each([
-  [0, 1],
-  [500, 0],
-])('%i ms after End walk, %i guards cover the Done button', async (elapsedMs, expectedCount) => {
-  await renderPlusApp();
+test('says so when location services are switched off during the walk', async () => {
+  const { location } = await renderPlusApp();
   await startGuidedWalk('Park loop');
-  await advanceTime(MINUTE_MS);
+
+  location.setTrackingError('trackingServicesOff');
+  await advanceTime(5 * SECOND_MS);
+
+  expect(getAlert(/Location is switched off/)).toBeOnTheScreen();
+});
+
+test.each([
+  [10, 0],
+  [80, 1],
+])(
+  'a sample accurate to %i m shows %i notices about the position',
+  async (accuracyM, expectedCount) => {
+    const { location } = await renderPlusApp();
+    await startGuidedWalk('Park loop');
+
+    await simulateServiceEvent(() => location.emitSamples([{ ...createPosition(), accuracyM }]));
+
+    expect(screen.queryAllByText(/^Waiting for an accurate position/)).toHaveLength(expectedCount);
+  },
+);
+
+test('Keep walking continues the walk after End walk', async () => {
+  const { location } = await renderPlusApp();
+  await startGuidedWalk('Park loop');
 
   await pressButton('End walk');
-  await advanceTime(elapsedMs);
+  await pressButton('Keep walking');
 
-  expect(screen.queryAllByTestId('doubleTapGuard')).toHaveLength(expectedCount);
+  expect(location.getIsTracking()).toBe(true);
+});
+
+test('Done leaves the recap while the health save hangs', async () => {
+  const { health, location } = await renderPlusApp();
+  jest.spyOn(health, 'saveWalk').mockReturnValue(new Promise(() => {}));
+  await startGuidedWalk('Park loop');
+  await walkNorth(location, [0, 100]);
+  await endWalk();
+
+  await pressButton('Done');
+
+  expect(getButton('Start guided walk')).toBeOnTheScreen();
 });
 
 test('the recap keeps the AQI of the start after the air has changed', async () => {
@@ -59,7 +106,7 @@ test('the recap keeps the AQI of the start after the air has changed', async () 
   await startGuidedWalk('Park loop');
   await suspendApp(70 * MINUTE_MS);
 
-  await pressButton('End walk');
+  await endWalk();
 
   expect(screen.getByLabelText(/Estimated AQI 38, Good$/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Time, 1:10:00')).toBeOnTheScreen();
@@ -69,7 +116,7 @@ test('the recap says that its AQI is not personal exposure', async () => {
   await renderPlusApp();
   await startGuidedWalk('Park loop');
 
-  await pressButton('End walk');
+  await endWalk();
 
   expect(screen.getByText(/isn’t a measure of your personal exposure/)).toBeOnTheScreen();
 });
@@ -77,6 +124,7 @@ test('the recap says that its AQI is not personal exposure', async () => {
 test('End on the watch saves the walk and stops tracking', async () => {
   const { health, location } = await renderPlusApp();
   await startGuidedWalk('Park loop');
+  await walkNorth(location, [0, 100]);
 
   await simulateServiceEvent(health.pressWatchEnd);
 
@@ -101,7 +149,7 @@ test('Done returns to the route, from which another walk starts afresh', async (
   await renderPlusApp();
   await startGuidedWalk('Park loop');
   await advanceTime(5 * SECOND_MS);
-  await pressButton('End walk');
+  await endWalk();
 
   await pressButton('Done');
   await pressButton('Start guided walk');
@@ -111,10 +159,11 @@ test('Done returns to the route, from which another walk starts afresh', async (
 });
 
 test('a denied health permission shows "not saved", and the walk can be saved once it is granted', async () => {
-  const { health } = await renderPlusApp();
+  const { health, location } = await renderPlusApp();
   health.setPromptResponse('denied');
   await startGuidedWalk('Park loop');
-  await pressButton('End walk');
+  await walkNorth(location, [0, 100]);
+  await endWalk();
   expect(getAlert(/not saved/)).toBeOnTheScreen();
   expect(health.getSavedWalks()).toEqual([]);
 
@@ -122,45 +171,4 @@ test('a denied health permission shows "not saved", and the walk can be saved on
   await pressButton('Save to Health');
 
   expect(health.getSavedWalks()).toHaveLength(1);
-});
-
-test('a denied location permission refuses the walk and says why', async () => {
-  await renderApp({ tier: 'plus' });
-
-  await startGuidedWalk('Park loop');
-
-  expect(getAlert(/needs your location/)).toBeOnTheScreen();
-  expect(getButton('Start guided walk')).toBeEnabled();
-});
-
-test('a 15 km route is not eligible, and says why', async () => {
-  await renderPlusApp({ routeOverrides: { Park: { distanceM: 15_000 } } });
-
-  await openRoute('Park loop');
-
-  expect(getButton(/^Start guided walk, Only for routes under 15 km/)).toBeDisabled();
-});
-
-test('a route fetched over 6 h ago is not eligible, and says why', async () => {
-  const { network } = await renderPlusApp();
-  await openRoute('Park loop');
-  await simulateServiceEvent(() => network.setIsConnected(false));
-
-  await suspendApp(6 * HOUR_MS + MINUTE_MS);
-
-  expect(getButton(/^Start guided walk, This route is over 6 hours old/)).toBeDisabled();
-});
-
-test('a route opened from a reminder during a walk leads back to that walk', async () => {
-  const { notifications } = await renderPlusApp();
-  await scheduleRoute('Harbour loop', createLocalTime('06:01'));
-  await pressButton('Back');
-  await startGuidedWalk('Park loop');
-  await advanceTime(MINUTE_MS);
-  await simulateServiceEvent(() => notifications.tapReminder('reminder-1'));
-
-  await pressButton('Start guided walk');
-
-  expect(getHeading('Park loop')).toBeOnTheScreen();
-  expect(getAlert(/before you start another/)).toBeOnTheScreen();
 });

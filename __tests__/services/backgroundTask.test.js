@@ -1,19 +1,20 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
+import { createFakeLog } from '../../dev/fakeLog';
 import { createBackgroundTask } from '../../services/backgroundTask';
 
 jest.mock('expo-background-task');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 function runRefreshTask(handler) {
-  createBackgroundTask().defineRefreshTask(handler);
+  createBackgroundTask(createFakeLog()).defineRefreshTask(handler);
   const [, executeTask] = TaskManager.defineTask.mock.lastCall;
   return executeTask();
 }
 
 test('registerRefreshTask registers the defined task with a 15 min interval', async () => {
-  const backgroundTask = createBackgroundTask();
+  const backgroundTask = createBackgroundTask(createFakeLog());
   backgroundTask.defineRefreshTask(jest.fn());
 
   await backgroundTask.registerRefreshTask();

@@ -10,11 +10,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid-1' }));
 jest.mock('expo-device', () => ({ __esModule: true, ...jest.requireActual('expo-device') }));
 jest.mock('expo-localization');
 
-const device = createDevice();
+let device;
 
 beforeEach(() => {
   getLocales.mockReturnValue([{ measurementSystem: 'metric' }]);
   getCalendars.mockReturnValue([{ uses24hourClock: true }]);
+  device = createDevice();
 });
 
 test.each([

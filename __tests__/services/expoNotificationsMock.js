@@ -7,6 +7,7 @@ module.exports = {
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),

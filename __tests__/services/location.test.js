@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
+import { createFakeLog } from '../../dev/fakeLog';
 import { createLocationWatchTracker } from '../../dev/locationWatchTracker';
 import { createLocation } from '../../services/location';
 import { createLocationTaskTracker } from '../../services/locationTaskTracker';
@@ -40,7 +41,7 @@ let location;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  location = createLocation(createLocationTaskTracker());
+  location = createLocation(createLocationTaskTracker(createFakeLog()));
 });
 
 test('getPermission returns the foreground status', async () => {
@@ -83,7 +84,7 @@ describe('with the task tracker', () => {
       foregroundService: {
         notificationTitle: 'Guided walk',
         notificationBody: 'Recording',
-        killServiceOnDestroy: true,
+        killServiceOnDestroy: false,
       },
     });
   });

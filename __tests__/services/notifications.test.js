@@ -2,11 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createNotifications } from '../../services/notifications';
-import { clearWatchStatus, showWatchStatus, subscribeToWatchEnd } from '../../services/watchStatus';
+import { createWatchStatus } from '../../services/watchStatus';
 
 jest.mock('expo-notifications', () => require('./expoNotificationsMock'));
 
 const REMINDER = {
+  id: 'id-1',
   title: 'Time to walk',
   body: 'Parque Rodó loop',
   channelName: 'Reminders',
@@ -74,11 +75,11 @@ describe('permission', () => {
 });
 
 describe('reminders', () => {
-  test('scheduleReminder schedules a date trigger and returns its id', async () => {
-    Notifications.scheduleNotificationAsync.mockResolvedValue('id-1');
+  test('scheduleReminder schedules a date trigger under its id', async () => {
+    await notifications.scheduleReminder(REMINDER);
 
-    expect(await notifications.scheduleReminder(REMINDER)).toBe('id-1');
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'id-1',
       content: {
         title: 'Time to walk',
         body: 'Parque Rodó loop',
@@ -172,6 +173,8 @@ describe('subscribeToReminderTaps', () => {
 });
 
 describe('watch status', () => {
+  const { clearWatchStatus, setWatchEndListener, showWatchStatus } = createWatchStatus();
+
   test('showWatchStatus posts a non-sticky notification under a fixed id', async () => {
     await showWatchStatus(WATCH_STATUS);
 
@@ -213,8 +216,8 @@ describe('watch status', () => {
     expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('guidedWalk');
   });
 
-  test('subscribeToWatchEnd reports only the End action', () => {
-    subscribeToWatchEnd(listener);
+  test('setWatchEndListener reports only the End action', () => {
+    setWatchEndListener(listener);
 
     emitResponse(REMINDER_TAP);
     emitResponse(WATCH_END_PRESS);

@@ -1,7 +1,9 @@
 import { deferNextCall, flushPromises, getLocalTimeMs, HOME, launchPlusApp } from './storeHarness';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { retrySavingWalk } from '../../store/guidedWalk/saveThunks';
 import { recapClosed, selectGuidedWalk } from '../../store/guidedWalk/slice';
-import { endGuidedWalk, retrySavingWalk, startGuidedWalk } from '../../store/guidedWalk/thunks';
+import { endGuidedWalk, startGuidedWalk } from '../../store/guidedWalk/thunks';
+import { selectPlanQuery } from '../../store/plan/selectors';
 import { refreshPlan } from '../../store/plan/thunks';
 import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
 import { scheduleRoute } from '../../store/scheduledRoutes/thunks';
@@ -18,7 +20,7 @@ beforeEach(async () => {
 });
 
 function startWalk() {
-  return app.dispatch(startGuidedWalk(app.getPlanView().selectedRoute));
+  return app.dispatch(startGuidedWalk(app.select(selectPlanQuery)));
 }
 
 function getWalk() {
@@ -49,11 +51,11 @@ describe('starting', () => {
     [
       'location denied',
       () => app.location.setPermission('denied'),
-      { status: 'failure', error: 'walkNeedsLocation' },
+      { status: 'failure', error: 'trackingDenied' },
     ],
     [
       'a route fetched over 6 h ago',
-      () => app.advanceTime(6 * HOUR_MS + 1),
+      () => jest.setSystemTime(Date.now() + 6 * HOUR_MS + 1),
       { status: 'failure', error: null },
     ],
   ])('is refused with %s', async (_, arrangeRefusal, expected) => {
@@ -70,11 +72,29 @@ describe('starting', () => {
     expect(getWalk().state).toBe('active');
   });
 
-  test('marks the route’s schedule as done', async () => {
-    const { place, selectedRoute: route } = app.getPlanView();
-    await app.dispatch(scheduleRoute({ place, route, startMs: getLocalTimeMs('06:30') }));
+  test('tells the watch which way to set off', async () => {
     await startWalk();
-    expect(app.select(selectScheduledRoutes)).toMatchObject([{ status: 'done' }]);
+    expect(app.health.getWatchStatus().title).toBe('Head north on First Street');
+  });
+});
+
+describe('a route scheduled for 30 min after the start of its walk', () => {
+  beforeEach(async () => {
+    const { place, selectedRoute: route } = app.getPlanView();
+    await app.dispatch(
+      scheduleRoute({ place, route, startMs: getLocalTimeMs('06:30'), hasReminder: true }),
+    );
+    await startWalk();
+  });
+
+  test.each([
+    [45, 'scheduled', 1],
+    [55, 'done', 0],
+  ])('after %i m is %s, with %i reminders', async (walkedM, status, reminderCount) => {
+    emitSamples([0, walkedM]);
+    await flushPromises();
+    expect(app.select(selectScheduledRoutes)).toMatchObject([{ status }]);
+    expect(app.notifications.getPendingReminders()).toHaveLength(reminderCount);
   });
 });
 
@@ -91,8 +111,8 @@ describe('while active', () => {
   });
 
   test('the watch is alerted before a turn and not at every sample', () => {
+    emitSamples([0, 50]);
     const showWatchStatus = jest.spyOn(app.health, 'showWatchStatus');
-    emitSamples([0]);
     emitSamples([100]);
     expect(showWatchStatus).not.toHaveBeenCalled();
     emitSamples([400, 720]);
@@ -128,8 +148,23 @@ describe('ending', () => {
     ]);
   });
 
+  test.each([
+    [45, 'tooShort', 0],
+    [55, 'saved', 1],
+  ])(
+    'after %i m the save status is %s, with %i workouts',
+    async (walkedM, saveStatus, workoutCount) => {
+      await startWalk();
+      emitSamples([0, walkedM]);
+      await app.dispatch(endGuidedWalk());
+      expect(getWalk().saveStatus).toBe(saveStatus);
+      expect(app.health.getSavedWalks()).toHaveLength(workoutCount);
+    },
+  );
+
   test('End on the watch saves once, stops tracking and clears the watch', async () => {
     await startWalk();
+    emitSamples([0, 100]);
     app.health.pressWatchEnd();
     app.health.pressWatchEnd();
     await flushPromises();
@@ -189,15 +224,31 @@ describe('a slow save', () => {
   let resolveSave;
   beforeEach(async () => {
     await startWalk();
+    emitSamples([0, 100]);
     resolveSave = deferNextCall(app.health, 'saveWalk');
     app.advanceTime(MINUTE_MS);
     app.dispatch(endGuidedWalk());
   });
 
-  test('keeps tracking on for at most 10 s, and still reports its result', async () => {
+  test.each([
+    [9999, 'saving', true],
+    [10_000, 'timedOut', false],
+  ])('after %i ms is %s, and tracking is %s', async (elapsedMs, saveStatus, isTracking) => {
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+    expect(getWalk().saveStatus).toBe(saveStatus);
+    expect(app.location.getIsTracking()).toBe(isTracking);
+  });
+
+  test('reports its result after the timeout', async () => {
     await jest.advanceTimersByTimeAsync(10_000);
-    expect(app.location.getIsTracking()).toBe(false);
     await resolveSave();
+    expect(getWalk().saveStatus).toBe('saved');
+  });
+
+  test('does not undo a successful retry by failing later', async () => {
+    await jest.advanceTimersByTimeAsync(10_000);
+    await app.dispatch(retrySavingWalk());
+    await resolveSave(Promise.reject(new Error('Native failure.')));
     expect(getWalk().saveStatus).toBe('saved');
   });
 

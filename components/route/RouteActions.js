@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { getIneligibilityReason, WALK_DISTANCE_LIMIT_M } from '../../domain/walkEligibility';
+import { getStartMs } from '../../domain/scheduledRoutes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlusAction } from '../../hooks/usePlusAction';
 import { selectIsPlus } from '../../store/entitlement/selectors';
-import { selectGuidedWalk } from '../../store/guidedWalk/slice';
-import { startGuidedWalk } from '../../store/guidedWalk/thunks';
 import { shareGpx } from '../../store/plan/exportThunks';
+import { selectNearestPendingItem } from '../../store/scheduledRoutes/selectors';
 import { scheduleRoute } from '../../store/scheduledRoutes/thunks';
 import { selectSettings } from '../../store/settings/slice';
-import { showErrorToast, showSuccessToast } from '../../utils/toast';
+import { showSuccessToast } from '../../utils/toast';
 import { ListGroup, ListRow } from '../common/List';
 import { PermissionToggleRow } from '../settings/PermissionToggleRow';
+import { StartWalkRow } from '../walk/StartWalkRow';
 
-/** Share GPX and the three Plus actions. */
+/** Share GPX and the Plus actions. A scheduled route offers a change in place of Remind me. */
 export function RouteActions({ view, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,36 +23,22 @@ export function RouteActions({ view, query }) {
   const { runAction, runWithPlus } = usePlusAction();
   const isPlus = useSelector(selectIsPlus);
   const { isWatchPaired } = useSelector(selectSettings);
-  const hasOpenWalk = useSelector((state) => Boolean(selectGuidedWalk(state)?.startedAt));
   const { selectedRoute: route, place, startMs, nowMs, isNow } = view;
-  const startPhrase = formatter.formatTimePhrase(startMs, nowMs);
-  const ineligibilityReason = getIneligibilityReason(route, nowMs);
+  const pendingItem = useSelector((state) =>
+    selectNearestPendingItem(state, { routeId: route.id, startMs }),
+  );
 
-  function openSchedule() {
-    navigation.navigate('Schedule', { query });
+  function openSchedule(scheduledRouteId) {
+    navigation.navigate('Schedule', { query, scheduledRouteId });
   }
 
   async function setReminder() {
     const options = { place, route, startMs, hasReminder: true, hasCalendarEvent: false };
     if (await runAction(() => scheduleRoute(options))) {
-      showSuccessToast(t('detail.reminderSet', { time: startPhrase }));
+      showSuccessToast(
+        t('schedule.reminderSet', { time: formatter.formatTimePhrase(startMs, nowMs) }),
+      );
     }
-  }
-
-  async function startWalk() {
-    // A reminder tap can open this screen above a walk.
-    if (hasOpenWalk) {
-      showErrorToast(t('walk.alreadyOpen'));
-      navigation.popTo('GuidedWalk');
-      return;
-    }
-    if (await runAction(() => startGuidedWalk(route))) navigation.navigate('GuidedWalk');
-  }
-
-  function getWalkSubtitle() {
-    if (!ineligibilityReason) return isWatchPaired ? null : t('detail.needsWatch');
-    const distance = formatter.formatCompactDistance(WALK_DISTANCE_LIMIT_M);
-    return t(`detail.ineligible.${ineligibilityReason}`, { distance });
   }
 
   return (
@@ -63,27 +49,31 @@ export function RouteActions({ view, query }) {
         subtitle={t('detail.shareGpxDetail')}
         onPress={() => runAction(() => shareGpx(route))}
       />
+      {pendingItem && (
+        <ListRow
+          icon="create-outline"
+          title={t('schedule.change')}
+          subtitle={formatter.formatDayAndTime(getStartMs(pendingItem), nowMs)}
+          isPlus
+          onPress={() => runWithPlus('manageSchedule', () => openSchedule(pendingItem.id))}
+        />
+      )}
       <ListRow
         icon="calendar-outline"
-        title={t('detail.schedule')}
+        title={t(pendingItem ? 'schedule.addAnother' : 'schedule.add')}
         isPlus
         onPress={() => runWithPlus('schedule', openSchedule)}
       />
-      <ListRow
-        icon="notifications-outline"
-        title={t('detail.remindMe')}
-        subtitle={isNow ? null : formatter.formatDayAndTime(startMs, nowMs)}
-        isPlus
-        onPress={() => runWithPlus('reminder', isNow ? openSchedule : setReminder)}
-      />
-      <ListRow
-        icon="walk-outline"
-        title={t('detail.startWalk')}
-        subtitle={getWalkSubtitle()}
-        isPlus
-        isDisabled={ineligibilityReason !== null}
-        onPress={startWalk}
-      />
+      {!pendingItem && (
+        <ListRow
+          icon="notifications-outline"
+          title={t('schedule.remindMe')}
+          subtitle={isNow ? null : formatter.formatDayAndTime(startMs, nowMs)}
+          isPlus
+          onPress={() => runWithPlus('reminder', isNow ? openSchedule : setReminder)}
+        />
+      )}
+      <StartWalkRow view={view} query={query} />
       {isPlus && !isWatchPaired && <PermissionToggleRow settingName="isWatchPaired" />}
     </ListGroup>
   );

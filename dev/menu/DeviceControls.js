@@ -43,7 +43,7 @@ function PermissionChoice({ title, serviceName }) {
   );
 }
 
-export function DeviceControls({ services: { location } }) {
+export function DeviceControls({ services: { health, location } }) {
   const dispatch = useDispatch();
   const deviceType = useSelector(selectDeviceType);
   const uses24HourClock = useSelector(selectUses24HourClock);
@@ -68,8 +68,8 @@ export function DeviceControls({ services: { location } }) {
         value={uses24HourClock}
         onChange={(value) => dispatch(setUses24HourClock(value))}
       />
-      <PermissionChoice title="Health permission" serviceName="health" />
-      {/* On a phone, the system owns the location permission. */}
+      {/* The system owns the permission of a real adapter. */}
+      {health.setPermission && <PermissionChoice title="Health permission" serviceName="health" />}
       {location.setPermission && (
         <PermissionChoice title="Location permission" serviceName="location" />
       )}

@@ -1,12 +1,13 @@
 import times from 'lodash/times';
 
 import { SECOND_MS } from '../../constants/time';
-import { getTargetDistanceM } from '../../domain/routeRequest';
+import { DEFAULT_SPEED_MPS_BY_MODE } from '../../domain/routeRequest';
 import { toPosition } from '../../utils/geo';
 import { getPointAtOffset } from '../../utils/polyline';
 import { UNKNOWN_SAMPLE_FIELDS } from '../fakeLocation';
 
-const SAMPLE_SPACING_M = getTargetDistanceM({ mode: 'walk', targetDurationS: 1 });
+// One second of walking.
+const SAMPLE_SPACING_M = DEFAULT_SPEED_MPS_BY_MODE.walk;
 
 /**
  * Wraps `location` and adds `setReplay({ speedFactor, getPath })`. While tracking runs and

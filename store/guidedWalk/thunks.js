@@ -1,32 +1,27 @@
 import { t } from 'i18next';
-import pTimeout from 'p-timeout';
 
+import { saveWalk } from './saveThunks';
+import { selectIneligibilityReason } from './selectors';
 import {
-  saveStatusChanged,
   selectGuidedWalk,
-  walkAdvanced,
   walkAborted,
+  walkAdvanced,
   walkEnded,
   walkPrepared,
   walkStarted,
 } from './slice';
 import { getWatchStatusKey, sendWatchStatus } from './watchMirror';
-import { SECOND_MS } from '../../constants/time';
-import { getEstimate } from '../../domain/aqiSeries';
-import { getIneligibilityReason } from '../../domain/walkEligibility';
-import { advanceProgress, isSampleAccurate } from '../../domain/walkProgress';
+import { advanceProgress, isSampleAccurate, MIN_WALK_DISTANCE_M } from '../../domain/walkProgress';
 import { formatRouteTitle } from '../../locales/routeText';
 import { measurePolyline } from '../../utils/polyline';
 import { toIsoString } from '../../utils/time';
 import { syncClock } from '../device/slice';
 import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
+import { selectPlanView } from '../plan/viewSelectors';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
-import { markRouteStarted } from '../scheduledRoutes/thunks';
+import { markRouteWalked } from '../scheduledRoutes/thunks';
 import { selectSettings } from '../settings/slice';
-import { setPermissionSetting } from '../settings/thunks';
-
-const SAVE_TIMEOUT_MS = 10 * SECOND_MS;
 
 function recordSamples(samples) {
   return (dispatch, getState) => {
@@ -34,18 +29,34 @@ function recordSamples(samples) {
     if (walk?.state !== 'active') return;
     const accurateSamples = samples.filter(isSampleAccurate);
     let { progress } = walk;
-    for (const sample of accurateSamples) progress = advanceProgress(progress, sample, walk.path);
+    for (const sample of accurateSamples) progress = advanceProgress(progress, sample, walk.route);
     // Freezing stops Immer from traversing the whole track on every sample.
-    dispatch(walkAdvanced({ progress, track: Object.freeze([...walk.track, ...accurateSamples]) }));
-    if (getWatchStatusKey({ ...walk, progress }) !== getWatchStatusKey(walk)) {
+    const track = Object.freeze([...walk.track, ...accurateSamples]);
+    dispatch(walkAdvanced({ progress, hasAccuratePosition: accurateSamples.length > 0, track }));
+
+    if (getWatchStatusKey(progress, walk.route) !== getWatchStatusKey(walk.progress, walk.route)) {
       dispatch(sendWatchStatus());
+    }
+    if (walk.progress.walkedM < MIN_WALK_DISTANCE_M && progress.walkedM >= MIN_WALK_DISTANCE_M) {
+      dispatch(markRouteWalked(walk));
     }
   };
 }
 
+/** Resolves to the key under `errors` of what prevents tracking, or to null. */
+export function findTrackingError() {
+  return (dispatch, getState, { location, log }) =>
+    location.getTrackingError().catch((error) => {
+      log.reportError('getTrackingError', error);
+      return 'trackingFailed';
+    });
+}
+
 function startTracking() {
-  return async (dispatch, getState, { location }) => {
-    if (!(await dispatch(requestPermission('location')))) return createFailure('walkNeedsLocation');
+  return async (dispatch, getState, { location, log }) => {
+    await dispatch(requestPermission('location'));
+    const trackingError = await dispatch(findTrackingError());
+    if (trackingError) return createFailure(trackingError);
     if (selectSettings(getState()).healthEnabled) await dispatch(requestPermission('health'));
     try {
       await location.startTracking({
@@ -54,29 +65,45 @@ function startTracking() {
         notificationBody: t('walk.trackingNotice'),
       });
       return SUCCESS;
-    } catch {
-      return createFailure('walkNeedsLocation');
+    } catch (error) {
+      log.reportError('startTracking', error);
+      return createFailure('trackingFailed');
     }
   };
 }
 
-/** Starts a walk on a ranked route, and freezes that route's AQI for a start now. */
-export function startGuidedWalk(route) {
-  return async (dispatch, getState) => {
+/** Returns `selectPlanView` of `query` for a start now. */
+export function getCurrentPlanView(query) {
+  return (dispatch, getState) => {
     const { payload: nowMs } = dispatch(syncClock());
+    return selectPlanView(getState(), { ...query, startMs: nowMs });
+  };
+}
+
+export function checkCanStartWalk({ place, route }) {
+  return (dispatch, getState) => {
     if (!selectIsPlus(getState())) return createPlusRequirement('guidedWalk');
     if (!selectSettings(getState()).isWatchPaired) return createFailure('watchNotPaired');
-    const canStart =
-      getIneligibilityReason(route, nowMs) === null && selectGuidedWalk(getState()) === null;
-    if (!canStart) return createFailure();
+    const isEligible = selectIneligibilityReason(getState(), { place, route }) === null;
+    return isEligible && selectGuidedWalk(getState()) === null ? SUCCESS : createFailure();
+  };
+}
 
+/** Starts a walk on the route of a `selectPlanView` query, and freezes its AQI for a start now. */
+export function startGuidedWalk(query) {
+  return async (dispatch, getState, { health }) => {
+    const { place, selectedRoute: route } = dispatch(getCurrentPlanView(query));
+    const checkResult = dispatch(checkCanStartWalk({ place, route }));
+    if (checkResult.status !== 'success') return checkResult;
+
+    const { routeType, polyline, turnCues, streets } = route;
     dispatch(
       walkPrepared({
         routeId: route.id,
         title: formatRouteTitle(route),
-        path: measurePolyline(route.polyline),
-        turnCues: route.turnCues,
-        frozenAqi: getEstimate(route.aqiSeries, nowMs).estAqi,
+        route: { routeType, path: measurePolyline(polyline), turnCues, streets },
+        frozenAqi: route.estAqi,
+        frozenFreshness: { ...route.freshness, isUpdating: false },
       }),
     );
     const result = await dispatch(startTracking());
@@ -85,29 +112,10 @@ export function startGuidedWalk(route) {
       return result;
     }
     dispatch(walkStarted(toIsoString(Date.now())));
-    await Promise.all([dispatch(sendWatchStatus()), dispatch(markRouteStarted(route.id))]);
+    // Not a screen's subscription: on Android a walk continues after every screen is unmounted.
+    health.setWatchEndListener(() => dispatch(endGuidedWalk()));
+    await dispatch(sendWatchStatus());
     return SUCCESS;
-  };
-}
-
-function saveWalk({ track, progress, startedAt, endedAt }) {
-  return async (dispatch, getState, { health }) => {
-    const setSaveStatus = (saveStatus) => dispatch(saveStatusChanged({ startedAt, saveStatus }));
-    if (!selectSettings(getState()).healthEnabled) {
-      setSaveStatus('denied');
-      return;
-    }
-    try {
-      await health.saveWalk({
-        route: track,
-        start: new Date(startedAt),
-        end: new Date(endedAt),
-        distanceM: progress.walkedM,
-      });
-      setSaveStatus('saved');
-    } catch (error) {
-      setSaveStatus(error.code === 'denied' ? 'denied' : 'failed');
-    }
   };
 }
 
@@ -116,10 +124,13 @@ function saveWalk({ track, progress, startedAt, endedAt }) {
  * also runs at launch.
  */
 export function releaseWalkServices() {
-  return async (dispatch, getState, { location, health }) => {
+  return async (dispatch, getState, { location, health, log }) => {
     const walk = selectGuidedWalk(getState());
     if (walk && walk.state !== 'ended') return;
-    await Promise.allSettled([location.stopTracking(), health.clearWatchStatus()]);
+    await Promise.all([
+      location.stopTracking().catch((error) => log.reportError('stopTracking', error)),
+      health.clearWatchStatus().catch((error) => log.reportError('clearWatchStatus', error)),
+    ]);
   };
 }
 
@@ -127,23 +138,8 @@ export function endGuidedWalk() {
   return async (dispatch, getState) => {
     if (selectGuidedWalk(getState())?.state !== 'active') return;
     dispatch(walkEnded(toIsoString(Date.now())));
-    const save = dispatch(saveWalk(selectGuidedWalk(getState())));
     // Tracking keeps a locked phone's app running, so it stops only after the save or its timeout.
-    await pTimeout(save, { milliseconds: SAVE_TIMEOUT_MS, message: false });
+    await dispatch(saveWalk(selectGuidedWalk(getState())));
     await dispatch(releaseWalkServices());
-  };
-}
-
-/** Asks for the health permission again, and saves the unsaved walk if it is granted. */
-export function retrySavingWalk() {
-  return async (dispatch, getState) => {
-    const walk = selectGuidedWalk(getState());
-    if (!['denied', 'failed'].includes(walk?.saveStatus)) return createFailure();
-    const { startedAt } = walk;
-    dispatch(saveStatusChanged({ startedAt, saveStatus: 'saving' }));
-    const result = await dispatch(setPermissionSetting('healthEnabled', true));
-    if (result.status === 'success') await dispatch(saveWalk(walk));
-    else dispatch(saveStatusChanged({ startedAt, saveStatus: 'denied' }));
-    return result;
   };
 }

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
 import { selectGuidedWalk } from './slice';
-import { getNextInstruction } from '../../domain/walkProgress';
+import { getDirectionNotice, getNextInstruction } from '../../domain/walkInstructions';
 import { formatAqi } from '../../locales/aqiText';
-import { formatElapsedTime } from '../../locales/formatter';
+import { formatElapsedTime, joinFacts } from '../../locales/formatter';
 import { formatInstructionWithDistance } from '../../locales/walkText';
 import { selectFormatter } from '../settings/selectors';
 
@@ -14,28 +14,35 @@ const DISTANCE_ALERT_INTERVAL_M = 500;
  * Every status vibrates the watch, so one is sent only when this key changes: at a new instruction,
  * 40 m before a turn, and every 500 m.
  */
-export function getWatchStatusKey(walk) {
-  const { type, pointIndex, distanceM } = getNextInstruction(walk);
+export function getWatchStatusKey(progress, route) {
+  const { type, pointIndex, distanceM } = getNextInstruction(progress, route);
   const isTurnNear = type === 'turn' && distanceM <= TURN_ALERT_DISTANCE_M;
-  const intervalCount = Math.floor(walk.progress.walkedM / DISTANCE_ALERT_INTERVAL_M);
+  const intervalCount = Math.floor(progress.walkedM / DISTANCE_ALERT_INTERVAL_M);
   return [type, pointIndex, isTurnNear, intervalCount].join(':');
 }
 
 /** Sends the walk's status to the watch. A failure does not interrupt the walk on the phone. */
 export function sendWatchStatus() {
-  return async (dispatch, getState, { health }) => {
-    const walk = selectGuidedWalk(getState());
+  return async (dispatch, getState, { health, log }) => {
+    const { progress, route, frozenAqi, frozenFreshness, startedAt } = selectGuidedWalk(getState());
     const formatter = selectFormatter(getState());
+    const directionNotice = getDirectionNotice(progress, route);
     const status = {
-      title: formatInstructionWithDistance(getNextInstruction(walk), formatter),
-      body: t('walk.watchBody', {
-        aqi: formatAqi(walk.frozenAqi),
-        distance: formatter.formatDistance(walk.progress.walkedM),
-        time: formatElapsedTime(Date.now() - Date.parse(walk.startedAt)),
-      }),
+      title: formatInstructionWithDistance(getNextInstruction(progress, route), formatter),
+      body: joinFacts(
+        directionNotice && t(`walk.directionNotice.${directionNotice}`),
+        t('walk.watchAqi', {
+          aqi: formatAqi(frozenAqi),
+          state: t(`freshness.state.${frozenFreshness.dataState}`),
+        }),
+        formatter.formatDistance(progress.walkedM),
+        formatElapsedTime(Date.now() - Date.parse(startedAt)),
+      ),
       channelName: t('walk.title'),
       endActionLabel: t('walk.end'),
     };
-    await Promise.allSettled([health.showWatchStatus(status)]);
+    await health
+      .showWatchStatus(status)
+      .catch((error) => log.reportError('showWatchStatus', error));
   };
 }
