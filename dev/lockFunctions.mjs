@@ -4,7 +4,6 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { execa } from 'execa';
-import pickBy from 'lodash/pickBy.js';
 
 import { readProjectJson, ROOT_DIRECTORY } from './tooling/project.mjs';
 import { runCommand } from './tooling/runCommand.mjs';
@@ -13,12 +12,21 @@ import { createTemporaryDirectory } from './tooling/temporaryDirectory.mjs';
 const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'functions');
 const LOCKFILE_NAME = 'package-lock.json';
 
+/** Returns the lockfile's entries below `<prefix>node_modules/`, keyed without `prefix`. */
+function getInstalledPackages({ packages }, prefix) {
+  return Object.fromEntries(
+    Object.entries(packages)
+      .filter(([location, { link }]) => location.startsWith(`${prefix}node_modules/`) && !link)
+      .map(([location, entry]) => [location.slice(prefix.length), entry]),
+  );
+}
+
 await runCommand(async (addCleanup) => {
   const rootLockfile = await readProjectJson(LOCKFILE_NAME);
-  const packages = pickBy(
-    rootLockfile.packages,
-    (entry, location) => location.startsWith('node_modules/') && !entry.link,
-  );
+  const packages = {
+    ...getInstalledPackages(rootLockfile, ''),
+    ...getInstalledPackages(rootLockfile, 'functions/'),
+  };
 
   const directory = await createTemporaryDirectory(addCleanup);
   const lockfilePath = path.join(directory, LOCKFILE_NAME);
