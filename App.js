@@ -12,6 +12,7 @@ import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { ReadFailureNotice } from './components/app/ReadFailureNotice';
 import { Toasts } from './components/app/Toasts';
 import { FreshnessSheetProvider } from './components/aqi/FreshnessSheet';
+import { DoubleTapProvider } from './components/common/DoubleTapGuard';
 import { FONTS } from './constants/theme';
 import { NativeComponentsContext } from './contexts/NativeComponentsContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
@@ -56,13 +57,15 @@ export function App({ store, persistor, components }) {
     <GestureHandlerRootView>
       <StatusBar style="auto" />
       <SafeAreaProvider>
-        <Provider store={store}>
-          <NativeComponentsContext value={components}>
-            <PersistGate persistor={persistor}>
-              {(areFontsLoaded || fontError) && <AppContent />}
-            </PersistGate>
-          </NativeComponentsContext>
-        </Provider>
+        <DoubleTapProvider>
+          <Provider store={store}>
+            <NativeComponentsContext value={components}>
+              <PersistGate persistor={persistor}>
+                {(areFontsLoaded || fontError) && <AppContent />}
+              </PersistGate>
+            </NativeComponentsContext>
+          </Provider>
+        </DoubleTapProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { App } from './App';
 import { initLocalization } from './locales/initLocalization';
 import { createStore } from './store/createStore';
-import { runBackgroundRefresh } from './store/lifecycle';
+import { runBackgroundRefresh } from './store/refresh';
 
 /**
  * Starts the app and returns its store. Each entry point calls this once, while its module loads.

@@ -1,72 +1,90 @@
-import isEqual from 'lodash/isEqual';
-import minBy from 'lodash/minBy';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 
-import { createPositionAqiSeries, getEstimate } from './aqiSeries';
-import { createCandidates, rankCandidates } from './routeCandidates';
-import { HOUR_MS, MINUTE_MS } from '../constants/time';
-import { getHourStartMs } from '../utils/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../constants/time';
+import { getLocalHourStartMs, toIsoString } from '../utils/time';
 
 const PREPARATION_LEAD_MS = 12 * HOUR_MS;
-const REFRESH_MARGIN_MS = 30 * MINUTE_MS;
+const REFRESH_LEAD_MS = 30 * MINUTE_MS;
 
-/** Returns the earliest time at which the summaries of a window occurrence are prepared. */
-export function getPreparationStartMs(occurrence) {
-  return occurrence.startMs - PREPARATION_LEAD_MS;
+/** True from 12 h before `occurrence`, when its summaries are prepared. */
+export function isPreparationOpen(occurrence, nowMs) {
+  return nowMs >= occurrence.startMs - PREPARATION_LEAD_MS;
 }
 
-export function isNearWindowStart(occurrence, timeMs) {
-  return Math.abs(timeMs - occurrence.startMs) <= REFRESH_MARGIN_MS;
+/** True when the time to prepare or to refresh the summaries has come since `requestedMs`. */
+export function isSummaryRefreshDue({ occurrence, requestedMs, nowMs }) {
+  if (!occurrence) return false;
+  return [PREPARATION_LEAD_MS, REFRESH_LEAD_MS]
+    .map((leadMs) => occurrence.startMs - leadMs)
+    .some((dueMs) => requestedMs < dueMs && dueMs <= nowMs);
 }
 
-/** Returns the summary that was made for this place, its last request and this occurrence. */
-export function findSummary({ summaries, place, occurrence }) {
-  const matchingSummary = summaries.find(
-    (summary) =>
-      summary.placeId === place.id &&
-      Date.parse(summary.windowStart) === occurrence.startMs &&
-      Date.parse(summary.windowEnd) === occurrence.endMs &&
-      isEqual(summary.request, place.lastRequest),
-  );
-  return matchingSummary ?? null;
-}
-
-/** True when a summary (or null) must be prepared, or refreshed because the window is near. */
-export function isSummaryDue({ summary, occurrence, nowMs }) {
-  const preparationStartMs = getPreparationStartMs(occurrence);
-  if (nowMs < preparationStartMs) return false;
-  if (summary === null || summary.isCached) return true;
-
-  const updatedMs = Date.parse(summary.refreshedAt ?? summary.preparedAt);
-  if (updatedMs < preparationStartMs) return true;
-  if (Date.parse(summary.bestWindowStart) < getHourStartMs(nowMs)) return true;
-  return isNearWindowStart(occurrence, nowMs) && !isNearWindowStart(occurrence, updatedMs);
-}
-
-function listRemainingStartTimes(occurrence, nowMs) {
+/** Lists the starts that are left in `occurrence`: the first possible one, then each whole hour. */
+export function listRemainingStartTimes(occurrence, nowMs) {
   const firstStartMs = Math.max(occurrence.startMs, nowMs);
-  const nextHourStartMs = getHourStartMs(firstStartMs) + HOUR_MS;
+  const nextHourStartMs = getLocalHourStartMs(firstStartMs) + HOUR_MS;
   return [firstStartMs, ...range(nextHourStartMs, occurrence.endMs, HOUR_MS)];
 }
 
+function getOverrunMs({ startMs, selectedRoute }, occurrence) {
+  const endMs = startMs + (selectedRoute?.durationS ?? 0) * SECOND_MS;
+  return Math.max(0, endMs - occurrence.endMs);
+}
+
 /**
- * Finds the lowest-AQI start that is left inside `occurrence`, the earliest on a tie.
- *
- * @returns {{ startMs: number, route: object | null, estimate: object }} `route` is the
- *   first-ranked route for that start, or null when `routes` is empty.
+ * Chooses the start that a summary shows from the plan views of `listRemainingStartTimes`. The
+ * default is the first start whose air is known, and only a cleaner one that may be recommended
+ * competes with it. Unrestricted air comes first, then a finish inside the window, then peak AQI.
  */
-export function findBestStart({ place, routes, grid, occurrence, tier, nowMs }) {
-  const candidates = createCandidates(routes, grid);
-  const placeAqiSeries = createPositionAqiSeries(place, grid);
-  const starts = listRemainingStartTimes(occurrence, nowMs).map((startMs) => {
-    const [route = null] = rankCandidates({
-      candidates,
-      request: place.lastRequest,
-      startMs,
-      occurrences: [occurrence],
-      tier,
-    });
-    return { startMs, route, estimate: route?.estimate ?? getEstimate(placeAqiSeries, startMs) };
-  });
-  return minBy(starts, ({ estimate }) => estimate.estAqi) ?? starts[0];
+export function chooseSummaryStart(planViews, occurrence) {
+  const defaultView =
+    planViews.find(({ activityRecommendation }) => activityRecommendation.code !== 'unknown') ??
+    planViews[0];
+  const cleanerViews = planViews.filter(
+    ({ activityRecommendation: { isRecommendable, peakAqi } }) =>
+      isRecommendable && peakAqi < defaultView.activityRecommendation.peakAqi,
+  );
+  const [bestView] = sortBy(
+    [defaultView, ...cleanerViews],
+    ({ activityRecommendation }) => !activityRecommendation.isRecommendable,
+    ({ activityRecommendation }) => activityRecommendation.code !== 'unrestricted',
+    (planView) => getOverrunMs(planView, occurrence),
+    'activityRecommendation.peakAqi',
+  );
+  return bestView;
+}
+
+export function getSummaryId(place, occurrence) {
+  return `${place.id}:${occurrence.date}`;
+}
+
+/**
+ * Creates the record of a summary whose grid has just been received. `refreshedAt` stays null until
+ * the user refreshes it, or a grid arrives from 30 min before the window's start.
+ *
+ * @returns {import('./types').DailySummary}
+ */
+export function createDailySummary({
+  planView,
+  occurrence,
+  previousSummary,
+  receivedAt,
+  isManualRefresh,
+}) {
+  const isRefreshed =
+    isManualRefresh ||
+    Boolean(previousSummary?.refreshedAt) ||
+    Date.parse(receivedAt) >= occurrence.startMs - REFRESH_LEAD_MS;
+  return {
+    id: getSummaryId(planView.place, occurrence),
+    placeId: planView.place.id,
+    date: occurrence.date,
+    bestWindowStart: toIsoString(planView.startMs),
+    bestRouteId: planView.selectedRoute?.id ?? null,
+    estAqi: planView.estAqi,
+    dataState: planView.freshness.dataState,
+    preparedAt: previousSummary?.preparedAt ?? receivedAt,
+    refreshedAt: isRefreshed ? receivedAt : null,
+  };
 }

@@ -1,16 +1,11 @@
 import { useEffect } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { useForegroundEffect } from './useForegroundEffect';
 import { MINUTE_MS } from '../constants/time';
 import { syncClock } from '../store/device/slice';
-import { selectHasPlusExpired } from '../store/entitlement/selectors';
-import { refreshEntitlement } from '../store/entitlement/thunks';
-import { connectServices, refreshOnForeground } from '../store/lifecycle';
-import { selectIsRefreshDue, selectPlanPlace } from '../store/plan/selectors';
-import { refreshPlan } from '../store/plan/thunks';
-import { selectPlacesDueForSummary } from '../store/summaries/selectors';
-import { prepareDueSummaries } from '../store/summaries/thunks';
+import { connectServices } from '../store/lifecycle';
+import { refreshOnForeground } from '../store/refresh';
 
 /** Advances the store's clock at the start of every minute. */
 function useMinuteClock(dispatch) {
@@ -28,35 +23,10 @@ function useMinuteClock(dispatch) {
   }, [dispatch]);
 }
 
-/** Keeps the clock, the entitlement, the plan and the summaries current while the app is open. */
+/** Tells the store of the launch, of each minute and of each return to the foreground. */
 export function useAppLifecycle() {
   const dispatch = useDispatch();
   useMinuteClock(dispatch);
-
   useEffect(() => dispatch(connectServices()), [dispatch]);
-
   useForegroundEffect(() => dispatch(refreshOnForeground()));
-
-  const hasPlusExpired = useSelector(selectHasPlusExpired);
-  useEffect(() => {
-    if (hasPlusExpired) dispatch(refreshEntitlement());
-  }, [dispatch, hasPlusExpired]);
-
-  const isRefreshDue = useSelector((state) => selectIsRefreshDue(state, selectPlanPlace(state)));
-  useEffect(() => {
-    if (isRefreshDue) dispatch(refreshPlan());
-  }, [dispatch, isRefreshDue]);
-
-  const duePlaces = useSelector(selectPlacesDueForSummary, shallowEqual);
-  useEffect(() => {
-    if (duePlaces.length > 0) dispatch(prepareDueSummaries());
-  }, [dispatch, duePlaces]);
-
-  // A summary that failed stays in `duePlaces`, so the effect above does not retry it.
-  const isSummaryRetryDue = useSelector((state) =>
-    duePlaces.some((place) => selectIsRefreshDue(state, place)),
-  );
-  useEffect(() => {
-    if (isSummaryRetryDue) dispatch(prepareDueSummaries());
-  }, [dispatch, isSummaryRetryDue]);
 }

@@ -1,26 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useEffect, useId } from 'react';
+import { useDispatch } from 'react-redux';
 
-import { useForegroundEffect } from './useForegroundEffect';
-import { selectIsOffline } from '../store/device/slice';
-import { selectIsRefreshDue } from '../store/plan/selectors';
-import { loadPlanResources } from '../store/resources/thunks';
+import { placeUnwatched, placeWatched } from '../store/resources/watchedPlacesSlice';
 
-/**
- * Reloads the routes and the grid of `place` when they are due, on foreground and on reconnect.
- * `useAppLifecycle` does this only for the place that Plan shows.
- */
+/** Adds `place` to the places that `store/refresh.js` keeps current, while the caller is mounted. */
 export function usePlaceRefresh(place) {
   const dispatch = useDispatch();
-  const isRefreshDue = useSelector((state) => selectIsRefreshDue(state, place));
-  const isOffline = useSelector(selectIsOffline);
-  const wasOfflineRef = useRef(isOffline);
-
+  const watcherId = useId();
   useEffect(() => {
-    const hasReconnected = wasOfflineRef.current && !isOffline;
-    wasOfflineRef.current = isOffline;
-    if (isRefreshDue || hasReconnected) dispatch(loadPlanResources(place));
-  }, [dispatch, isOffline, isRefreshDue, place]);
-
-  useForegroundEffect(() => dispatch(loadPlanResources(place)));
+    dispatch(placeWatched({ watcherId, place }));
+    return () => dispatch(placeUnwatched(watcherId));
+  }, [dispatch, place, watcherId]);
 }

@@ -6,11 +6,11 @@ import { TabScreen } from '../components/common/Screen';
 import { ScheduledRouteList } from '../components/schedule/ScheduledRouteList';
 import { SummaryList } from '../components/today/SummaryList';
 import { useFormatter } from '../hooks/useFormatter';
+import { usePendingAction } from '../hooks/usePendingAction';
 import { usePlusAction } from '../hooks/usePlusAction';
 import { selectNowMs } from '../store/device/slice';
-import { selectSummaryViews } from '../store/summaries/selectors';
-import { selectLastRefreshedAt } from '../store/summaries/slice';
-import { refreshSummaries } from '../store/summaries/thunks';
+import { refreshSummaries } from '../store/refresh';
+import { selectLastRefreshedAt, selectSummaryPlaces } from '../store/summaries/selectors';
 
 export function TodayScreen() {
   const { t } = useTranslation();
@@ -18,10 +18,8 @@ export function TodayScreen() {
   const { runAction } = usePlusAction();
   const nowMs = useSelector(selectNowMs);
   const lastRefreshedAt = useSelector(selectLastRefreshedAt);
-  const summaryViews = useSelector(selectSummaryViews);
-  const canRefresh = summaryViews.length > 0;
-  const isRefreshing = summaryViews.some(({ status }) => status === 'loading');
-  const refreshAll = () => runAction(refreshSummaries);
+  const canRefresh = useSelector(selectSummaryPlaces).length > 0;
+  const [refreshAll, isRefreshing] = usePendingAction(() => runAction(refreshSummaries));
   const lastRefresh = lastRefreshedAt
     ? t('today.lastRefresh', {
         time: formatter.formatTimePhrase(Date.parse(lastRefreshedAt), nowMs),

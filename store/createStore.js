@@ -1,19 +1,22 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import { aqiAlertsSlice } from './aqiAlerts/slice';
 import { deduplicationMiddleware } from './deduplication';
 import { deviceSlice, readDeviceState } from './device/slice';
 import { billingSequenceSlice, entitlementSlice } from './entitlement/slice';
 import { guidedWalkSlice } from './guidedWalk/slice';
 import { createListeners } from './listeners';
-import { createPersistConfig } from './persistence/config';
+import { createDerivedDataConfig } from './persistence/derivedDataConfig';
 import { createPersistenceMiddleware } from './persistence/middleware';
-import { storageStatusSlice, writeStatusChanged } from './persistence/slice';
+import { readFailed, storageStatusSlice } from './persistence/slice';
+import { createUserDataConfig } from './persistence/userDataConfig';
 import { createUserDataStorage } from './persistence/userDataStorage';
 import { placesSlice } from './places/slice';
 import { planSlice } from './plan/slice';
 import { cacheIndexSlice } from './resources/cacheIndexSlice';
 import { resourcesSlice } from './resources/slice';
+import { watchedPlacesSlice } from './resources/watchedPlacesSlice';
 import { scheduledRoutesSlice } from './scheduledRoutes/slice';
 import { onboardingSlice } from './settings/onboardingSlice';
 import { settingsSlice } from './settings/slice';
@@ -21,11 +24,13 @@ import { windowsSlice } from './settings/windowsSlice';
 import { summariesSlice } from './summaries/slice';
 
 // The development checks walk the whole state on every action; these hold grids and polylines.
-const UNCHECKED_PATHS = ['resources', 'summaries', 'scheduledRoutes', 'guidedWalk'];
+const UNCHECKED_PATHS = ['resources', 'scheduledRoutes', 'guidedWalk'];
 
-function createRootReducer(storage) {
-  const persistUnderKey = (key, reducer) =>
-    persistReducer(createPersistConfig(key, storage), reducer);
+function createRootReducer({ services, userDataStorage: storage, onReadFailure }) {
+  const persistUserData = (key, reducer) =>
+    persistReducer(createUserDataConfig({ key, storage, onReadFailure }), reducer);
+  const persistDerivedData = ({ name, reducer }) =>
+    persistReducer(createDerivedDataConfig(name, services), reducer);
   const reducer = combineSlices(
     deviceSlice,
     storageStatusSlice,
@@ -35,16 +40,18 @@ function createRootReducer(storage) {
     entitlementSlice,
     billingSequenceSlice,
     placesSlice,
-    cacheIndexSlice,
     resourcesSlice,
+    watchedPlacesSlice,
     planSlice,
     guidedWalkSlice,
     {
-      summaries: persistUnderKey('summaries', summariesSlice.reducer),
-      scheduledRoutes: persistUnderKey('scheduledRoutes', scheduledRoutesSlice.reducer),
+      cacheIndex: persistDerivedData(cacheIndexSlice),
+      summaries: persistDerivedData(summariesSlice),
+      aqiAlerts: persistDerivedData(aqiAlertsSlice),
+      scheduledRoutes: persistUserData('scheduledRoutes', scheduledRoutesSlice.reducer),
     },
   );
-  return persistUnderKey('root', reducer);
+  return persistUserData('root', reducer);
 }
 
 /**
@@ -54,13 +61,14 @@ function createRootReducer(storage) {
  *   read has succeeded or failed.
  */
 export function createStore(services) {
-  const userDataStorage = createUserDataStorage({
-    storage: services.storage,
-    onStatusChange: (hasUnsavedChanges) => store.dispatch(writeStatusChanged(hasUnsavedChanges)),
-  });
+  const userDataStorage = createUserDataStorage(services, () => store);
+  function onReadFailure(error) {
+    services.log.reportError('readUserData', error);
+    store.dispatch(readFailed());
+  }
   const { units } = services.device.getLocalePreferences();
   const store = configureStore({
-    reducer: createRootReducer(userDataStorage),
+    reducer: createRootReducer({ services, userDataStorage, onReadFailure }),
     preloadedState: {
       device: { ...deviceSlice.getInitialState(), ...readDeviceState(services.device) },
       settings: { ...settingsSlice.getInitialState(), units },

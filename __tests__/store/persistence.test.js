@@ -1,7 +1,7 @@
 import { flushPromises, launchApp, launchAppAtHome } from './storeHarness';
 import { MINUTE_MS } from '../../constants/time';
 import { createStore } from '../../store/createStore';
-import { runBackgroundRefresh } from '../../store/lifecycle';
+import { runBackgroundRefresh } from '../../store/refresh';
 import { selectHasReadFailed, selectHasUnsavedChanges } from '../../store/persistence/slice';
 import { eraseUnreadableData } from '../../store/persistence/thunks';
 import { placeRenamed } from '../../store/places/slice';
@@ -11,7 +11,7 @@ import { saveWindow } from '../../store/settings/thunks';
 import { MORNING_WINDOW } from '../support/builders';
 
 const USER_DATA = { placeNames: ['Home'], windowStarts: ['07:00'], units: 'imperial' };
-const USER_DATA_KEYS = ['persist:root', 'persist:summaries', 'persist:scheduledRoutes'];
+const USER_DATA_KEYS = ['persist:root', 'persist:scheduledRoutes'];
 
 let app;
 beforeEach(async () => {
@@ -70,7 +70,7 @@ describe('reads', () => {
   test('the background task changes nothing after a failed read', async () => {
     await app.close();
     const entries = app.storage.getEntries();
-    app.storage.setUnreadableKeyPrefix('');
+    app.storage.setUnreadableKeyPrefix('persist:root');
     await runBackgroundRefresh(createStore(app.services));
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     expect(app.storage.getEntries()).toEqual(entries);
@@ -103,6 +103,27 @@ describe('a full disk', () => {
     await renameHome('Flat');
     expect(app.select(selectHasUnsavedChanges)).toBe(true);
     expect(getUserData(await app.restart())).toEqual(USER_DATA);
+  });
+
+  test('saving a window reports a failure', async () => {
+    app.storage.setCapacity(0);
+    const result = await app.dispatch(saveWindow({ ...MORNING_WINDOW, end: '09:00' }));
+    expect(result).toEqual({ status: 'failure', error: 'writeFailed' });
+  });
+
+  test('saving the same window succeeds once there is space', async () => {
+    app.storage.setCapacity(0);
+    await app.dispatch(saveWindow(MORNING_WINDOW));
+    app.storage.setCapacity(Infinity);
+    expect(await app.dispatch(saveWindow(MORNING_WINDOW))).toEqual({ status: 'success' });
+  });
+
+  test('with every write refused, a launch and a change keep the offline plan', async () => {
+    app.storage.setCapacity(0);
+    app = await app.restart();
+    await renameHome('Flat');
+    const view = (await app.restartOffline()).getPlanView();
+    expect(view).toMatchObject({ routeStatus: 'ready', estAqi: 40 });
   });
 
   test('a failed write is retried at the next clock tick', async () => {

@@ -1,5 +1,8 @@
+import get from 'lodash/get';
+import mapKeys from 'lodash/mapKeys';
 import pickBy from 'lodash/pickBy';
 
+import { DEFAULT_REQUEST } from '../../domain/routeRequest';
 import { initLocalization } from '../../locales/initLocalization';
 import { createStore } from '../../store/createStore';
 import { syncClock } from '../../store/device/slice';
@@ -11,6 +14,7 @@ import { savePlace } from '../../store/places/thunks';
 import { selectPlanQuery } from '../../store/plan/selectors';
 import { choosePlace } from '../../store/plan/thunks';
 import { selectPlanView } from '../../store/plan/viewSelectors';
+import { getEpochHour } from '../../utils/time';
 import { START } from '../support/builders';
 import '../support/failOnDiagnostics';
 import { createTestServices } from '../support/testServices';
@@ -27,7 +31,7 @@ export function getLocalTimeMs(clockTime, dayOffset = 0) {
 }
 
 export function createRequest(targetDistanceM) {
-  return { mode: 'walk', targetDistanceM, loop: true, avoidStairs: false };
+  return { ...DEFAULT_REQUEST, targetDistanceM };
 }
 
 export function flushPromises() {
@@ -100,6 +104,11 @@ export async function launchApp(services = setUpServices()) {
     setTier(tier) {
       services.billing.setTier(tier);
       return dispatch(refreshEntitlement());
+    },
+    /** Sets the AQI of the first day's hours that contain the given clock times. */
+    setHourlyAqi(aqiByClockTime, defaultAqi) {
+      const aqiByHour = mapKeys(aqiByClockTime, (_, time) => getEpochHour(getLocalTimeMs(time)));
+      services.api.setAqi(({ timeMs }) => get(aqiByHour, getEpochHour(timeMs), defaultAqi));
     },
     choosePlace: (start, options) => dispatch(choosePlace({ start, ...options })),
     async savePlaces(starts) {

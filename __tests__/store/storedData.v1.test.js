@@ -1,9 +1,9 @@
 /**
  * storedData.v1.json holds the storage keys and values that release 1.0 wrote for a Plus user.
  * Every later release must keep passing these tests. Never edit or regenerate the fixture: when a
- * stored shape changes, add a migration in store/persistence/config.js and a fixture of its own.
+ * stored shape changes, add a migration in userDataConfig.js and a fixture of its own.
  */
-import { launchApp, setUpServices } from './storeHarness';
+import { flushPromises, launchApp, setUpServices } from './storeHarness';
 import { selectTier } from '../../store/entitlement/selectors';
 import { selectHasReadFailed } from '../../store/persistence/slice';
 import { selectPlaces } from '../../store/places/slice';
@@ -11,8 +11,7 @@ import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
 import { selectIsOnboarded } from '../../store/settings/onboardingSlice';
 import { selectWindows } from '../../store/settings/selectors';
 import { selectSettings } from '../../store/settings/slice';
-import { selectSummaryViews } from '../../store/summaries/selectors';
-import { selectLastRefreshedAt } from '../../store/summaries/slice';
+import { selectSummaries } from '../../store/summaries/slice';
 import storedData from '../fixtures/storedData.v1.json';
 import { setTimeZoneBeforeEach } from '../support/timeZone';
 
@@ -92,12 +91,11 @@ describe.each([
   test('has a summary per active place', () => {
     const refreshedAt = '2026-06-10T11:00:00.000Z';
     const expected = { bestWindowStart: '2026-06-10T18:00:00.000Z', estAqi: 42, refreshedAt };
-    expect(app.select(selectSummaryViews).map(({ summary }) => summary)).toMatchObject([
-      { ...expected, bestRoute: JOG_ROUTE },
-      { ...expected, bestRoute: null },
-      { ...expected, bestRoute: { id: 'route-34.89' } },
+    expect(app.select(selectSummaries)).toMatchObject([
+      { ...expected, placeId: 'id-1', bestRouteId: 'route-34.91' },
+      { ...expected, placeId: 'id-3', bestRouteId: null },
+      { ...expected, placeId: 'id-4', bestRouteId: 'route-34.89' },
     ]);
-    expect(app.select(selectLastRefreshedAt)).toBe(refreshedAt);
   });
 
   test('has scheduled routes of all four statuses', () => {
@@ -117,12 +115,27 @@ describe.each([
     ]);
   });
 
-  test('shows the last plan from the cache', () => {
+  test('takes the defaults of the newer settings', () => {
+    expect(app.select(selectSettings)).toMatchObject({
+      isSensitiveGroup: false,
+      areAqiAlertsEnabled: false,
+      speedMpsByMode: { walk: 5000 / 3600, jog: 2.5 },
+    });
+  });
+
+  test('takes the defaults of the newer request and route fields', () => {
+    expect(app.select(selectScheduledRoutes).at(-1)).toMatchObject({
+      place: { lastRequest: { avoidHills: false, preferLit: false, variationIndex: 0 } },
+      route: { accessRestrictions: [], unlitShare: 0, startOffsetM: 0, ascentM: null },
+    });
+  });
+
+  test('loads the last plan once it is online', async () => {
+    app.network.setIsConnected(true);
+    await flushPromises();
     expect(app.getPlanView()).toMatchObject({
       place: { name: 'Home' },
-      selectedRoute: JOG_ROUTE,
-      estAqi: 42,
-      freshness: { dataState: 'cached' },
+      selectedRoute: { mode: 'jog', durationS: 1800 },
     });
   });
 });

@@ -1,92 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
+import { SummaryRouteLink } from './SummaryRouteLink';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePlusAction } from '../../hooks/usePlusAction';
-import { joinLabel } from '../../locales/formatter';
-import { formatRouteSize, formatRouteTitle } from '../../locales/routeText';
-import { confirmCarriedOverPlace } from '../../store/plan/thunks';
+import { selectStoredSummary, selectSummaryPlanView } from '../../store/summaries/selectors';
 import { AqiHeadline } from '../aqi/AqiHeadline';
 import { FreshnessChip } from '../aqi/FreshnessChip';
-import { LimitedWarning } from '../aqi/LimitedWarning';
+import { RecommendationBanner } from '../aqi/RecommendationBanner';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Stack';
-import { Touchable } from '../common/Touchable';
-import { RouteThumbnail } from '../plan/RouteThumbnail';
+import { MessageCard } from '../common/MessageCard';
+import { Skeleton } from '../common/Skeleton';
+import { Row } from '../common/Stack';
 
-function BestRouteLink({ place, summary: { bestRoute, bestWindowStart } }) {
+/** A start is called the best only if it may be recommended. */
+function StartHeadline({ view: { estAqi, startMs, isNow, activityRecommendation } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
-  const { runAction } = usePlusAction();
-  const title = formatRouteTitle(bestRoute);
-  const size = formatRouteSize(bestRoute, formatter);
+  const key = activityRecommendation.isRecommendable ? 'bestStart' : 'otherStart';
+  const overline = t(`today.${key}.${isNow ? 'now' : 'later'}`, {
+    time: formatter.formatTime(startMs),
+  });
+  return <AqiHeadline estAqi={estAqi} overline={overline} />;
+}
 
-  function openRoute() {
-    runAction(() => confirmCarriedOverPlace(place.id));
-    const startMs = Date.parse(bestWindowStart);
-    const query = { place, startMs, routeId: bestRoute.id, storedRoute: bestRoute };
-    navigation.navigate('RouteDetail', { query });
-  }
+function getNoRouteKey({ routeStatus, notFound }) {
+  if (routeStatus !== 'ready') return routeStatus;
+  return notFound?.reason === 'no-coverage' ? 'noCoverage' : 'notFound';
+}
 
+function RefreshTime({ view: { place, nowMs } }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const refreshedAt = useSelector((state) => selectStoredSummary(state, place)?.refreshedAt);
   return (
-    <Touchable
-      role="link"
-      aria-label={joinLabel(t('today.bestRoute'), title, size)}
-      onPress={openRoute}
-      style={styles.route}
-    >
-      <RouteThumbnail polyline={bestRoute.polyline} />
-      <Column isFlexible>
-        <AppText variant="caption" tone="textSecondary">
-          {t('today.bestRoute')}
-        </AppText>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" tone="textSecondary">
-          {size}
-        </AppText>
-      </Column>
-      <Icon name="chevron-forward" size={16} />
-    </Touchable>
+    <AppText variant="footnote" tone="textSecondary">
+      {refreshedAt
+        ? t('today.refreshed', { time: formatter.formatTimePhrase(Date.parse(refreshedAt), nowMs) })
+        : t('today.notRefreshed')}
+    </AppText>
   );
 }
 
-/** One place's daily summary. The props are an element of `selectSummaryViews`, and the time. */
-export function SummaryCard({ place, summary, freshness, nowMs }) {
+/** The daily summary of `place` for the next window. */
+export function SummaryCard({ place }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { estAqi, bestWindowStart, bestRoute, refreshedAt } = summary;
-  const refreshText = refreshedAt
-    ? t('today.refreshed', { time: formatter.formatTimePhrase(Date.parse(refreshedAt), nowMs) })
-    : t('today.notRefreshed');
+  const view = useSelector((state) => selectSummaryPlanView(state, place));
+
+  if (view.aqiStatus === 'loading') return <Skeleton label={t('today.preparing')} />;
+  if (view.aqiStatus === 'failed') {
+    const message = t(`today.failed.${view.aqiFailureCause}`);
+    return <MessageCard icon="cloud-offline-outline" title={place.name} message={message} />;
+  }
   return (
     <Card>
       <AppText role="heading" variant="heading">
         {place.name}
       </AppText>
-      <AqiHeadline
-        estAqi={estAqi}
-        overline={t('today.bestStart', { time: formatter.formatTime(Date.parse(bestWindowStart)) })}
-      />
-      {bestRoute ? (
-        <BestRouteLink place={place} summary={summary} />
+      <RecommendationBanner recommendation={view.activityRecommendation} />
+      {view.activityRecommendation.code !== 'unknown' && <StartHeadline view={view} />}
+      {view.selectedRoute ? (
+        <SummaryRouteLink view={view} />
       ) : (
-        <AppText tone="textSecondary">{t('today.airOnly')}</AppText>
+        <AppText tone="textSecondary">{t(`today.noRoute.${getNoRouteKey(view)}`)}</AppText>
       )}
-      <LimitedWarning freshness={freshness} />
       <Row gap={8} justify="space-between" canWrap>
-        <FreshnessChip freshness={freshness} />
-        <AppText variant="footnote" tone="textSecondary">
-          {refreshText}
-        </AppText>
+        <FreshnessChip freshness={view.freshness} />
+        <RefreshTime view={view} />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  route: { flexDirection: 'row', alignItems: 'center', gap: 22, paddingLeft: 8 },
-});

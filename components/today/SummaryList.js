@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SummaryCard } from './SummaryCard';
-import { getPreparationStartMs } from '../../domain/summaries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatDay } from '../../locales/formatter';
 import { selectNowMs } from '../../store/device/slice';
 import { selectIsPlanningBlocked } from '../../store/entitlement/selectors';
 import { selectWindows } from '../../store/settings/selectors';
-import { selectNextOccurrence, selectSummaryViews } from '../../store/summaries/selectors';
+import { selectNextOccurrence, selectSummaryPlaces } from '../../store/summaries/selectors';
+import { getLocalDate } from '../../utils/time';
 import { MessageCard } from '../common/MessageCard';
 import { Section } from '../common/Section';
-import { Skeleton } from '../common/Skeleton';
 import { DesktopBlockCard } from '../paywall/DesktopBlockCard';
 import { NoPlaceCard } from '../places/NoPlaceCard';
 
@@ -31,46 +30,35 @@ function NoWindowCard() {
   );
 }
 
-function MissingSummaryCard({ place, status, occurrence, nowMs }) {
+/** A window that began before midnight is headed by its end alone. */
+function useWindowTitle({ startMs, endMs }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const readyMs = getPreparationStartMs(occurrence);
-  if (status === 'failed') {
-    return (
-      <MessageCard icon="cloud-offline-outline" title={place.name} message={t('today.failed')} />
-    );
-  }
-  if (status === 'loading' || readyMs <= nowMs) return <Skeleton label={t('today.preparing')} />;
-  const message = t('today.readyLater', { time: formatter.formatTimePhrase(readyMs, nowMs) });
-  return <MessageCard icon="hourglass-outline" title={place.name} message={message} />;
+  const nowMs = useSelector(selectNowMs);
+  const end = formatter.formatTime(endMs);
+  if (getLocalDate(startMs) < getLocalDate(nowMs)) return t('today.runningWindowTitle', { end });
+  const start = formatter.formatTime(startMs);
+  return t('today.windowTitle', { day: formatDay(startMs, nowMs), start, end });
+}
+
+function WindowSection({ occurrence, places }) {
+  return (
+    <Section title={useWindowTitle(occurrence)}>
+      {places.map((place) => (
+        <SummaryCard key={place.id} place={place} />
+      ))}
+    </Section>
+  );
 }
 
 /** The next window's summaries, or the reason that there are none. */
 export function SummaryList() {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const nowMs = useSelector(selectNowMs);
   const isBlocked = useSelector(selectIsPlanningBlocked);
   const occurrence = useSelector(selectNextOccurrence);
-  const summaryViews = useSelector(selectSummaryViews);
+  const places = useSelector(selectSummaryPlaces);
 
   if (isBlocked) return <DesktopBlockCard />;
   if (!occurrence) return <NoWindowCard />;
-  if (summaryViews.length === 0) return <NoPlaceCard />;
-  const title = t('today.windowTitle', {
-    day: formatDay(occurrence.startMs, nowMs),
-    start: formatter.formatTime(occurrence.startMs),
-    end: formatter.formatTime(occurrence.endMs),
-  });
-  return (
-    <Section title={title}>
-      {summaryViews.map((view) =>
-        view.summary ? (
-          <SummaryCard key={view.place.id} {...view} nowMs={nowMs} />
-        ) : (
-          <MissingSummaryCard key={view.place.id} {...view} occurrence={occurrence} nowMs={nowMs} />
-        ),
-      )}
-    </Section>
-  );
+  if (places.length === 0) return <NoPlaceCard />;
+  return <WindowSection occurrence={occurrence} places={places} />;
 }

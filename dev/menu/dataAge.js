@@ -4,13 +4,15 @@ import { selectNowMs } from '../../store/device/slice';
 import { selectPlanPlace } from '../../store/plan/selectors';
 import { selectCacheIndex } from '../../store/resources/cacheIndexSlice';
 import { readCacheEntry, writeCacheEntry } from '../../store/resources/cacheStorage';
-import { parseResource } from '../../store/resources/resourceTypes';
-import { resourceReceived, selectAqiGridEntry } from '../../store/resources/slice';
-import { selectSummaries, summaryUpdated } from '../../store/summaries/slice';
+import { resourceRestored, selectAqiGridEntry } from '../../store/resources/slice';
 import { getEpochHour, toIsoString } from '../../utils/time';
 
 function backdateRouteSet(routeSet, fetchedAt) {
-  return { ...routeSet, routes: routeSet.routes.map((route) => ({ ...route, fetchedAt })) };
+  return {
+    ...routeSet,
+    fetchedAt,
+    routes: routeSet.routes.map((route) => ({ ...route, fetchedAt })),
+  };
 }
 
 /** The hours move with `fetchedAt`, so that an old grid's forecast also ends sooner. */
@@ -23,36 +25,25 @@ function backdateAqiGrid(grid, fetchedAt) {
     time: shiftTime(hourlyGrid.time),
     observedAt: shiftTime(hourlyGrid.observedAt),
   }));
-  return { ...grid, fetchedAt, hourlyGrids };
+  return { ...grid, fetchedAt, receivedAt: fetchedAt, hourlyGrids };
 }
 
 const BACKDATE_BY_TYPE = { routeSets: backdateRouteSet, aqiGrids: backdateAqiGrid };
 
-function backdateCache(fetchedAt) {
+/** Rewrites every cached reply, stored or in memory, as received `ageHours` ago. */
+export function backdateStoredData(ageHours) {
   return async (dispatch, getState, { storage }) => {
-    const getCacheIndex = () => selectCacheIndex(getState());
+    const fetchedAt = toIsoString(Date.now() - ageHours * HOUR_MS);
     for (const [type, backdateResource] of Object.entries(BACKDATE_BY_TYPE)) {
-      // resourceReceived moves a key to the front of the index, so the last key goes first.
-      for (const key of [...getCacheIndex()[type]].reverse()) {
+      // resourceRestored moves a key to the front of the index, so the last key goes first.
+      for (const key of [...selectCacheIndex(getState())[type]].reverse()) {
         const entry = getState().resources[type][key];
         const storedData = entry?.data ?? (await readCacheEntry(storage, type, key));
         if (!storedData) continue;
-        const data = parseResource(type, backdateResource(storedData, fetchedAt));
-        if (entry) dispatch(resourceReceived({ type, key, data }));
-        await writeCacheEntry(storage, { type, key, data }, getCacheIndex);
+        const data = Object.freeze(backdateResource(storedData, fetchedAt));
+        if (entry) dispatch(resourceRestored({ type, key, data }));
+        await writeCacheEntry(storage, { type, key, data });
       }
-    }
-  };
-}
-
-/** Rewrites every cached reply and summary, stored or in memory, as received `ageHours` ago. */
-export function backdateStoredData(ageHours) {
-  return async (dispatch, getState) => {
-    const fetchedAt = toIsoString(Date.now() - ageHours * HOUR_MS);
-    await dispatch(backdateCache(fetchedAt));
-    for (const storedSummary of selectSummaries(getState())) {
-      const summary = { ...storedSummary, fetchedAt, isCached: true };
-      dispatch(summaryUpdated({ summary, updatedAt: fetchedAt }));
     }
   };
 }

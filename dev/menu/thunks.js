@@ -2,9 +2,7 @@
 import { refreshPermissions } from '../../store/device/thunks';
 import { refreshEntitlement } from '../../store/entitlement/thunks';
 import { selectGuidedWalk } from '../../store/guidedWalk/slice';
-import { refreshOnForeground } from '../../store/lifecycle';
-import { selectSummaries } from '../../store/summaries/slice';
-import { refreshSummaries } from '../../store/summaries/thunks';
+import { refreshOnForeground } from '../../store/refresh';
 import { backdateStoredData } from './dataAge';
 
 /** Takes 'starter', 'plus' or 'lapsed'. The store learns of it only from a `Billing` reply. */
@@ -43,8 +41,6 @@ export function setDataAge(ageHours) {
     await network.setIsForcedOffline(ageHours > 0);
     if (ageHours > 0) await dispatch(backdateStoredData(ageHours));
     await dispatch(refreshOnForeground());
-    // refreshOnForeground skips summaries whose window is more than 12 h away.
-    if (selectSummaries(getState()).length > 0) await dispatch(refreshSummaries());
   };
 }
 

@@ -1,10 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { REHYDRATE } from 'redux-persist';
 
 export const storageStatusSlice = createSlice({
   name: 'storageStatus',
-  initialState: { unreadableKeys: [], hasUnsavedChanges: false, hasCacheWriteFailed: false },
+  initialState: { hasReadFailed: false, hasUnsavedChanges: false, hasCacheWriteFailed: false },
   reducers: {
+    readFailed(state) {
+      state.hasReadFailed = true;
+    },
+    unreadableDataDiscarded(state) {
+      state.hasReadFailed = false;
+    },
     writeStatusChanged(state, { payload: hasUnsavedChanges }) {
       state.hasUnsavedChanges = hasUnsavedChanges;
     },
@@ -12,17 +17,19 @@ export const storageStatusSlice = createSlice({
       state.hasCacheWriteFailed = hasFailed;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(REHYDRATE, (state, { key, err }) => {
-      if (err) state.unreadableKeys.push(key);
-    }),
   selectors: {
-    selectHasReadFailed: (state) => state.unreadableKeys.length > 0,
+    selectHasReadFailed: (state) => state.hasReadFailed,
     selectHasUnsavedChanges: (state) => state.hasUnsavedChanges,
     selectHasCacheWriteFailed: (state) => state.hasCacheWriteFailed,
   },
 });
 
-export const { writeStatusChanged, cacheWriteSettled } = storageStatusSlice.actions;
+export const { readFailed, unreadableDataDiscarded, writeStatusChanged, cacheWriteSettled } =
+  storageStatusSlice.actions;
 export const { selectHasReadFailed, selectHasUnsavedChanges, selectHasCacheWriteFailed } =
   storageStatusSlice.selectors;
+
+/** False until the places are known, and after a failed read, whose data a write would replace. */
+export function selectCanWriteUserData(state) {
+  return state._persist.rehydrated && !selectHasReadFailed(state);
+}

@@ -1,8 +1,8 @@
-import { FLUSH, KEY_PREFIX } from 'redux-persist';
+import { FLUSH } from 'redux-persist';
 
 import { restartApp } from '../device/thunks';
 import { createFailure, SUCCESS } from '../results';
-import { selectHasUnsavedChanges } from './slice';
+import { selectHasUnsavedChanges, unreadableDataDiscarded } from './slice';
 
 /**
  * Writes every pending change now, and resolves to `SUCCESS` only once storage holds them all.
@@ -17,11 +17,12 @@ export function flushUserData() {
   };
 }
 
-/** Removes only the stored values that could not be read, then restarts. */
+/** Replaces the stored data with the part of it that opened, then restarts. */
 export function eraseUnreadableData() {
-  return async (dispatch, getState, { storage }) => {
-    const { unreadableKeys } = getState().storageStatus;
-    await Promise.allSettled(unreadableKeys.map((key) => storage.removeItem(KEY_PREFIX + key)));
-    await dispatch(restartApp());
+  return async (dispatch) => {
+    dispatch(unreadableDataDiscarded());
+    const { status } = await dispatch(flushUserData());
+    // If storage refuses the write, a restart would only find the same data again.
+    if (status === 'success') await dispatch(restartApp());
   };
 }

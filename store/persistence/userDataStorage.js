@@ -1,32 +1,61 @@
-import { clearCache } from '../resources/cacheStorage';
+import { selectCanWriteUserData, writeStatusChanged } from './slice';
+import { clearCache, pruneCache } from '../resources/cacheStorage';
+import { selectPinnedKeys } from '../resources/selectors';
 
 /**
- * The storage engine for redux-persist. A failed write clears the cache to free space and tries
- * again. If it still fails, the value is kept for `retryFailedWrites` and `onStatusChange` receives
- * true until every value is stored.
+ * The redux-persist storage engine of user data. A value that cannot be written, or that would
+ * replace data which did not open, is kept for `writePendingValues`.
  */
-export function createUserDataStorage({ storage, onStatusChange }) {
+export function createUserDataStorage({ storage, log }, getStore) {
   const latestValueByKey = new Map();
-  const failedKeys = new Set();
+  const pendingKeys = new Set();
+
+  /** Frees space in two steps, so that the places in use keep their offline data if they can. */
+  async function writeWithEviction(key) {
+    const evictions = [
+      () => pruneCache(storage, () => selectPinnedKeys(getStore().getState())),
+      () => clearCache(storage),
+    ];
+    for (const evictEntries of evictions) {
+      try {
+        return await storage.setItem(key, latestValueByKey.get(key));
+      } catch (error) {
+        log.reportError('writeUserData', error);
+        await evictEntries();
+      }
+    }
+    return storage.setItem(key, latestValueByKey.get(key));
+  }
 
   async function writeLatestValue(key) {
-    const writeValue = () => storage.setItem(key, latestValueByKey.get(key));
+    if (!selectCanWriteUserData(getStore().getState())) {
+      pendingKeys.add(key);
+      return;
+    }
     try {
-      await writeValue().catch(() => clearCache(storage).then(writeValue));
-      if (failedKeys.delete(key)) onStatusChange(failedKeys.size > 0);
-    } catch {
-      failedKeys.add(key);
-      onStatusChange(true);
+      await writeWithEviction(key);
+      if (pendingKeys.delete(key) && pendingKeys.size === 0) {
+        getStore().dispatch(writeStatusChanged(false));
+      }
+    } catch (error) {
+      log.reportError('writeUserData', error);
+      pendingKeys.add(key);
+      getStore().dispatch(writeStatusChanged(true));
     }
   }
 
   return {
-    getItem: (key) => storage.getItem(key),
-    removeItem: (key) => storage.removeItem(key),
-    setItem(key, value) {
-      latestValueByKey.set(key, value);
-      return writeLatestValue(key);
+    async getItem(key) {
+      const json = await storage.getItem(key);
+      // redux-persist would take an empty value for a new install.
+      if (json === '') throw new Error(`The stored value of "${key}" is empty.`);
+      return json;
     },
-    retryFailedWrites: () => Promise.all([...failedKeys].map(writeLatestValue)),
+    setItem(key, json) {
+      latestValueByKey.set(key, json);
+      // A flush calls this from inside the reducer, where the store must not be read.
+      return Promise.resolve(key).then(writeLatestValue);
+    },
+    writePendingValues: () => Promise.all([...pendingKeys].map(writeLatestValue)),
   };
 }

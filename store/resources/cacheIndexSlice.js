@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
+import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 
-import { RESOURCE_TYPES } from './resourceTypes';
-import { resourceReceived, resourceRequested } from './slice';
+import { resourceReceived, resourceRequested, resourceRestored, resourcesEvicted } from './slice';
 
 function moveToFront(state, { payload: { type, key } }) {
-  state[type] = uniq([key, ...state[type]]).slice(0, RESOURCE_TYPES[type].maxEntryCount);
+  state[type] = uniq([key, ...state[type]]);
 }
 
 /** Per resource type, the keys that have data, most recently used first. */
@@ -19,7 +19,11 @@ export const cacheIndexSlice = createSlice({
         const { type, key } = action.payload;
         if (state[type].includes(key)) moveToFront(state, action);
       })
-      .addCase(resourceReceived, moveToFront),
+      .addCase(resourceRestored, moveToFront)
+      .addCase(resourceReceived, moveToFront)
+      .addCase(resourcesEvicted, (state, { payload: { type, keys } }) => {
+        state[type] = difference(state[type], keys);
+      }),
   selectors: { selectCacheIndex: (state) => state },
 });
 

@@ -1,32 +1,33 @@
 // The cache is disposable: its entries have their own storage keys, apart from user data.
-import mapValues from 'lodash/mapValues';
+import * as v from 'valibot';
 
-import { parseResource } from './resourceTypes';
+import { CACHE_VERSION } from './cacheSchemas';
+import { RESOURCE_TYPES } from './resourceTypes';
 
 const CACHE_PREFIX = 'cache:';
-const CACHE_VERSION = 1;
+const PROBE_KEY = `${CACHE_PREFIX}probe`;
 
 function getStorageKey(type, key) {
   return `${CACHE_PREFIX}v${CACHE_VERSION}:${type}:${key}`;
 }
 
-/** Resolves to the entry, or to null when it is absent, unreadable or corrupt. */
+/** Resolves to the entry, or to null when it is absent. Rejects when it is unreadable or corrupt. */
 export async function readCacheEntry(storage, type, key) {
-  try {
-    const json = await storage.getItem(getStorageKey(type, key));
-    return json === null ? null : parseResource(type, JSON.parse(json));
-  } catch {
-    return null;
-  }
+  const json = await storage.getItem(getStorageKey(type, key));
+  return json === null ? null : v.parse(RESOURCE_TYPES[type].cacheSchema, JSON.parse(json));
+}
+
+export function writeCacheEntry(storage, { type, key, data }) {
+  return storage.setItem(getStorageKey(type, key), JSON.stringify(data));
 }
 
 /**
- * Removes every entry, of any version, that the index does not list. `getCacheIndex` is called
- * after the keys are listed, so that an entry added in the meantime is kept.
+ * Removes every entry, of any version, except the keys per type that `getRetainedKeys` returns. It
+ * is called after the entries are listed, so that an entry added in the meantime is kept.
  */
-async function pruneCache(storage, getCacheIndex) {
+export async function pruneCache(storage, getRetainedKeys) {
   const storageKeys = await storage.getAllKeys();
-  const retainedKeys = Object.entries(getCacheIndex()).flatMap(([type, keys]) =>
+  const retainedKeys = Object.entries(getRetainedKeys()).flatMap(([type, keys]) =>
     keys.map((key) => getStorageKey(type, key)),
   );
   const evictedKeys = storageKeys.filter(
@@ -35,25 +36,11 @@ async function pruneCache(storage, getCacheIndex) {
   await Promise.all(evictedKeys.map((storageKey) => storage.removeItem(storageKey)));
 }
 
-function getRecentHalf(cacheIndex) {
-  return mapValues(cacheIndex, (keys) => keys.slice(0, Math.ceil(keys.length / 2)));
-}
-
 /**
- * Writes an entry, then evicts. The write starts first so that it is queued before a background
- * task's final flush. If it fails, it is retried without the less recently used half of the cache.
+ * Removes every entry to free space. It rejects and removes nothing when storage refuses even an
+ * empty value, because more space would not make a write succeed.
  */
-export async function writeCacheEntry(storage, { type, key, data }, getCacheIndex) {
-  const writeEntry = () => storage.setItem(getStorageKey(type, key), JSON.stringify(data));
-  try {
-    await writeEntry();
-  } catch {
-    await pruneCache(storage, () => getRecentHalf(getCacheIndex()));
-    await writeEntry();
-  }
-  await pruneCache(storage, getCacheIndex);
-}
-
-export function clearCache(storage) {
-  return pruneCache(storage, () => ({}));
+export async function clearCache(storage) {
+  await storage.setItem(PROBE_KEY, '');
+  await pruneCache(storage, () => ({}));
 }

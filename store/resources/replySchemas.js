@@ -84,17 +84,22 @@ function hasValuePerSample({ rowCount, columnCount, hourlyGrids }) {
     .every((values) => values.length === rowCount * columnCount);
 }
 
-export const aqiGridReplySchema = v.pipe(
-  v.object({
-    fetchedAt: isoTimeSchema,
-    attribution: v.nullable(v.string()),
-    originLat: v.number(),
-    originLon: v.number(),
-    latStepDeg: positiveSchema,
-    lonStepDeg: positiveSchema,
-    rowCount: countSchema,
-    columnCount: countSchema,
-    hourlyGrids: v.array(hourlyGridSchema),
-  }),
-  v.check(hasValuePerSample, 'Each hour must have rowCount × columnCount values.'),
-);
+export function createAqiGridSchema(extraEntries) {
+  return v.pipe(
+    v.object({
+      fetchedAt: isoTimeSchema,
+      attribution: v.nullable(v.string()),
+      originLat: v.number(),
+      originLon: v.number(),
+      latStepDeg: positiveSchema,
+      lonStepDeg: positiveSchema,
+      rowCount: countSchema,
+      columnCount: countSchema,
+      hourlyGrids: v.array(hourlyGridSchema),
+      ...extraEntries,
+    }),
+    v.check(hasValuePerSample, 'Each hour must have rowCount × columnCount values.'),
+  );
+}
+
+export const aqiGridReplySchema = createAqiGridSchema({});

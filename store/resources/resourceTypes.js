@@ -1,68 +1,63 @@
 // A resource is one cached callable reply: a route set or an AQI grid.
 import * as v from 'valibot';
 
-import { aqiGridReplySchema } from './replySchemas';
-import { routeSetSchema } from './schemas';
+import { cachedAqiGridSchema, cachedRouteSetSchema } from './cacheSchemas';
+import { aqiGridReplySchema, notFoundReplySchema, routesReplySchema } from './replySchemas';
+import { clampGridTimes, getGridDefect, getPastHourCount } from '../../domain/aqiGrid';
 import { createAqiGridParams, createRouteParams } from '../../domain/routeRequest';
 import { toIsoString } from '../../utils/time';
 
-// In both fetch functions, `fetchedAt` is when the device received the reply.
-async function fetchRouteSet(api, params) {
+/** A `not-found` error is an answer, and so becomes a reply without routes. */
+async function callGetRoutes(api, params) {
   try {
-    const { routes, directRoute } = await api.getRoutes(params);
-    const fetchedAt = toIsoString(Date.now());
-    return {
-      routes: routes.map((route) => ({ ...route, fetchedAt })),
-      directRoute,
-      notFound: null,
-    };
+    return { ...v.parse(routesReplySchema, await api.getRoutes(params)), notFound: null };
   } catch (error) {
     if (error.code !== 'functions/not-found' || !error.details) throw error;
-    return { routes: [], notFound: error.details };
+    return { routes: [], directRoute: null, notFound: v.parse(notFoundReplySchema, error.details) };
   }
 }
 
+async function fetchRouteSet(api, params) {
+  const reply = await callGetRoutes(api, params);
+  const fetchedAt = toIsoString(Date.now());
+  return { ...reply, routes: reply.routes.map((route) => ({ ...route, fetchedAt })), fetchedAt };
+}
+
 async function fetchAqiGrid(api, params) {
-  const grid = await api.getAqiGrid(params);
-  return { ...grid, fetchedAt: toIsoString(Date.now()) };
+  const grid = v.parse(aqiGridReplySchema, await api.getAqiGrid(params));
+  const nowMs = Date.now();
+  return { ...clampGridTimes(grid, nowMs), receivedAt: toIsoString(nowMs) };
 }
 
-/** A grid can stand in for a request around the same centre that is no larger. */
-function canSubstituteGrid(storedParams, { lat, lon, radiusM }) {
-  return storedParams.lat === lat && storedParams.lon === lon && storedParams.radiusM >= radiusM;
+/**
+ * Every request at a position shares its one grid, so the radius never shrinks while the app runs:
+ * a short plan must not take the samples away from a long scheduled route.
+ */
+function extendGridParams(params, { previousParams, occurrences, nowMs }) {
+  const radiusM = Math.max(params.radiusM, previousParams?.radiusM ?? 0);
+  const pastHourCount = getPastHourCount(occurrences, nowMs);
+  return { ...params, radiusM, ...(pastHourCount !== null && { pastHourCount }) };
 }
 
+/**
+ * - `createParams` gives what a place needs, and `extendParams` what is then requested.
+ * - `getDefect` describes why a valid reply must not replace `heldData`, or returns null.
+ */
 export const RESOURCE_TYPES = {
   routeSets: {
     createParams: createRouteParams,
+    getKey: (params) => JSON.stringify(params),
+    extendParams: (params) => params,
     fetchData: fetchRouteSet,
-    schema: routeSetSchema,
-    canSubstitute: () => false,
-    maxEntryCount: 20,
+    getDefect: () => null,
+    cacheSchema: cachedRouteSetSchema,
   },
   aqiGrids: {
     createParams: createAqiGridParams,
+    getKey: ({ lat, lon }) => JSON.stringify({ lat, lon }),
+    extendParams: extendGridParams,
     fetchData: fetchAqiGrid,
-    schema: aqiGridReplySchema,
-    canSubstitute: canSubstituteGrid,
-    maxEntryCount: 12,
+    getDefect: (grid, heldGrid) => getGridDefect({ grid, heldGrid, nowMs: Date.now() }),
+    cacheSchema: cachedAqiGridSchema,
   },
 };
-
-/** Returns the callable's parameters for a place's `lastRequest`, and their cache key. */
-export function describeResource(type, place, speedMpsByMode) {
-  const params = RESOURCE_TYPES[type].createParams(place, place.lastRequest, speedMpsByMode);
-  return { params, key: JSON.stringify(params) };
-}
-
-/** Returns `key`, or the first of `storedKeys` that can stand in for it when it is not stored. */
-export function findStoredKey(type, key, storedKeys) {
-  if (storedKeys.includes(key)) return key;
-  const { canSubstitute } = RESOURCE_TYPES[type];
-  return storedKeys.find((other) => canSubstitute(JSON.parse(other), JSON.parse(key))) ?? key;
-}
-
-/** Validates a reply or a cache entry. Freezing it stops Immer from traversing its large arrays. */
-export function parseResource(type, value) {
-  return Object.freeze(v.parse(RESOURCE_TYPES[type].schema, value));
-}

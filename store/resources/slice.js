@@ -1,63 +1,99 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { describeResource } from './resourceTypes';
+import { RESOURCE_TYPES } from './resourceTypes';
 import { connectivityChanged } from '../device/slice';
 import { selectSpeedMpsByMode } from '../settings/selectors';
 
-/** `isUnreachable` is true when the device went offline or a request failed since the last reply. */
-const INITIAL_ENTRY = { data: null, isFetching: true, isUnreachable: false, requestedAtMs: null };
+/** @type {import('../../domain/types').ResourceEntry} */
+const INITIAL_ENTRY = {
+  data: null,
+  status: 'loading',
+  isFetching: true,
+  failureCause: null,
+  isUnreachable: false,
+  lastRequest: null,
+  dataSequenceNumber: 0,
+};
+
+/** An earlier request that settles leaves the entry waiting for its last one. */
+function settleRequest(entry, { sequenceNumber, failureCause }) {
+  if (sequenceNumber !== entry.lastRequest.sequenceNumber) return;
+  const status = entry.data ? 'ready' : 'failed';
+  Object.assign(entry, { status, isFetching: false, failureCause });
+  entry.isUnreachable = failureCause !== null;
+}
 
 /** The resources in memory, by type and cache key. */
 export const resourcesSlice = createSlice({
   name: 'resources',
   initialState: { routeSets: {}, aqiGrids: {} },
   reducers: {
-    resourceRequested(state, { payload: { type, key, isOffline, requestedAtMs } }) {
-      const { data, isUnreachable } = state[type][key] ?? INITIAL_ENTRY;
-      state[type][key] = {
-        data,
-        isFetching: true,
-        isUnreachable: isUnreachable || isOffline,
-        requestedAtMs,
-      };
+    resourceRequested(state, { payload: { type, key, request, isOffline } }) {
+      const entry = state[type][key] ?? INITIAL_ENTRY;
+      const failureCause = isOffline ? 'offline' : entry.failureCause;
+      state[type][key] = { ...entry, isFetching: true, failureCause, lastRequest: request };
+      state[type][key].isUnreachable = failureCause !== null;
     },
     resourceRestored(state, { payload: { type, key, data } }) {
-      state[type][key].data = data;
+      Object.assign(state[type][key], { data, status: 'ready' });
     },
-    resourceReceived(state, { payload: { type, key, data } }) {
-      Object.assign(state[type][key], { data, isFetching: false, isUnreachable: false });
+    resourceReceived(state, { payload: { type, key, data, sequenceNumber } }) {
+      const entry = state[type][key];
+      if (!entry || sequenceNumber < entry.dataSequenceNumber) return;
+      Object.assign(entry, { data, status: 'ready', dataSequenceNumber: sequenceNumber });
+      settleRequest(entry, { sequenceNumber, failureCause: null });
     },
-    resourceFailed(state, { payload: { type, key } }) {
-      Object.assign(state[type][key], { isFetching: false, isUnreachable: true });
+    resourceFailed(state, { payload: { type, key, ...failure } }) {
+      if (state[type][key]) settleRequest(state[type][key], failure);
     },
-    resourcesPruned(state, { payload: { type, retainedKeys } }) {
-      for (const [key, entry] of Object.entries(state[type])) {
-        if (entry.data && !entry.isFetching && !retainedKeys.includes(key)) delete state[type][key];
-      }
+    resourcesEvicted(state, { payload: { type, keys } }) {
+      for (const key of keys) delete state[type][key];
     },
   },
   extraReducers: (builder) =>
     builder.addCase(connectivityChanged, (state, { payload: isConnected }) => {
       if (isConnected) return;
-      for (const entry of Object.values(state.aqiGrids)) entry.isUnreachable = true;
+      for (const entry of listEntries(state)) entry.failureCause = 'offline';
+      for (const entry of listEntries(state)) entry.isUnreachable = true;
     }),
+  selectors: {
+    selectIsAnyResourceFetching: (state) => listEntries(state).some(({ isFetching }) => isFetching),
+  },
 });
+
+function listEntries(state) {
+  return Object.values(state).flatMap((entriesByKey) => Object.values(entriesByKey));
+}
 
 export const {
   resourceRequested,
   resourceRestored,
   resourceReceived,
   resourceFailed,
-  resourcesPruned,
+  resourcesEvicted,
 } = resourcesSlice.actions;
+export const { selectIsAnyResourceFetching } = resourcesSlice.selectors;
 
-function selectEntry(state, type, place) {
-  const { key } = describeResource(type, place, selectSpeedMpsByMode(state));
+/** The callable's parameters for a place's `lastRequest` at the user's pace. */
+export function selectResourceParams(state, type, place) {
+  return RESOURCE_TYPES[type].createParams(place, place.lastRequest, selectSpeedMpsByMode(state));
+}
+
+export function selectResourceKey(state, type, place) {
+  return RESOURCE_TYPES[type].getKey(selectResourceParams(state, type, place));
+}
+
+export function selectEntryByKey(state, type, key) {
   return state.resources[type][key] ?? INITIAL_ENTRY;
 }
 
-export const selectRouteSetEntry = (state, place) => selectEntry(state, 'routeSets', place);
-export const selectAqiGridEntry = (state, place) => selectEntry(state, 'aqiGrids', place);
+export function selectRouteSetEntry(state, place) {
+  return selectEntryByKey(state, 'routeSets', selectResourceKey(state, 'routeSets', place));
+}
+
+export function selectAqiGridEntry(state, place) {
+  return selectEntryByKey(state, 'aqiGrids', selectResourceKey(state, 'aqiGrids', place));
+}
 
 /** True when a place's `lastRequest` has routes, or air data alone outside route coverage. */
 export function selectHasPlanLoaded(state, place) {

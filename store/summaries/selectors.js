@@ -1,50 +1,69 @@
-import { selectSummaries, selectSummaryStatuses } from './slice';
-import { getFreshness } from '../../domain/dataState';
-import { findSummary, isSummaryDue } from '../../domain/summaries';
+import min from 'lodash/min';
+
+import { selectSummaries } from './slice';
+import {
+  chooseSummaryStart,
+  getSummaryId,
+  isPreparationOpen,
+  listRemainingStartTimes,
+} from '../../domain/summaries';
 import { findNextOccurrence } from '../../domain/windows';
-import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
-import { selectIsOffline, selectNowMs } from '../device/slice';
+import { selectNowMs } from '../device/slice';
 import { selectIsPlanningBlocked } from '../entitlement/selectors';
 import { selectCurrentPlaces } from '../places/selectors';
+import { selectPlanView } from '../plan/viewSelectors';
+import { selectAqiGridEntry, selectRouteSetEntry } from '../resources/slice';
 import { selectWindowOccurrences } from '../settings/selectors';
+
+const NO_PLACES = [];
 
 export function selectNextOccurrence(state) {
   return findNextOccurrence(selectWindowOccurrences(state), selectNowMs(state));
 }
 
-function createSummaryView(place, { occurrence, summaries, statusByPlaceId, isOffline, nowMs }) {
-  const status = statusByPlaceId[place.id] ?? 'idle';
-  const summary = findSummary({ summaries, place, occurrence });
-  if (!summary) return { place, summary, status, freshness: null };
-  const { estimate, fetchedAt, attribution } = summary;
-  const isCached = summary.isCached || isOffline || status === 'failed';
-  const freshness = {
-    ...getFreshness({ estimate, fetchedAt, isCached, nowMs }),
-    isUpdating: status === 'loading',
-    attribution,
-  };
-  return { place, summary, status, freshness };
+export function selectIsPreparationOpen(state) {
+  const occurrence = selectNextOccurrence(state);
+  return occurrence !== null && isPreparationOpen(occurrence, selectNowMs(state));
 }
 
-/** One `{ place, summary, freshness, status }` per current place, for the next window. */
-export const selectSummaryViews = createStructuredLruSelector(
-  {
-    places: selectCurrentPlaces,
-    occurrence: selectNextOccurrence,
-    summaries: selectSummaries,
-    statusByPlaceId: selectSummaryStatuses,
-    isOffline: selectIsOffline,
-    nowMs: selectNowMs,
-  },
-  ({ places, ...context }) =>
-    context.occurrence ? places.map((place) => createSummaryView(place, context)) : [],
-);
+/** The places that have a summary: the current ones, while a window is coming up. */
+export function selectSummaryPlaces(state) {
+  const hasSummaries = selectNextOccurrence(state) && !selectIsPlanningBlocked(state);
+  return hasSummaries ? selectCurrentPlaces(state) : NO_PLACES;
+}
 
-/** The places whose summary must be prepared or refreshed now. */
-export const selectPlacesDueForSummary = createLruSelector(
-  [selectSummaryViews, selectNextOccurrence, selectIsPlanningBlocked, selectNowMs],
-  (views, occurrence, isBlocked, nowMs) =>
-    views
-      .filter(({ summary }) => !isBlocked && isSummaryDue({ summary, occurrence, nowMs }))
-      .map(({ place }) => place),
-);
+/** What Plan shows for one of `selectSummaryPlaces` at each start that is left in the next window. */
+export function selectWindowPlanViews(state, place) {
+  return listRemainingStartTimes(selectNextOccurrence(state), selectNowMs(state)).map((startMs) =>
+    selectPlanView(state, { place, startMs, routeId: null }),
+  );
+}
+
+/** The one of `selectWindowPlanViews` that the place's summary shows. */
+export function selectSummaryPlanView(state, place) {
+  return chooseSummaryStart(selectWindowPlanViews(state, place), selectNextOccurrence(state));
+}
+
+/** The place's `DailySummary` for the next window, or null before it is prepared. */
+export function selectStoredSummary(state, place) {
+  const summaryId = getSummaryId(place, selectNextOccurrence(state));
+  return selectSummaries(state).find(({ id }) => id === summaryId) ?? null;
+}
+
+/** Why the last request for a place's grid or routes failed, or null. */
+export function selectPlaceFailureCause(state, place) {
+  return (
+    selectAqiGridEntry(state, place).failureCause ?? selectRouteSetEntry(state, place).failureCause
+  );
+}
+
+export function selectSummaryFailureCause(state) {
+  const causes = selectSummaryPlaces(state).map((place) => selectPlaceFailureCause(state, place));
+  return causes.find(Boolean) ?? null;
+}
+
+/** When the least recently refreshed summary received its grid, as an ISO time, or null. */
+export function selectLastRefreshedAt(state) {
+  const grids = selectSummaryPlaces(state).map((place) => selectAqiGridEntry(state, place).data);
+  return min(grids.map((grid) => grid?.receivedAt)) ?? null;
+}
