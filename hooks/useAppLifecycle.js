@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useForegroundEffect } from './useForegroundEffect';
 import { MINUTE_MS } from '../constants/time';
 import { syncClock } from '../store/device/slice';
-import { connectServices } from '../store/lifecycle';
-import { refreshOnForeground } from '../store/refresh';
+import { restartIfTimeZoneChanged } from '../store/device/timeZone';
+import { releaseWalkServices } from '../store/guidedWalk/thunks';
+import { refreshOnForeground, startRefreshing } from '../store/refresh';
 
 /** Advances the store's clock at the start of every minute. */
 function useMinuteClock(dispatch) {
@@ -16,6 +18,7 @@ function useMinuteClock(dispatch) {
     }
     function handleTick() {
       dispatch(syncClock());
+      if (AppState.currentState === 'active') dispatch(restartIfTimeZoneChanged());
       scheduleTick();
     }
     scheduleTick();
@@ -27,6 +30,9 @@ function useMinuteClock(dispatch) {
 export function useAppLifecycle() {
   const dispatch = useDispatch();
   useMinuteClock(dispatch);
-  useEffect(() => dispatch(connectServices()), [dispatch]);
+  useEffect(() => {
+    dispatch(releaseWalkServices());
+    return dispatch(startRefreshing());
+  }, [dispatch]);
   useForegroundEffect(() => dispatch(refreshOnForeground()));
 }

@@ -12,13 +12,14 @@ import {
   syncClock,
 } from './device/slice';
 import { refreshPermissions } from './device/thunks';
+import { restartIfTimeZoneChanged } from './device/timeZone';
 import { selectHasPlusExpired, selectIsPlanningBlocked } from './entitlement/selectors';
 import { refreshEntitlement } from './entitlement/thunks';
 import { selectHasReadFailed } from './persistence/slice';
 import { selectPlanPlace } from './plan/selectors';
 import { refreshPlan } from './plan/thunks';
 import { RESOURCE_TYPES } from './resources/resourceTypes';
-import { selectNextRequest, selectOpenPlaces, selectScheduledPlaces } from './resources/selectors';
+import { selectNextRequest, selectOpenPlaces } from './resources/selectors';
 import {
   resourceFailed,
   resourceReceived,
@@ -27,7 +28,10 @@ import {
 } from './resources/slice';
 import { loadPlanResources } from './resources/thunks';
 import { createFailure, createPlusRequirement, SUCCESS } from './results';
+import { syncReminders } from './scheduledRoutes/reminders';
+import { selectReminderPlaces } from './scheduledRoutes/selectors';
 import { selectSettings, settingsChanged } from './settings/slice';
+import { windowRemoved, windowSaved } from './settings/windowsSlice';
 import {
   selectIsPreparationOpen,
   selectNextOccurrence,
@@ -47,7 +51,7 @@ function selectForegroundPlaces(state) {
   return [
     ...selectOpenPlaces(state),
     ...selectSummaryPlaces(state),
-    ...selectScheduledPlaces(state),
+    ...selectReminderPlaces(state),
   ];
 }
 
@@ -55,7 +59,7 @@ function selectForegroundPlaces(state) {
 function selectBackgroundPlaces(state) {
   const isWindowWatched =
     selectIsPreparationOpen(state) || selectSettings(state).areAqiAlertsEnabled;
-  return [...(isWindowWatched ? selectSummaryPlaces(state) : []), ...selectScheduledPlaces(state)];
+  return [...(isWindowWatched ? selectSummaryPlaces(state) : []), ...selectReminderPlaces(state)];
 }
 
 function selectIsResourceDue(state, type, place) {
@@ -96,9 +100,13 @@ function refreshPlaces(selectPlaces) {
 
 /** Updates everything that holds a copy of what the grids say. */
 function publishResults() {
-  return async (dispatch) => {
-    dispatch(storeSummaries());
-    await dispatch(sendAqiAlerts());
+  return async (dispatch, getState, { device }) => {
+    // Until the app restarts in the new time zone, its windows are those of the old one.
+    if (!device.getHasTimeZoneChanged()) {
+      dispatch(storeSummaries());
+      await dispatch(sendAqiAlerts());
+    }
+    await dispatch(syncReminders());
   };
 }
 
@@ -126,7 +134,7 @@ const FOREGROUND_LISTENERS = [
     effect: (action, { dispatch }) => dispatch(refreshEntitlement()),
   },
   {
-    matcher: isAnyOf(resourceReceived, resourceFailed, settingsChanged),
+    matcher: isAnyOf(resourceReceived, resourceFailed, settingsChanged, windowSaved, windowRemoved),
     async effect(action, { dispatch, getState }) {
       if (!selectIsAnyResourceFetching(getState())) await dispatch(publishResults());
     },
@@ -135,15 +143,17 @@ const FOREGROUND_LISTENERS = [
 
 /** Reads again everything that can change while the app is not in the foreground. */
 export function refreshOnForeground() {
-  return (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { device }) => {
+    dispatch(restartIfTimeZoneChanged());
     dispatch(deviceStateRead(readDeviceState(device)));
     dispatch(syncClock());
-    return Promise.all([
+    await Promise.all([
       dispatch(refreshConnectivity()),
       dispatch(refreshEntitlement()),
       dispatch(refreshPermissions()),
       dispatch(refreshPlaces(selectForegroundPlaces)),
     ]);
+    await dispatch(publishResults());
   };
 }
 

@@ -7,13 +7,14 @@ import { initLocalization } from '../../locales/initLocalization';
 import { createStore } from '../../store/createStore';
 import { syncClock } from '../../store/device/slice';
 import { refreshEntitlement } from '../../store/entitlement/thunks';
-import { connectServices } from '../../store/lifecycle';
+import { releaseWalkServices } from '../../store/guidedWalk/thunks';
 import { selectActivePlaces, selectPlaceViews } from '../../store/places/selectors';
 import { selectPlaces } from '../../store/places/slice';
 import { savePlace } from '../../store/places/thunks';
 import { selectPlanQuery } from '../../store/plan/selectors';
 import { choosePlace } from '../../store/plan/thunks';
 import { selectPlanView } from '../../store/plan/viewSelectors';
+import { startRefreshing } from '../../store/refresh';
 import { getEpochHour } from '../../utils/time';
 import { START } from '../support/builders';
 import '../support/failOnDiagnostics';
@@ -64,7 +65,8 @@ export function setUpServices({ tier = 'starter', nowMs = getLocalTimeMs('06:00'
 export async function launchApp(services = setUpServices()) {
   const { store, persistor, rehydration } = createStore(services);
   await rehydration;
-  const disconnectServices = store.dispatch(connectServices());
+  store.dispatch(releaseWalkServices());
+  const stopRefreshing = store.dispatch(startRefreshing());
   await flushPromises();
 
   const { dispatch } = store;
@@ -76,7 +78,7 @@ export async function launchApp(services = setUpServices()) {
   }
 
   async function close() {
-    disconnectServices();
+    stopRefreshing();
     await persistor.flush();
     persistor.pause();
   }

@@ -47,5 +47,5 @@ export function setDataAge(ageHours) {
 /** Applies to the current guided walk and to later ones. A `speedFactor` of 0 stops the replay. */
 export function setReplaySpeed(speedFactor) {
   return (dispatch, getState, { location }) =>
-    location.setReplay({ speedFactor, getPath: () => selectGuidedWalk(getState())?.path });
+    location.setReplay({ speedFactor, getPath: () => selectGuidedWalk(getState())?.route.path });
 }

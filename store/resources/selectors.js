@@ -7,13 +7,10 @@ import { selectCacheIndex } from './cacheIndexSlice';
 import { RESOURCE_TYPES } from './resourceTypes';
 import { selectEntryByKey, selectResourceKey, selectResourceParams } from './slice';
 import { selectWatchedPlaces } from './watchedPlacesSlice';
-import { HOUR_MS } from '../../constants/time';
-import { FORECAST_HOUR_COUNT } from '../../domain/hours';
-import { isPending } from '../../domain/scheduledRoutes';
 import { selectNowMs } from '../device/slice';
 import { selectCurrentPlaces } from '../places/selectors';
 import { selectPlanPlace } from '../plan/selectors';
-import { selectScheduledRoutes } from '../scheduledRoutes/slice';
+import { selectReminderPlaces } from '../scheduledRoutes/selectors';
 import { selectWindowOccurrences } from '../settings/selectors';
 
 const MAX_ENTRY_COUNT = 20;
@@ -31,14 +28,6 @@ export function selectNextRequest(state, type, place) {
   return { key, params };
 }
 
-/** The places of the pending scheduled routes that start within the forecast's range. */
-export function selectScheduledPlaces(state) {
-  const forecastEndMs = selectNowMs(state) + FORECAST_HOUR_COUNT * HOUR_MS;
-  return selectScheduledRoutes(state)
-    .filter((item) => isPending(item) && Date.parse(item.startAt) < forecastEndMs)
-    .map(({ place }) => place);
-}
-
 /** The place of Plan and that of each open Route Detail. */
 export function selectOpenPlaces(state) {
   return compact([selectPlanPlace(state), ...selectWatchedPlaces(state)]);
@@ -49,7 +38,7 @@ export function selectPinnedKeys(state) {
   const places = [
     ...selectCurrentPlaces(state),
     ...selectOpenPlaces(state),
-    ...selectScheduledPlaces(state),
+    ...selectReminderPlaces(state),
   ];
   return mapValues(RESOURCE_TYPES, (_, type) =>
     uniq(places.map((place) => selectResourceKey(state, type, place))),
