@@ -1,4 +1,4 @@
-import { selectCanWriteUserData, writeStatusChanged } from './slice';
+import { writeStatusChanged } from './slice';
 import { clearCache, pruneCache } from '../resources/cacheStorage';
 import { selectPinnedKeys } from '../resources/selectors';
 
@@ -9,6 +9,7 @@ import { selectPinnedKeys } from '../resources/selectors';
 export function createUserDataStorage({ storage, log }, getStore) {
   const latestValueByKey = new Map();
   const pendingKeys = new Set();
+  let isWritable = false;
 
   /** Frees space in two steps, so that the places in use keep their offline data if they can. */
   async function writeWithEviction(key) {
@@ -28,7 +29,7 @@ export function createUserDataStorage({ storage, log }, getStore) {
   }
 
   async function writeLatestValue(key) {
-    if (!selectCanWriteUserData(getStore().getState())) {
+    if (!isWritable) {
       pendingKeys.add(key);
       return;
     }
@@ -53,8 +54,11 @@ export function createUserDataStorage({ storage, log }, getStore) {
     },
     setItem(key, json) {
       latestValueByKey.set(key, json);
-      // A flush calls this from inside the reducer, where the store must not be read.
-      return Promise.resolve(key).then(writeLatestValue);
+      return writeLatestValue(key);
+    },
+    /** A flush calls `setItem` from inside the reducer, where it cannot read this from the store. */
+    setIsWritable(value) {
+      isWritable = value;
     },
     writePendingValues: () => Promise.all([...pendingKeys].map(writeLatestValue)),
   };
