@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.breezeway.mobile';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
+const PRIVACY_CONTACT =
+  process.env.EXPO_PUBLIC_PRIVACY_CONTACT?.trim() || articles.privacy.defaultContact;
 
 module.exports = {
   name: 'Breezeway',
@@ -48,7 +50,10 @@ module.exports = {
   plugins: [
     // Mods run in reverse order, so this one sees what every other plugin has added.
     './config/plugins/withoutUnusedCapabilities',
-    ['./config/plugins/withHealthConnectPrivacyPolicy', { article: articles.privacy }],
+    [
+      './config/plugins/withHealthConnectPrivacyPolicy',
+      { article: articles.privacy, contact: PRIVACY_CONTACT },
+    ],
     [
       './config/plugins/withRequiredVariables',
       { platform: 'ios', variableNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID'] },

@@ -7,3 +7,8 @@ export function readFirebaseOptions() {
   }
   return { projectId };
 }
+
+/** Returns the email or web address for privacy requests, or null when none is set. */
+export function readPrivacyContact() {
+  return process.env.EXPO_PUBLIC_PRIVACY_CONTACT?.trim() || null;
+}

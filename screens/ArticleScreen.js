@@ -4,12 +4,14 @@ import { AppText } from '../components/common/AppText';
 import { ScrollContent, StackScreen } from '../components/common/Screen';
 import { Column } from '../components/common/Stack';
 import { AqiScale } from '../components/settings/AqiScale';
+import { readPrivacyContact } from '../config/environment';
 
 /** The `topic` parameter is 'estimates', 'privacy' or 'terms'. */
 export function ArticleScreen({ route: { params } }) {
   const { t } = useTranslation();
   const { topic } = params;
-  const sections = t(`articles.${topic}.sections`, { returnObjects: true });
+  const contact = readPrivacyContact() ?? t('articles.privacy.defaultContact');
+  const sections = t(`articles.${topic}.sections`, { returnObjects: true, contact });
   return (
     <StackScreen title={t(`articles.${topic}.title`)}>
       <ScrollContent>

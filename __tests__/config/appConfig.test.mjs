@@ -8,6 +8,7 @@ const output = execSync('npx expo config --type introspect --json', {
     ...process.env,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_PRIVACY_CONTACT: 'privacy@example.com',
     GOOGLE_MAPS_ANDROID_API_KEY: 'test-maps-key',
   },
 });
@@ -97,10 +98,10 @@ test("Health Connect's privacy policy links open the policy activity", () => {
   ]);
 });
 
-test("the policy activity's text is the Privacy article", () => {
+test("the policy activity's text is the Privacy article, with the configured contact", () => {
   const entry = android.strings.resources.string.find(({ $ }) => $.name === 'privacy_policy_text');
 
-  assert.match(entry._, /^No account\nBreezeway has no sign-in/);
+  assert.match(entry._, /^No account\nBreezeway has no sign-in.*contact privacy@example\.com\.$/s);
 });
 
 test('the theme follows the system', () => {

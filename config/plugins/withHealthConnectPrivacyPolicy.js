@@ -81,8 +81,11 @@ function withActivitySource(config) {
   });
 }
 
-function withPolicyStrings(config, { title, sections }) {
-  const policyText = sections.map(({ heading, text }) => `${heading}\n${text}`).join('\n\n');
+function withPolicyStrings(config, { article: { title, sections }, contact }) {
+  const policyText = sections
+    .map(({ heading, text }) => `${heading}\n${text}`)
+    .join('\n\n')
+    .replace('{{contact}}', contact);
   return withStringsXml(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.Strings.setStringItem(
       [
@@ -95,6 +98,9 @@ function withPolicyStrings(config, { title, sections }) {
   });
 }
 
-/** Shows `article`, `{ title, sections }`, when Health Connect's privacy policy link is tapped. */
-module.exports = (config, { article }) =>
-  withPolicyStrings(withActivitySource(withActivityDeclaration(config)), article);
+/**
+ * Shows an article when Health Connect's privacy policy link is tapped. `options` is
+ * `{ article: { title, sections }, contact }`.
+ */
+module.exports = (config, options) =>
+  withPolicyStrings(withActivitySource(withActivityDeclaration(config)), options);
