@@ -47,7 +47,7 @@ module.exports = {
   projects: [
     createProject('ios', ['<rootDir>/__tests__/**/*.test.js']),
     createProject('android', [
-      '<rootDir>/__tests__/{services,entryPoints}/**/*.test.js',
+      '<rootDir>/__tests__/{services,entryPoints,integration}/**/*.test.js',
       '<rootDir>/__tests__/**/*.android.test.js',
     ]),
   ],

@@ -19,7 +19,6 @@ export function createFakeHealth() {
     async clearWatchStatus() {
       watchStatus = null;
     },
-    subscribeToWatchEnd: () => () => {},
     setWatchEndListener(listener) {
       watchEndListener = listener;
     },

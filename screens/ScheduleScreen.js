@@ -31,7 +31,7 @@ export function ScheduleScreen({ route: { params } }) {
       footer={footer}
     >
       <ScrollContent>
-        <RouteHeader view={view} />
+        <RouteHeader view={view} onSelectHour={(hour) => form.setStartMs(hour.startMs)} />
         <StartTimeSection
           startMs={form.startMs}
           nowMs={view.nowMs}

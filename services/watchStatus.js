@@ -40,7 +40,6 @@ export function createWatchStatus() {
   return {
     showWatchStatus,
     clearWatchStatus,
-    subscribeToWatchEnd: () => () => {},
     /** Replaces the listener of the End action. */
     setWatchEndListener(listener) {
       endSubscription?.remove();

@@ -1,9 +1,11 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
-import * as TaskManager from 'expo-task-manager';
+import { NativeModules } from 'react-native';
 
+import '../integration/mockLibraries';
 import '../support/mockAndroidPickerModules';
 import '../support/failOnDiagnostics';
+import { taskControls } from '../integration/libraries/expoTaskManager';
 import { flushUpdates } from '../support/fakeClock';
 
 jest.mock('expo', () => ({
@@ -11,12 +13,6 @@ jest.mock('expo', () => ({
   isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
-jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '127.0.0.1:8081' } }));
-jest.mock('expo-notifications', () => require('../services/expoNotificationsMock'));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task');
-jest.mock('react-native-health-connect');
-jest.mock('@kingstinct/react-native-healthkit', () => ({ isHealthDataAvailable: () => false }));
 jest.mock('react-native-maps', () => {
   const { MapView, ...overlays } = require('../support/fakeNativeComponents').fakeNativeComponents;
   return { __esModule: true, default: MapView, ...overlays };
@@ -34,7 +30,9 @@ async function startEntryPoint(modulePath) {
 }
 
 beforeEach(() => {
-  TaskManager.defineTask.mockClear();
+  jest
+    .spyOn(NativeModules.SourceCode, 'getConstants')
+    .mockReturnValue({ scriptURL: 'http://127.0.0.1:8081/dev/index.bundle' });
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected fetch call.'));
 });
 
@@ -44,16 +42,14 @@ describe.each([
     modulePath: '../../index',
     variableName: 'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
     value: 'demo-breezeway',
-    taskNames: ['guided-walk-location', 'refresh-summaries'],
   },
   {
-    name: 'the phone dev entry point',
+    name: 'the dev entry point in a native debug build',
     modulePath: '../../dev/index',
     variableName: 'EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT',
     value: '5001',
-    taskNames: [],
   },
-])('$name', ({ modulePath, variableName, value, taskNames }) => {
+])('$name', ({ modulePath, variableName, value }) => {
   test(`names ${variableName} when it is missing`, () => {
     delete process.env[variableName];
 
@@ -67,7 +63,7 @@ describe.each([
 
     expect(screen.getByRole('heading', { name: 'Breezeway' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
-    expect(TaskManager.defineTask.mock.calls.map(([taskName]) => taskName)).toEqual(taskNames);
+    expect(taskControls.listDefinedNames()).toEqual(['guided-walk-location', 'refresh-summaries']);
     expect(fetch).not.toHaveBeenCalled();
   });
 });

@@ -21,7 +21,7 @@ import { syncClock } from '../device/slice';
 import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
 import { flushUserData } from '../persistence/thunks';
-import { toStoredRoute } from '../resources/schemas';
+import { toStoredRoute } from '../resources/cacheSchemas';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
 
 /** The item that the options of `scheduleRoute` change, or undefined when they add one. */
