@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import simplify from 'simplify-js';
 
+import { getDistanceM, toPosition } from '../utils/geo';
 import {
   findFarthestPoint,
   getPointAtOffset,
@@ -13,6 +14,8 @@ const MAX_WAYPOINT_COUNT = 8;
 const INITIAL_TOLERANCE_DEG = 0.0001;
 const TOLERANCE_GROWTH_FACTOR = 1.2;
 const ROUND_TRIP_END_GAP_M = 50;
+const MAX_START_DISTANCE_M = 100;
+const MIN_APPLE_WAYPOINT_VERSION = { major: 18, minor: 4 };
 
 function formatPoint([lat, lon]) {
   return `${lat.toFixed(5)},${lon.toFixed(5)}`;
@@ -29,20 +32,6 @@ function chooseWaypoints(polyline) {
   return vertices.slice(1, -1).map(({ point }) => point);
 }
 
-// The Apple Maps link form that works on every iOS version takes no waypoints.
-function createAppleMapsLink({ polyline, routeType }) {
-  const isOneWay = routeType === 'oneWay';
-  const query = new URLSearchParams({
-    saddr: formatPoint(polyline[0]),
-    daddr: formatPoint(isOneWay ? polyline.at(-1) : findFarthestPoint(polyline)),
-    dirflg: 'w',
-  });
-  return {
-    url: `https://maps.apple.com/?${query}`,
-    scope: isOneWay ? 'endPoint' : 'farthestPoint',
-  };
-}
-
 /** Shortens a round trip in steps of 50 m until its last point differs from its first. */
 function trimRoundTrip(polyline) {
   const path = measurePolyline(polyline);
@@ -52,25 +41,80 @@ function trimRoundTrip(polyline) {
   return slicePath(path, 0, endM);
 }
 
-function createGoogleMapsLink({ polyline, routeType }) {
-  const points = routeType === 'oneWay' ? polyline : trimRoundTrip(polyline);
-  const waypoints = chooseWaypoints(points).map(formatPoint).join('|');
-  const query = new URLSearchParams({
-    api: '1',
-    travelmode: 'walking',
-    origin: formatPoint(points[0]),
-    destination: formatPoint(points.at(-1)),
-    ...(waypoints && { waypoints }),
-  });
-  return { url: `https://www.google.com/maps/dir/?${query}`, scope: 'waypoints' };
+/**
+ * Lists the maps apps that can show directions, the system's first. 'appleLegacy' is Apple Maps before
+ * iOS 18.4, whose links take no waypoints.
+ *
+ * @returns {('apple' | 'appleLegacy' | 'google')[]}
+ */
+export function listMapsApps({ platform, osVersion, isGoogleMapsInstalled }) {
+  if (platform !== 'ios') return ['google'];
+  const [major, minor = 0] = osVersion.split('.').map(Number);
+  const hasWaypoints =
+    major === MIN_APPLE_WAYPOINT_VERSION.major
+      ? minor >= MIN_APPLE_WAYPOINT_VERSION.minor
+      : major > MIN_APPLE_WAYPOINT_VERSION.major;
+  const systemApp = hasWaypoints ? 'apple' : 'appleLegacy';
+  return isGoogleMapsInstalled ? [systemApp, 'google'] : [systemApp];
 }
 
+/** @returns {'waypoints' | 'endPoint' | 'farthestPoint'} The part of a route that its link carries. */
+export function getDirectionsScope({ routeType }, mapsApp) {
+  if (mapsApp !== 'appleLegacy') return 'waypoints';
+  return routeType === 'oneWay' ? 'endPoint' : 'farthestPoint';
+}
+
+/** Returns the link's points after the origin: any waypoints, then the destination. */
+function listStops(route, mapsApp) {
+  const { polyline, routeType } = route;
+  const scope = getDirectionsScope(route, mapsApp);
+  if (scope === 'endPoint') return [polyline.at(-1)];
+  if (scope === 'farthestPoint') return [findFarthestPoint(polyline)];
+  const points = routeType === 'oneWay' ? polyline : trimRoundTrip(polyline);
+  return [...chooseWaypoints(points), points.at(-1)];
+}
+
+/** Appends the `[name, value]` parameters that have a value. */
+function createUrl(baseUrl, parameters) {
+  return `${baseUrl}?${new URLSearchParams(parameters.filter(([, value]) => value))}`;
+}
+
+const URL_FACTORIES = {
+  apple: ({ origin, waypoints, destination }) =>
+    createUrl('https://maps.apple.com/directions', [
+      ['source', origin],
+      ...waypoints.map((waypoint) => ['waypoint', waypoint]),
+      ['destination', destination],
+      ['mode', 'walking'],
+    ]),
+  appleLegacy: ({ origin, destination }) =>
+    createUrl('https://maps.apple.com/', [
+      ['saddr', origin],
+      ['daddr', destination],
+      ['dirflg', 'w'],
+    ]),
+  google: ({ origin, waypoints, destination }) =>
+    createUrl('https://www.google.com/maps/dir/', [
+      ['api', '1'],
+      ['travelmode', 'walking'],
+      ['origin', origin],
+      ['destination', destination],
+      ['waypoints', waypoints.join('|')],
+    ]),
+};
+
 /**
- * Creates a walking-directions link for the system maps app of `platform`.
- *
- * @returns {{ url: string, scope: 'endPoint' | 'farthestPoint' | 'waypoints' }} `scope` is the
- *   part of the route that the link carries.
+ * Creates a walking-directions link. It has no origin when `userPosition` (or null) is at the route's
+ * start, because a maps app only previews a route from any origin but the user's position.
  */
-export function createDirectionsLink(route, platform) {
-  return platform === 'ios' ? createAppleMapsLink(route) : createGoogleMapsLink(route);
+export function createDirectionsUrl({ route, mapsApp, userPosition }) {
+  const [start] = route.polyline;
+  const isUserAtStart =
+    userPosition && getDistanceM(userPosition, toPosition(start)) <= MAX_START_DISTANCE_M;
+  const stops = listStops(route, mapsApp).map(formatPoint);
+  return URL_FACTORIES[mapsApp]({
+    origin: isUserAtStart ? null : formatPoint(start),
+    waypoints: stops.slice(0, -1),
+    destination: stops.at(-1),
+  });
 }

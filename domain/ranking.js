@@ -10,8 +10,8 @@ import { getMeanTrafficLevel } from './traffic';
 import { getTimeFit } from './windows';
 import { SECOND_MS } from '../constants/time';
 
-export const SCORE_WEIGHTS = { normAqi: 0.6, distanceFit: 0.25, timeFit: 0.15 };
-export const SCORE_TERMS = Object.keys(SCORE_WEIGHTS);
+const SCORE_WEIGHTS = { normAqi: 0.6, distanceFit: 0.25, timeFit: 0.15 };
+const SCORE_TERMS = Object.keys(SCORE_WEIGHTS);
 
 /** Absorbs floating-point error at a threshold or a tie: 0.3 - 0.1 is less than 0.2. */
 export const EPSILON = 1e-9;
@@ -48,31 +48,46 @@ export function getTargetDeviation({ distanceM, durationS }, { targetDistanceM, 
   return targetDistanceM ? distanceM / targetDistanceM - 1 : durationS / targetDurationS - 1;
 }
 
-function listScoreTerms({ routes, target, startMs, occurrences }) {
+function scoreRoutes({ routes, target, startMs, occurrences }) {
   const aqiValues = listComparableAqiValues(routes);
   const lowestAqi = min(aqiValues);
 
   const { share, minM, maxM } = DISTANCE_TOLERANCE;
   const referenceDistanceM = target.targetDistanceM ?? routes[0].distanceM;
   const toleranceM = clamp(share * referenceDistanceM, minM, maxM);
-  const deviations = mergeSimilarValues(
-    routes.map((route) => Math.abs(getTargetDeviation(route, target))),
-    toleranceM / referenceDistanceM,
-  );
-  const durationsS = mergeSimilarValues(
+  const toleranceShare = toleranceM / referenceDistanceM;
+  const deviations = routes.map((route) => Math.abs(getTargetDeviation(route, target)));
+  const mergedDeviations = mergeSimilarValues(deviations, toleranceShare);
+  const mergedDurationsS = mergeSimilarValues(
     routes.map(({ durationS }) => durationS),
     max(routes.map(({ distanceM, durationS }) => (toleranceM * durationS) / distanceM)),
   );
 
-  return aqiValues.map((aqi, index) => ({
-    normAqi: aqi === null ? 0 : 1 / (1 + (aqi - lowestAqi) / HALF_SCORE_AQI_EXCESS),
-    distanceFit: Math.max(0, 1 - deviations[index]),
-    timeFit: getTimeFit({ startMs, endMs: startMs + durationsS[index] * SECOND_MS, occurrences }),
-  }));
+  return routes.map((route, index) => {
+    const aqi = aqiValues[index];
+    const endMs = startMs + mergedDurationsS[index] * SECOND_MS;
+    const scoreTerms = {
+      normAqi: aqi === null ? 0 : 1 / (1 + (aqi - lowestAqi) / HALF_SCORE_AQI_EXCESS),
+      distanceFit: Math.max(0, 1 - mergedDeviations[index]),
+      timeFit: getTimeFit({ startMs, endMs, occurrences }),
+    };
+    return {
+      ...route,
+      scoreTerms,
+      rankScore: sumBy(SCORE_TERMS, (term) => SCORE_WEIGHTS[term] * scoreTerms[term]),
+      isOnTarget: deviations[index] < toleranceShare - EPSILON,
+      hasGreenOverride: false,
+    };
+  });
+}
+
+/** True when a ranked route has an AQI that can be compared with the other routes'. */
+export function hasComparableAqi({ scoreTerms }) {
+  return scoreTerms.normAqi > 0;
 }
 
 function qualifiesForGreenOverride(route, leader) {
-  if (route.scoreTerms.normAqi === 0 || leader.scoreTerms.normAqi === 0) return false;
+  if (!hasComparableAqi(route) || !hasComparableAqi(leader)) return false;
   const distanceDeviation = Math.abs(route.distanceM - leader.distanceM) / leader.distanceM;
   return (
     route.greenShare - leader.greenShare >= GREEN_OVERRIDE.minGreenShareLead - EPSILON &&
@@ -84,19 +99,12 @@ function qualifiesForGreenOverride(route, leader) {
 /**
  * Orders routes best first for a start at `startMs`. A tie goes to the route with less traffic, then
  * to the input order. Each route needs its `estimate` for that start, and gains `scoreTerms`,
- * `rankScore` and `hasGreenOverride`. `target` is `{ targetDistanceM }` or `{ targetDurationS }`.
+ * `rankScore`, `isOnTarget` and `hasGreenOverride`. `target` is `{ targetDistanceM }` or
+ * `{ targetDurationS }`.
  */
 export function rankRoutes({ routes, target, startMs, occurrences }) {
-  const scoredRoutes = listScoreTerms({ routes, target, startMs, occurrences }).map(
-    (scoreTerms, index) => ({
-      ...routes[index],
-      scoreTerms,
-      rankScore: sumBy(SCORE_TERMS, (term) => SCORE_WEIGHTS[term] * scoreTerms[term]),
-      hasGreenOverride: false,
-    }),
-  );
   const sortedRoutes = orderBy(
-    scoredRoutes,
+    scoreRoutes({ routes, target, startMs, occurrences }),
     [({ rankScore }) => Math.round(rankScore / EPSILON), (route) => getMeanTrafficLevel(route)],
     ['desc', 'asc'],
   );
@@ -110,8 +118,9 @@ export function rankRoutes({ routes, target, startMs, occurrences }) {
   ];
 }
 
-/** Returns the score term that contributes most to the lead of `winner` over `loser`. */
+/** Returns the score term that adds most to the lead of `winner` over `loser`, or null on a tie. */
 export function findDecidingTerm(winner, loser) {
+  if (winner.rankScore - loser.rankScore < EPSILON) return null;
   return maxBy(
     SCORE_TERMS,
     (term) => SCORE_WEIGHTS[term] * (winner.scoreTerms[term] - loser.scoreTerms[term]),

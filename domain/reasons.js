@@ -1,123 +1,122 @@
+// A reason is `{ code, ...values }`: what visibly decided a route's rank, or else one of its traits.
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
-import { findDecidingTerm } from './ranking';
-import { chooseTraits, hasLeastTraffic, isCleanerThan, isCleanest, toPercent } from './routeTraits';
+import { MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
+import { findDecidingTerm, getTargetDeviation, hasComparableAqi } from './ranking';
+import { listTraits, toPercent } from './routeTraits';
 
-// Smaller differences are not visible on a card, so they would make an empty reason.
-const MIN_SIGNIFICANT_DISTANCE_M = 100;
-const MIN_SIGNIFICANT_DURATION_S = 60;
-
-function getTimeOutsideWindowS({ durationS, scoreTerms }) {
-  return Math.round(durationS * (1 - scoreTerms.timeFit));
+/** True when both routes have a comparable AQI, and that of `route` is at least 3 lower. */
+function isCleanerThan(route, otherRoute) {
+  return (
+    hasComparableAqi(route) &&
+    hasComparableAqi(otherRoute) &&
+    otherRoute.estAqi - route.estAqi >= MIN_SIGNIFICANT_AQI_DIFFERENCE
+  );
 }
 
-function getTimeInsideWindowS(route) {
-  return route.durationS - getTimeOutsideWindowS(route);
+/** True when there are several ranked routes, and none is noticeably cleaner than another. */
+export function hasSimilarAqi(routes) {
+  return (
+    routes.length > 1 &&
+    routes.every(
+      (route) => hasComparableAqi(route) && !routes.some((other) => isCleanerThan(other, route)),
+    )
+  );
 }
 
-/**
- * Returns 'timeFit' or 'distanceFit' when that term decided by a visible margin, or by any margin
- * against a cleaner `loser`, else null.
- */
-function findDecidingFitTerm(winner, loser, targetDistanceM) {
-  const term = findDecidingTerm(winner, loser);
-  if (term === 'normAqi') return null;
-  if (isCleanerThan(loser, winner)) return term;
-  if (term === 'timeFit') {
-    const marginS = Math.max(
-      getTimeOutsideWindowS(loser) - getTimeOutsideWindowS(winner),
-      getTimeInsideWindowS(winner) - getTimeInsideWindowS(loser),
-    );
-    return marginS >= MIN_SIGNIFICANT_DURATION_S ? term : null;
-  }
-  const marginM =
-    Math.abs(loser.distanceM - targetDistanceM) - Math.abs(winner.distanceM - targetDistanceM);
-  return marginM >= MIN_SIGNIFICANT_DISTANCE_M ? term : null;
-}
-
-/** Describes the AQI of `route` relative to `reference`, the route that its rank is set against. */
-function compareAqi(route, reference, otherRoutes) {
-  if (route.estAqi === null) return { code: 'noEstimate' };
-  if (reference.estAqi === null) return { code: 'otherHasNoEstimate', rank: reference.rank };
-
-  const cleanestOther = minBy(otherRoutes, 'estAqi');
+/** Compares a route's air with the others'. Returns null when there is nothing to tell them apart. */
+function compareAqi(route, otherRoutes) {
+  const cleanestOther = minBy(otherRoutes.filter(hasComparableAqi), 'estAqi');
+  if (!cleanestOther) return null;
+  if (!hasComparableAqi(route)) return { code: 'noEstimate' };
   const aqiDifference = Math.abs(route.estAqi - cleanestOther.estAqi);
-  if (isCleanest(route, otherRoutes)) return { code: 'cleanest', aqiDifference };
-  if (isCleanerThan(route, reference)) {
-    const aqiLead = reference.estAqi - route.estAqi;
-    return { code: 'lowerAqi', aqiDifference: aqiLead, rank: reference.rank };
-  }
   if (isCleanerThan(cleanestOther, route)) {
     return { code: 'higherAqi', aqiDifference, rank: cleanestOther.rank };
   }
-  const isSimilarToAll = otherRoutes.every(
-    (other) => other.estAqi !== null && !isCleanerThan(route, other),
-  );
-  return isSimilarToAll ? { code: 'similarAqi' } : { code: 'similarAqiTo', rank: reference.rank };
+  const isCleanest = otherRoutes.every((other) => isCleanerThan(route, other));
+  return isCleanest ? { code: 'cleanest', aqiDifference } : null;
 }
 
-function explainLeader(leader, otherRoutes, { targetDistanceM, hasDestination }) {
-  // When a cleaner route ranks lower, the reason must say why the leader beats that route.
-  const reference = otherRoutes.find((other) => isCleanerThan(other, leader)) ?? otherRoutes[0];
-  const term = findDecidingFitTerm(leader, reference, targetDistanceM);
-  if (term === null) return compareAqi(leader, reference, otherRoutes);
-
-  const isBest = otherRoutes.every((other) => leader.scoreTerms[term] >= other.scoreTerms[term]);
-  const { rank } = reference;
-  if (term === 'timeFit') return isBest ? { code: 'bestTimeFit' } : { code: 'betterTimeFit', rank };
-  if (hasDestination) return isBest ? { code: 'shortest' } : { code: 'shorter', rank };
-  return isBest ? { code: 'closestToTarget' } : { code: 'closerToTarget', rank };
-}
-
-function explainFollower(route, otherRoutes, { targetDistanceM, hasDestination }) {
-  const scoreLeader = maxBy(otherRoutes, 'rankScore');
-  const term = findDecidingFitTerm(scoreLeader, route, targetDistanceM);
-  if (term === null) return compareAqi(route, scoreLeader, otherRoutes);
-
-  if (term === 'timeFit') return { code: 'outsideWindow', durationS: getTimeOutsideWindowS(route) };
-  const distanceM = Math.abs(route.distanceM - targetDistanceM);
-  if (hasDestination) return { code: 'detour', distanceM };
-  return { code: route.distanceM > targetDistanceM ? 'overTarget' : 'underTarget', distanceM };
-}
-
-function getReason(route, otherRoutes, target) {
-  if (otherRoutes.length === 0) return { code: 'onlyRoute' };
-  const greenPercent = toPercent(route.greenShare);
-  if (route.hasGreenOverride) return { code: 'greenOverride', greenPercent };
-  if (route.rank === 2 && otherRoutes[0].hasGreenOverride) {
-    return { code: greenPercent === 0 ? 'notGreen' : 'lessGreen', greenPercent };
+function compareLength(route, target) {
+  const isLonger = getTargetDeviation(route, target) > 0;
+  if (!target.targetDistanceM) {
+    const durationS = Math.abs(route.durationS - target.targetDurationS);
+    return { code: isLonger ? 'overDuration' : 'underDuration', durationS };
   }
+  const distanceM = Math.abs(route.distanceM - target.targetDistanceM);
+  if (target.hasDestination) return { code: 'detour', distanceM };
+  return { code: isLonger ? 'overDistance' : 'underDistance', distanceM };
+}
+
+function compareTiming({ durationS, scoreTerms: { timeFit } }) {
+  return { code: 'outsideWindow', durationS: Math.round(durationS * (1 - timeFit)) };
+}
+
+/** Says how `winner` fits the request better than `loser`, if that decided their order. */
+function explainFitLead(winner, loser, { hasDestination }) {
+  const term = findDecidingTerm(winner, loser);
+  const { rank } = loser;
+  if (term === 'timeFit') return { code: 'betterTimeFit', rank };
+  if (term === 'distanceFit') return { code: hasDestination ? 'shorter' : 'closerToTarget', rank };
+  return null;
+}
+
+function explainLeader(leader, otherRoutes, target) {
+  if (leader.hasGreenOverride) {
+    return { code: 'greenOverride', greenPercent: toPercent(leader.greenShare) };
+  }
+  const aqiReason = compareAqi(leader, otherRoutes);
+  if (aqiReason?.code === 'cleanest') return aqiReason;
+  // A lower-ranked route that looks healthier needs an explanation.
+  const rival =
+    otherRoutes.find((other) => isCleanerThan(other, leader)) ??
+    otherRoutes.find((other) => other.mainRoadMinutes < leader.mainRoadMinutes);
+  return rival ? explainFitLead(leader, rival, target) : null;
+}
+
+function explainFollower(route, otherRoutes, target) {
+  const scoreLeader = maxBy([route, ...otherRoutes], 'rankScore');
+  const term = findDecidingTerm(scoreLeader, route);
+  if (term === 'timeFit') return compareTiming(route);
+  if (term === 'distanceFit') return compareLength(route, target);
+  return compareAqi(route, otherRoutes);
+}
+
+function findRankReason(route, otherRoutes, target) {
+  if (otherRoutes.length === 0) return { code: 'onlyRoute' };
   const explainRank = route.rank === 1 ? explainLeader : explainFollower;
   return explainRank(route, otherRoutes, target);
 }
 
-function listBadges(route, otherRoutes) {
-  return [
-    route.rank === 1 && 'bestChoice',
-    isCleanest(route, otherRoutes) && 'cleanest',
-    hasLeastTraffic(route, otherRoutes) && 'leastTraffic',
-  ].filter(Boolean);
+/** Describes a route's air, length and timing, each as a reason, or as null when it is unremarkable. */
+function getRankFactors(route, otherRoutes, target) {
+  return {
+    aqi: compareAqi(route, otherRoutes),
+    length: route.isOnTarget ? null : compareLength(route, target),
+    timing: route.scoreTerms.timeFit < 1 ? compareTiming(route) : null,
+  };
 }
 
 /**
- * Adds `rank` (from 1), `badges` and `reason` to the routes that are shown, in `rankRoutes` order.
- * A reason is `{ code, trait?, ...numbers }`: what decided the rank, and what else differs.
+ * Adds `rank` (from 1), `reason` and `rankFactors` to the result of `rankRoutes`. A route repeats an
+ * earlier route's trait only when it has no other.
  *
- * @param {{ targetDistanceM: number, hasDestination: boolean }} target
+ * @param {{ targetDistanceM?: number, targetDurationS?: number, hasDestination: boolean }} target
  */
 export function explainRanking(rankedRoutes, target) {
   const routes = rankedRoutes.map((route, index) => ({ ...route, rank: index + 1 }));
-  const explainedRoutes = routes.map((route) => {
+  const explainedRoutes = [];
+  const isUnused = (trait) => !explainedRoutes.some(({ reason }) => isEqual(reason, trait));
+  for (const route of routes) {
     const otherRoutes = routes.filter((other) => other !== route);
-    const badges = listBadges(route, otherRoutes);
-    return { ...route, badges, reason: getReason(route, otherRoutes, target) };
-  });
-  const traits = chooseTraits(explainedRoutes, target);
-  // The green override's reasons already say what differs.
-  return explainedRoutes.map((route, index) =>
-    'greenPercent' in route.reason
-      ? route
-      : { ...route, reason: { ...route.reason, trait: traits[index] } },
-  );
+    const traits = listTraits(route, otherRoutes);
+    explainedRoutes.push({
+      ...route,
+      reason: findRankReason(route, otherRoutes, target) ?? traits.find(isUnused) ?? traits[0],
+      rankFactors: getRankFactors(route, otherRoutes, target),
+    });
+  }
+  return explainedRoutes;
 }

@@ -2,46 +2,34 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
 import { getAqiCategory, MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
+import { findLabelSide } from './routeLabels';
 import { averageSegmentAqi } from './segments';
+import { listStreetNames, listStreetRanges, mergeStreetRanges } from './streetRanges';
+import { isMainRoadLevel, PROFILE_INTERVAL_M } from './traffic';
 import { toPosition } from '../utils/geo';
 import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline';
 
 // Neighbouring segments within this many points of an extreme belong to its range.
 const RANGE_AQI_TOLERANCE = 1;
-// A turn cue this close to the start of a street is the turn into that street.
-const MAX_CUE_GAP_M = 25;
-// A street names a range only if it covers this much of it, or half of a shorter range.
-const MIN_STREET_OVERLAP_M = 50;
+// A main-road range no longer than this is a crossing, or a brief pass, and not a walk along it.
+const MAX_CROSSING_M = 100;
 
-function findTurnDirection(turnCues, pointIndex, { offsetsM }) {
-  const getGapM = (cue) => Math.abs(offsetsM[cue.pointIndex] - offsetsM[pointIndex]);
-  const nearestCue = minBy(turnCues, getGapM);
-  const isAtStreetStart = pointIndex > 0 && nearestCue && getGapM(nearestCue) <= MAX_CUE_GAP_M;
-  return isAtStreetStart ? nearestCue.turnDirection : null;
-}
-
-function listStreetRanges({ streets, turnCues }, path) {
-  return streets.map(({ name, wayType, pointIndex }, index) => ({
-    name,
-    wayType,
-    turnDirection: findTurnDirection(turnCues, pointIndex, path),
-    startM: path.offsetsM[pointIndex],
-    endM: index + 1 < streets.length ? path.offsetsM[streets[index + 1].pointIndex] : path.lengthM,
-  }));
-}
-
-/** Splits a street's range at each turn inside it, where the route turns but the name stays. */
-function splitAtTurns(streetRange, turnCues, { offsetsM }) {
-  const turns = turnCues
-    .map(({ pointIndex, turnDirection }) => ({ startM: offsetsM[pointIndex], turnDirection }))
-    .filter(
-      ({ startM }) =>
-        startM > streetRange.startM + MAX_CUE_GAP_M && startM < streetRange.endM - MAX_CUE_GAP_M,
-    );
-  return [streetRange, ...turns].map((part, index) => ({
-    ...streetRange,
-    ...part,
-    endM: turns[index]?.startM ?? streetRange.endM,
+function listMainRoadRanges({ trafficLevels = [], durationS }, { streetRanges, path }) {
+  const ranges = [];
+  trafficLevels.forEach((level, index) => {
+    if (!isMainRoadLevel(level)) return;
+    const startM = index * PROFILE_INTERVAL_M;
+    const endM = Math.min(startM + PROFILE_INTERVAL_M, path.lengthM);
+    if (ranges.at(-1)?.endM === startM) ranges.at(-1).endM = endM;
+    else if (endM > startM) ranges.push({ startM, endM });
+  });
+  return ranges.map(({ startM, endM }) => ({
+    startM,
+    endM,
+    durationS: (durationS * (endM - startM)) / path.lengthM,
+    isCrossing: endM - startM <= MAX_CROSSING_M,
+    streetNames: listStreetNames(streetRanges, { startM, endM }),
+    polyline: slicePath(path, startM, endM),
   }));
 }
 
@@ -55,15 +43,6 @@ function listCategoryRanges(segments, path) {
   return ranges.map((range) => ({ ...range, polyline: slicePath(path, range.startM, range.endM) }));
 }
 
-function findDominantStreetName(streetRanges, startM, endM) {
-  const getOverlapM = (street) => Math.min(endM, street.endM) - Math.max(startM, street.startM);
-  const minOverlapM = Math.min(MIN_STREET_OVERLAP_M, (endM - startM) / 2);
-  const namedStreets = streetRanges.filter(
-    (street) => street.name && getOverlapM(street) >= minOverlapM,
-  );
-  return maxBy(namedStreets, getOverlapM)?.name ?? null;
-}
-
 function expandToSegmentRange(extremeSegment, { segments, streetRanges, path }) {
   const isSimilar = (segment) =>
     Number.isFinite(segment?.estAqi) &&
@@ -75,12 +54,14 @@ function expandToSegmentRange(extremeSegment, { segments, streetRanges, path }) 
 
   const { startM } = segments[firstIndex];
   const { endM } = segments[lastIndex];
+  const midpoint = toPosition(getPointAtOffset(path, (startM + endM) / 2));
   return {
     startM,
     endM,
     estAqi: averageSegmentAqi(segments.slice(firstIndex, lastIndex + 1)).estAqi,
-    streetName: findDominantStreetName(streetRanges, startM, endM),
-    midpoint: toPosition(getPointAtOffset(path, (startM + endM) / 2)),
+    streetName: listStreetNames(streetRanges, { startM, endM })[0] ?? null,
+    midpoint,
+    labelSide: findLabelSide(path, midpoint),
   };
 }
 
@@ -96,9 +77,9 @@ function findExtremeRanges(context) {
 }
 
 /**
- * Divides a route by street, by AQI category and by its extremes. `segments` is the result of
- * `getSegmentEstimates`. `extremeRanges` is `{ highest, lowest }`, or null when the segments with
- * a value differ by less than 3 points. Every range has offsets `startM` and `endM`.
+ * Divides a route by street, by main road, by AQI category and by its extremes. `segments` is the
+ * result of `getSegmentEstimates`. `extremeRanges` is `{ highest, lowest }`, or null when the
+ * segments with a value differ by less than 3. Every range has offsets `startM` and `endM`.
  */
 export function analyzeRoute(route, segments) {
   const path = measurePolyline(route.polyline);
@@ -106,7 +87,8 @@ export function analyzeRoute(route, segments) {
   return {
     path,
     segments,
-    streetRanges: streetRanges.flatMap((range) => splitAtTurns(range, route.turnCues, path)),
+    streetRanges: mergeStreetRanges(streetRanges),
+    mainRoadRanges: listMainRoadRanges(route, { streetRanges, path }),
     categoryRanges: listCategoryRanges(segments, path),
     extremeRanges: findExtremeRanges({ segments, streetRanges, path }),
   };

@@ -1,5 +1,4 @@
 import minBy from 'lodash/minBy';
-import sortBy from 'lodash/sortBy';
 
 import { estimateActivity } from './activity';
 import { getAqiCategory, getTargetFit } from './aqi';
@@ -8,7 +7,7 @@ import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
 import { getRouteWarnings } from './routeWarnings';
 import { TIER_LIMITS } from './tiers';
-import { getMainRoadMinutes } from './traffic';
+import { compareWithDirectRoute, getMainRoadMinutes } from './traffic';
 import { getCompassDirection } from '../utils/polyline';
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
@@ -47,12 +46,13 @@ export function limitCandidates({ candidates, request, tier }) {
 }
 
 /** Estimates, ranks and explains `candidates` for a start at `startMs`. */
-export function rankCandidates({ candidates, request, startMs, occurrences }) {
+export function rankCandidates({ candidates, request, directRoute, startMs, occurrences }) {
   if (candidates.length === 0) return [];
   const routes = candidates.map((route) => {
     const estimate = getEstimate(route.aqiSeries, startMs);
     const { estAqi } = estimate;
-    return { ...route, estimate, estAqi, category: getAqiCategory(estAqi) };
+    const detour = directRoute ? compareWithDirectRoute(route, directRoute) : null;
+    return { ...route, estimate, estAqi, category: getAqiCategory(estAqi), detour };
   });
   const target = getTarget(routes, request);
   return explainRanking(rankRoutes({ routes, target, startMs, occurrences }), target);
@@ -79,28 +79,7 @@ export function assessRoutes({ routes, selectedRouteId, grid, targetAqi, ...acti
     isBestChoice:
       route.rank === 1 &&
       route.activity.limitedCause === null &&
+      !route.warnings.mayBeClosed &&
       ![route.activity.code, selectedCode].includes('stayIndoors'),
   }));
-}
-
-/**
- * Builds the routes × hours table. `bestCell` has the lowest AQI among the hours that have a
- * baseline (around a window, or daytime without one), so that it is never a night-time outlier.
- * The earliest hour wins a tie.
- *
- * @returns {{ rows: { route, cells: { routeId, hour, estAqi }[] }[], bestCell }}
- */
-export function createRouteHourTable(routes, hours) {
-  const rows = routes.map((route) => ({
-    route,
-    cells: hours.map((hour) => {
-      const { estAqi, meanAqi } = getEstimate(route.aqiSeries, hour.startMs);
-      return { routeId: route.id, hour, estAqi, meanAqi };
-    }),
-  }));
-  const comparableCells = rows
-    .flatMap(({ cells }) => cells)
-    .filter(({ hour, estAqi }) => hour.baseline && estAqi !== null);
-  const [bestCell = null] = sortBy(comparableCells, ['estAqi', 'hour.startMs', 'meanAqi']);
-  return { rows, bestCell };
 }

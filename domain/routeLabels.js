@@ -7,22 +7,40 @@ import { getPointAtOffset, measurePolyline } from '../utils/polyline';
 
 // Shares of a route's length. The ends are left to the start and finish markers.
 const SAMPLE_SHARES = range(0.2, 0.85, 0.05);
+const CLEARANCE_SAMPLE_SHARES = range(0, 1, 0.02);
+const BEARING_DEG_BY_SIDE = { north: 0, east: 90, south: 180, west: 270 };
+// The distance from a position to its label on a map that frames the route, as a share of its length.
+const LABEL_DISTANCE_SHARE = 0.05;
 
 /** Returns `[lon, lat]` points, the order that a ruler takes. */
-function sampleRoute({ polyline }) {
-  const path = measurePolyline(polyline);
-  return SAMPLE_SHARES.map((share) => getPointAtOffset(path, share * path.lengthM).reverse());
+function samplePath(path, shares) {
+  return shares.map((share) => getPointAtOffset(path, share * path.lengthM).reverse());
+}
+
+function getClearanceM(ruler, point, otherPoints) {
+  return min(otherPoints.map((other) => ruler.distance(point, other))) ?? 0;
+}
+
+/** Returns the side of a `{ lat, lon }` position on which a label is farthest from `path`. */
+export function findLabelSide(path, { lat, lon }) {
+  const ruler = createRuler(lat);
+  const samples = samplePath(path, CLEARANCE_SAMPLE_SHARES);
+  return maxBy(Object.keys(BEARING_DEG_BY_SIDE), (side) => {
+    const distanceM = LABEL_DISTANCE_SHARE * path.lengthM;
+    const labelPoint = ruler.destination([lon, lat], distanceM, BEARING_DEG_BY_SIDE[side]);
+    return getClearanceM(ruler, labelPoint, samples);
+  });
 }
 
 /** Returns, by route id, the `{ lat, lon }` on each route that is farthest from the other routes. */
 export function findLabelPositions(routes) {
-  const samplesByRoute = routes.map(sampleRoute);
+  const samplesByRoute = routes.map(({ polyline }) =>
+    samplePath(measurePolyline(polyline), SAMPLE_SHARES),
+  );
   const entries = samplesByRoute.map((samples, index) => {
     const ruler = createRuler(routes[index].polyline[0][0]);
     const otherSamples = samplesByRoute.filter((other) => other !== samples).flat();
-    const getClearanceM = (sample) =>
-      min(otherSamples.map((other) => ruler.distance(sample, other))) ?? 0;
-    const [lon, lat] = maxBy(samples, getClearanceM);
+    const [lon, lat] = maxBy(samples, (sample) => getClearanceM(ruler, sample, otherSamples));
     return [routes[index].id, { lat, lon }];
   });
   return Object.fromEntries(entries);

@@ -1,96 +1,49 @@
-// A trait is a fact that distinguishes a route from the others shown.
-import isEqual from 'lodash/isEqual';
+// A trait is a fact other than the air that distinguishes a route from the others shown.
+import { EPSILON } from './ranking';
+import { getMeanTrafficLevel } from './traffic';
 
-import { MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
-import { EPSILON, findDecidingTerm } from './ranking';
-
-const MIN_SIGNIFICANT_SHARE_DIFFERENCE = 0.05;
-const MIN_SIGNIFICANT_TURN_DIFFERENCE = 3;
+const MIN_SHARE_LEAD = 0.05;
+const MIN_WATERFRONT_SHARE = 0.2;
+const MIN_ASCENT_LEAD_M = 15;
+const MIN_TURN_COUNT_LEAD = 3;
+const MIN_TRAFFIC_LEVEL_LEAD = 0.02;
 
 export function toPercent(share) {
   return Math.round(share * 100);
 }
 
-function exceedsShare(share, otherShare) {
-  return share - otherShare >= MIN_SIGNIFICANT_SHARE_DIFFERENCE - EPSILON;
-}
+/** Lists the traits of `route` as `{ code, ...values }`, the most informative first. */
+export function listTraits(route, otherRoutes) {
+  const isHighest = (getValue, minLead) =>
+    otherRoutes.every((other) => getValue(route) - getValue(other) >= minLead - EPSILON);
+  const isLowest = (getValue, minLead) => isHighest((other) => -getValue(other), minLead);
 
-function holdsForAll(otherRoutes, predicate) {
-  return otherRoutes.length > 0 && otherRoutes.every(predicate);
-}
-
-/** True when `route` has an estimate at least 3 points below that of `otherRoute`. */
-export function isCleanerThan(route, otherRoute) {
-  if (route.estAqi === null || otherRoute.estAqi === null) return false;
-  return otherRoute.estAqi - route.estAqi >= MIN_SIGNIFICANT_AQI_DIFFERENCE;
-}
-
-export function isCleanest(route, otherRoutes) {
-  return holdsForAll(otherRoutes, (other) => isCleanerThan(route, other));
-}
-
-export function hasLeastTraffic(route, otherRoutes) {
-  return holdsForAll(otherRoutes, (other) =>
-    exceedsShare(other.majorRoadShare, route.majorRoadShare),
-  );
-}
-
-/** Returns the trait that names a first place won by a margin too small to see, or null. */
-function findNarrowLeadTrait(route, otherRoutes, hasDestination) {
-  const term = findDecidingTerm(route, otherRoutes[0]);
-  const isBest = otherRoutes.every((other) => route.scoreTerms[term] > other.scoreTerms[term]);
-  if (!isBest || term === 'timeFit') return null;
-  if (term === 'normAqi') return { code: 'slightlyCleaner' };
-  return { code: hasDestination ? 'slightlyShorter' : 'slightlyCloserToTarget' };
-}
-
-/** Lists the traits that are true of `route`, the most informative first. */
-function listTraits(route, otherRoutes, hasDestination) {
+  const { mainRoadMinutes, waterfrontShare, ascentM } = route;
   const greenPercent = toPercent(route.greenShare);
-  const trafficPercent = toPercent(route.majorRoadShare);
   const turnCount = route.turnCues.length;
-  const hasMoreTrafficThan = (other) => exceedsShare(route.majorRoadShare, other.majorRoadShare);
+  const hasElevations = [route, ...otherRoutes].every((other) => other.ascentM !== null);
+  const leader = otherRoutes.find(({ rank }) => rank === 1) ?? route;
+  const extraMinutes = mainRoadMinutes - leader.mainRoadMinutes;
 
-  const doesTrafficExplainAqi = otherRoutes.some(
-    (other) => other.rank < route.rank && isCleanerThan(other, route) && hasMoreTrafficThan(other),
-  );
-  const isGreenest = holdsForAll(otherRoutes, (other) =>
-    exceedsShare(route.greenShare, other.greenShare),
-  );
-  const hasMostTraffic = route.rank > 1 && holdsForAll(otherRoutes, hasMoreTrafficThan);
-  const hasNarrowLead = route.rank === 1 && route.reason.code.startsWith('similarAqi');
-  const hasFewestTurns = holdsForAll(
-    otherRoutes,
-    (other) => other.turnCues.length - turnCount >= MIN_SIGNIFICANT_TURN_DIFFERENCE,
-  );
-  const createTrafficTrait = (code) =>
-    trafficPercent === 0 ? { code: 'noTraffic' } : { code, trafficPercent };
+  const hasLeastTraffic = isLowest((other) => other.mainRoadMinutes, 1);
+  const isGreenest = isHighest((other) => other.greenShare, MIN_SHARE_LEAD);
+  const isFlattest = hasElevations && isLowest((other) => other.ascentM, MIN_ASCENT_LEAD_M);
+  const hasQuietestStreets = isLowest(getMeanTrafficLevel, MIN_TRAFFIC_LEVEL_LEAD);
+  const hasFewestTurns = isLowest((other) => other.turnCues.length, MIN_TURN_COUNT_LEAD);
 
   return [
-    doesTrafficExplainAqi && createTrafficTrait('traffic'),
+    hasLeastTraffic && { code: 'leastTraffic', count: mainRoadMinutes },
+    waterfrontShare >= MIN_WATERFRONT_SHARE && {
+      code: 'waterfront',
+      distanceM: waterfrontShare * route.distanceM,
+    },
     isGreenest && { code: 'greenest', greenPercent },
-    hasLeastTraffic(route, otherRoutes) && createTrafficTrait('leastTraffic'),
-    hasMostTraffic && createTrafficTrait('mostTraffic'),
-    hasNarrowLead && findNarrowLeadTrait(route, otherRoutes, hasDestination),
-    hasFewestTurns && { code: 'fewestTurns', count: turnCount },
-    greenPercent > 0 && { code: 'surroundings', greenPercent, trafficPercent },
-    createTrafficTrait('traffic'),
+    isFlattest && { code: 'flattest' },
+    extraMinutes > 0 && { code: 'moreTraffic', rank: leader.rank },
+    hasQuietestStreets && { code: 'quietestStreets' },
+    hasFewestTurns && { code: 'fewestTurns', turnCount },
+    greenPercent >= toPercent(MIN_SHARE_LEAD) && { code: 'green', greenPercent },
     { code: 'direction', direction: route.compassDirection },
     { code: 'turns', count: turnCount },
   ].filter(Boolean);
-}
-
-/**
- * Returns one `{ code, ...values }` trait per route; each route needs its `rank` and `reason`. A
- * route repeats an earlier route's trait only when it has no other.
- */
-export function chooseTraits(routes, { hasDestination }) {
-  const chosenTraits = [];
-  for (const route of routes) {
-    const otherRoutes = routes.filter((other) => other !== route);
-    const traits = listTraits(route, otherRoutes, hasDestination);
-    const isUnused = (trait) => !chosenTraits.some((chosen) => isEqual(chosen, trait));
-    chosenTraits.push(traits.find(isUnused) ?? traits[0]);
-  }
-  return chosenTraits;
 }

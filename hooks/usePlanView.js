@@ -1,8 +1,18 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { getSegmentEstimates } from '../domain/aqiSeries';
+import { analyzeRoute } from '../domain/routeAnalysis';
 import { selectPlanView } from '../store/plan/viewSelectors';
 
-/** Returns `selectPlanView` for a query whose identity is stable between renders. */
 export function usePlanView(query) {
   return useSelector((state) => selectPlanView(state, query));
+}
+
+/** Returns `analyzeRoute` for a plan view's selected route and start time. */
+export function useRouteAnalysis({ selectedRoute: route, startMs }) {
+  return useMemo(
+    () => analyzeRoute(route, getSegmentEstimates(route.aqiSeries, startMs)),
+    [route, startMs],
+  );
 }

@@ -1,38 +1,7 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
 import { formatAqiDescription, formatCategory } from './aqiText';
-import { formatDay, joinFacts, joinLabel } from './formatter';
-
-function formatCleanerHour({ startMs, estAqi, isNow, isDark, baseline }, { formatter, nowMs }) {
-  const time = formatter.formatTime(startMs);
-  return {
-    title: t(isNow ? 'advice.cleanerNow' : 'advice.cleanerAt', {
-      time,
-      aqi: estAqi,
-      baselineAqi: baseline.estAqi,
-    }),
-    detail: joinFacts(
-      !isSameDay(startMs, nowMs) && formatDay(startMs, nowMs),
-      isDark && t('hours.dark'),
-      baseline.isNow
-        ? t('advice.baselineNow')
-        : t('advice.baselineWindow', { time: formatter.formatTime(baseline.startMs) }),
-    ),
-  };
-}
-
-/** Words the result of `getHourAdvice` as `{ title, detail }`. */
-export function formatAdvice(advice, { formatter, nowMs }) {
-  if (advice.code === 'cleanerHour') return formatCleanerHour(advice.hour, { formatter, nowMs });
-  if (advice.code === 'noCleanerHour') {
-    return {
-      title: t(`advice.noCleanerHour.${advice.scope}`),
-      detail: t(`advice.noCleanerHourDetail.${advice.scope}`),
-    };
-  }
-  return { title: t('advice.notComparable'), detail: t('advice.notComparableDetail') };
-}
+import { joinFacts, joinLabel } from './formatter';
 
 /** "Leaving now" or "Leaving tomorrow at 07:00". */
 export function formatDeparture({ isNow, startMs, nowMs }, formatter) {
@@ -65,12 +34,18 @@ export function formatCleanerHourDetail({ category, baseline, isDark }, context)
   );
 }
 
+function formatCleanerMark({ isRecommendable, baseline }, context) {
+  if (isRecommendable) return t('hours.cleaner');
+  return joinLabel(t('hours.cleanerNotAdvised'), formatBaseline(baseline, context));
+}
+
 /** The screen-reader label of an hour from `estimateHours`. */
 export function formatHourLabel(hour, context) {
   return joinLabel(
     formatHourName(hour, context),
     formatAqiDescription(hour.estAqi, hour.category),
-    hour.isCleaner && t('hours.cleaner'),
+    hour.estAqi !== null && hour.limitedCause && t('hours.limited'),
+    hour.isCleaner && formatCleanerMark(hour, context),
     hour.isInWindow && t('hours.inWindow'),
     hour.isDark && t('hours.dark'),
   );

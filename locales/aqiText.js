@@ -11,6 +11,16 @@ export function formatCategory(category) {
   return t(category ? `aqi.category.${category}` : 'aqi.noEstimate');
 }
 
+/** A category's name, shortened where it would not fit a card. */
+export function formatShortCategory(category) {
+  return t(`aqi.shortCategory.${category}`, { defaultValue: formatCategory(category) });
+}
+
+/** "Mainly ozone", or null for an estimate without a value. */
+export function formatPollutant({ estAqi, dominantPollutant }) {
+  return estAqi !== null && dominantPollutant ? t(`aqi.pollutant.${dominantPollutant}`) : null;
+}
+
 /** "Estimated AQI 42, Good", for screen readers. */
 export function formatAqiDescription(estAqi, category) {
   if (estAqi === null) return t('aqi.noEstimate');
@@ -20,24 +30,25 @@ export function formatAqiDescription(estAqi, category) {
 function formatFreshnessDetail({ ageMs, isUpdating }) {
   if (isUpdating) return t('freshness.updating');
   if (ageMs === Infinity) return null;
-  return ageMs < MINUTE_MS ? t('freshness.justNow') : formatAge(ageMs);
+  return ageMs < MINUTE_MS ? t('freshness.justNow') : t('freshness.age', { age: formatAge(ageMs) });
 }
 
-/** "Cached · 3 h" */
+/** "Cached · 3 h old" */
 export function formatFreshness(freshness) {
   return joinFacts(t(`freshness.state.${freshness.dataState}`), formatFreshnessDetail(freshness));
 }
 
-export function formatFreshnessExplanation({ dataState, limitedCause }) {
-  return t(
-    limitedCause ? `freshness.limitedCause.${limitedCause}` : `freshness.explanation.${dataState}`,
-  );
+export function formatFreshnessExplanation({ dataState, limitedCause, isMonitorAdjusted }) {
+  if (dataState === 'limited') return t(`freshness.limitedCause.${limitedCause}`);
+  const isAdjustedForecast = dataState === 'forecast' && isMonitorAdjusted;
+  return t(`freshness.explanation.${isAdjustedForecast ? 'adjustedForecast' : dataState}`);
 }
 
-/** Words the Activity & Air note. `cautionCategory` is from `getCautionCategory`. */
-export function formatActivityNote({ category, cautionCategory, mode }) {
-  if (category === null) return t('activityNote.noEstimate');
-  if (cautionCategory === null) return t(`activityNote.${mode}.${category}`);
-  const caution = t(`aqi.caution.${cautionCategory}`);
-  return mode === 'jog' ? `${caution} ${t('activityNote.jogCaution')}` : caution;
+/** Words the Activity & Air note: the health guidance behind an activity recommendation. */
+export function formatActivityNote({ code, peakCategory, isSensitiveGroup }, mode) {
+  if (code === 'unknown') return t('activityNote.unknown');
+  if (code === 'unrestricted') return t(`activityNote.${mode}.${peakCategory}`);
+  const guidance = t(`activityNote.${isSensitiveGroup ? 'sensitive' : 'general'}.${peakCategory}`);
+  const isJogAllowed = mode === 'jog' && code === 'reduceEffort';
+  return isJogAllowed ? `${guidance} ${t('activityNote.jogCaution')}` : guidance;
 }

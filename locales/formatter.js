@@ -85,6 +85,11 @@ function createDistanceFormatter(units) {
       const [start, end] = [startM, endM].map((offsetM) => toDecimal(offsetM, 1));
       return appendUnit(start === end ? end : `${start}–${end}`);
     },
+    /** "42 m" or "138 ft" */
+    formatHeight: (heightM) =>
+      t(`units.shortDistance.${units}`, {
+        value: Math.round(heightM / METERS_PER_SHORT_DISTANCE_UNIT[units]),
+      }),
     /** "240 m", or "1.2 km" from 1,000 m or ft. */
     formatShortDistance(distanceM) {
       const value = round(distanceM / METERS_PER_SHORT_DISTANCE_UNIT[units], -1);

@@ -11,11 +11,12 @@ export function formatRouteTitle({ name, routeType, polyline }) {
   return t(key, { name: direction });
 }
 
-/** "3.0 km · 36 min", with "Stairs" when the route has any. */
-export function formatRouteSize({ distanceM, durationS, hasStairs }, formatter) {
+/** "3.0 km · 36 min · ↗ 40 m · Stairs". The `context` 'spoken' replaces the arrow with a word. */
+export function formatRouteSize({ distanceM, durationS, ascentM, hasStairs }, formatter, context) {
   return joinFacts(
     formatter.formatDistance(distanceM),
     formatDuration(durationS),
+    ascentM !== null && t('route.ascent', { height: formatter.formatHeight(ascentM), context }),
     hasStairs && t('route.hasStairs'),
   );
 }
@@ -27,21 +28,34 @@ export function formatRequestTarget({ targetDistanceM, targetDurationS }, format
     : formatter.formatCompactDistance(targetDistanceM);
 }
 
-function formatTrait({ code, direction, ...values }) {
-  return t(`reason.trait.${code}`, {
+/** Words a reason from `explainRanking`. */
+export function formatReason({ code, distanceM, durationS, direction, ...values }, formatter) {
+  return t(`reason.${code}`, {
     ...values,
+    distance: distanceM && formatter.formatShortDistance(distanceM),
+    duration: formatDuration(durationS ?? 0),
     direction: direction && t(`route.direction.${direction}`).toLowerCase(),
   });
 }
 
-/** Words a reason from `explainRanking`. */
-export function formatReason({ code, trait, distanceM, durationS, ...values }, formatter) {
-  const reason = t(`reason.${code}`, {
-    ...values,
-    distance: distanceM && formatter.formatShortDistance(distanceM),
-    duration: durationS && formatDuration(durationS),
-  });
-  return trait ? t('reason.withTrait', { reason, trait: formatTrait(trait) }) : reason;
+/** "2 min by main roads", or null when the route's reason already says so. */
+export function formatMainRoadTime({ mainRoadMinutes, reason }) {
+  return reason.code === 'leastTraffic' ? null : t('route.mainRoads', { count: mainRoadMinutes });
+}
+
+/** Words the result of `compareWithDirectRoute`. */
+export function formatDetour({ extraMinutes, savedMainRoadMinutes }) {
+  const outcome = savedMainRoadMinutes > 0 ? 'saving' : 'noSaving';
+  return t(`route.detour.${outcome}`, { count: extraMinutes, savedMainRoadMinutes });
+}
+
+/** Lists the short warnings of a card as `{ icon, label }`, from `getRouteWarnings`. */
+export function listWarningTags({ mayBeClosed, isUnlitAfterDark, unlitDistanceM }, formatter) {
+  const distance = formatter.formatShortDistance(unlitDistanceM);
+  return [
+    mayBeClosed && { icon: 'lock-closed', label: t('route.mayBeClosed') },
+    isUnlitAfterDark && { icon: 'moon', label: t('route.unlitAfterDark', { distance }) },
+  ].filter(Boolean);
 }
 
 /** The screen-reader label of a route card. */
@@ -49,11 +63,14 @@ export function formatRouteLabel(route, formatter) {
   return joinLabel(
     t('plan.routeNumber', { rank: route.rank }),
     formatRouteTitle(route),
-    ...route.badges.map((badge) => t(`route.badge.${badge}`)),
+    route.isBestChoice && t('route.bestChoice'),
     formatAqiDescription(route.estAqi, route.category),
-    formatRouteSize(route, formatter),
+    formatRouteSize(route, formatter, 'spoken'),
     route.targetFit && t(`aqi.targetFit.${route.targetFit}`),
     formatFreshness(route.freshness),
     formatReason(route.reason, formatter),
+    formatMainRoadTime(route),
+    route.detour && formatDetour(route.detour),
+    ...listWarningTags(route.warnings, formatter).map(({ label }) => label),
   );
 }

@@ -19,6 +19,7 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { PinPickerScreen } from '../screens/PinPickerScreen';
 import { PlacePickerScreen } from '../screens/PlacePickerScreen';
 import { RouteDetailScreen } from '../screens/RouteDetailScreen';
+import { RouteMapScreen } from '../screens/RouteMapScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { WindowsScreen } from '../screens/WindowsScreen';
 import { selectGuidedWalk } from '../store/guidedWalk/slice';
@@ -60,6 +61,7 @@ export function RootNavigator() {
           <Stack.Screen name="PinPicker" component={PinPickerScreen} />
           <Stack.Screen name="Windows" component={WindowsScreen} />
           <Stack.Screen name="Article" component={ArticleScreen} />
+          <Stack.Screen name="RouteMap" component={RouteMapScreen} options={SHEET_OPTIONS} />
           <Stack.Screen name="Schedule" component={ScheduleScreen} options={SHEET_OPTIONS} />
           <Stack.Screen name="Paywall" component={PaywallScreen} options={SHEET_OPTIONS} />
           <Stack.Screen name="GuidedWalk" component={GuidedWalkScreen} options={SHEET_OPTIONS} />

@@ -16,6 +16,15 @@ export function getBearingDeg(from, to) {
   return (createRuler(from.lat).bearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
 }
 
+/** Returns the south-west and north-east `[lat, lon]` corners of a square around a position. */
+export function getBoundingCorners({ lat, lon }, radiusM) {
+  const [west, south, east, north] = createRuler(lat).bufferPoint([lon, lat], radiusM);
+  return [
+    [south, west],
+    [north, east],
+  ];
+}
+
 export function roundPosition({ lat, lon }, decimalCount) {
   return { lat: round(lat, decimalCount), lon: round(lon, decimalCount) };
 }

@@ -9,10 +9,13 @@ import { AppText } from '../common/AppText';
 
 const TEXT_VARIANT_BY_SIZE = { small: 'label', medium: 'heading', large: 'display' };
 
-/** An AQI value on its category's colour. `size` is 'small', 'medium' or 'large'. */
-export function AqiBadge({ estAqi, size = 'small', caption }) {
+/**
+ * An AQI value on its category's colour, or on a neutral one if it `isUncertain`, so that limited
+ * data does not look like clean air. `size` is 'small', 'medium' or 'large'.
+ */
+export function AqiBadge({ estAqi, isUncertain, size = 'small', caption }) {
   const { colors } = useTheme();
-  const { fill, text } = getAqiColors(getAqiCategory(estAqi), colors);
+  const { fill, text } = getAqiColors(isUncertain ? null : getAqiCategory(estAqi), colors);
   const textProps = { style: { color: text }, maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
   return (
     <View style={[styles.badge, styles[size], { backgroundColor: fill }]}>

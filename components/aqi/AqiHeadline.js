@@ -8,13 +8,13 @@ import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 
 /** A large AQI figure and its category, with an `overline` above and a `detail` below. */
-export function AqiHeadline({ estAqi, overline, detail }) {
+export function AqiHeadline({ estAqi, isUncertain, overline, detail }) {
   const { t } = useTranslation();
   const category = getAqiCategory(estAqi);
   const label = joinLabel(overline, formatAqiDescription(estAqi, category), detail);
   return (
     <Row accessible aria-label={label} gap={14}>
-      <AqiBadge estAqi={estAqi} size="large" caption={t('aqi.unit')} />
+      <AqiBadge estAqi={estAqi} isUncertain={isUncertain} size="large" caption={t('aqi.unit')} />
       <Column isFlexible>
         <AppText variant="caption" tone="textSecondary">
           {overline}

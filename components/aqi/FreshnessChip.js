@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFreshnessSheet } from './FreshnessSheet';
+import { QuietFact } from './QuietFact';
 import { formatFreshness } from '../../locales/aqiText';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
@@ -12,21 +13,23 @@ const ICON_BY_DATA_STATE = {
   limited: 'warning',
 };
 
-/** Shows the data state and its age, and explains them when pressed. */
-export function FreshnessChip({ freshness }) {
+/** Shows the data state and its age, and explains them when pressed. `limited` is never quiet. */
+export function FreshnessChip({ freshness, isQuiet }) {
   const { t } = useTranslation();
   const explainFreshness = useFreshnessSheet();
   const text = formatFreshness(freshness);
+  const isLimited = freshness.dataState === 'limited';
+  const Label = isQuiet && !isLimited ? QuietFact : Tag;
   return (
     <Touchable
       aria-label={t('freshness.chipLabel', { text })}
       hitSlop={{ top: 12, bottom: 12 }}
       onPress={() => explainFreshness(freshness)}
     >
-      <Tag
+      <Label
         icon={ICON_BY_DATA_STATE[freshness.dataState]}
         label={text}
-        variant={freshness.dataState === 'limited' ? 'inverted' : 'neutral'}
+        variant={isLimited ? 'inverted' : 'neutral'}
       />
     </Touchable>
   );

@@ -19,7 +19,7 @@ function FreshnessSheet({ freshness, onClose }) {
       {ageMs !== Infinity && (
         <ListGroup>
           <ListRow
-            title={t(dataState === 'recent' ? 'freshness.measured' : 'freshness.received')}
+            title={t(dataState === 'recent' ? 'freshness.measured' : 'freshness.forecastUpdated')}
             value={
               ageMs < MINUTE_MS
                 ? t('freshness.momentAgo')

@@ -34,14 +34,17 @@ export const HourHeading = memo(function HourHeading({ startMs, isNow, isDark, i
 
 /**
  * One selectable hour of the strip or the table. It takes primitive props, so that choosing an hour
- * renders only the two cells that change. `onSelect` receives `{ startMs, routeId }`.
+ * renders only the two cells that change. `onSelect` receives `{ startMs, routeId }`. A highlight
+ * is a star only where the hour may be recommended.
  */
 export const HourCell = memo(function HourCell({
   label,
   estAqi,
   routeId,
   hasHeading,
-  hasStar,
+  isUncertain,
+  isHighlighted,
+  isRecommendable,
   isInWindow,
   onSelect,
   ...headingProps
@@ -52,16 +55,17 @@ export const HourCell = memo(function HourCell({
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
+      isRepeatable
       onPress={() => onSelect({ startMs, routeId })}
       style={styles.cell}
     >
       <View style={[styles.frame, isSelected && styles.selected]}>
         {hasHeading && <HourHeading {...headingProps} />}
         <View>
-          <AqiBadge estAqi={estAqi} />
-          {hasStar && (
-            <View style={styles.star}>
-              <Icon name="star" size={8} tone="onAccent" />
+          <AqiBadge estAqi={estAqi} isUncertain={isUncertain} />
+          {isHighlighted && (
+            <View style={[styles.highlight, isRecommendable && styles.recommendedHighlight]}>
+              <Icon name={isRecommendable ? 'star' : 'arrow-down'} size={8} tone="card" />
             </View>
           )}
         </View>
@@ -83,7 +87,7 @@ const createStyles = (colors) =>
       borderColor: 'transparent',
     },
     selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-    star: {
+    highlight: {
       position: 'absolute',
       bottom: -4,
       right: -5,
@@ -94,8 +98,9 @@ const createStyles = (colors) =>
       borderRadius: 8,
       borderWidth: 1.5,
       borderColor: colors.card,
-      backgroundColor: colors.accent,
+      backgroundColor: colors.textSecondary,
     },
+    recommendedHighlight: { backgroundColor: colors.accent },
     underline: { height: 3, marginHorizontal: 2, borderRadius: 2 },
     windowUnderline: { backgroundColor: colors.accent },
   });

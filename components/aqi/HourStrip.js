@@ -5,7 +5,7 @@ import { HourScroller } from './HourScroller';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatHourLabel } from '../../locales/adviceText';
 
-/** The next 24 hours of a plan view. Cleaner hours have a star, and the window is underlined. */
+/** The next 24 hours of a plan view. Cleaner hours are marked, and the window is underlined. */
 export function HourStrip({ view, onSelect }) {
   const formatter = useFormatter();
   const { visibleHours, selectedHour, nowMs } = view;
@@ -22,7 +22,9 @@ export function HourStrip({ view, onSelect }) {
           startMs={hour.startMs}
           estAqi={hour.estAqi}
           hasHeading
-          hasStar={hour.isCleaner}
+          isUncertain={hour.code === 'unknown'}
+          isHighlighted={hour.isCleaner}
+          isRecommendable={hour.isRecommendable}
           isNow={hour.isNow}
           isDark={hour.isDark}
           isInWindow={hour.isInWindow}

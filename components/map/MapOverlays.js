@@ -8,6 +8,7 @@ import { toMapCoordinate, toMapCoordinates, toPosition } from '../../utils/geo';
 import { Icon } from '../common/Icon';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const COURSE_STEP_DEG = 15;
 
 export function RouteLine({ polyline, color, width, zIndex, onPress }) {
   const { Polyline } = useNativeComponents();
@@ -34,7 +35,8 @@ export function CenteredMarker({ position, zIndex, onPress, children }) {
       zIndex={zIndex}
       onPress={onPress}
     >
-      {children}
+      {/* Fabric would flatten a wrapper that has only layout styles, and size the marker by its child. */}
+      <View collapsable={false}>{children}</View>
     </Marker>
   );
 }
@@ -60,6 +62,23 @@ export function StartMarker({ position }) {
   );
 }
 
+/** The user's position, with an arrow along `courseDeg` unless that is null. */
+export function UserMarker({ position, courseDeg }) {
+  const styles = useStyles(createStyles);
+  const rotationDeg = courseDeg && Math.round(courseDeg / COURSE_STEP_DEG) * COURSE_STEP_DEG;
+  const transform = [{ rotate: `${rotationDeg}deg` }];
+  return (
+    // A marker is a bitmap on Android, so it remounts when the arrow turns.
+    <CenteredMarker key={rotationDeg} position={position} zIndex={11}>
+      <View testID="userMarker" style={styles.user}>
+        {rotationDeg !== null && (
+          <Icon name="arrow-up" size={16} tone="onAccent" style={{ transform }} />
+        )}
+      </View>
+    </CenteredMarker>
+  );
+}
+
 /** Marks a route's start, and its finish when that is somewhere else. */
 export function EndpointMarkers({ polyline }) {
   const isRoundTrip = isEqual(polyline[0], polyline.at(-1));
@@ -80,6 +99,16 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       borderRadius: 9,
       backgroundColor: colors.text,
+    },
+    user: {
+      width: 28,
+      height: 28,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: 14,
+      borderWidth: 3,
+      borderColor: colors.card,
+      backgroundColor: colors.accent,
     },
     start: {
       width: 18,

@@ -11,12 +11,13 @@ import { Column, Row } from '../common/Stack';
 
 const LEGEND_ITEMS = [
   { icon: 'star', tone: 'accent', labelKey: 'hours.cleaner' },
+  { icon: 'arrow-down-circle', tone: 'textSecondary', labelKey: 'hours.cleanerNotAdvised' },
   { icon: 'remove', tone: 'accent', labelKey: 'hours.inWindow' },
   { icon: 'moon', tone: 'textSecondary', labelKey: 'hours.dark' },
 ];
 
 /** The strip's legend, the data credits and the estimate notice. */
-export function PlanFooter({ freshness: { attribution, isUpdating } }) {
+export function PlanFooter({ freshness: { attribution, isUpdating }, hasMapCredit = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refreshPlan } = usePlanActions();
@@ -25,12 +26,12 @@ export function PlanFooter({ freshness: { attribution, isUpdating } }) {
   const sourceUrl = attribution?.match(/https:\/\/\S*[\w/]/)?.[0];
   const notices = [
     attribution && t('plan.aqiCredit', { attribution }),
-    t('plan.mapCredit'),
+    hasMapCredit && t('plan.mapCredit'),
     t('plan.estimateNotice'),
   ].filter(Boolean);
   return (
     <Column gap={4} align="center" style={{ marginTop: 6 }}>
-      <Row gap={14} justify="center" canWrap>
+      <Row gap={4} justify="center" canWrap style={{ columnGap: 14 }}>
         {LEGEND_ITEMS.map(({ icon, tone, labelKey }) => (
           <Row key={icon} gap={4}>
             <Icon name={icon} size={12} tone={tone} />

@@ -1,110 +1,61 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
-import { AdviceLine } from './AdviceLine';
+import { AqiSummary } from './AqiSummary';
 import { CleanerLaterRow } from './CleanerLaterRow';
 import { NoRoutesCard } from './NoRoutesCard';
 import { PlanFooter } from './PlanFooter';
-import { RouteCard } from './RouteCard';
 import { RouteHourTable } from './RouteHourTable';
-import { listCleanerLaterHours } from '../../domain/hours';
-import { usePlanActions } from '../../hooks/usePlanActions';
-import { selectIsPlus } from '../../store/entitlement/selectors';
-import { selectCanDiscardChoice } from '../../store/plan/selectors';
-import { LimitedWarning } from '../aqi/LimitedWarning';
-import { Button } from '../common/Button';
+import { RouteList, RouteListHeader } from './RouteList';
+import { SetWindowRow } from './SetWindowRow';
 import { LockedRow } from '../common/LockedRow';
-import { MessageCard } from '../common/MessageCard';
 import { Skeleton } from '../common/Skeleton';
 import { Column } from '../common/Stack';
 
-function AqiSummary({ view }) {
-  const { t } = useTranslation();
-  const { refreshPlan } = usePlanActions();
-  if (view.aqiStatus === 'loading') return <Skeleton label={t('plan.loadingAqi')} height={44} />;
-  if (view.aqiStatus === 'failed') {
-    return (
-      <MessageCard
-        icon="cloud-offline-outline"
-        title={t('plan.aqiUnavailableTitle')}
-        message={t(
-          view.routes.length > 0 ? 'freshness.limitedCause.noData' : 'plan.aqiUnavailableMessage',
-        )}
-        actionLabel={t('common.retry')}
-        onAction={refreshPlan}
-      />
-    );
-  }
-  const limitedRoute = view.routes.find(({ freshness }) => freshness.dataState === 'limited');
-  return (
-    <>
-      <AdviceLine view={view} />
-      <LimitedWarning freshness={(limitedRoute ?? view).freshness} />
-    </>
-  );
-}
+const GAP = 9;
+const VISIBLE_CARD_COUNT = 3;
 
-function RouteList({ view }) {
+/**
+ * The activity recommendation, the ranked cards, the routes × hours table, and what Plus adds.
+ * `onSectionLayout` receives a section's name ('summary', 'cards' or 'table') and its height.
+ * 'cards' includes 'summary', and 'table' the fourth card.
+ */
+export function PlanResults({ view, onSectionLayout }) {
   const { t } = useTranslation();
-  const { openRoute, changeSelection } = usePlanActions();
-  const { routes, routeStatus, aqiStatus } = view;
+  const { selectedRoute, routeStatus, aqiStatus } = view;
   // Waiting for the air data too keeps the cards from reordering just after they appear.
-  if (routeStatus === 'loading' || aqiStatus === 'loading') {
-    return <Skeleton label={t('plan.loadingRoutes')} count={3} />;
-  }
+  const isLoading = routeStatus === 'loading' || aqiStatus === 'loading';
+  const routes = isLoading ? [] : view.routes;
   // "Air data unavailable" already offers the Retry for both calls.
-  if (routeStatus === 'failed' && aqiStatus === 'failed') return null;
-  if (routes.length === 0) return <NoRoutesCard view={view} />;
-  return routes.map((route) => (
-    <RouteCard
-      key={route.id}
-      route={route}
-      isSelected={route === view.selectedRoute}
-      onOpen={() => openRoute(route)}
-      onSelect={() => changeSelection({ routeId: route.id })}
-    />
-  ));
-}
+  const haveBothFailed = routeStatus === 'failed' && aqiStatus === 'failed';
 
-/** The advice, the ranked cards, the routes × hours table, and what Plus adds to them. */
-export function PlanResults({ view, onTableLayout }) {
-  const { t } = useTranslation();
-  const { changeStartTime, changeSelection, discardChoice } = usePlanActions();
-  const isPlus = useSelector(selectIsPlus);
-  const canDiscardChoice = useSelector(selectCanDiscardChoice);
-  const [cleanerLaterHour] = listCleanerLaterHours(view.forecastHours);
-  const selectCleanerLaterHour = () => changeStartTime(cleanerLaterHour);
+  function getSectionProps(sectionName) {
+    return {
+      gap: GAP,
+      onLayout: ({ nativeEvent: { layout } }) => onSectionLayout?.(sectionName, layout.height),
+    };
+  }
 
   return (
-    <Column gap={11}>
-      <AqiSummary view={view} />
-      <RouteList view={view} />
-      {view.routeStatus === 'failed' && canDiscardChoice && (
-        <Button variant="plain" label={t('plan.restoreLastPlan')} onPress={discardChoice} />
-      )}
-      {view.hasTable && (
-        <Column key={view.candidates[0].id} onLayout={onTableLayout}>
-          <RouteHourTable view={view} onSelect={changeSelection} />
+    <Column gap={GAP}>
+      <Column {...getSectionProps('cards')}>
+        <Column {...getSectionProps('summary')}>
+          {!isLoading && routes.length === 0 && !haveBothFailed && <NoRoutesCard view={view} />}
+          <AqiSummary view={view} />
+        </Column>
+        {isLoading && <Skeleton label={t('plan.loadingRoutes')} count={VISIBLE_CARD_COUNT} />}
+        {routes.length > 0 && <RouteListHeader view={view} />}
+        <RouteList routes={routes.slice(0, VISIBLE_CARD_COUNT)} selectedRoute={selectedRoute} />
+      </Column>
+      {routes.length > 0 && (
+        <Column {...getSectionProps('table')}>
+          <RouteList routes={routes.slice(VISIBLE_CARD_COUNT)} selectedRoute={selectedRoute} />
+          {view.hasTable && <RouteHourTable view={view} />}
         </Column>
       )}
       {view.hasLockedRoute && <LockedRow label={t('plan.lockedRoute')} feature="fourthRoute" />}
-      {cleanerLaterHour && isPlus && (
-        <CleanerLaterRow
-          hour={cleanerLaterHour}
-          nowMs={view.nowMs}
-          onPress={selectCleanerLaterHour}
-        />
-      )}
-      {cleanerLaterHour && !isPlus && (
-        <LockedRow
-          label={t('plan.lockedCleanerLater')}
-          feature="cleanerLater"
-          onUnlock={selectCleanerLaterHour}
-        />
-      )}
-      {[view.aqiStatus, view.routeStatus].includes('ready') && (
-        <PlanFooter freshness={view.freshness} />
-      )}
+      <CleanerLaterRow view={view} />
+      {aqiStatus === 'ready' && <SetWindowRow />}
+      {[aqiStatus, routeStatus].includes('ready') && <PlanFooter freshness={view.freshness} />}
     </Column>
   );
 }

@@ -1,39 +1,43 @@
 import BottomSheet, { BottomSheetHandle, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CurrentAqiButton } from './CurrentAqiButton';
 import { PinnedHours } from './PinnedHours';
 import { PlanMap } from './PlanMap';
 import { PlanResults } from './PlanResults';
 import { RequestChips } from './RequestChips';
+import { SheetToggle } from './SheetToggle';
 import { StartBar } from './StartBar';
 import { useSnapIndex } from './useSnapIndex';
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { useStyles } from '../../hooks/useTheme';
-import { Button } from '../common/Button';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
 
-const SNAP_INDEX = { advice: 0, cards: 1, table: 2 };
-// The heights that show the sheet down to its advice line, and down to its third card.
-const ADVICE_SNAP_HEIGHT = 108;
-const CARDS_SNAP_HEIGHT = 458;
-const SHEET_HEADER_HEIGHT = 56;
-const MIN_MAP_HEIGHT = 160;
+const SNAP_INDEX = { summary: 0, cards: 1, table: 2 };
+// The heights of the header and of `PlanResults`'s sections, as assumed until they are measured.
+const INITIAL_SECTION_HEIGHTS = { header: MIN_TARGET_SIZE, summary: 56, cards: 370, table: 0 };
+const HANDLE_HEIGHT = 12;
+const SECTION_MARGIN = 8;
+const MIN_MAP_HEIGHT = 130;
 const START_BAR_MARGIN = 8;
 // By default a drag in any direction activates the sheet's pan, which cancels the table's scroll.
 const PAN_ACTIVE_OFFSET_Y = [-10, 10];
 
 const SheetHeaderContext = createContext(null);
 
-/** Returns ascending heights, also in a window as short as a split screen's. */
-function getSnapPoints(availableHeight) {
+/**
+ * Returns the heights that show the summary, the first three cards and everything. They ascend also
+ * in a window as short as a split screen's.
+ */
+function getSnapPoints(availableHeight, { header, summary, cards }) {
+  const getSheetHeight = (bottom) => Math.ceil(HANDLE_HEIGHT + header + bottom + SECTION_MARGIN);
   const minMapHeight = Math.min(MIN_MAP_HEIGHT, availableHeight / 2);
-  const cardsHeight = Math.min(CARDS_SNAP_HEIGHT, availableHeight - minMapHeight);
-  return [Math.min(ADVICE_SNAP_HEIGHT, cardsHeight / 2), cardsHeight, availableHeight];
+  const cardsHeight = Math.min(getSheetHeight(cards), availableHeight - minMapHeight);
+  return [Math.min(getSheetHeight(summary), cardsHeight - 1), cardsHeight, availableHeight];
 }
 
 /** Includes the header, because pulling the open sheet's content refreshes and does not drag. */
@@ -50,67 +54,72 @@ function SheetHandle(props) {
 /** The phone layout: the map under a sheet with three heights, above the pinned hours. */
 export function PlanSheetLayout({ view }) {
   const styles = useStyles(createStyles);
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { changeSelection, refreshPlan } = usePlanActions();
   const [pullToRefresh, isRefreshing] = usePendingAction(refreshPlan);
   const sheetRef = useRef(null);
   const scrollViewRef = useRef(null);
-  const tableRef = useRef({ bottom: 0, shouldReveal: false });
-  const [height, setHeight] = useState(CARDS_SNAP_HEIGHT + MIN_MAP_HEIGHT + insets.top);
+  const shouldRevealTableRef = useRef(false);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const [sectionHeights, setSectionHeights] = useState(INITIAL_SECTION_HEIGHTS);
   const [snapIndex, animatedIndex] = useSnapIndex(SNAP_INDEX.cards);
-  const snapPoints = useMemo(() => getSnapPoints(height - insets.top), [height, insets.top]);
+  const availableHeight = height - insets.top;
+  const snapPoints = useMemo(
+    () => getSnapPoints(availableHeight, sectionHeights),
+    [availableHeight, sectionHeights],
+  );
   const isExpanded = snapIndex === SNAP_INDEX.table;
   const mapPadding = {
     top: insets.top + MIN_TARGET_SIZE - START_BAR_MARGIN,
     right: 0,
-    bottom: snapPoints[snapIndex === SNAP_INDEX.advice ? SNAP_INDEX.advice : SNAP_INDEX.cards],
+    bottom: snapPoints[Math.min(snapIndex, SNAP_INDEX.cards)],
     left: 0,
   };
 
   function toggleTable() {
-    tableRef.current.shouldReveal = !isExpanded;
+    shouldRevealTableRef.current = !isExpanded;
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table);
   }
 
   // The sheet's content cannot scroll until the sheet is fully open.
   function handleSnap(index) {
-    if (tableRef.current.shouldReveal) {
-      const viewportHeight = snapPoints[SNAP_INDEX.table] - SHEET_HEADER_HEIGHT - GUTTER;
-      scrollViewRef.current.scrollTo({ y: Math.max(0, tableRef.current.bottom - viewportHeight) });
+    if (shouldRevealTableRef.current) {
+      const viewportHeight =
+        snapPoints[SNAP_INDEX.table] - HANDLE_HEIGHT - sectionHeights.header - GUTTER;
+      const tableBottom = sectionHeights.cards + SECTION_MARGIN + sectionHeights.table;
+      scrollViewRef.current.scrollTo({ y: Math.max(0, tableBottom - viewportHeight) });
     }
     if (index !== SNAP_INDEX.table) scrollViewRef.current.scrollTo({ y: 0, animated: false });
-    tableRef.current.shouldReveal = false;
+    shouldRevealTableRef.current = false;
   }
 
-  function handleTableLayout({ nativeEvent: { layout } }) {
-    tableRef.current.bottom = layout.y + layout.height;
+  function updateSectionHeight(name, sectionHeight) {
+    // A detached screen reports no height.
+    if (sectionHeight > 0) setSectionHeights((heights) => ({ ...heights, [name]: sectionHeight }));
   }
 
   function handleLayout({ nativeEvent: { layout } }) {
-    // A detached screen reports no height.
     if (layout.height > insets.top) setHeight(layout.height);
   }
 
   const header = (
-    <Row align="flex-start" style={styles.column}>
-      <Column isFlexible>
-        <RequestChips request={view.place.lastRequest} />
-      </Column>
-      {(isExpanded || view.hasTable) && (
-        <Button
-          variant="plain"
-          label={t(isExpanded ? 'plan.collapseSheet' : 'plan.expandSheet')}
-          onPress={toggleTable}
-        />
-      )}
-    </Row>
+    <View
+      onLayout={({ nativeEvent }) => updateSectionHeight('header', nativeEvent.layout.height)}
+      style={styles.column}
+    >
+      <RequestChips request={view.place.lastRequest} />
+    </View>
+  );
+  const toggle = (isExpanded || view.hasTable) && (
+    <SheetToggle isExpanded={isExpanded} onPress={toggleTable} />
   );
   return (
     <Column isFlexible>
       <Column isFlexible onLayout={handleLayout}>
         <PlanMap view={view} mapPadding={mapPadding} onSelect={changeSelection} />
-        <StartBar place={view.place} style={{ top: insets.top + START_BAR_MARGIN }} />
+        <StartBar place={view.place} style={{ top: insets.top + START_BAR_MARGIN }}>
+          <CurrentAqiButton view={view} />
+        </StartBar>
         <SheetHeaderContext value={header}>
           <BottomSheet
             ref={sheetRef}
@@ -138,13 +147,13 @@ export function PlanSheetLayout({ view }) {
               }
             >
               <View style={[styles.column, styles.results]}>
-                <PlanResults view={view} onTableLayout={handleTableLayout} />
+                <PlanResults view={view} onSectionLayout={updateSectionHeight} />
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </SheetHeaderContext>
       </Column>
-      <PinnedHours view={view} />
+      <PinnedHours view={view} accessory={toggle} />
     </Column>
   );
 }

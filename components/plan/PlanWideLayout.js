@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CurrentAqiButton } from './CurrentAqiButton';
 import { PinnedHours } from './PinnedHours';
 import { PlanMap } from './PlanMap';
 import { PlanResults } from './PlanResults';
@@ -30,7 +31,9 @@ export function PlanWideLayout({ view }) {
             mapPadding={{ top: insets.top + 56, right: 0, bottom: 0, left: 0 }}
             onSelect={changeSelection}
           />
-          <StartBar place={view.place} style={{ top: insets.top + 12 }} />
+          <StartBar place={view.place} style={{ top: insets.top + 12 }}>
+            <CurrentAqiButton view={view} />
+          </StartBar>
         </Column>
       </Row>
       <PinnedHours view={view} />

@@ -3,24 +3,54 @@ import { StyleSheet } from 'react-native';
 
 import { RankBadge } from './RankBadge';
 import { RouteThumbnail } from './RouteThumbnail';
+import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useTheme';
-import { formatCategory } from '../../locales/aqiText';
+import { formatShortCategory } from '../../locales/aqiText';
 import {
+  formatDetour,
+  formatMainRoadTime,
   formatReason,
   formatRouteLabel,
   formatRouteSize,
   formatRouteTitle,
+  listWarningTags,
 } from '../../locales/routeText';
 import { AqiBadge } from '../aqi/AqiBadge';
 import { FreshnessChip } from '../aqi/FreshnessChip';
 import { useFreshnessSheet } from '../aqi/FreshnessSheet';
+import { QuietFact } from '../aqi/QuietFact';
 import { TargetFitTag } from '../aqi/TargetFitTag';
 import { AppText } from '../common/AppText';
 import { createCardStyle } from '../common/Card';
 import { Column, Row } from '../common/Stack';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
+
+function CardDetails({ route }) {
+  const styles = useStyles(createStyles);
+  const formatter = useFormatter();
+  const mainRoadTime = formatMainRoadTime(route);
+  const warningTags = listWarningTags(route.warnings, formatter);
+  return (
+    <>
+      <AppText variant="caption">{formatReason(route.reason, formatter)}</AppText>
+      {route.detour && <AppText variant="caption">{formatDetour(route.detour)}</AppText>}
+      <Row canWrap style={styles.facts}>
+        {mainRoadTime && <QuietFact label={mainRoadTime} />}
+        <TargetFitTag targetFit={route.targetFit} isQuiet />
+        <FreshnessChip freshness={route.freshness} isQuiet />
+      </Row>
+      {warningTags.length > 0 && (
+        <Row gap={4} canWrap style={styles.warnings}>
+          {warningTags.map((tag) => (
+            <Tag key={tag.icon} {...tag} variant="inverted" />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
 
 /** The card opens the route, and its thumbnail only selects it. */
 export function RouteCard({ route, isSelected, onOpen, onSelect }) {
@@ -50,64 +80,50 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
       onPress={onOpen}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Row gap={4} style={styles.badges}>
-        {route.badges.map((badge) => (
-          <Tag
-            key={badge}
-            label={t(`route.badge.${badge}`)}
-            variant={badge === 'bestChoice' ? 'filled' : 'tinted'}
-            style={styles.badge}
-          />
-        ))}
-      </Row>
-      <Row gap={10}>
+      {route.isBestChoice && (
+        <Tag label={t('route.bestChoice')} variant="filled" style={styles.badge} />
+      )}
+      <Row gap={8} style={styles.summary}>
         <Touchable aria-label={selectLabel} onPress={onSelect}>
-          <RouteThumbnail polyline={route.polyline} isSelected={isSelected} />
+          <RouteThumbnail
+            polyline={route.polyline}
+            isSelected={isSelected}
+            size={MIN_TARGET_SIZE}
+          />
         </Touchable>
-        <Column isFlexible>
+        <Column gap={1} isFlexible>
           <Row gap={6}>
             <RankBadge rank={route.rank} isSelected={isSelected} />
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
+            <AqiBadge
+              estAqi={route.estAqi}
+              isUncertain={route.activity.code === 'unknown'}
+              size="medium"
+              caption={t('aqi.unit')}
+            />
           </Row>
-          <Row canWrap>
-            <AppText variant="caption" tone="textSecondary" style={styles.size}>
+          <Row justify="space-between" canWrap style={styles.facts}>
+            <AppText variant="caption" tone="textSecondary">
               {formatRouteSize(route, formatter)}
             </AppText>
-            <Row gap={6} justify="flex-end" style={styles.aqi}>
-              <AppText variant="footnoteStrong" style={styles.category}>
-                {formatCategory(route.category)}
-              </AppText>
-              <AqiBadge estAqi={route.estAqi} size="medium" caption={t('aqi.unit')} />
-            </Row>
-          </Row>
-          <Row gap={5} canWrap style={styles.tags}>
-            <TargetFitTag targetFit={route.targetFit} />
-            <FreshnessChip freshness={route.freshness} />
+            <AppText variant="footnoteStrong">{formatShortCategory(route.category)}</AppText>
           </Row>
         </Column>
       </Row>
-      <AppText variant="caption">{formatReason(route.reason, formatter)}</AppText>
+      <CardDetails route={route} />
     </Touchable>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    card: {
-      ...createCardStyle(colors),
-      gap: 3,
-      paddingHorizontal: 10,
-      paddingTop: 10,
-      paddingBottom: 7,
-    },
+    card: { ...createCardStyle(colors), paddingHorizontal: 10, paddingTop: 8, paddingBottom: 6 },
     selected: { borderColor: colors.accent, boxShadow: `0 0 0 0.5px ${colors.accent}` },
-    badges: { position: 'absolute', top: -8, left: 10 },
-    badge: { paddingVertical: 1 },
+    badge: { position: 'absolute', top: -8, left: 62, paddingVertical: 1 },
+    summary: { marginBottom: 2 },
     title: { flex: 1 },
-    size: { marginRight: 6 },
-    aqi: { flexGrow: 1, flexShrink: 1 },
-    category: { flexShrink: 1 },
-    tags: { marginTop: 1 },
+    facts: { columnGap: 8 },
+    warnings: { marginTop: 3, marginBottom: 2 },
   });

@@ -1,14 +1,14 @@
-import sortBy from 'lodash/sortBy';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RankBadge } from './RankBadge';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TARGET_SIZE } from '../../constants/layout';
-import { createRouteHourTable } from '../../domain/routeCandidates';
+import { estimateCells, findBestCell } from '../../domain/routeHourTable';
 import { useFormatter } from '../../hooks/useFormatter';
+import { usePlanActions } from '../../hooks/usePlanActions';
 import { formatHourName, formatHourPhrase } from '../../locales/adviceText';
-import { formatAqi } from '../../locales/aqiText';
+import { formatAqi, formatCategory } from '../../locales/aqiText';
 import { joinLabel } from '../../locales/formatter';
 import { formatRouteTitle } from '../../locales/routeText';
 import { HOUR_CELL_WIDTH, HourCell, HourHeading } from '../aqi/HourCell';
@@ -19,48 +19,49 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-function BestPairButton({ cell, view, onSelect }) {
+function BestCellButton({ cell, view, onSelect }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { routeId, hour, estAqi } = cell;
+  const { routeId, hour, estAqi, category } = cell;
   return (
-    <Touchable onPress={() => onSelect({ routeId, startMs: hour.startMs })} style={styles.bestPair}>
+    <Touchable onPress={() => onSelect(cell)} style={styles.bestCell}>
       <Icon name="star" size={14} tone="accent" />
       <AppText variant="caption" tone="accent" style={styles.flexible}>
         {t(`plan.tableBest.${hour.baseline.scope}`, {
           title: formatRouteTitle(view.routes.find(({ id }) => id === routeId)),
           time: formatHourPhrase(hour, { formatter, nowMs: view.nowMs }),
           aqi: estAqi,
+          category: formatCategory(category),
         })}
       </AppText>
     </Touchable>
   );
 }
 
-/** One row per route and one cell per hour. `onSelect` receives `{ routeId, startMs }`. */
-export function RouteHourTable({ view, onSelect }) {
+/** One row per route, in card order, and one cell per hour. A cell selects its route and hour. */
+export function RouteHourTable({ view }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { routes, visibleHours, selectedRoute, selectedHour, nowMs } = view;
-  // Rows keep their first order, so that they do not move under a finger when the ranking changes.
-  const [initialRoutes] = useState(routes);
-  const rowRoutes = sortBy(
-    routes,
-    (route) => initialRoutes.find(({ id }) => id === route.id)?.rank,
+  const { changeSelection } = usePlanActions();
+  const { routes, candidates, selectedRoute, selectedHour, nowMs, isSensitiveGroup } = view;
+  const hours = view.visibleHours;
+  const cellsByRouteId = useMemo(
+    () => estimateCells({ candidates, hours, nowMs, isSensitiveGroup }),
+    [candidates, hours, nowMs, isSensitiveGroup],
   );
-  const { rows, bestCell } = createRouteHourTable(rowRoutes, visibleHours);
-  const titles = rowRoutes.map(formatRouteTitle);
-  const aqiUnit = t('aqi.unit');
   const hourNames = useMemo(
-    () => visibleHours.map((hour) => formatHourName(hour, { formatter, nowMs })),
-    [formatter, nowMs, visibleHours],
+    () => hours.map((hour) => formatHourName(hour, { formatter, nowMs })),
+    [formatter, hours, nowMs],
   );
+  const bestCell = findBestCell({ cellsByRouteId, routes, selectedRoute });
+  const titles = routes.map(formatRouteTitle);
+  const aqiUnit = t('aqi.unit');
 
   return (
     <Card gap={0} style={styles.card}>
       <Row align="flex-end">
         <View aria-hidden style={styles.routeColumn}>
-          {rowRoutes.map((route, rowIndex) => (
+          {routes.map((route, rowIndex) => (
             <Row key={route.id} gap={6} style={styles.routeHeading}>
               <RankBadge rank={route.rank} isSelected={route === selectedRoute} />
               <AppText
@@ -74,10 +75,10 @@ export function RouteHourTable({ view, onSelect }) {
             </Row>
           ))}
         </View>
-        <HourScroller selectedIndex={visibleHours.indexOf(selectedHour)} padding={4}>
+        <HourScroller selectedIndex={hours.indexOf(selectedHour)} padding={4}>
           <View>
             <Row aria-hidden>
-              {visibleHours.map((hour) => (
+              {hours.map((hour) => (
                 <View key={hour.startMs} style={styles.hourHeading}>
                   <HourHeading
                     startMs={hour.startMs}
@@ -88,23 +89,25 @@ export function RouteHourTable({ view, onSelect }) {
                 </View>
               ))}
             </Row>
-            {rows.map(({ route, cells }, rowIndex) => (
+            {routes.map((route, rowIndex) => (
               <Row key={route.id}>
-                {cells.map((cell, hourIndex) => (
+                {cellsByRouteId[route.id].map((cell, hourIndex) => (
                   <HourCell
                     key={hourIndex}
                     label={joinLabel(
                       titles[rowIndex],
                       hourNames[hourIndex],
                       `${aqiUnit} ${formatAqi(cell.estAqi)}`,
-                      cell === bestCell && t('plan.bestPair'),
+                      cell === bestCell && t('plan.bestCell'),
                     )}
                     routeId={route.id}
-                    startMs={cell.hour.startMs}
+                    startMs={cell.startMs}
                     estAqi={cell.estAqi}
-                    hasStar={cell === bestCell}
+                    isUncertain={cell.code === 'unknown'}
+                    isHighlighted={cell === bestCell}
+                    isRecommendable={cell.isRecommendable}
                     isSelected={route === selectedRoute && cell.hour === selectedHour}
-                    onSelect={onSelect}
+                    onSelect={changeSelection}
                   />
                 ))}
               </Row>
@@ -112,7 +115,7 @@ export function RouteHourTable({ view, onSelect }) {
           </View>
         </HourScroller>
       </Row>
-      {bestCell && <BestPairButton cell={bestCell} view={view} onSelect={onSelect} />}
+      {bestCell && <BestCellButton cell={bestCell} view={view} onSelect={changeSelection} />}
     </Card>
   );
 }
@@ -122,7 +125,7 @@ const styles = StyleSheet.create({
   routeColumn: { width: 100, overflow: 'hidden' },
   routeHeading: { height: MIN_TARGET_SIZE },
   hourHeading: { width: HOUR_CELL_WIDTH },
-  bestPair: {
+  bestCell: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Circle, Polyline, Rect, Svg } from 'react-native-svg';
 import simplify from 'simplify-js';
 
@@ -24,11 +24,15 @@ function fitToThumbnail(polyline) {
 }
 
 /** The route's shape, north up, with a dot at its start. */
-export function RouteThumbnail({ polyline, isSelected = true }) {
+export const RouteThumbnail = memo(function RouteThumbnail({
+  polyline,
+  isSelected = true,
+  size = SIZE,
+}) {
   const { colors } = useTheme();
   const pixels = useMemo(() => fitToThumbnail(polyline), [polyline]);
   return (
-    <Svg width={SIZE} height={SIZE}>
+    <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
       <Rect
         width={SIZE}
         height={SIZE}
@@ -46,4 +50,4 @@ export function RouteThumbnail({ polyline, isSelected = true }) {
       <Circle cx={pixels[0].x} cy={pixels[0].y} r={3} fill={colors.text} />
     </Svg>
   );
-}
+});

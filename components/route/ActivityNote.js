@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { GUTTER } from '../../constants/layout';
-import { findCleanerHourAfter, getCautionCategory } from '../../domain/advice';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatActivityNote } from '../../locales/aqiText';
-import { selectIsPlus } from '../../store/entitlement/selectors';
-import { HourStrip } from '../aqi/HourStrip';
+import { formatHourPhrase } from '../../locales/adviceText';
+import { formatActivityNote, formatCategory } from '../../locales/aqiText';
+import { HourPicker } from '../aqi/HourPicker';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -17,27 +13,28 @@ import { Section } from '../common/Section';
 export function ActivityNote({ view, onSelectHour }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const isPlus = useSelector(selectIsPlus);
-  const { estAqi, category, mode } = view.selectedRoute;
-  const estimatedHours = isPlus ? view.forecastHours : view.visibleHours;
-  const cleanerHour = findCleanerHourAfter({ estimatedHours, startMs: view.startMs, estAqi });
-  const time = cleanerHour && formatter.formatTimePhrase(cleanerHour.startMs, view.nowMs);
+  const { activityRecommendation, selectedRoute, nowMs } = view;
+  const { suggestedHour } = activityRecommendation;
+  const time = suggestedHour && formatHourPhrase(suggestedHour, { formatter, nowMs });
   const sentences = [
-    formatActivityNote({ category, cautionCategory: getCautionCategory(estAqi), mode }),
-    cleanerHour && t('activityNote.cleanerHour', { time, aqi: cleanerHour.estAqi }),
+    formatActivityNote(activityRecommendation, selectedRoute.mode),
+    suggestedHour &&
+      t('activityNote.suggestedHour', {
+        time,
+        aqi: suggestedHour.estAqi,
+        category: formatCategory(suggestedHour.category),
+      }),
   ];
   return (
     <Section title={t('detail.noteTitle')}>
       <Card>
         <AppText>{sentences.filter(Boolean).join(' ')}</AppText>
-        <View style={{ marginHorizontal: -GUTTER }}>
-          <HourStrip view={view} onSelect={onSelectHour} />
-        </View>
-        {cleanerHour && (
+        <HourPicker view={view} onSelect={onSelectHour} />
+        {suggestedHour && (
           <Button
             variant="secondary"
             label={t('activityNote.switchHour', { time })}
-            onPress={() => onSelectHour(cleanerHour)}
+            onPress={() => onSelectHour(suggestedHour)}
           />
         )}
       </Card>

@@ -1,51 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { SCORE_TERMS, SCORE_WEIGHTS } from '../../domain/ranking';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useStyles } from '../../hooks/useTheme';
-import { formatReason } from '../../locales/routeText';
+import { formatAqiDescription } from '../../locales/aqiText';
+import { joinFacts } from '../../locales/formatter';
+import { formatDetour, formatReason } from '../../locales/routeText';
+import { selectWindows } from '../../store/settings/selectors';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { Column, Row } from '../common/Stack';
+import { LabeledText } from './LabeledText';
 
-/** The route's reason, and its score out of 100 by term. */
-export function RankSection({ route: { rank, reason, scoreTerms } }) {
-  const styles = useStyles(createStyles);
+/** The route's reason, and how it does on each of the three things that the ranking weighs. */
+export function RankSection({ view: { selectedRoute, hasSimilarAqi } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const hasWindow = useSelector(selectWindows).length > 0;
+  const { rank, reason, rankFactors, detour, estAqi, category } = selectedRoute;
+  const formatFactor = (name) => rankFactors[name] && formatReason(rankFactors[name], formatter);
   return (
     <Section title={t('detail.rankTitle', { rank })}>
       <Card>
         <AppText variant="bodyStrong">{formatReason(reason, formatter)}</AppText>
-        {SCORE_TERMS.map((term) => {
-          const maxPoints = Math.round(SCORE_WEIGHTS[term] * 100);
-          const points = Math.round(scoreTerms[term] * maxPoints);
-          return (
-            <Column key={term} accessible gap={4}>
-              <Row justify="space-between">
-                <AppText variant="caption">{t(`detail.scoreTerm.${term}`)}</AppText>
-                <AppText variant="caption" tone="textSecondary">
-                  {t('detail.scorePoints', { points, maxPoints })}
-                </AppText>
-              </Row>
-              <View style={styles.track}>
-                <View style={[styles.fill, { width: `${scoreTerms[term] * 100}%` }]} />
-              </View>
-            </Column>
-          );
-        })}
+        <LabeledText label={t('detail.factor.aqi')}>
+          {joinFacts(
+            formatAqiDescription(estAqi, category),
+            hasSimilarAqi ? t('detail.similarAqi') : formatFactor('aqi'),
+          )}
+        </LabeledText>
+        <LabeledText label={t('detail.factor.length')}>
+          {detour ? formatDetour(detour) : (formatFactor('length') ?? t('detail.onTarget'))}
+        </LabeledText>
+        {hasWindow && (
+          <LabeledText label={t('detail.factor.timing')}>
+            {formatFactor('timing') ?? t('detail.onTime')}
+          </LabeledText>
+        )}
         <AppText variant="footnote" tone="textSecondary">
-          {t('detail.scoreNote')}
+          {t('detail.rankNote')}
         </AppText>
       </Card>
     </Section>
   );
 }
-
-const createStyles = (colors) =>
-  StyleSheet.create({
-    track: { borderRadius: 3, backgroundColor: colors.surface },
-    fill: { height: 6, borderRadius: 3, backgroundColor: colors.accent },
-  });

@@ -1,33 +1,40 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatDeparture } from '../../locales/adviceText';
+import { formatPollutant } from '../../locales/aqiText';
+import { formatRouteSize, listWarningTags } from '../../locales/routeText';
 import { AqiHeadline } from '../aqi/AqiHeadline';
 import { FreshnessChip } from '../aqi/FreshnessChip';
 import { LimitedWarning } from '../aqi/LimitedWarning';
+import { RecommendationBanner } from '../aqi/RecommendationBanner';
 import { TargetFitTag } from '../aqi/TargetFitTag';
+import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Stack';
 import { Tag } from '../common/Tag';
 
-/** The selected route's estimate for the view's start time. */
-export function RouteHeader({ view }) {
-  const { t } = useTranslation();
+/** The facts of the selected route's card, and the activity recommendation. */
+export function RouteHeader({ view, onSelectHour }) {
   const formatter = useFormatter();
-  const { estAqi, estimate, targetFit, freshness, hasStairs } = view.selectedRoute;
-  const pollutant = estAqi === null ? null : estimate.dominantPollutant;
+  const { selectedRoute: route, activityRecommendation } = view;
   return (
-    <Column gap={12}>
+    <Column gap={10}>
       <AqiHeadline
-        estAqi={estAqi}
+        estAqi={route.estAqi}
+        isUncertain={activityRecommendation.code === 'unknown'}
         overline={formatDeparture(view, formatter)}
-        detail={pollutant && t(`aqi.pollutant.${pollutant}`)}
+        detail={formatPollutant(route.estimate)}
       />
+      <AppText variant="bodyStrong" aria-label={formatRouteSize(route, formatter, 'spoken')}>
+        {formatRouteSize(route, formatter)}
+      </AppText>
       <Row gap={6} canWrap>
-        <TargetFitTag targetFit={targetFit} />
-        <FreshnessChip freshness={freshness} />
-        {hasStairs && <Tag icon="trending-up" label={t('route.hasStairs')} />}
+        <TargetFitTag targetFit={route.targetFit} />
+        <FreshnessChip freshness={route.freshness} />
+        {listWarningTags(route.warnings, formatter).map((tag) => (
+          <Tag key={tag.icon} {...tag} variant="inverted" />
+        ))}
       </Row>
-      <LimitedWarning freshness={freshness} />
+      <RecommendationBanner recommendation={activityRecommendation} onSelectHour={onSelectHour} />
+      <LimitedWarning freshness={route.freshness} />
     </Column>
   );
 }

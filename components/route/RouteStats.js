@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatDuration, formatPercent } from '../../locales/formatter';
+import { formatPercent } from '../../locales/formatter';
 import { StatTiles } from '../common/StatTiles';
 
-export function RouteStats({ route }) {
+export function RouteStats({ route: { mainRoadMinutes, greenShare, ascentM, maxGrade } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  return (
-    <StatTiles
-      stats={[
-        { label: t('detail.distance'), value: formatter.formatDistance(route.distanceM) },
-        { label: t(`detail.duration.${route.mode}`), value: formatDuration(route.durationS) },
-        { label: t('detail.green'), value: formatPercent(route.greenShare) },
-        { label: t('detail.traffic'), value: formatPercent(route.majorRoadShare) },
-      ]}
-    />
-  );
+  const stats = [
+    { label: t('detail.traffic'), value: t('units.minutes', { minutes: mainRoadMinutes }) },
+    { label: t('detail.green'), value: formatPercent(greenShare) },
+    ascentM !== null && { label: t('detail.ascent'), value: formatter.formatHeight(ascentM) },
+    maxGrade !== null && { label: t('detail.maxGrade'), value: formatPercent(maxGrade) },
+  ];
+  return <StatTiles stats={stats.filter(Boolean)} />;
 }

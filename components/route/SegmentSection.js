@@ -1,55 +1,66 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AqiChart } from './AqiChart';
+import { LabeledText } from './LabeledText';
+import { ProfileChart } from './ProfileChart';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { QuietFact } from '../aqi/QuietFact';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { Column } from '../common/Stack';
+import { Row } from '../common/Stack';
 
-function ExtremeRange({ title, range: { startM, endM, streetName, estAqi } }) {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const values = {
-    range: formatter.formatDistanceRange(startM, endM),
-    street: streetName,
-    aqi: estAqi,
-  };
+function LegendItem({ label, tone, height }) {
+  const { colors } = useTheme();
   return (
-    <Column accessible>
-      <AppText variant="footnoteStrong" tone="textSecondary">
-        {title}
-      </AppText>
-      <AppText>{t(streetName ? 'detail.rangeAlongStreet' : 'detail.range', values)}</AppText>
-    </Column>
+    <Row gap={4}>
+      <View style={{ width: 14, height, backgroundColor: colors[tone] }} />
+      <QuietFact label={label} />
+    </Row>
   );
 }
 
-/** AQI along the route, as a chart and in words. `analysis` is the result of `analyzeRoute`. */
-export function SegmentSection({ analysis: { segments, extremeRanges } }) {
+function AqiDescription({ analysis: { segments, extremeRanges } }) {
   const { t } = useTranslation();
-  const hasValues = segments.some(({ estAqi }) => estAqi !== null);
-  const hasGaps = segments.some(({ estAqi }) => estAqi === null);
+  const formatter = useFormatter();
+  const missingCount = segments.filter(({ estAqi }) => estAqi === null).length;
+  if (missingCount === segments.length) return <AppText>{t('detail.noSegments')}</AppText>;
   return (
-    <Section title={t('detail.chartTitle')}>
-      {hasValues ? (
-        <Card>
-          <AqiChart segments={segments} />
-          {extremeRanges ? (
-            <>
-              <ExtremeRange title={t('detail.highest')} range={extremeRanges.highest} />
-              <ExtremeRange title={t('detail.lowest')} range={extremeRanges.lowest} />
-            </>
-          ) : (
-            <AppText>{t(hasGaps ? 'detail.uniformWhereKnown' : 'detail.uniform')}</AppText>
-          )}
-          {hasGaps && <AppText tone="textSecondary">{t('detail.gaps')}</AppText>}
-        </Card>
-      ) : (
-        <Card>
-          <AppText>{t('detail.noSegments')}</AppText>
-        </Card>
+    <>
+      {Object.entries(extremeRanges ?? {}).map(([extreme, range]) => (
+        <LabeledText key={extreme} label={t(`detail.${extreme}`)}>
+          {t(range.streetName ? 'detail.rangeAlongStreet' : 'detail.range', {
+            range: formatter.formatDistanceRange(range.startM, range.endM),
+            street: range.streetName,
+            aqi: range.estAqi,
+          })}
+        </LabeledText>
+      ))}
+      {!extremeRanges && (
+        <AppText>{t(missingCount > 0 ? 'detail.uniformWhereKnown' : 'detail.uniform')}</AppText>
       )}
+      {missingCount > 0 && <AppText tone="textSecondary">{t('detail.gaps')}</AppText>}
+    </>
+  );
+}
+
+/** Air and height along the route, as a chart and in words. `analysis` is from `analyzeRoute`. */
+export function SegmentSection({ analysis, elevationsM }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t(elevationsM ? 'detail.profileTitle' : 'detail.chartTitle')}>
+      <Card>
+        <ProfileChart analysis={analysis} elevationsM={elevationsM} />
+        <Row aria-hidden justify="center" canWrap style={{ columnGap: 14 }}>
+          <QuietFact icon="stats-chart" label={t('aqi.unit')} />
+          {elevationsM && <LegendItem label={t('detail.elevation')} tone="accent" height={2} />}
+          {analysis.mainRoadRanges.length > 0 && (
+            <LegendItem label={t('detail.mainRoad')} tone="text" height={5} />
+          )}
+        </Row>
+        <AqiDescription analysis={analysis} />
+      </Card>
     </Section>
   );
 }

@@ -53,6 +53,7 @@ export function TargetAqiRow() {
         <IconButton
           label={t('settings.lowerTarget')}
           icon="remove"
+          isRepeatable
           isDisabled={targetAqi === 0}
           onPress={() => saveTargetAqi(targetAqi - 1)}
         />
@@ -72,6 +73,7 @@ export function TargetAqiRow() {
         <IconButton
           label={t('settings.raiseTarget')}
           icon="add"
+          isRepeatable
           isDisabled={targetAqi === MAX_TARGET_AQI}
           onPress={() => saveTargetAqi(targetAqi + 1)}
         />

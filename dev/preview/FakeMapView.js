@@ -55,8 +55,9 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
     zoomBehavior
       .on('zoom', (event) => setTransform(event.transform))
       .on('end', (event) => reportRegion(event));
-    select(surfaceRef.current).call(zoomBehavior);
-  }, [zoomBehavior]);
+    const surface = select(surfaceRef.current).call(zoomBehavior);
+    if (props.scrollEnabled === false) surface.on('.zoom', null);
+  }, [props.scrollEnabled, zoomBehavior]);
 
   useEffect(() => {
     if (isReady) reportReady();
@@ -91,7 +92,7 @@ export function FakeMapView({ ref, mapPadding, userInterfaceStyle = 'light', ...
     <View style={props.style} aria-label={props.accessibilityLabel} onLayout={handleLayout}>
       <div
         ref={surfaceRef}
-        data-map
+        data-map={props.scrollEnabled === false ? undefined : true}
         style={surfaceStyle}
         onClick={isReady ? handleClick : undefined}
       >

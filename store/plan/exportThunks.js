@@ -1,36 +1,42 @@
 // Thunks that pass a route to another app.
 import { t } from 'i18next';
 
+import { createDirectionsUrl } from '../../domain/directions';
 import { createGpx, createGpxFileName } from '../../domain/gpx';
 import { formatRouteTitle } from '../../locales/routeText';
+import { getLastKnownPosition } from '../device/thunks';
 import { createFailure, SUCCESS } from '../results';
 import { markRouteStarted } from '../scheduledRoutes/thunks';
 
-/** `url` is from `createDirectionsLink`. */
-export function openDirections({ routeId, url }) {
-  return async (dispatch, getState, { device }) => {
+/** `mapsApp` is from `listMapsApps`. */
+export function openDirections({ route, mapsApp }) {
+  return async (dispatch, getState, { device, log }) => {
+    const userPosition = await dispatch(getLastKnownPosition());
     try {
-      await device.openUrl(url);
-    } catch {
+      await device.openUrl(createDirectionsUrl({ route, mapsApp, userPosition }));
+    } catch (error) {
+      log.reportError('openDirections', error);
       return createFailure('directionsFailed');
     }
-    await dispatch(markRouteStarted(routeId));
+    await dispatch(markRouteStarted(route.id));
     return SUCCESS;
   };
 }
 
 export function shareGpx(route) {
-  return async (dispatch, getState, { sharing }) => {
+  return async (dispatch, getState, { sharing, log }) => {
+    const { polyline, elevationsM } = route;
     const title = formatRouteTitle(route);
     try {
       await sharing.shareFile({
         fileName: createGpxFileName(title),
-        contents: createGpx({ title, polyline: route.polyline, attribution: t('plan.mapCredit') }),
+        contents: createGpx({ title, polyline, elevationsM, attribution: t('plan.mapCredit') }),
         mimeType: 'application/gpx+xml',
         uti: 'com.topografix.gpx',
       });
       return SUCCESS;
-    } catch {
+    } catch (error) {
+      log.reportError('shareGpx', error);
       return createFailure('shareFailed');
     }
   };

@@ -12,6 +12,7 @@ import { createPositionAqiSeries, getEstimate } from '../../domain/aqiSeries';
 import { getFreshness } from '../../domain/dataState';
 import { estimateHours, findHour, getVisibleHours, listHours } from '../../domain/hours';
 import { getPlaceTime } from '../../domain/placeTime';
+import { hasSimilarAqi } from '../../domain/reasons';
 import {
   assessRoutes,
   createCandidates,
@@ -148,13 +149,15 @@ function createPlanView({ aqiSeries, routeEntry, gridEntry, occurrences, ...view
   return {
     ...viewFields,
     isNow: startMs === nowMs,
-    isDeviceTimeZone: getPlaceTime(gridEntry.data, nowMs).isDeviceTimeZone,
+    placeTime: getPlaceTime(gridEntry.data, nowMs),
+    hasSimilarAqi: hasSimilarAqi(routes),
     hasTable: routes.length > 0 && gridEntry.data !== null,
     hasLockedRoute: routes.length < (routeEntry.data?.routes.length ?? 0),
     routeStatus: getEntryStatus(routeEntry),
     notFound: routeEntry.data?.notFound ?? null,
     selectedHour: findHour(visibleHours, startMs),
     cleanerLaterHours: listCleanerLaterHours(forecastHours, viewFields.activityRecommendation),
+    estimate,
     estAqi: estimate.estAqi,
     freshness: describeFreshness(estimate, gridEntry, nowMs),
     aqiStatus: getEntryStatus(gridEntry),

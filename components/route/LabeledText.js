@@ -1,0 +1,13 @@
+import { AppText } from '../common/AppText';
+import { Column } from '../common/Stack';
+
+export function LabeledText({ label, children }) {
+  return (
+    <Column accessible>
+      <AppText variant="footnoteStrong" tone="textSecondary">
+        {label}
+      </AppText>
+      <AppText>{children}</AppText>
+    </Column>
+  );
+}

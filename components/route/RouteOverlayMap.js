@@ -1,0 +1,81 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import { useTranslation } from 'react-i18next';
+
+import { ExtremeMarker } from './ExtremeMarker';
+import { getAqiColors } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { getBearingDeg, toPosition } from '../../utils/geo';
+import { getPointAtOffset } from '../../utils/polyline';
+import { FittedMap } from '../map/FittedMap';
+import { EndpointMarkers, IconMarker, RouteLine } from '../map/MapOverlays';
+
+const ARROW_SPACING_M = 400;
+const MIN_ARROW_COUNT = 3;
+// An arrow's position within its share of the route. It is off-centre so that the arrows of an
+// out-and-back's two halves alternate.
+const ARROW_PHASE = 0.25;
+const ARROW_LOOKAHEAD_M = 20;
+const LABEL_PADDING = { top: 22, right: 44, bottom: 22, left: 44 };
+
+function DirectionArrow({ path, offsetM }) {
+  const position = toPosition(getPointAtOffset(path, offsetM));
+  const nextPosition = toPosition(getPointAtOffset(path, offsetM + ARROW_LOOKAHEAD_M));
+  const rotationDeg = getBearingDeg(position, nextPosition);
+  return <IconMarker position={position} icon="arrow-up" rotationDeg={rotationDeg} />;
+}
+
+/**
+ * A map of the route coloured by AQI category, with a heavy outline beside main roads. `analysis` is
+ * from `analyzeRoute`. It frames `points`, by default the route, and draws `children` last.
+ */
+export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...mapProps }) {
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const { path, categoryRanges, mainRoadRanges, extremeRanges } = analysis;
+  const arrowCount = clamp(
+    Math.round(path.lengthM / ARROW_SPACING_M),
+    MIN_ARROW_COUNT,
+    maxArrowCount,
+  );
+  return (
+    <FittedMap
+      label={t('detail.mapLabel')}
+      points={points ?? path.polyline}
+      mapPadding={LABEL_PADDING}
+      {...mapProps}
+    >
+      <RouteLine polyline={path.polyline} color={colors.inactive} width={7} zIndex={1} />
+      {mainRoadRanges.map(({ startM, polyline }) => (
+        <RouteLine key={startM} polyline={polyline} color={colors.text} width={13} zIndex={2} />
+      ))}
+      {categoryRanges.map(({ startM, category, polyline }) => (
+        <RouteLine
+          key={startM}
+          polyline={polyline}
+          color={getAqiColors(category, colors).fill}
+          width={5}
+          zIndex={3}
+        />
+      ))}
+      {range(arrowCount).map((index) => (
+        <DirectionArrow
+          key={index}
+          path={path}
+          offsetM={((index + ARROW_PHASE) / arrowCount) * path.lengthM}
+        />
+      ))}
+      {Object.entries(extremeRanges ?? {}).map(([extreme, { midpoint, estAqi, labelSide }]) => (
+        <ExtremeMarker
+          key={`${extreme}:${estAqi}:${labelSide}`}
+          position={midpoint}
+          side={labelSide}
+          estAqi={estAqi}
+          caption={t(`detail.${extreme}Marker`)}
+        />
+      ))}
+      <EndpointMarkers polyline={path.polyline} />
+      {children}
+    </FittedMap>
+  );
+}
