@@ -2,7 +2,6 @@
 // the start of the local clock hour that contains it.
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
 import { getPosition as getSunPosition } from 'suncalc';
 
 import { estimateActivity } from './activity';
@@ -146,12 +145,4 @@ export function findHour(hours, startMs) {
   const hourStartMs = getLocalHourStartMs(startMs);
   const matchingHours = hours.filter((hour) => hour.hourStartMs === hourStartMs);
   return matchingHours.findLast((hour) => hour.startMs <= startMs) ?? matchingHours[0] ?? null;
-}
-
-/** Returns the cleaner hours after the current one, lowest AQI first and earliest on a tie. */
-export function listCleanerLaterHours(estimatedHours) {
-  return sortBy(
-    estimatedHours.filter(({ isCleaner, isNow }) => isCleaner && !isNow),
-    'estAqi',
-  );
 }

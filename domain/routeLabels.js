@@ -8,9 +8,26 @@ import { getPointAtOffset, measurePolyline } from '../utils/polyline';
 // Shares of a route's length. The ends are left to the start and finish markers.
 const SAMPLE_SHARES = range(0.2, 0.85, 0.05);
 const CLEARANCE_SAMPLE_SHARES = range(0, 1, 0.02);
-const BEARING_DEG_BY_SIDE = { north: 0, east: 90, south: 180, west: 270 };
-// The distance from a position to its label on a map that frames the route, as a share of its length.
-const LABEL_DISTANCE_SHARE = 0.05;
+// The `[east, north]` offsets of a label's two ends from its position, on a map that frames the
+// route. They are shares of the route's length.
+const LABEL_ENDS_BY_SIDE = {
+  north: [
+    [-0.04, 0.04],
+    [0.04, 0.04],
+  ],
+  east: [
+    [0.03, 0],
+    [0.11, 0],
+  ],
+  south: [
+    [-0.04, -0.04],
+    [0.04, -0.04],
+  ],
+  west: [
+    [-0.11, 0],
+    [-0.03, 0],
+  ],
+};
 
 /** Returns `[lon, lat]` points, the order that a ruler takes. */
 function samplePath(path, shares) {
@@ -25,11 +42,13 @@ function getClearanceM(ruler, point, otherPoints) {
 export function findLabelSide(path, { lat, lon }) {
   const ruler = createRuler(lat);
   const samples = samplePath(path, CLEARANCE_SAMPLE_SHARES);
-  return maxBy(Object.keys(BEARING_DEG_BY_SIDE), (side) => {
-    const distanceM = LABEL_DISTANCE_SHARE * path.lengthM;
-    const labelPoint = ruler.destination([lon, lat], distanceM, BEARING_DEG_BY_SIDE[side]);
-    return getClearanceM(ruler, labelPoint, samples);
-  });
+  function getEndClearanceM([eastShare, northShare]) {
+    const end = ruler.offset([lon, lat], eastShare * path.lengthM, northShare * path.lengthM);
+    return getClearanceM(ruler, end, samples);
+  }
+  return maxBy(Object.keys(LABEL_ENDS_BY_SIDE), (side) =>
+    min(LABEL_ENDS_BY_SIDE[side].map(getEndClearanceM)),
+  );
 }
 
 /** Returns, by route id, the `{ lat, lon }` on each route that is farthest from the other routes. */

@@ -18,12 +18,13 @@ export function listTraits(route, otherRoutes) {
     otherRoutes.every((other) => getValue(route) - getValue(other) >= minLead - EPSILON);
   const isLowest = (getValue, minLead) => isHighest((other) => -getValue(other), minLead);
 
-  const { mainRoadMinutes, waterfrontShare, ascentM } = route;
+  const { mainRoadMinutes, waterfrontShare } = route;
   const greenPercent = toPercent(route.greenShare);
   const turnCount = route.turnCues.length;
   const hasElevations = [route, ...otherRoutes].every((other) => other.ascentM !== null);
-  const leader = otherRoutes.find(({ rank }) => rank === 1) ?? route;
-  const extraMinutes = mainRoadMinutes - leader.mainRoadMinutes;
+  const quieterRoute = otherRoutes.find(
+    (other) => other.rank < route.rank && other.mainRoadMinutes < mainRoadMinutes,
+  );
 
   const hasLeastTraffic = isLowest((other) => other.mainRoadMinutes, 1);
   const isGreenest = isHighest((other) => other.greenShare, MIN_SHARE_LEAD);
@@ -39,7 +40,11 @@ export function listTraits(route, otherRoutes) {
     },
     isGreenest && { code: 'greenest', greenPercent },
     isFlattest && { code: 'flattest' },
-    extraMinutes > 0 && { code: 'moreTraffic', rank: leader.rank },
+    quieterRoute && {
+      code: 'moreTraffic',
+      minutes: mainRoadMinutes - quieterRoute.mainRoadMinutes,
+      rank: quieterRoute.rank,
+    },
     hasQuietestStreets && { code: 'quietestStreets' },
     hasFewestTurns && { code: 'fewestTurns', turnCount },
     greenPercent >= toPercent(MIN_SHARE_LEAD) && { code: 'green', greenPercent },

@@ -39,10 +39,9 @@ function formatCurrentHour({ currentHour, isSensitiveGroup }) {
   return t(`recommendation.current.${key}`, getPeakValues(currentHour));
 }
 
-function formatPeak(recommendation, { formatter }) {
-  const time = formatter.formatTime(recommendation.peakMs);
+function formatPeak(recommendation) {
   const key = recommendation.isWorsening ? 'recommendation.peak' : 'recommendation.aqi';
-  return t(key, { ...getPeakValues(recommendation), time });
+  return t(key, getPeakValues(recommendation));
 }
 
 function listDeteriorationSentences({ outlook, isNow }, { formatter, nowMs }) {
@@ -60,10 +59,10 @@ function listDeteriorationSentences({ outlook, isNow }, { formatter, nowMs }) {
 }
 
 function listUnrestrictedSentences(recommendation, context) {
-  const { estAqi, peakCategory, isWorsening, outlook, cleanerHour } = recommendation;
+  const { estAqi, category, peakCategory, outlook, cleanerHour } = recommendation;
   const sentences = [
     formatCurrentHour(recommendation),
-    isWorsening && formatPeak(recommendation, context),
+    peakCategory !== category && formatPeak(recommendation),
     ...listDeteriorationSentences(recommendation, context),
     cleanerHour &&
       t('recommendation.cleaner', {
@@ -97,7 +96,7 @@ function listAlternativeSentences({ alternative, lookaheadHourCount }, context) 
 function listRestrictedSentences(recommendation, context) {
   const { code, limitedCause, isSensitiveGroup } = recommendation;
   return [
-    code !== 'unknown' && formatPeak(recommendation, context),
+    code !== 'unknown' && formatPeak(recommendation),
     getWordingKey(recommendation, isSensitiveGroup) === 'moderate' &&
       t('recommendation.moderateAdvice'),
     limitedCause && t(`recommendation.limitedCause.${limitedCause}`),

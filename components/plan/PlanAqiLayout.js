@@ -9,6 +9,7 @@ import { SetWindowRow } from './SetWindowRow';
 import { StartBar } from './StartBar';
 import { GUTTER } from '../../constants/layout';
 import { usePlanActions } from '../../hooks/usePlanActions';
+import { usePlanView } from '../../hooks/usePlanView';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { formatPollutant } from '../../locales/aqiText';
 import { AqiHeadline } from '../aqi/AqiHeadline';

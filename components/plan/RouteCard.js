@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RankBadge } from './RankBadge';
 import { RouteThumbnail } from './RouteThumbnail';
@@ -90,10 +90,12 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
             isSelected={isSelected}
             size={MIN_TARGET_SIZE}
           />
+          <View style={styles.rank}>
+            <RankBadge rank={route.rank} isSelected={isSelected} />
+          </View>
         </Touchable>
         <Column gap={1} isFlexible>
           <Row gap={6}>
-            <RankBadge rank={route.rank} isSelected={isSelected} />
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
@@ -122,6 +124,7 @@ const createStyles = (colors) =>
     card: { ...createCardStyle(colors), paddingHorizontal: 10, paddingTop: 8, paddingBottom: 6 },
     selected: { borderColor: colors.accent, boxShadow: `0 0 0 0.5px ${colors.accent}` },
     badge: { position: 'absolute', top: -8, left: 62, paddingVertical: 1 },
+    rank: { position: 'absolute', top: -4, left: -5 },
     summary: { marginBottom: 2 },
     title: { flex: 1 },
     facts: { columnGap: 8 },

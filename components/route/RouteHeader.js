@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatDeparture } from '../../locales/adviceText';
 import { formatPollutant } from '../../locales/aqiText';
@@ -13,13 +15,15 @@ import { Tag } from '../common/Tag';
 
 /** The facts of the selected route's card, and the activity recommendation. */
 export function RouteHeader({ view, onSelectHour }) {
+  const { t } = useTranslation();
   const formatter = useFormatter();
   const { selectedRoute: route, activityRecommendation } = view;
+  const { code, isWorsening, peakAqi, peakMs } = activityRecommendation;
   return (
     <Column gap={10}>
       <AqiHeadline
         estAqi={route.estAqi}
-        isUncertain={activityRecommendation.code === 'unknown'}
+        isUncertain={code === 'unknown'}
         overline={formatDeparture(view, formatter)}
         detail={formatPollutant(route.estimate)}
       />
@@ -27,6 +31,12 @@ export function RouteHeader({ view, onSelectHour }) {
         {formatRouteSize(route, formatter)}
       </AppText>
       <Row gap={6} canWrap>
+        {isWorsening && (
+          <Tag
+            icon="trending-up"
+            label={t('detail.peak', { aqi: peakAqi, time: formatter.formatTime(peakMs) })}
+          />
+        )}
         <TargetFitTag targetFit={route.targetFit} />
         <FreshnessChip freshness={route.freshness} />
         {listWarningTags(route.warnings, formatter).map((tag) => (

@@ -16,7 +16,8 @@ const MIN_ARROW_COUNT = 3;
 // out-and-back's two halves alternate.
 const ARROW_PHASE = 0.25;
 const ARROW_LOOKAHEAD_M = 20;
-const LABEL_PADDING = { top: 22, right: 44, bottom: 22, left: 44 };
+// Leaves room for an `ExtremeMarker` on any side.
+const EDGE_PADDING = { top: 42, right: 80, bottom: 42, left: 80 };
 
 function DirectionArrow({ path, offsetM }) {
   const position = toPosition(getPointAtOffset(path, offsetM));
@@ -42,7 +43,7 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
     <FittedMap
       label={t('detail.mapLabel')}
       points={points ?? path.polyline}
-      mapPadding={LABEL_PADDING}
+      edgePadding={EDGE_PADDING}
       {...mapProps}
     >
       <RouteLine polyline={path.polyline} color={colors.inactive} width={7} zIndex={1} />

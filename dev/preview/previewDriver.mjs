@@ -22,6 +22,18 @@ export function launchBrowser() {
   return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGS });
 }
 
+/** Adds `offsetMs` to each grid's `fetchedAt`, so that a page clock that is ahead adds no data age. */
+function shiftForecastTime(page, offsetMs) {
+  return page.route('**/getAqiGrid', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    if (json.result) {
+      json.result.fetchedAt = new Date(Date.parse(json.result.fetchedAt) + offsetMs).toISOString();
+    }
+    await route.fulfill({ response, json });
+  });
+}
+
 /**
  * Opens `url` as a new install on a 390 × 844 phone in Montevideo. The page's clock starts at the
  * next 07:30 there, from which the server's 48 h forecast always covers another 24 h.
@@ -42,7 +54,9 @@ export async function openPreview(browser, url, contextOptions) {
   });
 
   const dayIndex = Math.ceil((Date.now() - START_TIME_OF_DAY_MS) / DAY_MS);
-  await page.clock.setSystemTime(dayIndex * DAY_MS + START_TIME_OF_DAY_MS);
+  const startMs = dayIndex * DAY_MS + START_TIME_OF_DAY_MS;
+  await page.clock.setSystemTime(startMs);
+  await shiftForecastTime(page, startMs - Date.now());
   // Without Metro's sockets, a file that is saved during a run does not reload the page.
   await page.routeWebSocket(/./, () => {});
   await page.goto(url);
