@@ -32,8 +32,6 @@ export function getLocalHourStartMs(timeMs) {
   return timeMs - new Date(timeMs).getMinutes() * MINUTE_MS - (timeMs % MINUTE_MS);
 }
 
-export const getHourStartMs = getLocalHourStartMs;
-
 /** Returns the count of whole UTC hours from the Unix epoch to `timeMs`. */
 export function getEpochHour(timeMs) {
   return Math.floor(timeMs / HOUR_MS);

@@ -53,16 +53,10 @@ function createViewSelector(selectorsByName, computeResult) {
   return createSelector([selectInputs], computeResult);
 }
 
-/** @returns {'ready' | 'loading' | 'failed'} */
-function getEntryStatus({ data, isFetching }) {
-  if (data) return 'ready';
-  return isFetching ? 'loading' : 'failed';
-}
-
-function describeFreshness(estimate, { data: grid, isFetching, isUnreachable }, nowMs) {
+function describeFreshness(estimate, { data: grid, isFetching, failureCause }, nowMs) {
   const fetchedAt = grid?.fetchedAt ?? null;
   return {
-    ...getFreshness({ estimate, fetchedAt, isCached: isUnreachable, nowMs }),
+    ...getFreshness({ estimate, fetchedAt, isCached: failureCause !== null, nowMs }),
     isMonitorAdjusted: estimate.isMonitorAdjusted,
     isUpdating: isFetching,
     attribution: grid?.attribution ?? null,
@@ -153,14 +147,14 @@ function createPlanView({ aqiSeries, routeEntry, gridEntry, occurrences, ...view
     hasSimilarAqi: hasSimilarAqi(routes),
     hasTable: routes.length > 0 && gridEntry.data !== null,
     hasLockedRoute: routes.length < (routeEntry.data?.routes.length ?? 0),
-    routeStatus: getEntryStatus(routeEntry),
+    routeStatus: routeEntry.status,
     notFound: routeEntry.data?.notFound ?? null,
     selectedHour: findHour(visibleHours, startMs),
     cleanerLaterHours: listCleanerLaterHours(forecastHours, viewFields.activityRecommendation),
     estimate,
     estAqi: estimate.estAqi,
     freshness: describeFreshness(estimate, gridEntry, nowMs),
-    aqiStatus: getEntryStatus(gridEntry),
+    aqiStatus: gridEntry.status,
     routeFailureCause: routeEntry.failureCause,
     aqiFailureCause: gridEntry.failureCause,
     isRetrying: [routeEntry, gridEntry].some((entry) => entry.isFetching && entry.failureCause),
