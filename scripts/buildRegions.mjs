@@ -1,9 +1,12 @@
 import { parseArgs } from 'node:util';
-import { DEFAULT_REGION_DIRECTORY } from '../functions/regions/regionStore.js';
+import { DEFAULT_REGION_DIRECTORY } from '../functions/regions/regionIndex.js';
 import { buildRegions } from './regions/buildRegions.mjs';
 import { DEFAULT_EXTRACT_DIRECTORY } from './regions/extractFiles.mjs';
 
 const USAGE = 'Usage: npm run regions:build [-- --input <file or directory> --output <directory>]';
+
+// Exiting, unlike the signal's default action, lets the build remove its temporary files.
+process.once('SIGINT', () => process.exit(130));
 
 try {
   const { values } = parseArgs({

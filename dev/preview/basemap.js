@@ -1,4 +1,6 @@
 import { extent, group } from 'd3-array';
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 
 const WATER_COLORS = { dark: '#111C29', light: '#CFDFEC' };
 const LAND_COLORS = { dark: '#1B1E24', light: '#ECECEE' };
@@ -18,7 +20,8 @@ const LAYER_STYLES = [
 ];
 const LABEL_GAP_PX = 14;
 
-let basemapPromise = null;
+const loadedTiles = new Map();
+const latestViewsByCanvas = new WeakMap();
 
 /** Returns `[[minX, maxX], [minY, maxY]]`. */
 export function getBounds(points) {
@@ -29,32 +32,40 @@ function hasOverlap(first, second) {
   return first.every(([min, max], axis) => min <= second[axis][1] && max >= second[axis][0]);
 }
 
-async function fetchBasemap() {
-  const { shapes, labels } = await (await fetch('/basemap.json')).json();
-  const boundedShapes = shapes.map((shape) => ({ ...shape, bounds: getBounds(shape.points) }));
-  return { shapesByLayer: group(boundedShapes, ({ layer }) => layer), labels };
-}
+const fetchJson = async (fileName) => (await fetch(`/basemap/${fileName}`)).json();
 
-/** Loads the output of buildBasemap.mjs, once per page. */
-export function loadBasemap() {
-  basemapPromise ??= fetchBasemap();
-  return basemapPromise;
-}
+/** Loads the index that buildBasemap.mjs writes, once per page. Tiles load as they come into view. */
+export const loadBasemap = once(() => fetchJson('index.json'));
 
-function drawShapes(context, shapesByLayer, { transform, size, theme }) {
-  const viewBounds = getBounds([
-    transform.invert([0, 0]),
-    transform.invert([size.width, size.height]),
-  ]);
+const loadTile = memoize(async (fileName) => {
+  const { shapes, labels } = await fetchJson(fileName);
+  const boundedShapes = shapes.map((shape) => ({
+    ...shape,
+    bounds: getBounds(shape.lines.flat()),
+  }));
+  loadedTiles.set(fileName, { shapesByLayer: group(boundedShapes, ({ layer }) => layer), labels });
+});
+
+const getViewBounds = ({ transform, size }) =>
+  getBounds([transform.invert([0, 0]), transform.invert([size.width, size.height])]);
+
+function drawShapes(context, tiles, view) {
+  const { transform, theme } = view;
+  const viewBounds = getViewBounds(view);
   for (const { layer, colors, width } of LAYER_STYLES) {
     context.fillStyle = context.strokeStyle = colors[theme];
     if (width) context.lineWidth = width * transform.k;
-    for (const { points, bounds } of shapesByLayer.get(layer) ?? []) {
+    for (const { lines, bounds } of tiles.flatMap(
+      ({ shapesByLayer }) => shapesByLayer.get(layer) ?? [],
+    )) {
       if (!hasOverlap(bounds, viewBounds)) continue;
       context.beginPath();
-      points.forEach((point) => context.lineTo(...transform.apply(point)));
+      for (const points of lines) {
+        context.moveTo(...transform.apply(points[0]));
+        points.forEach((point) => context.lineTo(...transform.apply(point)));
+      }
       if (width) context.stroke();
-      else context.fill();
+      else context.fill('evenodd');
     }
   }
 }
@@ -98,8 +109,7 @@ function drawLabels(context, labels, { transform, size, theme }) {
   }
 }
 
-/** `view` is `{ transform, size, theme }`; `transform` maps world units to CSS pixels. */
-export function drawBasemap(canvas, basemap, view) {
+function drawTiles(canvas, tiles, view) {
   const { width, height } = view.size;
   canvas.width = width * window.devicePixelRatio;
   canvas.height = height * window.devicePixelRatio;
@@ -111,6 +121,28 @@ export function drawBasemap(canvas, basemap, view) {
     lineJoin: 'round',
   });
   context.fillRect(0, 0, width, height);
-  drawShapes(context, basemap.shapesByLayer, view);
-  drawLabels(context, basemap.labels, view);
+  drawShapes(context, tiles, view);
+  drawLabels(
+    context,
+    tiles.flatMap(({ labels }) => labels),
+    view,
+  );
+}
+
+/**
+ * Draws the tiles in view that are loaded, and draws again when the others arrive.
+ * `view` is `{ transform, size, theme }`; `transform` maps world units to CSS pixels.
+ */
+export async function drawBasemap(canvas, basemap, view) {
+  const viewBounds = getViewBounds(view);
+  const fileNames = basemap.tiles
+    .filter(({ bounds }) => hasOverlap(bounds, viewBounds))
+    .map(({ fileName }) => fileName);
+  const listLoadedTiles = () => fileNames.flatMap((fileName) => loadedTiles.get(fileName) ?? []);
+  latestViewsByCanvas.set(canvas, view);
+  drawTiles(canvas, listLoadedTiles(), view);
+  if (listLoadedTiles().length === fileNames.length) return;
+
+  await Promise.all(fileNames.map(loadTile));
+  if (latestViewsByCanvas.get(canvas) === view) drawTiles(canvas, listLoadedTiles(), view);
 }

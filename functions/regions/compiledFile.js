@@ -1,12 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { deflateSync, inflateSync } from 'node:zlib';
 
 // Layout: MAGIC, the header's byte length (uint32 LE), the JSON header, then each array. The header
 // and the arrays are padded to ALIGNMENT_BYTES, so that decoding creates views and copies nothing.
+// A deflated file is DEFLATED_MAGIC followed by the zlib stream of all of that.
 const MAGIC = 'BRZW';
+const DEFLATED_MAGIC = 'BRZZ';
 const HEADER_OFFSET = 8;
 const ALIGNMENT_BYTES = 8;
-const REBUILD_HINT = 'Run `npm run regions:build`.';
+export const REBUILD_HINT = 'Run `npm run regions:build`.';
 const ARRAY_TYPES = {
   Int8Array,
   Uint8Array,
@@ -19,8 +22,8 @@ const ARRAY_TYPES = {
 };
 
 /**
- * @typedef {{ kind: string, version: number }} FileFormat Increment `version` whenever the
- *   contents of that kind of file change in layout or meaning.
+ * @typedef {{ kind: string, version: number, isDeflated?: boolean }} FileFormat Increment `version`
+ *   whenever the contents of that kind of file change in layout or meaning.
  * @typedef {{ metadata: object, arrays: Record<string, ArrayBufferView> }} FileContents
  */
 
@@ -32,7 +35,7 @@ const alignByteLength = (byteLength) => Math.ceil(byteLength / ALIGNMENT_BYTES) 
  * @param {Partial<FileContents>} contents
  * @returns {Buffer}
  */
-export function encodeCompiledFile({ kind, version }, { metadata = {}, arrays = {} }) {
+export function encodeCompiledFile({ kind, version, isDeflated }, { metadata = {}, arrays = {} }) {
   const layout = Object.entries(arrays).map(([name, array]) => ({
     name,
     type: array[Symbol.toStringTag],
@@ -42,30 +45,46 @@ export function encodeCompiledFile({ kind, version }, { metadata = {}, arrays = 
   const prefix = Buffer.alloc(HEADER_OFFSET, MAGIC);
   prefix.writeUInt32LE(header.length, MAGIC.length);
 
-  return Buffer.concat(
+  const bytes = Buffer.concat(
     [prefix, header, ...Object.values(arrays)].flatMap(({ buffer, byteOffset, byteLength }) => [
       new Uint8Array(buffer, byteOffset, byteLength),
       new Uint8Array(alignByteLength(byteLength) - byteLength),
     ]),
   );
+  return isDeflated ? Buffer.concat([Buffer.from(DEFLATED_MAGIC), deflateSync(bytes)]) : bytes;
+}
+
+const hasMagic = (buffer, magic) => buffer.toString('latin1', 0, magic.length) === magic;
+
+function inflateFile(fileBuffer, createError) {
+  if (!hasMagic(fileBuffer, DEFLATED_MAGIC)) return fileBuffer;
+  try {
+    // A small result is a view of zlib's 16 KB chunk, which a cached file would keep in memory.
+    return Buffer.from(
+      new Uint8Array(inflateSync(fileBuffer.subarray(DEFLATED_MAGIC.length))).buffer,
+    );
+  } catch ({ message }) {
+    throw createError(`is truncated or corrupt (${message})`);
+  }
 }
 
 /**
- * Reverses `encodeCompiledFile`. The returned arrays are views of `buffer`. Throws an error that
- * names `fileName` if the buffer is truncated or has another magic number, kind or version.
+ * Reverses `encodeCompiledFile`. Throws an error that names `fileName` if the buffer is truncated or
+ * has another magic number, kind or version.
  * @param {FileFormat} format
- * @param {Buffer} buffer
- * @returns {FileContents}
+ * @param {Buffer} fileBuffer
+ * @returns {FileContents & { byteLength: number }} `byteLength` is the size in memory.
  */
-export function decodeCompiledFile(format, buffer, fileName = 'The buffer') {
+export function decodeCompiledFile(format, fileBuffer, fileName = 'The buffer') {
   const createError = (problem) => new Error(`${fileName} ${problem}. ${REBUILD_HINT}`);
+  const buffer = inflateFile(fileBuffer, createError);
   const assertByteLength = (byteLength) => {
     if (buffer.length >= byteLength) return;
     throw createError(`is truncated: got ${buffer.length} bytes, expected at least ${byteLength}`);
   };
 
   assertByteLength(HEADER_OFFSET);
-  if (buffer.toString('latin1', 0, MAGIC.length) !== MAGIC) {
+  if (!hasMagic(buffer, MAGIC)) {
     throw createError(`is not a compiled file: the magic number "${MAGIC}" is missing`);
   }
   const headerEnd = HEADER_OFFSET + buffer.readUInt32LE(MAGIC.length);
@@ -87,7 +106,7 @@ export function decodeCompiledFile(format, buffer, fileName = 'The buffer') {
     arrays[name] = new ArrayType(buffer.buffer, buffer.byteOffset + offset, length);
     offset = endOffset;
   }
-  return { metadata: header.metadata, arrays };
+  return { metadata: header.metadata, arrays, byteLength: buffer.length };
 }
 
 /**
@@ -100,5 +119,5 @@ export async function readCompiledFile(format, filePath) {
   const buffer = await readFile(filePath).catch((cause) => {
     throw new Error(`${fileName} cannot be read (${cause.code}). ${REBUILD_HINT}`, { cause });
   });
-  return { ...decodeCompiledFile(format, buffer, fileName), byteLength: buffer.length };
+  return decodeCompiledFile(format, buffer, fileName);
 }

@@ -1,131 +1,107 @@
-import { greatest, least, rollups, sum } from 'd3-array';
-import { getGreenKind } from './greenTags.mjs';
-import { getBoundingBox, getDistance, getLineLength, getRingArea } from './planarGeometry.mjs';
-import { createBoxSearch, SegmentIndex } from './spatialIndex.mjs';
-import { joinLines } from './topology.mjs';
+import { greatest, least, rollups } from 'd3-array';
+import { Area, AreaIndex } from './AreaIndex.mjs';
+import { getGreenKind, isWaterfrontArea } from './greenTags.mjs';
 
 const GREEN_DISTANCE_M = 30;
 const MIN_AREA_M2 = 5000;
-/** A ring that the extract's boundary cut open is closed if the gap is at most this share of it. */
-const MAX_RING_GAP_SHARE = 0.35;
+const MIN_LARGE_PARK_AREA_M2 = 150_000;
+/** Spans a road or a strip of rocks between the way and the water. */
+const WATERFRONT_DISTANCE_M = 60;
+/** A promenade stays one where a lawn or a harbour comes between it and the water. */
+const PROMENADE_DISTANCE_M = 300;
+const PROMENADE_NAME_PATTERN =
+  /\b(?:rambla|promenade|esplanade|towpath|boardwalk|seawall|embarcadero|malec[oó]n|costanera|lungomare|mar[ií]tim|leinpfad)/i;
 
-/** Returns `{ kind, name, outlines, rings, areaM2, box }`; `rings` are the closed `outlines`. */
-function createFeature({ tags, wayMembers }, wayGeometry) {
-  const kind = getGreenKind(tags);
-  const memberLines = wayMembers.flatMap(({ role, way }) =>
-    wayGeometry.getLines(way).map((vertices) => ({ vertices, role })),
+/**
+ * @typedef {object} GreeneryFacts
+ * @property {boolean[]} greenSamples Whether each sample is in or beside greenery or water.
+ * @property {number} waterfrontShare
+ * @property {boolean} isInLargePark
+ * @property {string | null} enclosingParkName The smallest named park that most samples are in.
+ * @property {string | null} outdoorPlaceName The park or water that most samples are in or beside.
+ */
+
+/** Whether each sample is within `maxDistanceM` of one of the measured areas. */
+const findSamplesWithin = (samples, measurements, maxDistanceM) =>
+  samples.map((sample, index) =>
+    measurements.some(({ distancesM }) => distancesM[index] <= maxDistanceM),
   );
-  const outlines = joinLines(memberLines, () => true);
-  const rings = outlines
-    .filter(({ vertices }) => {
-      const gapM = getDistance(vertices[0], vertices.at(-1));
-      return kind !== 'waterLine' && gapM <= MAX_RING_GAP_SHARE * getLineLength(vertices);
-    })
-    .map(({ vertices, lines }) => ({ vertices: [...vertices, vertices[0]], role: lines[0].role }));
-  return {
-    kind,
-    name: tags.natural === 'coastline' ? null : (tags.name ?? null),
-    outlines,
-    rings,
-    areaM2: sum(rings, ({ vertices, role }) => getRingArea(vertices) * (role === 'inner' ? -1 : 1)),
-    box: getBoundingBox(outlines.flatMap(({ vertices }) => vertices)),
-  };
-}
 
-function createFeatures({ ways, relations }, wayGeometry) {
-  const isRelevant = ({ tags }) => getGreenKind(tags) !== null;
-  const isArea = ({ tags }) => tags.type === 'multipolygon' || tags.type === 'boundary';
-  return [
-    ...ways.filter(isRelevant).map((way) => ({ tags: way.tags, wayMembers: [{ way }] })),
-    ...relations.filter(isArea).filter(isRelevant),
-  ].map((element) => createFeature(element, wayGeometry));
-}
+const getShareWithin = (samples, measurements, maxDistanceM) =>
+  measurements.length === 0
+    ? 0
+    : findSamplesWithin(samples, measurements, maxDistanceM).filter(Boolean).length /
+      samples.length;
 
-function createFeatureIndex(features, getLines) {
-  return new SegmentIndex(
-    features.flatMap((feature) => getLines(feature).map(({ vertices }) => ({ vertices, feature }))),
+/** Returns the name of the areas that at least half of the samples are in or beside, or null. */
+function findDominantName(samples, measurements) {
+  const shares = rollups(
+    measurements.filter(({ properties }) => properties.name),
+    (namesakes) => getShareWithin(samples, namesakes, GREEN_DISTANCE_M),
+    ({ properties }) => properties.name,
   );
+  const [name, share] = greatest(shares, (entry) => entry[1]) ?? [];
+  return share >= 0.5 ? name : null;
 }
 
-/** Returns the name that occurs in at least half of `nameLists`, or null. */
-function findDominantName(nameLists) {
-  const counts = rollups(
-    nameLists.flatMap((names) => [...new Set(names)].filter(Boolean)),
-    (occurrences) => occurrences.length,
-    (name) => name,
-  );
-  const [name, count] = greatest(counts, (entry) => entry[1]) ?? [];
-  return count >= nameLists.length / 2 ? name : null;
-}
-
-/** The parks, woods and watersides of an extract. */
+/** The parks, woods and watersides of a tile. */
 export class Greenery {
-  #findAreas;
-  #ringIndex;
-  #outlineIndex;
-  #greenFeatures;
+  #excludedIndex;
+  #greenIndex;
 
-  constructor(osmData, wayGeometry) {
-    const features = createFeatures(osmData, wayGeometry).filter(
-      ({ kind, outlines, rings, areaM2 }) =>
-        kind === 'excluded' || areaM2 >= MIN_AREA_M2 || rings.length < outlines.length,
-    );
-    const areas = features.filter(({ areaM2 }) => areaM2 > 0);
-    this.#findAreas = createBoxSearch(areas, ({ box }) => box);
-    this.#ringIndex = createFeatureIndex(areas, ({ rings }) => rings);
+  constructor(areaFeatures, projection) {
+    const excludedAreas = [];
+    const greenAreas = [];
+    for (const feature of areaFeatures) {
+      const { tags, areaM2, lines } = feature;
+      const kind = getGreenKind(tags);
+      if (kind === 'excluded') excludedAreas.push(new Area(feature, projection));
+      else if (kind && (areaM2 >= MIN_AREA_M2 || lines.length > 0)) {
+        const name = tags.natural === 'coastline' ? undefined : tags.name;
+        const isWaterfront = isWaterfrontArea({ ...feature, kind });
+        greenAreas.push(new Area(feature, projection, { kind, name, areaM2, isWaterfront }));
+      }
+    }
 
-    const greenFeatures = features.filter((feature) => !this.#isExcluded(feature));
-    this.#greenFeatures = new Set(greenFeatures);
-    this.#outlineIndex = createFeatureIndex(greenFeatures, ({ outlines }) => outlines);
+    this.#excludedIndex = new AreaIndex(excludedAreas);
+    // A wood inside a cemetery does not make the street outside its wall green.
+    const isExcluded = ({ outlines }) =>
+      outlines.every((points) => points.every((point) => this.#excludedIndex.containsPoint(point)));
+    this.#greenIndex = new AreaIndex(greenAreas.filter((area) => !isExcluded(area)));
   }
 
-  /** True for an excluded area and for what lies inside one, such as a wood in a cemetery. */
-  #isExcluded({ kind, outlines }) {
-    const isInExcludedArea = (point) =>
-      this.#findAreasAt(point).some((area) => area.kind === 'excluded');
-    return (
-      kind === 'excluded' || outlines.every(({ vertices }) => vertices.every(isInExcludedArea))
+  #findGreenSamples(samples, measurements) {
+    const exclusions = measurements.length > 0 ? this.#excludedIndex.measureAreas(samples, 0) : [];
+    const excludedSamples = findSamplesWithin(samples, exclusions, 0);
+    return findSamplesWithin(samples, measurements, GREEN_DISTANCE_M).map(
+      (isGreen, index) => isGreen && !excludedSamples[index],
     );
-  }
-
-  /** Even-odd test with a ray from the point to the east side of each area's box. */
-  #findAreasAt({ x, y }) {
-    const crossesRay = ({ from, to }) =>
-      from.y > y !== to.y > y && x < from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y);
-    return this.#findAreas([x, y, x, y]).filter((area) => {
-      const crossings = this.#ringIndex
-        .findSegments([x, y, area.box[2], y])
-        .filter((segment) => segment.line.feature === area && crossesRay(segment));
-      return crossings.length % 2 === 1;
-    });
   }
 
   /**
    * Describes the surroundings of an edge from evenly spaced `samples` along it.
-   * @returns {{ greenShare: number, enclosingParkName: ?string, outdoorPlaceName: ?string }}
-   *   `outdoorPlaceName` is the park or water that most of the edge is in or beside.
+   * @param {import('./wayProfile.mjs').WayProfile} profile
+   * @returns {GreeneryFacts}
    */
-  describeSamples(samples) {
-    const nearSegments = this.#outlineIndex.findSegmentsNearEach(samples, GREEN_DISTANCE_M);
-    const surroundings = samples.map((sample, index) => {
-      const areas = this.#findAreasAt(sample);
-      if (areas.some(({ kind }) => kind === 'excluded')) return { features: [] };
-      const greenAreas = areas.filter((area) => this.#greenFeatures.has(area));
-      const namedParks = greenAreas.filter(({ kind, name }) => kind === 'park' && name);
-      return {
-        features: [...greenAreas, ...nearSegments[index].map(({ line }) => line.feature)],
-        parkName: least(namedParks, ({ areaM2 }) => areaM2)?.name,
-      };
-    });
+  describeSamples(samples, { name, isTunnel, isTowpath }) {
+    const isPromenade = PROMENADE_NAME_PATTERN.test(name ?? '');
+    const waterDistanceM = isPromenade ? PROMENADE_DISTANCE_M : WATERFRONT_DISTANCE_M;
+    const measurements = isTunnel ? [] : this.#greenIndex.measureAreas(samples, waterDistanceM);
 
-    const greenCount = surroundings.filter(({ features }) => features.length > 0).length;
-    if (greenCount === 0) return { greenShare: 0, enclosingParkName: null, outdoorPlaceName: null };
-    const enclosingParkName = findDominantName(surroundings.map(({ parkName }) => [parkName]));
-    const nearbyNames = surroundings.map(({ features }) => features.map(({ name }) => name));
+    const waters = measurements.filter(({ properties }) => properties.isWaterfront);
+    const enclosingParks = measurements
+      .filter(
+        (area) => area.properties.kind === 'park' && getShareWithin(samples, [area], 0) >= 0.5,
+      )
+      .map(({ properties }) => properties);
+    const namedParks = enclosingParks.filter((park) => park.name);
+    const enclosingParkName = least(namedParks, ({ areaM2 }) => areaM2)?.name ?? null;
     return {
-      greenShare: greenCount / samples.length,
+      greenSamples: this.#findGreenSamples(samples, measurements),
+      waterfrontShare: isTowpath ? 1 : getShareWithin(samples, waters, waterDistanceM),
+      isInLargePark: enclosingParks.some(({ areaM2 }) => areaM2 >= MIN_LARGE_PARK_AREA_M2),
       enclosingParkName,
-      outdoorPlaceName: enclosingParkName ?? findDominantName(nearbyNames),
+      outdoorPlaceName: enclosingParkName ?? findDominantName(samples, measurements),
     };
   }
 }

@@ -1,62 +1,70 @@
-import CheapRuler from 'cheap-ruler';
-import { mean, pairs, sum } from 'd3-array';
-import { getTurnCost } from '../../functions/routing/costModel.js';
-import { HEADING_COUNT } from '../../functions/routing/StreetGraph.js';
-import { MAJOR_ROAD_DISTANCE_M } from './majorRoads.mjs';
-import { getLonLat, sampleLine } from './planarGeometry.mjs';
+import { EdgeFlag, FULL_SHARE, TRAFFIC_LEVEL_SCALE } from '../../functions/regions/edgeFacts.js';
+import { sampleLine } from './planarGeometry.mjs';
+import { MAJOR_ROAD_DISTANCE_M, ROADSIDE_DISTANCE_M } from './traffic.mjs';
 
-const SAMPLE_SPACING_M = 10;
+/** An edge is measured in equal parts of at most this length, each at two samples. */
+const MAX_PART_LENGTH_M = 25;
+/** A gentler bend is no turn to a walker. */
+const MAX_FREE_BEND_DEG = 30;
 
-// Extra cost per metre, as a multiple of the cost of the same way in a park far from traffic.
-const NON_GREEN_COST = 0.55;
-const MAJOR_ROAD_COST = 2.7;
-const ROAD_PROXIMITY_COST = 0.8;
+export const encodeShare = (share) => Math.round(Math.min(share, 1) * FULL_SHARE);
 
-function getHeading(from, to) {
-  const turns = Math.atan2(to.x - from.x, to.y - from.y) / (2 * Math.PI);
-  return (Math.round(turns * HEADING_COUNT) + HEADING_COUNT) % HEADING_COUNT;
+const getBearingDeg = (from, to) => (Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI;
+
+/** Sums the corners inside an edge, which the search does not see as junctions. */
+function getCornerAngleDeg(samples) {
+  let totalDeg = 0;
+  for (let i = 4; i < samples.length; i += 2) {
+    const changeDeg = Math.abs(
+      getBearingDeg(samples[i - 2], samples[i]) - getBearingDeg(samples[i - 4], samples[i - 2]),
+    );
+    totalDeg += Math.max(Math.min(changeDeg, 360 - changeDeg) - MAX_FREE_BEND_DEG, 0);
+  }
+  return Math.round(totalDeg);
 }
 
-/** The cost of the corners inside an edge, which the search does not see as junctions. */
-function getCornerCost(samples) {
-  const headings = pairs(
-    samples.filter((sample, index) => index % 2 === 0),
-    getHeading,
-  );
-  return sum(pairs(headings, getTurnCost));
+function encodeTrafficLevels(traffic) {
+  const levels = [];
+  for (let i = 0; i < traffic.length; i += 2) {
+    levels.push(Math.round(((traffic[i].level + traffic[i + 1].level) / 2) * TRAFFIC_LEVEL_SCALE));
+  }
+  return levels;
 }
 
 /**
- * Computes what the graph stores about an edge besides its geometry and connections.
+ * Computes what a tile stores about an edge besides its geometry and connections.
  * @param {import('./walkableEdges.mjs').Edge} edge
- * @param {{ greenery, majorRoadIndex, roadProximity }} surroundings
+ * @param {{ greenery, measureTraffic, unlitEdges, getAccessRestrictions }} surroundings
  */
-export function getEdgeAttributes({ vertices, profile }, surroundings) {
-  const { greenery, majorRoadIndex, roadProximity } = surroundings;
-  const samples = sampleLine(vertices, SAMPLE_SPACING_M);
-  const { greenShare, enclosingParkName, outdoorPlaceName } = greenery.describeSamples(samples);
-  const majorRoadShare = mean(
-    majorRoadIndex.findSegmentsNearEach(samples, MAJOR_ROAD_DISTANCE_M),
-    (segments) => Number(segments.length > 0),
-  );
-  const proximity = mean(samples.map(getLonLat), ([lon, lat]) => roadProximity.getMean(lat, lon));
-  const costFactor =
-    profile.costFactor *
-    (1 + NON_GREEN_COST * (1 - greenShare)) *
-    (1 + MAJOR_ROAD_COST * majorRoadShare + ROAD_PROXIMITY_COST * proximity);
+export function getEdgeAttributes(
+  edge,
+  { greenery, measureTraffic, unlitEdges, getAccessRestrictions },
+) {
+  const { vertices, lengthM, profile } = edge;
+  const samples = sampleLine(vertices, 2 * (Math.ceil(lengthM / MAX_PART_LENGTH_M) || 1));
+  const traffic = measureTraffic(samples, profile);
+  const greeneryFacts = greenery.describeSamples(samples, profile);
+  const getShare = (predicate) => encodeShare(traffic.filter(predicate).length / samples.length);
 
-  // The region's projection distorts lengths away from its origin, so measure at this latitude.
-  const line = vertices.map(getLonLat);
-  const lengthM = new CheapRuler(line[0][1], 'meters').lineDistance(line);
   return {
-    lengthM,
-    // A winding park path is no burden to follow.
-    cost: lengthM * costFactor + getCornerCost(samples) * (1 - greenShare / 2),
-    greenShare,
-    majorRoadShare,
-    name: profile.name ?? enclosingParkName,
-    outdoorPlaceName,
-    forwardHeading: getHeading(vertices[0], samples[1] ?? vertices.at(-1)),
-    backwardHeading: getHeading(vertices.at(-1), samples.at(-2) ?? vertices[0]),
+    name: profile.name ?? greeneryFacts.enclosingParkName,
+    outdoorPlaceName: greeneryFacts.outdoorPlaceName,
+    highwayClass: profile.highwayClass,
+    wayType: profile.wayType,
+    flags:
+      profile.flags |
+      (unlitEdges.has(edge) ? EdgeFlag.UNLIT : 0) |
+      (greeneryFacts.isInLargePark ? EdgeFlag.LARGE_PARK : 0),
+    cornerAngleDeg: getCornerAngleDeg(samples),
+    trafficLevels: encodeTrafficLevels(traffic),
+    majorRoadShare: getShare(
+      ({ majorRoadDistanceM }) => majorRoadDistanceM <= MAJOR_ROAD_DISTANCE_M,
+    ),
+    greenShare: getShare(
+      ({ majorRoadDistanceM }, index) =>
+        greeneryFacts.greenSamples[index] && majorRoadDistanceM > ROADSIDE_DISTANCE_M,
+    ),
+    waterfrontShare: encodeShare(greeneryFacts.waterfrontShare),
+    accessRestrictions: getAccessRestrictions(profile.schedules),
   };
 }

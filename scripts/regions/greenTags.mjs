@@ -1,4 +1,6 @@
-import { getFootAccess, isTunnel } from './footAccess.mjs';
+import { isAlwaysClosed } from './accessTags.mjs';
+import { isTunnel } from './footAccess.mjs';
+import { matchesAnyTag } from './tags.mjs';
 
 const PARK_TAGS = {
   leisure: ['park', 'garden', 'nature_reserve', 'recreation_ground', 'common', 'dog_park'],
@@ -21,9 +23,9 @@ const EXCLUDED_AREA_TAGS = {
   'garden:type': ['residential', 'private'],
 };
 
-function matchesAnyTag(tags, valuesByKey) {
-  return Object.keys(valuesByKey).some((key) => valuesByKey[key].includes(tags[key]));
-}
+const SHORE_AREA_TAGS = { natural: ['beach'], waterway: ['riverbank'], water: ['river', 'canal'] };
+/** The path around a smaller lake or pond is a park path, not a waterfront. */
+const MIN_WATERFRONT_LAKE_AREA_M2 = 50_000;
 
 const isOpenWater = (tags) => !isTunnel(tags) && !matchesAnyTag(tags, UNATTRACTIVE_WATER_TAGS);
 
@@ -34,8 +36,14 @@ const isOpenWater = (tags) => !isTunnel(tags) && !matchesAnyTag(tags, UNATTRACTI
  */
 export function getGreenKind(tags) {
   if (matchesAnyTag(tags, EXCLUDED_AREA_TAGS)) return 'excluded';
-  if (matchesAnyTag(tags, PARK_TAGS)) return getFootAccess(tags) === 'denied' ? 'excluded' : 'park';
+  if (matchesAnyTag(tags, PARK_TAGS)) return isAlwaysClosed(tags) ? 'excluded' : 'park';
   if (matchesAnyTag(tags, WATER_AREA_TAGS) && isOpenWater(tags)) return 'water';
   if (matchesAnyTag(tags, WATER_LINE_TAGS) && isOpenWater(tags)) return 'waterLine';
   return null;
 }
+
+/** Whether a way beside the area is a waterfront. `kind` is the result of `getGreenKind`. */
+export const isWaterfrontArea = ({ kind, tags, areaM2, isPartial }) =>
+  kind === 'waterLine' ||
+  matchesAnyTag(tags, SHORE_AREA_TAGS) ||
+  (kind === 'water' && (isPartial || areaM2 >= MIN_WATERFRONT_LAKE_AREA_M2));

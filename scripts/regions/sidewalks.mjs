@@ -13,13 +13,13 @@ const MAX_CONNECTOR_LENGTH_M = 15;
 const isRoad = ({ profile }) => profile.wayType === 'street' && !profile.isSidewalk;
 
 /** Lists the through roads that are closed to walkers, whose sidewalks still take their name. */
-export function findClosedRoads({ ways }, wayGeometry) {
-  return ways
+export function findClosedRoads(lines) {
+  return lines
     .filter(({ tags }) => isThroughRoad(tags) && !isWalkableWay(tags) && !isTunnel(tags))
-    .flatMap((way) => {
-      const profile = { name: way.tags.name, wayType: 'street', isMinorStreet: false };
-      return wayGeometry.getLines(way).map((vertices) => ({ vertices, profile }));
-    });
+    .map(({ vertices, tags }) => ({
+      vertices,
+      profile: { name: tags.name, wayType: 'street', isMinorStreet: false },
+    }));
 }
 
 /** Returns the profile of the street that `edge` mostly runs beside, if there is one. */
@@ -82,7 +82,7 @@ function removeRedundantEdges(edges, redundantEdges) {
       for (const edge of connection) retainedEdges.add(edge);
     }
   }
-  return [...retainedEdges];
+  return edges.filter((edge) => retainedEdges.has(edge));
 }
 
 /**

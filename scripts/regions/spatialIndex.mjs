@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { getBoundingBox, getDistance, getDistanceToSegment } from './planarGeometry.mjs';
+import { getBoundingBox, getDistanceM, getDistanceToSegmentM } from './planarGeometry.mjs';
 
 const MIN_PARALLEL_COSINE = Math.cos((25 * Math.PI) / 180);
 
@@ -13,13 +13,13 @@ export function createBoxSearch(items, getBox) {
 }
 
 /** Length of the part of the segment `from`-`to` that `other` runs beside. */
-function getParallelLength(from, to, other, maxDistanceM) {
-  const lengthM = getDistance(from, to);
+function getParallelLengthM(from, to, other, maxDistanceM) {
+  const lengthM = getDistanceM(from, to);
   const unitX = (to.x - from.x) / lengthM;
   const unitY = (to.y - from.y) / lengthM;
   const fromOffsetM = (other.from.x - from.x) * unitX + (other.from.y - from.y) * unitY;
   const toOffsetM = (other.to.x - from.x) * unitX + (other.to.y - from.y) * unitY;
-  const cosine = Math.abs(toOffsetM - fromOffsetM) / getDistance(other.from, other.to);
+  const cosine = Math.abs(toOffsetM - fromOffsetM) / getDistanceM(other.from, other.to);
   const startM = Math.max(Math.min(fromOffsetM, toOffsetM), 0);
   const endM = Math.min(Math.max(fromOffsetM, toOffsetM), lengthM);
   // The comparisons are also false for NaN, which a segment of zero length gives.
@@ -27,23 +27,28 @@ function getParallelLength(from, to, other, maxDistanceM) {
 
   const middleM = (startM + endM) / 2;
   const middle = { x: from.x + unitX * middleM, y: from.y + unitY * middleM };
-  return getDistanceToSegment(middle, other) <= maxDistanceM ? endM - startM : 0;
+  return getDistanceToSegmentM(middle, other) <= maxDistanceM ? endM - startM : 0;
 }
 
 /** A spatial index of the segments `{ from, to, line }` of lines, which are `{ vertices }`. */
 export class SegmentIndex {
-  constructor(lines) {
-    const segments = lines.flatMap((line) =>
-      line.vertices.slice(1).map((to, index) => ({ from: line.vertices[index], to, line })),
+  /** `findSegments(box)` also finds the segments that lie up to `getMarginM(line)` outside `box`. */
+  constructor(lines, getMarginM = () => 0) {
+    const segments = [];
+    for (const line of lines) {
+      const { vertices } = line;
+      for (let i = 1; i < vertices.length; i++) {
+        segments.push({ from: vertices[i - 1], to: vertices[i], line });
+      }
+    }
+    this.findSegments = createBoxSearch(segments, ({ from, to, line }) =>
+      getBoundingBox([from, to], getMarginM(line)),
     );
-    this.findSegments = createBoxSearch(segments, ({ from, to }) => getBoundingBox([from, to]));
   }
 
-  /** For each of `points`, which should lie close together, lists the segments within reach. */
-  findSegmentsNearEach(points, maxDistanceM) {
-    const segments = this.findSegments(getBoundingBox(points, maxDistanceM));
-    return points.map((point) =>
-      segments.filter((segment) => getDistanceToSegment(point, segment) <= maxDistanceM),
+  hasSegmentWithin(point, distanceM) {
+    return this.findSegments(getBoundingBox([point], distanceM)).some(
+      (segment) => getDistanceToSegmentM(point, segment) <= distanceM,
     );
   }
 
@@ -54,7 +59,7 @@ export class SegmentIndex {
       if (other.line.vertices === vertices) continue;
       let lengthM = 0;
       for (let i = 1; i < vertices.length; i++) {
-        lengthM += getParallelLength(vertices[i - 1], vertices[i], other, maxDistanceM);
+        lengthM += getParallelLengthM(vertices[i - 1], vertices[i], other, maxDistanceM);
       }
       if (lengthM === 0) continue;
       lengthsByLine.set(other.line, (lengthsByLine.get(other.line) ?? 0) + lengthM);

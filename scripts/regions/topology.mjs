@@ -12,7 +12,8 @@ export function groupByEndVertex(lines) {
   const linesByVertex = new Map();
   for (const line of lines) {
     for (const vertex of getEndVertices(line)) {
-      linesByVertex.set(vertex, (linesByVertex.get(vertex) ?? []).concat(line));
+      if (linesByVertex.has(vertex)) linesByVertex.get(vertex).push(line);
+      else linesByVertex.set(vertex, [line]);
     }
   }
   return linesByVertex;
@@ -50,8 +51,8 @@ export function joinLines(lines, canJoin) {
   return chains;
 }
 
-/** Partitions lines into arrays of connected lines, by union-find on their indices. */
-export function findComponents(lines) {
+/** Partitions lines into arrays of those that `getVertices` connects, by union-find. */
+export function findComponents(lines, getVertices = getEndVertices) {
   const parents = Int32Array.from(lines.keys());
   const findRoot = (lineIndex) => {
     let index = lineIndex;
@@ -64,7 +65,7 @@ export function findComponents(lines) {
 
   const firstIndicesByVertex = new Map();
   lines.forEach((line, index) => {
-    for (const vertex of getEndVertices(line)) {
+    for (const vertex of getVertices(line)) {
       const firstIndex = firstIndicesByVertex.get(vertex);
       if (firstIndex === undefined) firstIndicesByVertex.set(vertex, index);
       else parents[findRoot(index)] = findRoot(firstIndex);
@@ -73,14 +74,17 @@ export function findComponents(lines) {
   return [...group(lines, (line, index) => findRoot(index)).values()];
 }
 
-/** Maps each line that leads only to dead ends to the vertex from which it does so. */
-export function findDeadEndEntrances(lines) {
+/**
+ * Maps each line that leads only to dead ends to the vertex from which it does so.
+ * @param {(vertex: object) => boolean} mayContinue Whether a vertex may have lines beyond `lines`.
+ */
+export function findDeadEndEntrances(lines, mayContinue) {
   const linesByVertex = groupByEndVertex(lines);
   const entrancesByLine = new Map();
   const pendingVertices = [...linesByVertex.keys()];
   for (const vertex of pendingVertices) {
     const remainingLines = linesByVertex.get(vertex).filter((line) => !entrancesByLine.has(line));
-    if (remainingLines.length !== 1) continue;
+    if (remainingLines.length !== 1 || mayContinue(vertex)) continue;
     const entrance = getOppositeVertex(remainingLines[0], vertex);
     entrancesByLine.set(remainingLines[0], entrance);
     pendingVertices.push(entrance);

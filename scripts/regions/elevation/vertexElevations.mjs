@@ -1,0 +1,83 @@
+import FlatQueue from 'flatqueue';
+import { getTileBoxE6, toDegrees } from '../../../functions/regions/tileGrid.js';
+import { growBox } from '../partition/points.mjs';
+import { STRUCTURE_MARGIN_M } from '../partition/tileFeatures.mjs';
+import { getOppositeVertex, groupByEndVertex } from '../topology.mjs';
+import { readElevationGrid } from './elevationModel.mjs';
+import { removeBuildings, sampleElevationM } from './groundSurface.mjs';
+
+/** A wider hole in a model may hide a hill, so the ways in it get no elevation. */
+const MAX_GAP_DISTANCE_M = 600;
+
+/** Whether the model shows something other than the way at this vertex, such as water or a hill. */
+const isOffGround = (vertex, edges, isBeyondMargin) =>
+  edges.every(({ profile }) => profile.isStructure) &&
+  // Beyond the margin a tile has only the structures, so there the end of one stands on the ground.
+  !(edges.length === 1 && isBeyondMargin(vertex));
+
+/** Finds the nearest vertex with a known elevation, leaving `origin` by `firstEdge`. */
+function findNearestAnchor(origin, firstEdge, { edgesByVertex, groundElevations }) {
+  const settledVertices = new Set([origin]);
+  const queue = new FlatQueue();
+  function followEdge(step, edge) {
+    const distanceM = step.distanceM + edge.lengthM;
+    const gapM = step.gapM + (edge.profile.isStructure ? 0 : edge.lengthM);
+    if (gapM > MAX_GAP_DISTANCE_M) return;
+    queue.push({ vertex: getOppositeVertex(edge, step.vertex), distanceM, gapM }, distanceM);
+  }
+
+  followEdge({ vertex: origin, distanceM: 0, gapM: 0 }, firstEdge);
+  while (queue.length > 0) {
+    const step = queue.pop();
+    if (groundElevations.has(step.vertex)) return step;
+    if (settledVertices.has(step.vertex)) continue;
+    settledVertices.add(step.vertex);
+    for (const edge of edgesByVertex.get(step.vertex)) followEdge(step, edge);
+  }
+  return null;
+}
+
+/** Weights the nearest anchor in each direction by inverse distance, which is linear along a chain. */
+function interpolateElevationM(vertex, network) {
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const edge of network.edgesByVertex.get(vertex)) {
+    const anchor = findNearestAnchor(vertex, edge, network);
+    if (!anchor) continue;
+    const weight = 1 / Math.max(anchor.distanceM, 1);
+    weightedSum += weight * network.groundElevations.get(anchor.vertex);
+    totalWeight += weight;
+  }
+  return weightedSum / totalWeight;
+}
+
+/**
+ * Maps the end vertices of `edges` to metres, or to NaN. On bridges, in tunnels and over missing
+ * cells, the elevation is interpolated along the ways. The first model that covers a vertex wins.
+ * @param {{ tileId: number, edges: import('../walkableEdges.mjs').Edge[], elevationPaths: string[],
+ *   isBeyondMargin: (vertex: object) => boolean }} options
+ */
+export async function findVertexElevations({ tileId, edges, elevationPaths, isBeyondMargin }) {
+  if (elevationPaths.length === 0) return new Map();
+  const box = growBox(getTileBoxE6(tileId), STRUCTURE_MARGIN_M).map(toDegrees);
+  const edgesByVertex = groupByEndVertex(edges);
+
+  const groundElevations = new Map();
+  for (const elevationPath of elevationPaths) {
+    const grid = removeBuildings(await readElevationGrid(elevationPath, box));
+    for (const [vertex, vertexEdges] of edgesByVertex) {
+      if (groundElevations.has(vertex) || isOffGround(vertex, vertexEdges, isBeyondMargin))
+        continue;
+      const elevationM = sampleElevationM(grid, {
+        lat: toDegrees(vertex.latE6),
+        lon: toDegrees(vertex.lonE6),
+      });
+      if (!Number.isNaN(elevationM)) groundElevations.set(vertex, elevationM);
+    }
+  }
+
+  const getElevationM = (vertex) =>
+    groundElevations.get(vertex) ??
+    interpolateElevationM(vertex, { edgesByVertex, groundElevations });
+  return new Map([...edgesByVertex.keys()].map((vertex) => [vertex, getElevationM(vertex)]));
+}

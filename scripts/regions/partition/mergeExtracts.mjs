@@ -1,0 +1,138 @@
+// Merges what several extracts hold of one tile. Of two copies of an object, the newer is kept. An
+// object that only the older extract has is kept too, unless the newer one covers its position.
+// Extracts may be renumbered, so an id counts only together with a position.
+import { sort } from 'd3-array';
+import { arePointsNear } from './points.mjs';
+import { readRecords } from './spillFile.mjs';
+import { removeSupersededFeatures } from './supersededFeatures.mjs';
+
+/** Added to an older extract's node ids, to keep them apart from unrelated nodes with equal ids. */
+const NODE_ID_STRIDE = 2 ** 44;
+/** A node with the same id in two extracts is the same node if it moved no further than this. */
+const MAX_NODE_MOVE_M = 50;
+const POINT_LAYERS = ['nodes', 'areas', 'places'];
+
+/**
+ * @typedef {Record<'ways' | 'nodes' | 'areas' | 'places', import('./tileFeatures.mjs').Feature[]>}
+ *   TileFeatures
+ */
+
+/** @returns {TileFeatures} */
+function groupFeaturesByLayer(features) {
+  const layers = { ways: [], nodes: [], areas: [], places: [] };
+  for (const feature of features) layers[feature.layer].push(feature);
+  // A concatenation of overlapping extracts repeats ways, as do squares that share a member.
+  return { ...layers, ways: [...new Map(layers.ways.map((way) => [way.id, way])).values()] };
+}
+
+/** Reads the `chunks` of each source into its `features`. */
+export const readTileSources = (sources) =>
+  sources.map((source) => ({
+    ...source,
+    features: groupFeaturesByLayer(readRecords(source.chunks)),
+  }));
+
+/** Finds a merged node, by the id that it had in its extract, in a way that is not merged yet. */
+const findPoint = ({ nodeIds, points }, mergedNodeId) =>
+  points[nodeIds.indexOf(mergedNodeId % NODE_ID_STRIDE)] ?? null;
+
+const hasCommonNode = (way, mergedWay) =>
+  mergedWay.nodeIds.some((nodeId, index) =>
+    arePointsNear(mergedWay.points[index], findPoint(way, nodeId), MAX_NODE_MOVE_M),
+  );
+
+/** Returns the older ways that have no newer copy. A copy that lacks nodes gets them, in place. */
+function findUniqueWays(newerWays, olderWays) {
+  const newerWaysById = new Map(newerWays.map((way) => [way.id, way]));
+  const newerGeometries = new Set(newerWays.map(({ points }) => points.join()));
+  return olderWays.filter((way) => {
+    const copy = newerWaysById.get(way.id);
+    if (!copy || !hasCommonNode(way, copy)) return !newerGeometries.has(way.points.join());
+    copy.points = copy.points.map((point, index) => point ?? findPoint(way, copy.nodeIds[index]));
+    return false;
+  });
+}
+
+/** Like `findUniqueWays`, for the other layers. A partial copy gets the older, whole geometry. */
+function findUniqueFeatures(newerFeatures, olderFeatures) {
+  const getIdKey = ({ type, id }) => `${type}/${id}`;
+  const getContentKey = ({ point, tags }) => JSON.stringify([point, tags]);
+  const newerFeaturesById = new Map(newerFeatures.map((feature) => [getIdKey(feature), feature]));
+  const newerContentKeys = new Set(newerFeatures.map(getContentKey));
+  return olderFeatures.filter((feature) => {
+    const copy = newerFeaturesById.get(getIdKey(feature));
+    const toleranceM = Math.max(MAX_NODE_MOVE_M, feature.sizeM ?? 0, copy?.sizeM ?? 0);
+    if (!arePointsNear(feature.point, copy?.point, toleranceM)) {
+      return !newerContentKeys.has(getContentKey(feature));
+    }
+    if (copy.isPartial && !feature.isPartial) Object.assign(copy, feature, { tags: copy.tags });
+    return false;
+  });
+}
+
+/** Gives the nodes of `older` the ids and positions that they have in `newerWays`, or unused ids. */
+function joinNodes(newerWays, older, idOffset) {
+  const nodesById = new Map();
+  const nodesByPosition = new Map();
+  for (const { nodeIds, points } of newerWays) {
+    points.forEach((point, index) => {
+      if (!point) return;
+      const node = { id: nodeIds[index], point };
+      nodesById.set(node.id % NODE_ID_STRIDE, node);
+      nodesByPosition.set(point.join(), node);
+    });
+  }
+  function resolveNode(id, point) {
+    const namesake = nodesById.get(id);
+    if (arePointsNear(point, namesake?.point, MAX_NODE_MOVE_M)) return namesake;
+    return nodesByPosition.get(point?.join()) ?? { id: id + idOffset, point };
+  }
+
+  return {
+    ...older,
+    nodes: older.nodes.map((node) => ({ ...node, ...resolveNode(node.id, node.point) })),
+    ways: older.ways.map((way) => {
+      const nodes = way.nodeIds.map((id, index) => resolveNode(id, way.points[index]));
+      return {
+        ...way,
+        nodeIds: nodes.map(({ id }) => id),
+        points: nodes.map(({ point }) => point),
+      };
+    }),
+  };
+}
+
+/** Orders features by geometry, so that a tile does not depend on ids or on how the data was cut. */
+function sortFeatures({ ways, ...layers }) {
+  const sortByPoint = (features) =>
+    features.toSorted((a, b) => a.point[0] - b.point[0] || a.point[1] - b.point[1] || a.id - b.id);
+  return {
+    ways: sort(ways, ({ points }) => points.slice(0, 3).join()),
+    ...Object.fromEntries(POINT_LAYERS.map((layer) => [layer, sortByPoint(layers[layer])])),
+  };
+}
+
+/**
+ * @param {{ features: TileFeatures, timestampS: number }[]} sources Newest first.
+ * @returns {TileFeatures}
+ */
+export function mergeExtracts(sources) {
+  const merged = { ...sources[0].features };
+  for (let index = 1; index < sources.length; index++) {
+    const { features, timestampS } = sources[index];
+    const unique = { ways: findUniqueWays(merged.ways, features.ways) };
+    for (const layer of POINT_LAYERS)
+      unique[layer] = findUniqueFeatures(merged[layer], features[layer]);
+
+    const remaining = removeSupersededFeatures(unique, {
+      newerWays: merged.ways,
+      laterWayLists: sources
+        .filter((source) => source.timestampS > timestampS)
+        .map((source) => source.features.ways),
+      hasCommonWays: unique.ways.length < features.ways.length,
+    });
+    const joined = joinNodes(merged.ways, remaining, index * NODE_ID_STRIDE);
+    for (const layer of Object.keys(merged)) merged[layer] = merged[layer].concat(joined[layer]);
+  }
+  return sortFeatures(merged);
+}

@@ -1,0 +1,65 @@
+// The one traffic model, behind both the search cost and the air estimate. The level at a position
+// is the maximum, over the roads that are not in tunnels, of
+// weight * exp(-max(distanceM - KERB_DISTANCE_M, 0) / decayM).
+import { getHighwayClass, isTunnel } from './footAccess.mjs';
+import { getBoundingBox, getDistanceToSegmentM } from './planarGeometry.mjs';
+import { SegmentIndex } from './spatialIndex.mjs';
+
+/** The weights follow the median NO2 excess measured by road class in four cities. */
+const ROAD_CLASSES = new Map([
+  ['motorway', { weight: 2, decayM: 80, isMajor: true }],
+  ['trunk', { weight: 2, decayM: 80, isMajor: true }],
+  ['primary', { weight: 1.2, decayM: 25, isMajor: true }],
+  ['secondary', { weight: 1, decayM: 25, isMajor: true }],
+  ['tertiary', { weight: 0.55, decayM: 25, isMajor: false }],
+  ['unclassified', { weight: 0.5, decayM: 25, isMajor: false }],
+]);
+/** From a road's centre line to its sidewalk. */
+const KERB_DISTANCE_M = 10;
+/** A lower level counts as 0, which keeps a motorway's reach within a tile's margin. */
+const MIN_TRAFFIC_LEVEL = 0.02;
+
+/** A position within this distance of a major road counts towards `majorRoadShare`. */
+export const MAJOR_ROAD_DISTANCE_M = 50;
+/** A position within this distance of a major road is not green, whatever is on its other side. */
+export const ROADSIDE_DISTANCE_M = 20;
+
+const getReachM = ({ weight, decayM }) =>
+  KERB_DISTANCE_M + decayM * Math.log(weight / MIN_TRAFFIC_LEVEL);
+
+/**
+ * Returns `measureTraffic(samples, profile)`, which gives `{ level, majorRoadDistanceM }` for each
+ * sample of an edge.
+ * @param {import('./wayLines.mjs').WayLine[]} wayLines
+ */
+export function createTrafficModel(wayLines) {
+  const roads = wayLines.flatMap(({ vertices, tags }) => {
+    const roadClass = ROAD_CLASSES.get(getHighwayClass(tags));
+    return roadClass && !isTunnel(tags)
+      ? { vertices, roadClass, reachM: getReachM(roadClass) }
+      : [];
+  });
+  const roadIndex = new SegmentIndex(roads, ({ reachM }) => reachM);
+
+  return function measureTraffic(samples, { highwayClass }) {
+    // A road in a tunnel reaches no other way, but it does reach whoever walks along it.
+    const ownLevel = ROAD_CLASSES.get(highwayClass)?.weight ?? 0;
+    const segments = roadIndex.findSegments(getBoundingBox(samples));
+    return samples.map((sample) => {
+      let level = ownLevel;
+      let majorRoadDistanceM = Infinity;
+      for (const segment of segments) {
+        const distanceM = getDistanceToSegmentM(sample, segment);
+        if (distanceM > segment.line.reachM) continue;
+        const { weight, decayM, isMajor } = segment.line.roadClass;
+        if (isMajor) majorRoadDistanceM = Math.min(majorRoadDistanceM, distanceM);
+        if (weight <= level) continue;
+        level = Math.max(
+          level,
+          weight * Math.exp(-Math.max(distanceM - KERB_DISTANCE_M, 0) / decayM),
+        );
+      }
+      return { level, majorRoadDistanceM };
+    });
+  };
+}

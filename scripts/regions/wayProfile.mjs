@@ -1,0 +1,79 @@
+import { EdgeFlag } from '../../functions/regions/edgeFacts.js';
+import { getFootAccess, listSchedules } from './accessTags.mjs';
+import {
+  getHighwayClass,
+  getSidewalkStatus,
+  isLastResort,
+  isThroughRoad,
+  isTunnel,
+} from './footAccess.mjs';
+import { isSet } from './tags.mjs';
+import { isWheelUnfit } from './wheelAccess.mjs';
+
+const LONG_TUNNEL_MIN_LENGTH_M = 80;
+
+const PATH_HIGHWAYS = new Set(['footway', 'path', 'pedestrian', 'track', 'cycleway', 'bridleway']);
+const MINOR_STREET_HIGHWAYS = new Set(['living_street', 'residential', 'unclassified', 'tertiary']);
+const PARKING_ACCESS_SERVICES = new Set(['driveway', 'parking_aisle', 'parking', 'drive-through']);
+const SIDEWALK_KINDS = new Set(['sidewalk', 'crossing', 'traffic_island']);
+const UNLIT_VALUES = new Set(['no', 'disused']);
+
+/**
+ * @typedef {object} WayProfile What a way's own tags say.
+ * @property {string | null} name
+ * @property {string} highwayClass
+ * @property {'street' | 'path' | 'steps'} wayType
+ * @property {number} flags A sum of EdgeFlag values.
+ * @property {import('./accessTags.mjs').Schedule[]} schedules
+ * @property {boolean | null} isLit Null if untagged.
+ * @property {boolean} isPublic Open to walkers whatever grounds it crosses.
+ * @property {boolean} isThroughRoad
+ * @property {boolean} isTunnel
+ * @property {boolean} isStructure Above or below the surface that an elevation model shows.
+ * @property {boolean} isTowpath
+ * @property {boolean} isSidewalk A separately mapped sidewalk or crossing.
+ * @property {boolean} isMinorStreet A street whose centre line can stand for its sidewalks.
+ */
+
+function getFlags(tags, lengthM) {
+  const sidewalk = getSidewalkStatus(tags);
+  const isInTrafficLane =
+    sidewalk === 'absent' ||
+    (sidewalk === 'separate' && !MINOR_STREET_HIGHWAYS.has(getHighwayClass(tags)));
+
+  let flags = 0;
+  if (isLastResort(tags)) flags |= EdgeFlag.LAST_RESORT;
+  if (isThroughRoad(tags) && isInTrafficLane) flags |= EdgeFlag.NO_SIDEWALK;
+  if (PARKING_ACCESS_SERVICES.has(tags.service)) flags |= EdgeFlag.PARKING_ACCESS;
+  if (getFootAccess(tags) === 'discouraged' || isSet(tags.ford)) flags |= EdgeFlag.DISCOURAGED;
+  if (isTunnel(tags) && lengthM >= LONG_TUNNEL_MIN_LENGTH_M) flags |= EdgeFlag.LONG_TUNNEL;
+  if (isSet(tags.golf) && getFootAccess(tags) !== 'allowed') flags |= EdgeFlag.GOLF_COURSE;
+  if (isWheelUnfit(tags)) flags |= EdgeFlag.WHEEL_UNFIT;
+  return flags;
+}
+
+/** @returns {WayProfile} The profile of a way of `lengthM` for which `isWalkableWay` holds. */
+export function getWayProfile(tags, lengthM) {
+  const highwayClass = getHighwayClass(tags);
+  const flags = getFlags(tags, lengthM);
+  const schedules = listSchedules(tags);
+  const isPath = PATH_HIGHWAYS.has(highwayClass);
+  const isSidewalk =
+    isPath && [tags.footway, tags.path, tags.cycleway].some((kind) => SIDEWALK_KINDS.has(kind));
+  const levelWayType = isPath && !isSidewalk ? 'path' : 'street';
+  return {
+    name: tags.name ?? (isThroughRoad(tags) ? tags.ref?.split(';')[0] : null) ?? null,
+    highwayClass,
+    wayType: highwayClass === 'steps' ? 'steps' : levelWayType,
+    flags,
+    schedules,
+    isLit: tags.lit ? !UNLIT_VALUES.has(tags.lit) : null,
+    isPublic: isThroughRoad(tags) || getFootAccess(tags) === 'allowed',
+    isThroughRoad: isThroughRoad(tags),
+    isTunnel: isTunnel(tags),
+    isStructure: [tags.bridge, tags.tunnel, tags.covered].some(isSet) || tags.man_made === 'pier',
+    isTowpath: tags.towpath === 'yes',
+    isSidewalk,
+    isMinorStreet: MINOR_STREET_HIGHWAYS.has(highwayClass) && flags === 0 && schedules.length === 0,
+  };
+}
