@@ -1,113 +1,65 @@
-import CheapRuler from 'cheap-ruler';
 import FlatQueue from 'flatqueue';
 
+import { getCountryCode } from '../regions/gazetteer/Gazetteer.js';
+import { getBiasPenalty } from './distancePenalty.js';
+import { findCandidates } from './findCandidates.js';
 import { NAME_COVERAGE_SCORE, scoreVariant } from './scoreVariant.js';
-import { tokenizeText } from './tokenize.js';
-import { listSynonyms } from './vocabulary.js';
+import { selectTiles } from './selectTiles.js';
 
 /** More than are returned, because several matches can be one place. */
-const MAX_MATCH_COUNT = 48;
-const DUPLICATE_RADIUS_M = 2500;
-
-function resolveTerm(gazetteer, { text, kind, isRequired, isPrefix, alternatives }) {
-  return {
-    text,
-    kind,
-    isRequired,
-    prefixRange: isPrefix ? gazetteer.findPrefixRange(text) : { start: 0, end: 0 },
-    tokenIndices: gazetteer.findTokenIndices(alternatives),
-  };
-}
-
-const isAbsent = ({ prefixRange, tokenIndices }) =>
-  prefixRange.start === prefixRange.end && tokenIndices.length === 0;
-
-/**
- * Returns the `rowIndices` of a table that contain any term, and `masks`, where bit `i` of
- * `masks[rowIndex]` is set if that row contains `terms[i]`.
- */
-function findRows(gazetteer, tableName, terms) {
-  const masks = new Uint16Array(gazetteer.getRowCount(tableName));
-  const rowIndices = [];
-  terms.forEach(({ prefixRange, tokenIndices }, termIndex) => {
-    const ranges = [prefixRange, ...tokenIndices.map((start) => ({ start, end: start + 1 }))];
-    for (const range of ranges) {
-      const postings = gazetteer.getPostings(tableName, range);
-      for (let offset = 0; offset < postings.length; offset++) {
-        const rowIndex = postings[offset];
-        if (masks[rowIndex] === 0) rowIndices.push(rowIndex);
-        masks[rowIndex] |= 1 << termIndex;
-      }
-    }
-  });
-  return { rowIndices, masks };
-}
+const MAX_MATCH_COUNT = 64;
+/** Countries where an address is written "12 Main Street", not "Main Street 12". */
+const HOUSE_NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB IE IN NZ PH SG US ZA'.split(' '));
 
 /** Adds the matches in `gazetteer` to the min-heap `queue`, keeping the best MAX_MATCH_COUNT. */
-function collectMatches(gazetteer, queryTerms, queue) {
-  const { placeContextIndices, placeImportances, variantPlaceIndices } = gazetteer.arrays;
-  const terms = queryTerms.map((term) => resolveTerm(gazetteer, term));
-  if (terms.some((term) => term.isRequired && isAbsent(term))) return;
+function collectMatches(gazetteer, query, biasPosition, queue) {
+  const { placeImportances, variantPlaceIndices } = gazetteer.arrays;
+  const { terms, variantIndices } = findCandidates(gazetteer, query.terms);
+  const resolvedQuery = { ...query, terms };
 
-  const variants = findRows(gazetteer, 'variant', terms);
-  const contexts = findRows(gazetteer, 'context', terms);
-  const requiredMask = terms.reduce(
-    (mask, term, termIndex) => (term.isRequired ? mask | (1 << termIndex) : mask),
-    0,
-  );
-
-  for (const variantIndex of variants.rowIndices) {
+  for (const variantIndex of variantIndices) {
     const placeIndex = variantPlaceIndices[variantIndex];
-    const termMask = variants.masks[variantIndex] | contexts.masks[placeContextIndices[placeIndex]];
-    if ((termMask & requiredMask) !== requiredMask) continue;
-
     const minScore = queue.length < MAX_MATCH_COUNT ? -Infinity : queue.peekValue();
-    if (placeImportances[placeIndex] + NAME_COVERAGE_SCORE <= minScore) continue;
-    const match = scoreVariant(gazetteer, variantIndex, terms);
-    if (!match || match.score <= minScore) continue;
+    const maxScore = placeImportances[placeIndex] + NAME_COVERAGE_SCORE;
+    if (maxScore <= minScore) continue;
+    const bestCase = { placeIndex, isInNamedArea: query.hasArea };
+    if (maxScore - getBiasPenalty(gazetteer, bestCase, biasPosition) <= minScore) continue;
 
-    queue.push({ ...match, gazetteer }, match.score);
+    const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
+    if (!match) continue;
+    const score = match.score - getBiasPenalty(gazetteer, match, biasPosition);
+    if (score <= minScore) continue;
+
+    queue.push({ ...match, gazetteer }, score);
     if (queue.length > MAX_MATCH_COUNT) queue.pop();
   }
 }
 
-/** Returns the matches, best first, without those that ignore more terms than the best does. */
-function findMatches(gazetteers, terms) {
-  const queue = new FlatQueue();
-  for (const gazetteer of gazetteers) collectMatches(gazetteer, terms, queue);
-  const matches = Array.from({ length: queue.length }, () => queue.pop()).reverse();
-  return matches.filter((match) => match.ignoredTermCount <= matches[0].ignoredTermCount);
-}
-
-function isSameName(leftTokens, rightTokens) {
-  return (
-    leftTokens.length === rightTokens.length &&
-    leftTokens.every((token, index) => listSynonyms(token).includes(rightTokens[index]))
-  );
-}
-
-/** Whether two places of the same name are one place, or could not be told apart in a list. */
-function isSameLocation(left, right) {
-  if (left.description === right.description) return true;
-  const ruler = new CheapRuler(left.lat, 'meters');
-  return ruler.distance([left.lon, left.lat], [right.lon, right.lat]) < DUPLICATE_RADIUS_M;
+/** @returns {import('./removeDuplicates.js').SearchResult} */
+function createResult({ gazetteer, placeIndex, address }) {
+  const place = gazetteer.getPlace(placeIndex);
+  if (!address) return { ...place, label: place.name };
+  const { houseNumber, lat, lon } = address;
+  const isNumberFirst = HOUSE_NUMBER_FIRST_COUNTRIES.has(getCountryCode(place.areaCode));
+  const label = isNumberFirst ? `${houseNumber} ${place.name}` : `${place.name} ${houseNumber}`;
+  return { ...place, label, lat, lon };
 }
 
 /**
- * Returns the best `maxCount` distinct `{ name, description, lat, lon }` for `terms`, best first.
- * @param {import('./Gazetteer.js').Gazetteer[]} gazetteers
- * @param {import('./queryTerms.js').QueryTerm[]} terms
+ * Resolves to the places that match `query`, best first, without those that ignore more of its
+ * terms than the best does.
+ * @param {import('./parseQuery.js').Query} query
  */
-export function findPlaces(gazetteers, terms, maxCount) {
-  const results = [];
-  for (const { gazetteer, placeIndex, address } of findMatches(gazetteers, terms)) {
-    const place = gazetteer.getPlace(placeIndex, address);
-    const nameTokens = tokenizeText(gazetteer.getName(placeIndex));
-    const isDuplicate = results.some(
-      (result) => isSameName(nameTokens, result.nameTokens) && isSameLocation(place, result.place),
-    );
-    if (!isDuplicate) results.push({ nameTokens, place });
-    if (results.length === maxCount) break;
-  }
-  return results.map(({ place }) => place);
+export async function findPlaces(store, query, biasPosition) {
+  const gazetteers = await Promise.all([
+    store.loadRegions(),
+    selectTiles(store, query.terms, biasPosition),
+    store.loadWorld(),
+  ]);
+  const queue = new FlatQueue();
+  for (const gazetteer of gazetteers.flat()) collectMatches(gazetteer, query, biasPosition, queue);
+  const matches = Array.from({ length: queue.length }, () => queue.pop()).reverse();
+  return matches
+    .filter((match) => match.ignoredTermCount <= matches[0].ignoredTermCount)
+    .map(createResult);
 }

@@ -1,14 +1,19 @@
 // A score is the place's importance (log10 of a population, or its equivalent), plus
 // NAME_COVERAGE_SCORE × the weighted share of the name that the query covers, minus penalties.
+import { isSettlementKind, PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
+import { GENERIC_TOKENS } from './vocabulary.js';
+
 export const NAME_COVERAGE_SCORE = 4;
 
-/** The matched tokens of a variant are tracked in one 32-bit mask. */
-export const MAX_VARIANT_TOKEN_COUNT = 32;
-
+/** Any other token of a name weighs 1. */
+const GENERIC_TOKEN_WEIGHT = 0.1;
 const PREFIX_COVERAGE = 0.65;
 const ALIAS_PENALTY = 0.3;
 const CONTEXT_PREFIX_PENALTY = 1.5;
-const ADJACENT_AREA_PENALTY = 0.8;
+/** By context tier: enclosing, adjacent, outer. */
+const CONTEXT_TIER_PENALTIES = [0, 1.5, 4];
+/** For the street Salto in the town of Artigas, when "artigas, salto" was typed. */
+const SWAPPED_ROLES_PENALTY = 5;
 const MAX_HOUSE_NUMBER_DIFFERENCE = 100;
 const MIN_POSTAL_CODE_LENGTH = 4;
 
@@ -20,7 +25,21 @@ const IGNORED_TERM_PENALTIES = {
   streetType: 1.5,
   houseNumber: 2,
   postalCode: 2.5,
+  areaCode: 4,
 };
+
+const tokenWeightsByGazetteer = new WeakMap();
+
+function getTokenWeights(gazetteer) {
+  if (!tokenWeightsByGazetteer.has(gazetteer)) {
+    const weights = new Float32Array(gazetteer.tokens.rowCount).fill(1);
+    for (const index of gazetteer.tokens.findIndices(GENERIC_TOKENS)) {
+      weights[index] = GENERIC_TOKEN_WEIGHT;
+    }
+    tokenWeightsByGazetteer.set(gazetteer, weights);
+  }
+  return tokenWeightsByGazetteer.get(gazetteer);
+}
 
 /** Returns 1 if `term` matches the whole token, PREFIX_COVERAGE if it is a prefix, and else 0. */
 function getTokenCoverage({ tokenIndices, prefixRange }, tokenIndex) {
@@ -29,32 +48,34 @@ function getTokenCoverage({ tokenIndices, prefixRange }, tokenIndex) {
 }
 
 /** Returns the lowest penalty at which `term` matches the place's context, or Infinity. */
-function getContextPenalty(arrays, placeIndex, term) {
-  const { contextOffsets, contextValues, contextEnclosingCounts, placeContextIndices } = arrays;
-  const contextIndex = placeContextIndices[placeIndex];
-  const start = contextOffsets[contextIndex];
+function getContextPenalty({ contexts, arrays }, placeIndex, term) {
+  const contextIndex = arrays.placeContextIndices[placeIndex];
+  const end = contexts.offsets[contextIndex + 1];
+  // A house number is not the start of a postal code.
+  const minCoverage = term.kind === 'number' && term.role !== 'area' ? 1 : PREFIX_COVERAGE;
   let minPenalty = Infinity;
-  for (let offset = start; offset < contextOffsets[contextIndex + 1]; offset++) {
-    const coverage = getTokenCoverage(term, contextValues[offset]);
-    if (coverage === 0) continue;
-    const isEnclosing = offset - start < contextEnclosingCounts[contextIndex];
-    const penalty =
-      (coverage < 1 ? CONTEXT_PREFIX_PENALTY : 0) + (isEnclosing ? 0 : ADJACENT_AREA_PENALTY);
-    minPenalty = Math.min(minPenalty, penalty);
+  for (let offset = contexts.offsets[contextIndex]; offset < end; offset++) {
+    const coverage = getTokenCoverage(term, contexts.values[offset]);
+    if (coverage < minCoverage) continue;
+    const tierPenalty = CONTEXT_TIER_PENALTIES[arrays.contextTiers[offset]];
+    minPenalty = Math.min(minPenalty, tierPenalty + (coverage < 1 ? CONTEXT_PREFIX_PENALTY : 0));
   }
   return minPenalty;
 }
 
 /** Returns the penalty for ignoring a term, or Infinity if the term must match. */
-function getIgnoredTermPenalty({ kind, text }, isStreet) {
+function getIgnoredTermPenalty({ kind, role, text }, placeKind, { hasArea }) {
   const penalties = IGNORED_TERM_PENALTIES;
+  const isStreet = placeKind === PLACE_KINDS.street;
   if (kind === 'stopWord') {
     return text.length === 2 ? penalties.twoLetterStopWord : penalties.stopWord;
   }
+  if (kind === 'postalCode' || kind === 'areaCode') return penalties[kind];
   if (kind === 'streetType' && isStreet) return penalties.streetType;
   if (kind === 'number' && isStreet) return penalties.houseNumber;
-  if (kind === 'number' && text.length >= MIN_POSTAL_CODE_LENGTH) return penalties.postalCode;
-  return Infinity;
+  if (kind !== 'number' || text.length < MIN_POSTAL_CODE_LENGTH) return Infinity;
+  // In "artigas 1234, salto" the number is not the postal code of a suburb Artigas.
+  return role === 'houseNumber' && hasArea ? Infinity : penalties.postalCode;
 }
 
 /** A partial match counts less for an alias, so that "p" does not find Beijing by "Peking". */
@@ -64,72 +85,112 @@ function getNameScore(nameCoverage, isAlias) {
 }
 
 /** Assigns each term to the unassigned name token that it covers best. */
-function matchName({ variantOffsets, variantValues, tokenWeights }, variantIndex, terms) {
-  const start = variantOffsets[variantIndex];
-  const tokenCount = variantOffsets[variantIndex + 1] - start;
+function matchName(gazetteer, variantIndex, terms) {
+  const tokenWeights = getTokenWeights(gazetteer);
+  const { offsets, values } = gazetteer.variants;
+  const start = offsets[variantIndex];
+  const tokenCount = offsets[variantIndex + 1] - start;
   const remainingTerms = [];
   let assignedMask = 0;
   let coveredWeight = 0;
+  let hasNameTerm = false;
+  let hasAreaTerm = false;
 
   for (const term of terms) {
     let bestCoverage = 0;
     let bestPosition = 0;
     for (let position = 0; position < tokenCount; position++) {
       if (assignedMask & (1 << position)) continue;
-      const coverage = getTokenCoverage(term, variantValues[start + position]);
+      const coverage = getTokenCoverage(term, values[start + position]);
       if (coverage <= bestCoverage) continue;
       bestCoverage = coverage;
       bestPosition = position;
     }
-    if (bestCoverage === 0) {
+    if (bestCoverage === 0 || term.kind === 'areaCode') {
       remainingTerms.push(term);
     } else {
       assignedMask |= 1 << bestPosition;
-      coveredWeight += bestCoverage * tokenWeights[variantValues[start + bestPosition]];
+      coveredWeight += bestCoverage * tokenWeights[values[start + bestPosition]];
+      hasNameTerm ||= term.role === 'name';
+      hasAreaTerm ||= term.role === 'area';
     }
   }
 
   let totalWeight = 0;
   for (let position = 0; position < tokenCount; position++) {
-    totalWeight += tokenWeights[variantValues[start + position]];
+    totalWeight += tokenWeights[values[start + position]];
   }
-  return { nameCoverage: coveredWeight / totalWeight, remainingTerms };
+  return { nameCoverage: coveredWeight / totalWeight, hasNameTerm, hasAreaTerm, remainingTerms };
+}
+
+/** Returns the score of the name alone, or -Infinity if the query cannot mean this place. */
+function scoreName(placeKind, isAlias, nameMatch, query) {
+  const { nameCoverage, hasNameTerm, hasAreaTerm, remainingTerms } = nameMatch;
+  if (nameCoverage === 0 || (query.isNameTermRequired && !hasNameTerm)) return -Infinity;
+  // The start of a postal code is a house number beside a word, and a street's name if it is short.
+  if (placeKind === PLACE_KINDS.postalCode && nameCoverage < 1) {
+    if (remainingTerms.length > 0 || query.terms[0].text.length < 3) return -Infinity;
+  }
+  // "rambla" means the Rambla República del Perú as much as a street that is called only Rambla.
+  const isNamedByType = query.isStreetTypeOnly && placeKind === PLACE_KINDS.street;
+  const isSwapped = hasAreaTerm && !hasNameTerm && !isSettlementKind(placeKind);
+  return (
+    getNameScore(isNamedByType ? 1 : nameCoverage, isAlias) -
+    (isSwapped ? SWAPPED_ROLES_PENALTY : 0)
+  );
 }
 
 /**
- * Matches `terms` against one variant. A term that is not in the name must be in the place's
+ * Reads the first typed number that is in neither the street's name nor its postal codes as the
+ * house number. Returns `{ term, address, penalty }`, or null if no address is near that number.
+ */
+function matchAddress(gazetteer, placeIndex, remainingTerms, query) {
+  const isPostalCode = (term) =>
+    term.text.length >= MIN_POSTAL_CODE_LENGTH &&
+    getContextPenalty(gazetteer, placeIndex, term) === 0;
+  const term = query.houseNumbers
+    .map((text) => remainingTerms.find((remainingTerm) => remainingTerm.text === text))
+    .find((numberTerm) => numberTerm && !isPostalCode(numberTerm));
+  if (!term) return null;
+
+  const houseNumber = parseInt(term.text, 10);
+  const address = gazetteer.findNearestAddress(placeIndex, houseNumber);
+  const difference = Math.abs((address?.houseNumber ?? Infinity) - houseNumber);
+  if (difference > MAX_HOUSE_NUMBER_DIFFERENCE) return null;
+  return {
+    term,
+    address,
+    penalty: Math.log1p(difference) / Math.log1p(MAX_HOUSE_NUMBER_DIFFERENCE),
+  };
+}
+
+/**
+ * Matches a query against one variant. A term that is not in the name must be in the place's
  * context, be a house number on it, or be of a kind that may be ignored.
  *
- * @param {import('./Gazetteer.js').Gazetteer} gazetteer
- * @param {object[]} terms Query terms with their `tokenIndices` and `prefixRange` in `gazetteer`.
- * @returns {{ score, placeIndex, address, ignoredTermCount } | null}
+ * @param {import('./parseQuery.js').Query} query With the `terms` that `findCandidates` resolved.
+ * @returns {{ placeIndex, score, address, ignoredTermCount, isInNamedArea } | null}
  */
-export function scoreVariant(gazetteer, variantIndex, terms) {
-  const { arrays } = gazetteer;
-  const placeIndex = arrays.variantPlaceIndices[variantIndex];
-  const { nameCoverage, remainingTerms } = matchName(arrays, variantIndex, terms);
-  const nameScore = getNameScore(nameCoverage, arrays.variantAliasFlags[variantIndex]);
-  let score = arrays.placeImportances[placeIndex] + nameScore;
-  let address = null;
+export function scoreVariant(gazetteer, variantIndex, query) {
+  const { variantPlaceIndices, variantAliasFlags, placeKinds, placeImportances } = gazetteer.arrays;
+  const placeIndex = variantPlaceIndices[variantIndex];
+  const placeKind = placeKinds[placeIndex];
+  const nameMatch = matchName(gazetteer, variantIndex, query.terms);
+  const nameScore = scoreName(placeKind, variantAliasFlags[variantIndex], nameMatch, query);
+  if (nameScore === -Infinity) return null;
+
+  const addressMatch = matchAddress(gazetteer, placeIndex, nameMatch.remainingTerms, query);
+  let score = placeImportances[placeIndex] + nameScore - (addressMatch?.penalty ?? 0);
   let ignoredTermCount = 0;
-
-  for (const term of remainingTerms) {
-    if (term.kind === 'number' && !address) {
-      const houseNumber = parseInt(term.text, 10);
-      const nearestAddress = gazetteer.findNearestAddress(placeIndex, houseNumber);
-      const difference = Math.abs((nearestAddress?.houseNumber ?? Infinity) - houseNumber);
-      if (difference <= MAX_HOUSE_NUMBER_DIFFERENCE) {
-        address = nearestAddress;
-        score -= Math.log1p(difference) / Math.log1p(MAX_HOUSE_NUMBER_DIFFERENCE);
-        continue;
-      }
-    }
-
-    const contextPenalty = getContextPenalty(arrays, placeIndex, term);
-    const ignoredPenalty = getIgnoredTermPenalty(term, arrays.placeStreetFlags[placeIndex]);
+  let isInNamedArea = false;
+  for (const term of nameMatch.remainingTerms) {
+    if (term === addressMatch?.term) continue;
+    const contextPenalty = getContextPenalty(gazetteer, placeIndex, term);
+    const ignoredPenalty = getIgnoredTermPenalty(term, placeKind, query);
     score -= Math.min(contextPenalty, ignoredPenalty);
     if (score === -Infinity) return null;
     if (ignoredPenalty < contextPenalty && term.kind !== 'stopWord') ignoredTermCount += 1;
+    isInNamedArea ||= term.role === 'area' && term.kind === 'word';
   }
-  return { score, placeIndex, address, ignoredTermCount };
+  return { placeIndex, score, address: addressMatch?.address, ignoredTermCount, isInNamedArea };
 }

@@ -1,60 +1,71 @@
 import { z } from 'zod';
 
-import { getRegionFileName } from '../regions/regionFiles.js';
-import { parseRequest } from '../validation.js';
-import { findPlaces } from './findPlaces.js';
-import {
-  COORDINATE_SCALE,
-  Gazetteer,
-  GAZETTEER_FORMAT,
-  WORLD_GAZETTEER_FILE_NAME,
-} from './Gazetteer.js';
+import { COORDINATE_SCALE } from '../regions/gazetteer/Gazetteer.js';
+import { getDistanceM } from '../regions/gazetteer/placeGeometry.js';
+import { latSchema, lonSchema, parseRequest } from '../validation.js';
+import { describePosition } from './describePosition.js';
+import { createGazetteerStore } from './gazetteerStore.js';
 import { parseCoordinates } from './parseCoordinates.js';
-import { generateTermLists } from './queryTerms.js';
+import { hasLink, parseMapsLink } from './parseMapsLink.js';
+import { removeDuplicates } from './removeDuplicates.js';
+import { searchText } from './searchText.js';
 
-const MAX_QUERY_LENGTH = 200;
+const MAX_TEXT_LENGTH = 200;
+const MAX_LINK_LENGTH = 2000;
 const MAX_RESULT_COUNT = 8;
 
-const queryError = `must be a string of 0 to ${MAX_QUERY_LENGTH} characters`;
+const isWithinLengthLimit = (q) =>
+  q.length <= MAX_TEXT_LENGTH || (q.length <= MAX_LINK_LENGTH && hasLink(q));
+
+const queryError = `must be a string of 0 to ${MAX_TEXT_LENGTH} characters, or up to ${MAX_LINK_LENGTH} with a link`;
 const requestSchema = z.object({
-  q: z.string({ error: queryError }).max(MAX_QUERY_LENGTH, { error: queryError }),
+  q: z.string({ error: queryError }).refine(isWithinLengthLimit, { error: queryError }),
+  biasPosition: z
+    .object({ lat: latSchema, lon: lonSchema }, { error: 'must be an object with lat and lon' })
+    .nullish(),
 });
 
-function createCoordinatePlace(position) {
-  const [lat, lon] = [position.lat, position.lon].map(
-    (degrees) => Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE,
-  );
-  return { name: `${lat}, ${lon}`, description: '', lat, lon };
-}
+const roundCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
 
 /** Returns the handler of the `searchPlace` callable. */
 export function createSearchPlace({ regionStore }) {
-  const loadGazetteer = (fileName) =>
-    regionStore.loadFile(fileName, GAZETTEER_FORMAT, (contents) => new Gazetteer(contents));
+  const store = createGazetteerStore(regionStore);
 
-  async function loadRegionGazetteers() {
-    const regions = await regionStore.listRegions();
-    return Promise.all(
-      regions.map(({ id }) => loadGazetteer(getRegionFileName(id, GAZETTEER_FORMAT))),
+  async function listRegions(biasPosition) {
+    const gazetteer = await store.loadRegions();
+    const regions = Array.from({ length: gazetteer.placeCount }, (_, placeIndex) => {
+      const { name, description, lat, lon } = gazetteer.getPlace(placeIndex);
+      return { name, description, lat, lon, hasRouteCoverage: true };
+    });
+    if (!biasPosition) return regions;
+    return regions.sort(
+      (left, right) => getDistanceM(biasPosition, left) - getDistanceM(biasPosition, right),
     );
   }
 
-  async function resolveQuery(query) {
-    // The first place of a region's gazetteer is the region itself.
-    if (query === '') return (await loadRegionGazetteers()).map((region) => region.getPlace(0));
+  async function createCoordinatePlace(position) {
+    const [lat, lon] = [position.lat, position.lon].map(roundCoordinate);
+    return {
+      name: `${lat}, ${lon}`,
+      description: await describePosition(store, position),
+      lat,
+      lon,
+    };
+  }
 
-    const position = parseCoordinates(query);
-    if (position) return [createCoordinatePlace(position)];
+  async function resolveQuery(query, biasPosition) {
+    const link = parseMapsLink(query);
+    const text = (link?.text ?? query).slice(0, MAX_TEXT_LENGTH);
+    const position = link?.position ?? parseCoordinates(text);
+    if (position) return [await createCoordinatePlace(position)];
 
-    const gazetteers = [
-      await loadGazetteer(WORLD_GAZETTEER_FILE_NAME),
-      ...(await loadRegionGazetteers()),
-    ];
-    for (const terms of generateTermLists(query)) {
-      const places = findPlaces(gazetteers, terms, MAX_RESULT_COUNT);
-      if (places.length > 0) return places;
-    }
-    return [];
+    const results = removeDuplicates(await searchText(store, text, biasPosition), MAX_RESULT_COUNT);
+    return results.map(({ label, description, lat, lon }) => ({
+      name: label,
+      description,
+      lat,
+      lon,
+    }));
   }
 
   const addRouteCoverage = async (place) => ({
@@ -63,8 +74,9 @@ export function createSearchPlace({ regionStore }) {
   });
 
   return async function searchPlace(data) {
-    const { q } = parseRequest(requestSchema, data);
-    const places = await resolveQuery(q.trim());
+    const { q, biasPosition } = parseRequest(requestSchema, data);
+    if (q.trim() === '') return { places: await listRegions(biasPosition) };
+    const places = await resolveQuery(q.trim(), biasPosition);
     return { places: await Promise.all(places.map(addRouteCoverage)) };
   };
 }

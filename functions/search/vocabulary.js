@@ -21,7 +21,7 @@ const STREET_TYPE_GROUPS = [
   'rue',
   'straat str',
   'strasse str',
-  'street st',
+  'street streets st sts',
   'terrace tce',
   'ulica ul',
   'via',
@@ -57,16 +57,6 @@ const OTHER_SYNONYM_GROUPS = [
   'northwest nw',
   'southeast se',
   'southwest sw',
-  'first 1st',
-  'second 2nd',
-  'third 3rd',
-  'fourth 4th',
-  'fifth 5th',
-  'sixth 6th',
-  'seventh 7th',
-  'eighth 8th',
-  'ninth 9th',
-  'tenth 10th',
 ];
 
 const splitGroup = (group) => group.split(' ');
@@ -83,13 +73,22 @@ export const STREET_TYPES = new Set(STREET_TYPE_GROUPS.flatMap(splitGroup));
 /** Tokens that people add to a name or leave out of it without meaning another place. */
 export const STOP_WORDS = new Set(
   [
-    'the of and at in near cbd city district downtown neighborhood neighbourhood',
-    'el la las los de del y en barrio',
+    'the of and at in near cbd city district downtown neighborhood neighbourhood county',
+    'el la las los de del y en barrio bis departamento provincia',
     'am an der',
   ].flatMap(splitGroup),
 );
 
+/** Tokens that say little about which place a name means. */
+export const GENERIC_TOKENS = [
+  ...STOP_WORDS,
+  ...STREET_TYPES,
+  ...splitGroup('brigadier coronel doctor general ingeniero presidente'),
+];
+
 /** Returns `token` and every token that is interchangeable with it. */
 export function listSynonyms(token) {
-  return synonymsByToken.get(token) ?? [token];
+  if (synonymsByToken.has(token)) return synonymsByToken.get(token);
+  // "Landstr." abbreviates a compound.
+  return token.endsWith('str') ? [token, `${token}asse`, `${token}aat`] : [token];
 }

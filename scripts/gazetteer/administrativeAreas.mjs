@@ -4,7 +4,8 @@ import { group, index } from 'd3-array';
 import { iso31661, iso31662 } from 'iso-3166';
 import memoize from 'lodash/memoize.js';
 
-import { tokenizeText } from '../../functions/search/tokenize.js';
+import { getCountryCode } from '../../functions/regions/gazetteer/Gazetteer.js';
+import { getNameKey } from '../../functions/regions/gazetteer/tokenize.js';
 
 const require = createRequire(import.meta.url);
 
@@ -20,7 +21,7 @@ const INFORMAL_COUNTRY_NAMES = {
   US: 'America',
 };
 
-export const getNameKey = memoize((name) => tokenizeText(name).join(' '));
+const getAreaNameKey = memoize(getNameKey);
 
 const getCountryName = (countryCode, language) =>
   new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
@@ -43,22 +44,34 @@ const getCountry = memoize((countryCode) => {
 function findStateCode(countryCode, stateName) {
   const nameKey = getNameKey(stateName);
   const subdivision = SUBDIVISIONS_BY_COUNTRY.get(countryCode)?.find(
-    ({ name }) => getNameKey(name) === nameKey,
+    ({ name }) => getAreaNameKey(name) === nameKey,
   );
   return subdivision?.code.match(/-([A-Z]{2,})$/)?.[1];
 }
 
-/** Returns the `stateName`, `countryName` and `contextNames` of a GeoNames first-level division. */
-export const getAdministrativeArea = memoize(
-  (countryCode, adminCode) => {
-    const country = getCountry(countryCode);
-    const stateName = STATES_BY_CODE.get(`${countryCode}.${adminCode}`)?.name;
-    const stateCode = stateName && findStateCode(countryCode, stateName);
-    return {
-      stateName,
-      countryName: country.name,
-      contextNames: [stateName, stateCode, ...country.contextNames].filter(Boolean),
-    };
-  },
-  (countryCode, adminCode) => `${countryCode}.${adminCode}`,
-);
+/**
+ * Returns the `stateName`, `countryName` and `codesAndCountryNames` of a GeoNames first-level
+ * division, such as "US.WA". `stateName` is undefined where the division is unknown.
+ */
+export const getAdministrativeArea = memoize((areaCode) => {
+  const country = getCountry(getCountryCode(areaCode));
+  const stateName = STATES_BY_CODE.get(areaCode)?.name;
+  const stateCode = stateName && findStateCode(getCountryCode(areaCode), stateName);
+  return {
+    stateName,
+    countryName: country.name,
+    codesAndCountryNames: [stateCode, ...country.contextNames].filter(Boolean),
+  };
+});
+
+/**
+ * Returns the names of a town's state and country, without a state that is named after it.
+ * @param {{ name: string, areaCode: string, isSeat?: boolean }} town `isSeat` is false for a town
+ *   that is known not to be the seat of its state.
+ */
+export function listEnclosingNames({ name, areaCode, isSeat = true }) {
+  const { stateName, countryName } = getAdministrativeArea(areaCode);
+  const isStateOmitted =
+    !stateName || (isSeat && getAreaNameKey(stateName).includes(getNameKey(name)));
+  return isStateOmitted ? [countryName] : [stateName, countryName];
+}

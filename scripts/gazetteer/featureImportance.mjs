@@ -1,5 +1,4 @@
 // Importance is on the scale of log10(population), so that map features rank among world cities.
-import { getPopulationImportance } from './worldPlaces.mjs';
 
 const SETTLEMENT_IMPORTANCES = new Map([
   ['city', 5],
@@ -38,6 +37,7 @@ const LANDMARK_RULES = [
   ['amenity', 'bus_station', 3.7],
   ['boundary', 'national_park protected_area', 3.5],
   ['landuse', 'recreation_ground village_green', 3.5],
+  ['highway', 'pedestrian', 3.5],
   ['place', 'square island', 3.5],
   ['tourism', 'attraction zoo aquarium theme_park', 3.5],
   ['railway', 'halt', 3.4],
@@ -60,6 +60,11 @@ const LANDMARK_RULES = [
   ['shop', 'supermarket', 1.5],
 ].map(([key, values, importance]) => ({ key, values: new Set(values.split(' ')), importance }));
 
+export const LANDMARK_TAG_KEYS = LANDMARK_RULES.map(({ key }) => key);
+
+const TOWN_PLACE_TYPES = new Set(['city', 'town', 'village']);
+const MIN_POPULATION = 100;
+const MAX_POPULATION = 1e8;
 const WIKIPEDIA_BONUS = 0.4;
 const MAX_SIZE_BONUS = 0.4;
 const FULL_BONUS_SIZE_M = 2000;
@@ -68,21 +73,32 @@ const FULL_BONUS_SIZE_M = 2000;
 export const getSizeBonus = (sizeM) =>
   MAX_SIZE_BONUS * Math.sqrt(Math.min(sizeM / FULL_BONUS_SIZE_M, 1));
 
-/** Returns the importance of a street or path, or undefined for any other feature. */
-export const getStreetImportance = ({ tags, isNode }) =>
-  isNode ? undefined : STREET_IMPORTANCES.get(tags.highway);
+export const getPopulationImportance = (population) =>
+  Math.log10(Math.min(Math.max(population, MIN_POPULATION), MAX_POPULATION));
 
-export const isSettlement = ({ tags }) => SETTLEMENT_IMPORTANCES.has(tags.place);
+/** Ranks a street or a landmark of a small town below its namesake in a city of a million. */
+export const getSmallTownPenalty = ({ importance }) => Math.max(6 - importance, 0) / 4;
 
-/** Returns the importance of a settlement or a landmark, or undefined for any other feature. */
+/** A code on a single feature, which may be a mapping error, ranks far below a well-used one. */
+export const getPostalCodeImportance = (featureCount) => 3.6 + Math.log10(featureCount) / 2;
+
+export const hasStreetTags = (tags) => STREET_IMPORTANCES.has(tags.highway);
+export const getStreetImportance = (tags) => STREET_IMPORTANCES.get(tags.highway);
+
+export const isSettlement = (tags) => SETTLEMENT_IMPORTANCES.has(tags.place);
+export const isTown = (tags) => TOWN_PLACE_TYPES.has(tags.place);
+
+const findLandmarkRule = (tags) =>
+  LANDMARK_RULES.find(({ key, values }) => tags[key] && (values.has('*') || values.has(tags[key])));
+
+export const hasLandmarkTags = (tags) => isSettlement(tags) || Boolean(findLandmarkRule(tags));
+
+/** Returns the importance of a feature that passes `hasLandmarkTags`. */
 export function getLandmarkImportance({ tags, sizeM }) {
-  if (isSettlement({ tags })) {
+  if (isSettlement(tags)) {
     const populationImportance = getPopulationImportance(Number(tags.population) || 0);
     return Math.max(SETTLEMENT_IMPORTANCES.get(tags.place), populationImportance);
   }
-  const rule = LANDMARK_RULES.find(
-    ({ key, values }) => tags[key] && (values.has('*') || values.has(tags[key])),
-  );
-  if (!rule) return undefined;
-  return rule.importance + getSizeBonus(sizeM) + (tags.wikipedia ? WIKIPEDIA_BONUS : 0);
+  const { importance } = findLandmarkRule(tags);
+  return importance + getSizeBonus(sizeM) + (tags.wikipedia ? WIKIPEDIA_BONUS : 0);
 }

@@ -6,7 +6,7 @@ import { createSearchPlace } from '../../../functions/search/searchPlace.js';
 import { buildStaleRegions } from '../../../scripts/regions/buildStaleRegions.mjs';
 
 const searchPlace = createSearchPlace({ regionStore: createRegionStore() });
-const findPlaces = async (q) => (await searchPlace({ q })).places;
+const findPlaces = async (q, biasPosition) => (await searchPlace({ q, biasPosition })).places;
 const findLabels = async (q) =>
   (await findPlaces(q)).map(({ name, description }) => `${name} (${description})`);
 
@@ -74,8 +74,13 @@ test('searchPlace finds a street with a house number', async () => {
   assert.equal((await findPlaces('av 18 de julio 1234'))[0].name, 'Avenida 18 de Julio 1234');
 });
 
-test('searchPlace finds the first street of a corner', async () => {
-  assert.equal((await findPlaces('18 de julio y ejido'))[0].name, 'Avenida 18 de Julio');
+test('searchPlace finds a corner', async () => {
+  assert.equal((await findPlaces('18 de julio y ejido'))[0].name, 'Avenida 18 de Julio & Ejido');
+});
+
+test('searchPlace finds the rambla of Pocitos for "rambla" from Pocitos', async () => {
+  const [place] = await findPlaces('rambla', { lat: -34.91, lon: -56.15 });
+  assert.equal(place.name, 'Rambla República del Perú');
 });
 
 test('searchPlace lists a covered city once', async () => {
@@ -97,23 +102,82 @@ test('searchPlace lists the covered regions for a blank query', async () => {
 
 test('searchPlace returns a typed coordinate pair as the only result', async () => {
   assert.deepEqual(await findPlaces('34.91 S, 56.15 W'), [
-    { name: '-34.91, -56.15', description: '', lat: -34.91, lon: -56.15, hasRouteCoverage: true },
+    {
+      name: '-34.91, -56.15',
+      description: 'Pocitos, Montevideo',
+      lat: -34.91,
+      lon: -56.15,
+      hasRouteCoverage: true,
+    },
   ]);
 });
 
-for (const query of ['🏃', '?!', 'zzzzqqq', '91.5, 200.1', 'x'.repeat(200)]) {
+const LOCALITY_CASES = [
+  ['in a district of an uncovered city', '41.92, -87.65', 'Lincoln Park, Chicago'],
+  ['in an uncovered town', '-31.39, -57.96', 'Salto, Uruguay'],
+  ['outside a town', '22.9, 5.6', 'Near Tamanrasset, Algeria'],
+  ['at sea', '0, 0', '580 km from Takoradi, Ghana'],
+  ['across the antimeridian from its town', '-16.8, -179.99', '80 km from Labasa, Fiji'],
+];
+
+for (const [location, query, expectedDescription] of LOCALITY_CASES) {
+  test(`searchPlace describes a position ${location}`, async () => {
+    assert.equal((await findPlaces(query))[0].description, expectedDescription);
+  });
+}
+
+const createLink = (length) =>
+  'https://www.google.com/maps/@-34.91,-56.15,15z?g_ep='.padEnd(length, 'x');
+
+test('searchPlace returns the position of a link of 2,000 characters', async () => {
+  assert.deepEqual(await findLabels(createLink(2000)), ['-34.91, -56.15 (Pocitos, Montevideo)']);
+});
+
+test('searchPlace searches for the name in a link that has no position', async () => {
+  assert.equal((await findLabels('https://maps.apple.com/?q=Pocitos'))[0], POCITOS);
+});
+
+for (const query of [
+  'https://maps.app.goo.gl/abc',
+  '&',
+  '🏃',
+  '?!',
+  'zzzzqqq',
+  '91.5, 200.1',
+  'x'.repeat(200),
+]) {
   test(`searchPlace returns no result for "${query.slice(0, 12)}"`, async () => {
     assert.deepEqual(await findPlaces(query), []);
   });
 }
 
-const INVALID_QUERIES = { missing: undefined, 'a number': 5, '201 characters': 'x'.repeat(201) };
+const INVALID_QUERIES = {
+  missing: undefined,
+  'a number': 5,
+  '201 characters': 'x'.repeat(201),
+  'a link of 2,001 characters': createLink(2001),
+};
 
 for (const [problem, q] of Object.entries(INVALID_QUERIES)) {
   test(`searchPlace refuses a q that is ${problem}`, async () => {
     await assert.rejects(searchPlace({ q }), {
       code: 'invalid-argument',
-      message: 'q: must be a string of 0 to 200 characters',
+      message: 'q: must be a string of 0 to 200 characters, or up to 2000 with a link',
+    });
+  });
+}
+
+const INVALID_BIAS_POSITIONS = [
+  [{ lat: 91, lon: 0 }, 'biasPosition.lat: must be a number from -90 to 90'],
+  [{ lat: 0 }, 'biasPosition.lon: must be a number from -180 to 180'],
+  ['0,0', 'biasPosition: must be an object with lat and lon'],
+];
+
+for (const [biasPosition, message] of INVALID_BIAS_POSITIONS) {
+  test(`searchPlace refuses the biasPosition ${JSON.stringify(biasPosition)}`, async () => {
+    await assert.rejects(searchPlace({ q: 'pocitos', biasPosition }), {
+      code: 'invalid-argument',
+      message,
     });
   });
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { tokenizeText } from '../../../functions/search/tokenize.js';
+import { tokenizeText } from '../../../functions/regions/gazetteer/tokenize.js';
 
 const CASES = [
   ['folds case and accents', 'Parque RODÓ', ['parque', 'rodo']],

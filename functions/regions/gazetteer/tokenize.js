@@ -32,3 +32,6 @@ export function tokenizeText(text) {
     .replace(INITIALISM_DOT, '');
   return normalizedText.match(TOKEN) ?? [];
 }
+
+/** Returns a string that is equal for names that differ only in case, accents or punctuation. */
+export const getNameKey = (name) => tokenizeText(name).join(' ');

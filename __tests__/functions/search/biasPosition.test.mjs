@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  createNode,
+  createSearchFixture,
+  createStreet,
+  findFirstLabel,
+  getOffsetPosition,
+  HEIDELBERG,
+  SALTO,
+  searchNames,
+  SEATTLE,
+} from './searchFixture.mjs';
+
+const NAMESAKE_PARKS = [SEATTLE, SALTO].map((position) =>
+  createNode({ leisure: 'park', name: 'Solari' }, position),
+);
+
+test('without biasPosition the namesake in the larger city ranks first', async () => {
+  assert.equal(
+    await findFirstLabel(NAMESAKE_PARKS, 'solari', null),
+    'Solari (Seattle, Washington)',
+  );
+});
+
+test('the namesake near biasPosition ranks first', async () => {
+  assert.equal(await findFirstLabel(NAMESAKE_PARKS, 'solari', SALTO), 'Solari (Salto, Uruguay)');
+});
+
+test('a place far from biasPosition is still found', async () => {
+  assert.deepEqual(await searchNames([createStreet('Pine Street')], 'pine', SALTO), [
+    'Pine Street',
+  ]);
+});
+
+test('a large distant city ranks before a street of its name 20 km away', async () => {
+  const street = createStreet('Seattle', [getOffsetPosition(0.18, 0, SALTO)]);
+  assert.equal(
+    await findFirstLabel([street], 'seattle', SALTO),
+    'Seattle (Washington, United States)',
+  );
+});
+
+test('a street type alone finds the nearest street of that type', async () => {
+  const features = [
+    createStreet('Rambla República del Perú', [SALTO]),
+    createStreet('Rambla', [getOffsetPosition(0.03, 0, SALTO)]),
+    createNode({ place: 'town', name: 'La Rambla' }, HEIDELBERG),
+  ];
+  assert.deepEqual(await searchNames(features, 'rambla', SALTO), [
+    'Rambla República del Perú',
+    'Rambla',
+    'La Rambla',
+  ]);
+});
+
+test('a blank query lists the regions nearest first', async () => {
+  const regions = [
+    { name: 'Heidelberg', ...HEIDELBERG },
+    { name: 'Salto', ...SALTO },
+  ];
+  const { searchPlace } = await createSearchFixture({ regions });
+  const { places } = await searchPlace({ q: '', biasPosition: SALTO });
+  assert.deepEqual(
+    places.map(({ name }) => name),
+    ['Salto', 'Heidelberg'],
+  );
+});
+
+/** A Main Street in each of 100 tiles along a parallel; the one at longitude -116.33 is in Troy. */
+const createHundredTiles = () =>
+  createSearchFixture({
+    features: [
+      ...Array.from({ length: 100 }, (_, index) =>
+        createStreet('Main Street', [getOffsetPosition(0, index / 10)]),
+      ),
+      createNode({ place: 'town', name: 'Troy' }, getOffsetPosition(0, 6)),
+    ],
+  });
+
+test('a name that is in 100 tiles loads at most 48 of them', async () => {
+  const { searchPlace, loadedTileIds } = await createHundredTiles();
+  await searchPlace({ q: 'main', biasPosition: getOffsetPosition(0, 6) });
+  assert.ok(loadedTileIds.size <= 48, `loaded ${loadedTileIds.size} tiles`);
+});
+
+test('among 100 tiles with a name, the one at each biasPosition is found', async () => {
+  const { searchPlace } = await createHundredTiles();
+  for (const lon of [-120.33, -118.33, -115.33, -113.33]) {
+    const { places } = await searchPlace({ q: 'mai', biasPosition: { lat: 47.62, lon } });
+    assert.equal(places[0].lon, lon);
+  }
+});
+
+test('among 100 tiles with a name, the one in the named town is found', async () => {
+  const { searchPlace } = await createHundredTiles();
+  const { places } = await searchPlace({ q: 'main st, troy', biasPosition: SEATTLE });
+  assert.equal(places[0].lon, -116.33);
+});

@@ -1,0 +1,37 @@
+import { PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
+import { getDistanceM } from '../regions/gazetteer/placeGeometry.js';
+
+// A place's reach is the distance from the bias position up to which it loses little. People look
+// for a street in their own town, and for a large city from anywhere.
+export const LOCAL_REACH_M = 1000;
+const POSTAL_CODE_REACH_M = 100_000;
+const DISTRICT_REACH_M = 3000;
+const PENALTY_PER_TENFOLD_DISTANCE = 1.5;
+
+/** An area that the query names outweighs the bias position. */
+const NAMED_AREA_BIAS_WEIGHT = 0.4;
+
+export const getDistancePenalty = (distanceM, reachM) =>
+  PENALTY_PER_TENFOLD_DISTANCE * Math.log10(1 + distanceM / reachM);
+
+function getReachM(kind, importance) {
+  if (kind === PLACE_KINDS.street || kind === PLACE_KINDS.landmark) return LOCAL_REACH_M;
+  if (kind === PLACE_KINDS.postalCode) return POSTAL_CODE_REACH_M;
+  if (kind === PLACE_KINDS.district) return DISTRICT_REACH_M;
+  // 17 km for 100,000 people, and 95 km for a million.
+  return 3 * 10 ** (0.75 * importance);
+}
+
+/** Returns what a match's score loses for its distance from `biasPosition`, which may be null. */
+export function getBiasPenalty(gazetteer, { placeIndex, isInNamedArea }, biasPosition) {
+  if (!biasPosition) return 0;
+  const { placeKinds, placeImportances } = gazetteer.arrays;
+  const weight = isInNamedArea ? NAMED_AREA_BIAS_WEIGHT : 1;
+  return (
+    weight *
+    getDistancePenalty(
+      getDistanceM(biasPosition, gazetteer.getPosition(placeIndex)),
+      getReachM(placeKinds[placeIndex], placeImportances[placeIndex]),
+    )
+  );
+}

@@ -1,0 +1,69 @@
+import { greatest, group, rollup } from 'd3-array';
+
+import { PLACE_KINDS } from '../../functions/regions/gazetteer/Gazetteer.js';
+import { getDistanceM, getUrbanRadiusM } from '../../functions/regions/gazetteer/placeGeometry.js';
+import { getAdministrativeArea, listEnclosingNames } from './administrativeAreas.mjs';
+import { encodePlaces } from './encodePlaces.mjs';
+import { getPopulationImportance } from './featureImportance.mjs';
+import { getAliasKey, listCityAliases, loadCities } from './worldCities.mjs';
+
+const MIN_METROPOLIS_IMPORTANCE = getPopulationImportance(200_000);
+const MAX_METROPOLIS_RADIUS_M = 40_000;
+
+const findLargest = (cities) => greatest(cities, ({ importance }) => importance);
+
+const isSuburbOf = (city, metropolis) =>
+  metropolis.importance > city.importance &&
+  getDistanceM(city, metropolis) <=
+    Math.min(getUrbanRadiusM(metropolis.importance), MAX_METROPOLIS_RADIUS_M);
+
+/**
+ * @param {object[]} metropolises The larger cities that `city` is a suburb of.
+ * @returns {import('./encodePlaces.mjs').GazetteerPlace}
+ */
+function createCityPlace(city, aliases, metropolises) {
+  const { name, areaCode, importance, isCapital, isDistrict, lat, lon } = city;
+  const { stateName, countryName, codesAndCountryNames } = getAdministrativeArea(areaCode);
+  const parentCity = isDistrict && findLargest(metropolises);
+  const describingNames = parentCity
+    ? [parentCity.name, ...listEnclosingNames(parentCity)]
+    : listEnclosingNames(city);
+  const metropolisNames = metropolises.flatMap((metropolis) => [
+    metropolis.name,
+    ...listCityAliases(metropolis),
+  ]);
+  return {
+    name,
+    // A country's name finds its capital.
+    aliases: isCapital ? [...aliases, countryName] : aliases,
+    kind: isDistrict ? PLACE_KINDS.district : PLACE_KINDS.town,
+    importance,
+    surroundings: {
+      description: [...new Set(describingNames)].join(', '),
+      areaCode,
+      enclosing: [...metropolisNames, stateName, ...codesAndCountryNames].filter(Boolean),
+    },
+    lat,
+    lon,
+  };
+}
+
+/** Returns the gazetteer of the world's cities, which does not depend on any extract. */
+export function compileWorldGazetteer() {
+  const cities = loadCities();
+  const metropolisesByArea = group(
+    cities.filter((city) => !city.isDistrict && city.importance >= MIN_METROPOLIS_IMPORTANCE),
+    ({ areaCode }) => areaCode,
+  );
+  const namesakes = cities.filter((city) => listCityAliases(city).length > 0);
+  const aliasedCities = new Set(rollup(namesakes, findLargest, getAliasKey).values());
+
+  return encodePlaces(
+    cities.map((city) => {
+      const aliases = aliasedCities.has(city) ? listCityAliases(city) : [];
+      const stateMetropolises = metropolisesByArea.get(city.areaCode) ?? [];
+      const metropolises = stateMetropolises.filter((metropolis) => isSuburbOf(city, metropolis));
+      return createCityPlace(city, aliases, metropolises);
+    }),
+  );
+}
