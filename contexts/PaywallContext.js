@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, useMemo, useRef } from 'react';
 
+import { useApprovalToast } from '../hooks/useBilling';
+
 const PaywallContext = createContext(null);
 
 export function PaywallProvider({ children }) {
   const navigation = useNavigation();
+  useApprovalToast();
   const resolveRef = useRef(null);
   const paywall = useMemo(() => {
     function settlePaywall(outcome) {

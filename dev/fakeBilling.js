@@ -17,6 +17,7 @@ function createPlusEntitlement(period) {
 export function createFakeBilling() {
   let entitlement = STARTER_ENTITLEMENT;
   let nextOutcome = 'success';
+  let lastRequestedPlan = null;
   let isReachable = true;
 
   function assertReachable() {
@@ -44,6 +45,7 @@ export function createFakeBilling() {
     async purchase(planId) {
       const plan = PLANS.find(({ id }) => id === planId);
       if (!plan) throw new Error(`planId "${planId}" matches no plan.`);
+      lastRequestedPlan = plan;
       await applyNextOutcome();
       entitlement = createPlusEntitlement(plan.period);
       return entitlement;
@@ -63,6 +65,10 @@ export function createFakeBilling() {
     },
     setTier(tier) {
       entitlement = tier === 'plus' ? createPlusEntitlement('monthly') : STARTER_ENTITLEMENT;
+    },
+    /** Grants the last requested plan without telling the app, as an approval does. */
+    approvePendingPurchase() {
+      entitlement = createPlusEntitlement(lastRequestedPlan?.period ?? 'monthly');
     },
     /** Reports Plus with an `expiresAt` one second in the past. */
     lapseSubscription() {

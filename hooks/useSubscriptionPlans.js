@@ -1,16 +1,25 @@
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { selectIsOffline } from '../store/device/slice';
 import { loadSubscriptionPlans } from '../store/entitlement/thunks';
 
-/** Loads the store's plans. `plans` is null while they load. */
+const LOADING_RESULT = { plans: null, failureCause: null };
+
+/**
+ * Loads the store's plans, and again on a change of connectivity until there are some. Returns the
+ * result of `loadSubscriptionPlans`, with null `plans` while they load.
+ */
 export function useSubscriptionPlans() {
   const dispatch = useDispatch();
-  const [plans, setPlans] = useState(null);
+  const isOffline = useSelector(selectIsOffline);
+  const [result, setResult] = useState(null);
+  const isLoading = !result || (result.failureCause !== null && result.wasOffline !== isOffline);
 
   useEffect(() => {
-    if (plans === null) dispatch(loadSubscriptionPlans()).then(setPlans);
-  }, [dispatch, plans]);
+    if (!isLoading) return;
+    dispatch(loadSubscriptionPlans()).then((reply) => setResult({ ...reply, wasOffline: isOffline }));
+  }, [dispatch, isLoading, isOffline]);
 
-  return { plans, reloadPlans: () => setPlans(null) };
+  return { ...(isLoading ? LOADING_RESULT : result), reloadPlans: () => setResult(null) };
 }

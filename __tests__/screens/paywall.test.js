@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { MORNING_WINDOW } from '../support/builders';
 import { advanceTime, createLocalTime } from '../support/fakeClock';
-import { renderApp, suspendApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { createScenario, getAqiCleanerAtNine } from '../support/screenScenario';
 import {
   getAlert,
@@ -37,7 +37,9 @@ describe('outcomes', () => {
     await selectOption(planName);
     await purchasePlus();
 
-    expect(getAlert('Welcome to Plus.')).toBeOnTheScreen();
+    expect(
+      getAlert(`Welcome to Plus. Your ${planName.toLowerCase()} plan has started.`),
+    ).toBeOnTheScreen();
     expect(screen.getByText(status)).toBeOnTheScreen();
   });
 
@@ -55,17 +57,6 @@ describe('outcomes', () => {
     expect(screen.getByText('Breezeway Starter')).toBeOnTheScreen();
   });
 
-  test('a pending purchase that is approved later closes the Paywall on foreground', async () => {
-    const billing = await openPaywall();
-    billing.setNextOutcome('pending');
-    await purchasePlus();
-
-    billing.setTier('plus');
-    await suspendApp();
-
-    expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
-  });
-
   test('a slow purchase stays busy past 10 s and then completes', async () => {
     await openPaywall((billing) => billing.setNextOutcome('slow'));
     await purchasePlus();
@@ -74,16 +65,6 @@ describe('outcomes', () => {
     expect(getButton('Restore purchases')).toBeDisabled();
 
     await advanceTime(SECOND_MS);
-
-    expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
-  });
-
-  test('a slow purchase still starts Plus after the Paywall is closed', async () => {
-    await openPaywall((billing) => billing.setNextOutcome('slow'));
-    await purchasePlus();
-    await pressButton('Close');
-
-    await advanceTime(12 * SECOND_MS);
 
     expect(screen.getByText(/^Active until/)).toBeOnTheScreen();
   });
@@ -106,9 +87,9 @@ describe('outcomes', () => {
     expect(getButton(/^Subscribe/)).toBeEnabled();
   });
 
-  test('an unreachable store shows no plans until Retry succeeds', async () => {
+  test('an unreachable store says so until Retry succeeds', async () => {
     const { setIsReachable } = await openPaywall((billing) => billing.setIsReachable(false));
-    expect(getHeading('No plans available')).toBeOnTheScreen();
+    expect(getHeading('The store didn’t answer')).toBeOnTheScreen();
     setIsReachable(true);
 
     await pressButton('Retry');

@@ -1,8 +1,7 @@
 import { createBilling } from '../../services/billing';
+import { describeNewAccountContract } from '../support/billingContract';
 
-test.each(['getEntitlement', 'restore'])('%s reports Starter', async (functionName) => {
-  expect(await createBilling()[functionName]()).toEqual({ tier: 'starter', expiresAt: null });
-});
+describeNewAccountContract(createBilling);
 
 test('getPlans returns no plans', async () => {
   expect(await createBilling().getPlans()).toEqual([]);

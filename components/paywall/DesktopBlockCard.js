@@ -10,9 +10,9 @@ export function DesktopBlockCard() {
   return (
     <MessageCard
       icon="desktop-outline"
-      title={t('plan.desktopTitle')}
-      message={t('plan.desktopMessage')}
-      actionLabel={t('plan.startPlanning')}
+      title={t('paywall.desktopTitle')}
+      message={t('paywall.desktopMessage')}
+      actionLabel={t('paywall.startPlanning')}
       onAction={() => runWithPlus('desktop')}
     />
   );

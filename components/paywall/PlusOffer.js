@@ -1,16 +1,16 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { BenefitList } from './BenefitList';
+import { PurchaseControls } from './PurchaseControls';
 import { SubscriptionOptions } from './SubscriptionOptions';
-import { usePendingAction } from '../../hooks/usePendingAction';
+import { useBilling } from '../../hooks/useBilling';
 import { useSubscriptionPlans } from '../../hooks/useSubscriptionPlans';
 import { selectIsPlus } from '../../store/entitlement/selectors';
-import { purchaseSubscription, restorePurchases } from '../../store/entitlement/thunks';
 import { selectActivePlaces } from '../../store/places/selectors';
-import { showSuccessToast } from '../../utils/toast';
+import { showErrorToast } from '../../utils/toast';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -20,59 +20,45 @@ import { ScrollContent, StackScreen } from '../common/Screen';
 import { Skeleton } from '../common/Skeleton';
 import { Row } from '../common/Stack';
 
-const SUBTITLE_KEY_BY_FEATURE = {
-  activePlaces: 'paywall.placeLimitSubtitle',
-  upgrade: 'paywall.upgradeSubtitle',
-};
+function getSubtitleKey(feature, activePlace) {
+  if (feature === 'activePlaces' && activePlace) return 'paywall.placeLimitSubtitle';
+  return feature === 'upgrade' ? 'paywall.upgradeSubtitle' : 'paywall.subtitle';
+}
 
 /** Starter's Paywall for `feature`. `onSettle` receives 'upgraded' or 'replace'. */
 export function PlusOffer({ feature, onSettle }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const [activePlace] = useSelector(selectActivePlaces);
-  const { plans, reloadPlans } = useSubscriptionPlans();
-  const [chosenPlan, setChosenPlan] = useState(null);
-  const [notice, setNotice] = useState(null);
-  const selectedPlan = chosenPlan ?? plans?.[0];
-
-  async function runBilling(thunk) {
-    setNotice(null);
-    const outcome = await dispatch(thunk);
-    const message = t(`paywall.outcome.${outcome}`);
-    if (['purchased', 'restored'].includes(outcome)) showSuccessToast(message);
-    else setNotice(message);
-  }
-  const [purchasePlan, isPurchasing] = usePendingAction(() =>
-    runBilling(purchaseSubscription(selectedPlan.id)),
-  );
-  const [restorePlan, isRestoring] = usePendingAction(() => runBilling(restorePurchases()));
+  const { plans, failureCause, reloadPlans } = useSubscriptionPlans();
+  const [chosenPlanId, setChosenPlanId] = useState(null);
+  const [failureMessage, setFailureMessage] = useState(null);
+  const { transaction, purchasePlan, restorePlan } = useBilling((message, outcome) => {
+    // `PurchaseControls` shows a pending purchase for as long as it is pending.
+    setFailureMessage(outcome === 'pending' ? null : message);
+    if (!navigation.isFocused()) showErrorToast(message);
+  });
+  const selectedPlanId = transaction?.planId ?? chosenPlanId;
+  const selectedPlan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
 
   const isFocused = useIsFocused();
-  // Waiting for `runBilling` keeps its toast from replacing the toast of the resumed action.
-  const hasUpgraded = useSelector(selectIsPlus) && !isPurchasing && !isRestoring;
+  // Waiting for the transaction keeps its toast from replacing the toast of the resumed action.
+  const hasUpgraded = useSelector(selectIsPlus) && !transaction;
   useEffect(() => {
     if (hasUpgraded && isFocused) onSettle('upgraded');
   }, [hasUpgraded, isFocused, onSettle]);
 
   const footer = (
     <>
-      {notice && <Banner icon="information-circle" message={notice} />}
-      {selectedPlan && (
-        <Button
-          label={t('paywall.subscribe', {
-            price: t(`paywall.price.${selectedPlan.period}`, { price: selectedPlan.priceText }),
-          })}
-          isBusy={isPurchasing}
-          isDisabled={isRestoring}
-          onPress={purchasePlan}
-        />
+      {failureMessage && !transaction && (
+        <Banner icon="information-circle" message={failureMessage} />
       )}
+      {selectedPlan && <PurchaseControls plan={selectedPlan} onPurchase={purchasePlan} />}
       {feature === 'activePlaces' && (
         <Button
           variant="secondary"
           label={t('paywall.replace')}
-          isDisabled={isPurchasing}
+          isDisabled={transaction?.type === 'purchase'}
           onPress={() => onSettle('replace')}
         />
       )}
@@ -85,22 +71,25 @@ export function PlusOffer({ feature, onSettle }) {
         <Hero
           icon="sparkles"
           title={t(`paywall.headline.${feature}`)}
-          message={t(SUBTITLE_KEY_BY_FEATURE[feature] ?? 'paywall.subtitle', {
-            name: activePlace?.name,
-          })}
+          message={t(getSubtitleKey(feature, activePlace), { name: activePlace?.name })}
         />
         {plans === null && <Skeleton label={t('common.loading')} height={66} />}
-        {plans?.length === 0 && (
+        {failureCause && (
           <MessageCard
-            icon="pricetag-outline"
-            title={t('paywall.noPlansTitle')}
-            message={t('paywall.noPlansMessage')}
+            icon={failureCause === 'noPlans' ? 'pricetag-outline' : 'cloud-offline-outline'}
+            title={t(`paywall.plansFailure.${failureCause}.title`)}
+            message={t(`paywall.plansFailure.${failureCause}.message`)}
             actionLabel={t('common.retry')}
             onAction={reloadPlans}
           />
         )}
         {selectedPlan && (
-          <SubscriptionOptions plans={plans} selectedPlan={selectedPlan} onSelect={setChosenPlan} />
+          <SubscriptionOptions
+            plans={plans}
+            selectedPlan={selectedPlan}
+            isDisabled={transaction !== null}
+            onSelect={({ id }) => setChosenPlanId(id)}
+          />
         )}
         <BenefitList />
         <AppText variant="footnote" tone="textSecondary" isCentered>
@@ -110,8 +99,8 @@ export function PlusOffer({ feature, onSettle }) {
           <Button
             variant="plain"
             label={t('paywall.restore')}
-            isBusy={isRestoring}
-            isDisabled={isPurchasing}
+            isBusy={transaction?.type === 'restore'}
+            isDisabled={transaction?.type === 'purchase'}
             onPress={restorePlan}
           />
           {['terms', 'privacy'].map((topic) => (

@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
 
-export function SubscriptionOptions({ plans, selectedPlan, onSelect }) {
+export function SubscriptionOptions({ plans, selectedPlan, isDisabled, onSelect }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   return (
@@ -20,8 +20,9 @@ export function SubscriptionOptions({ plans, selectedPlan, onSelect }) {
             key={plan.id}
             role="radio"
             aria-checked={isSelected}
+            disabled={isDisabled}
             onPress={() => onSelect(plan)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, isSelected ? styles.selected : isDisabled && styles.disabled]}
           >
             <Row justify="space-between">
               <AppText variant="bodyStrong">{t(`paywall.period.${plan.period}`)}</AppText>
@@ -43,5 +44,6 @@ export function SubscriptionOptions({ plans, selectedPlan, onSelect }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     option: { ...createCardStyle(colors), flex: 1, gap: 2, padding: 12, borderWidth: 1.5 },
+    disabled: { opacity: 0.4 },
     selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
   });

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectHasPlusExpired, selectTier } from '../../store/entitlement/selectors';
+import { Button } from '../../components/common/Button';
+import {
+  selectHasPlusExpired,
+  selectIsAwaitingApproval,
+  selectTier,
+} from '../../store/entitlement/selectors';
 import { ChoiceSection } from './ChoiceSection';
 import { setSubscription } from './thunks';
 
@@ -23,6 +28,7 @@ const selectSubscription = (state) => (selectHasPlusExpired(state) ? 'lapsed' : 
 export function BillingControls({ services: { billing } }) {
   const dispatch = useDispatch();
   const subscription = useSelector(selectSubscription);
+  const isAwaitingApproval = useSelector(selectIsAwaitingApproval);
   const [nextOutcome, setNextOutcome] = useState(billing.getNextOutcome);
 
   function changeNextOutcome(outcome) {
@@ -44,6 +50,13 @@ export function BillingControls({ services: { billing } }) {
         value={nextOutcome}
         onChange={changeNextOutcome}
       />
+      {isAwaitingApproval && (
+        <Button
+          variant="secondary"
+          label="Approve the pending purchase"
+          onPress={billing.approvePendingPurchase}
+        />
+      )}
     </>
   );
 }
