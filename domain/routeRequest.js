@@ -1,5 +1,6 @@
 // A request has the fields of `DEFAULT_REQUEST`. `targetDurationS` can replace `targetDistanceM`,
-// and a `destination` (`{ lat, lon, name }`) overrides either target.
+// and a `destination` (`{ lat, lon, name }`) overrides either target. `isReversed` routes run from
+// the destination back to the place.
 import clamp from 'lodash/clamp';
 import pick from 'lodash/pick';
 
@@ -14,6 +15,7 @@ export const DEFAULT_REQUEST = {
   avoidHills: false,
   preferLit: false,
   variationIndex: 0,
+  isReversed: false,
 };
 
 /** Level-ground speeds, until the user sets a pace. */
@@ -53,6 +55,22 @@ export function getDestinationError(start, destination) {
   return distanceM > DESTINATION_RANGE_M.max ? 'tooFar' : null;
 }
 
+/** Returns `request` as a one-way trip to a `{ name, lat, lon }` destination. */
+export function setDestination(request, destination) {
+  return { ...request, destination, loop: false, isReversed: false, variationIndex: 0 };
+}
+
+/** Turns a trip to a destination into a loop of the request's target. Other requests are kept. */
+export function removeDestination({ destination, ...request }) {
+  return destination ? { ...request, loop: true, isReversed: false } : request;
+}
+
+/** Returns where a place's routes begin and end: `{ start, destination }`, the latter or null. */
+export function getEndpoints(place, request = place.lastRequest) {
+  const { destination = null, isReversed } = request;
+  return isReversed ? { start: destination, destination: place } : { start: place, destination };
+}
+
 /** Returns a `no-coverage` reply's `nearestRegion` if it is within 50 km of `start`, else null. */
 export function findNearbyRegion(start, nearestRegion) {
   const isNearby = nearestRegion && getDistanceM(start, nearestRegion) <= NEARBY_REGION_DISTANCE_M;
@@ -60,8 +78,9 @@ export function findNearbyRegion(start, nearestRegion) {
 }
 
 /** Builds the `getRoutes` parameters: rounded coordinates, and no name or identifier. */
-export function createRouteParams(start, request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
-  const { destination, targetDistanceM } = request;
+export function createRouteParams(place, request, speedMpsByMode) {
+  const { start, destination } = getEndpoints(place, request);
+  const { targetDistanceM } = request;
   const params = {
     ...roundPosition(start, ROUTE_DECIMAL_COUNT),
     ...pick(request, ['mode', 'loop', 'avoidStairs', 'avoidHills', 'preferLit', 'variationIndex']),

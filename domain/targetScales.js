@@ -1,74 +1,95 @@
 // A scale describes how the user enters a request's target: `unitSize` converts one displayed unit
-// (km, mi or min) to the unit of the request's `field`.
+// (km, mi or min) to the unit of the request's `field`. `preferences` is `{ units, speedMpsByMode }`.
+import ceil from 'lodash/ceil';
 import clamp from 'lodash/clamp';
+import floor from 'lodash/floor';
 import omit from 'lodash/omit';
+import round from 'lodash/round';
 
-import { getTargetDistanceM, getTargetDurationS } from './routeRequest';
+import { parseDistanceM, parseDurationS } from './quantityInput';
+import { getTargetDistanceM, getTargetDurationS, TARGET_DISTANCE_RANGE_M } from './routeRequest';
 import { METERS_PER_DISTANCE_UNIT } from '../constants/units';
 
-const DISTANCE_SCALE = { field: 'targetDistanceM', step: 0.5, min: 0.5 };
-const DISTANCE_SCALES = {
-  metric: {
-    ...DISTANCE_SCALE,
-    unitSize: METERS_PER_DISTANCE_UNIT.metric,
-    max: 30,
-    presets: [2, 3, 5, 10],
-  },
-  imperial: {
-    ...DISTANCE_SCALE,
-    unitSize: METERS_PER_DISTANCE_UNIT.imperial,
-    max: 18.5,
-    presets: [1, 2, 3, 6],
-  },
-};
-// 10 min of walking and 200 min of jogging are both inside the routable 500 m to 30 km.
-const DURATION_SCALE = {
-  field: 'targetDurationS',
-  unitSize: 60,
-  step: 5,
-  min: 10,
-  max: 200,
-  presets: [20, 30, 45, 60],
-};
+const DISTANCE_PRESETS = { metric: [2, 3, 5, 10], imperial: [1, 2, 3, 6] };
+const DURATION_PRESETS = [20, 30, 45, 60];
 
 /** @returns {'distance' | 'duration'} */
 export function getTargetType(request) {
   return request.targetDurationS ? 'duration' : 'distance';
 }
 
-function getScale(targetType, units) {
-  return targetType === 'duration' ? DURATION_SCALE : DISTANCE_SCALES[units];
-}
-
-function setTarget(request, scale, value) {
+/** `min` and `max` bound the displayed values that are routable at the user's pace. */
+export function getScale(request, { units, speedMpsByMode }, targetType = getTargetType(request)) {
+  const { min: minM, max: maxM } = TARGET_DISTANCE_RANGE_M;
+  if (targetType === 'duration') {
+    const metersPerMinute = speedMpsByMode[request.mode] * 60;
+    return {
+      unit: 'minutes',
+      field: 'targetDurationS',
+      unitSize: 60,
+      step: 5,
+      min: ceil(minM / metersPerMinute),
+      max: floor(maxM / metersPerMinute),
+      presets: DURATION_PRESETS,
+    };
+  }
+  const unitSize = METERS_PER_DISTANCE_UNIT[units];
   return {
-    ...omit(request, ['targetDistanceM', 'targetDurationS']),
-    [scale.field]: Math.round(clamp(value, scale.min, scale.max) * scale.unitSize),
+    unit: units,
+    field: 'targetDistanceM',
+    unitSize,
+    step: 0.5,
+    min: ceil(minM / unitSize, 1),
+    max: floor(maxM / unitSize, 1),
+    presets: DISTANCE_PRESETS[units],
   };
 }
 
-/** Returns one copy of `request` per preset of its target type. */
-export function listPresetRequests(request, units) {
-  const scale = getScale(getTargetType(request), units);
-  return scale.presets.map((value) => setTarget(request, scale, value));
+/** Returns `request` with a target of `value` displayed units. */
+export function setTargetValue(request, scale, value) {
+  return {
+    ...omit(request, ['targetDistanceM', 'targetDurationS']),
+    [scale.field]: Math.round(value * scale.unitSize),
+  };
+}
+
+/** Returns the target in the unit of `scale`. Two decimals hide that miles are stored as metres. */
+export function getTargetValue(request, scale, { speedMpsByMode }) {
+  const getAmount = scale.field === 'targetDurationS' ? getTargetDurationS : getTargetDistanceM;
+  return round(getAmount(request, speedMpsByMode) / scale.unitSize, 2);
 }
 
 /** Moves the target to the next step up (`direction` 1) or down (-1), within the scale's range. */
-export function stepTarget(request, units, direction) {
-  const scale = getScale(getTargetType(request), units);
-  // Rounding to 2 decimals removes the error of storing miles as whole metres.
-  const stepCount = Number((request[scale.field] / scale.unitSize / scale.step).toFixed(2));
+export function stepTarget(request, preferences, direction) {
+  const scale = getScale(request, preferences);
+  const stepCount = getTargetValue(request, scale, preferences) / scale.step;
   const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
   const nextValue = nextStepCount * scale.step;
   const isInRange = nextValue >= scale.min && nextValue <= scale.max;
-  return isInRange ? setTarget(request, scale, nextValue) : request;
+  return isInRange ? setTargetValue(request, scale, nextValue) : request;
 }
 
-/** Converts the target to the nearest step of `targetType`, at the pace of the request's mode. */
-export function convertTarget(request, units, targetType) {
+/** Converts the target to the nearest step of `targetType`, at the user's pace. */
+export function convertTarget(request, preferences, targetType) {
   if (targetType === getTargetType(request)) return request;
-  const scale = getScale(targetType, units);
-  const amount =
-    targetType === 'duration' ? getTargetDurationS(request) : getTargetDistanceM(request);
-  return setTarget(request, scale, Math.round(amount / scale.unitSize / scale.step) * scale.step);
+  const scale = getScale(request, preferences, targetType);
+  const value = Math.round(getTargetValue(request, scale, preferences) / scale.step) * scale.step;
+  return setTargetValue(request, scale, clamp(value, scale.min, scale.max));
+}
+
+/**
+ * Sets the target from typed `text`. After an error, `request` is returned unchanged.
+ *
+ * @returns {{ request: object, error: 'invalid' | 'outOfRange' | null }}
+ */
+export function parseTarget(request, preferences, text) {
+  const isDuration = getTargetType(request) === 'duration';
+  const amount = isDuration ? parseDurationS(text) : parseDistanceM(text, preferences.units);
+  if (amount === null) return { request, error: 'invalid' };
+  const distanceM = isDuration ? amount * preferences.speedMpsByMode[request.mode] : amount;
+  if (distanceM < TARGET_DISTANCE_RANGE_M.min || distanceM > TARGET_DISTANCE_RANGE_M.max) {
+    return { request, error: 'outOfRange' };
+  }
+  const scale = getScale(request, preferences);
+  return { request: setTargetValue(request, scale, amount / scale.unitSize), error: null };
 }

@@ -13,17 +13,22 @@ export function isWindowValid({ start, end }) {
   return start !== end;
 }
 
-/** Returns the window moved to begin at `start` (`HH:MM`), with its duration unchanged. */
+/**
+ * Returns the window with a new `start` (`HH:MM`). A start inside the window shortens it, and any
+ * other start moves it with its duration unchanged.
+ */
 export function moveWindowStart(outdoorWindow, start) {
-  const end = getClockTime(toReferenceTimeMs(start) + getWallClockDurationMs(outdoorWindow));
-  return { ...outdoorWindow, start, end };
+  const durationMs = getWallClockDurationMs(outdoorWindow);
+  const shortenedWindow = { ...outdoorWindow, start };
+  if (getWallClockDurationMs(shortenedWindow) <= durationMs) return shortenedWindow;
+  return { ...outdoorWindow, start, end: getClockTime(toReferenceTimeMs(start) + durationMs) };
 }
 
 /** Returns the window of a weekday (0 is Sunday), or null when it has none or is turned off. */
 export function getWeekdayWindow(windows, weekday) {
   const outdoorWindow =
-    windows.find((candidate) => candidate.weekday === weekday) ??
-    windows.find((candidate) => candidate.weekday === null);
+    windows.find((other) => other.weekday === weekday) ??
+    windows.find((other) => other.weekday === null);
   return outdoorWindow?.isEnabled ? outdoorWindow : null;
 }
 
@@ -64,7 +69,7 @@ export function findOccurrenceOnDay(occurrences, timeMs) {
   return occurrences.find(({ date }) => date === localDate) ?? null;
 }
 
-/** Returns the share of an outing that is inside a window, or 1 when its day has no window. */
+/** Returns the share of an activity that is inside a window, or 1 when its day has no window. */
 export function getTimeFit({ startMs, endMs, occurrences }) {
   const overlapMs = sumBy(occurrences, (occurrence) =>
     Math.max(0, Math.min(endMs, occurrence.endMs) - Math.max(startMs, occurrence.startMs)),

@@ -5,24 +5,28 @@ import { useSelector } from 'react-redux';
 import { useFormatter } from './useFormatter';
 import { usePlanActions } from './usePlanActions';
 import { usePlusAction } from './usePlusAction';
-import { DESTINATION_RANGE_M, getDestinationError } from '../domain/routeRequest';
+import { usePaywall } from '../contexts/PaywallContext';
+import { DESTINATION_RANGE_M, getDestinationError, setDestination } from '../domain/routeRequest';
+import { formatCoordinateName, formatPlaceName } from '../locales/placeText';
 import { savePlace } from '../store/places/thunks';
 import { selectPlanPlace } from '../store/plan/selectors';
-import { showErrorToast, showSuccessToast } from '../utils/toast';
+import { showErrorToast } from '../utils/toast';
 
 /**
  * Returns the function that closes the pickers and applies the picked Place or
- * `{ lat, lon, name? }`.
+ * `{ lat, lon, name? }`. It takes the pickers' navigation parameters.
  *
- * @param {'start' | 'replace' | 'save' | 'destination'} purpose
+ * @param {'start' | 'replace' | 'save' | 'destination'} params.purpose
+ * @param {object} [params.request] The edited request that a picked destination completes.
  */
-export function usePlaceSelection(purpose) {
+export function usePlaceSelection({ purpose, request }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const formatter = useFormatter();
   const planPlace = useSelector(selectPlanPlace);
   const { chooseStart, changeRequest } = usePlanActions();
   const { runAction } = usePlusAction();
+  const { openPaywall } = usePaywall();
 
   function applyStart(start) {
     navigation.popTo('Tabs', { screen: 'Plan' });
@@ -31,19 +35,24 @@ export function usePlaceSelection(purpose) {
 
   async function applySavedPlace(start) {
     navigation.popTo('Tabs', { screen: 'Places' });
-    if (await runAction(() => savePlace(start))) showSuccessToast(t('places.saved'));
+    const result = await runAction(() => savePlace(start));
+    if (result?.isAtLimit) openPaywall('activePlaces');
   }
 
-  function applyDestination({ lat, lon, name = t('picker.unnamedDestination') }) {
+  function applyDestination({ lat, lon, name = formatCoordinateName({ lat, lon }) }) {
     const error = getDestinationError(planPlace, { lat, lon });
     if (error) {
-      const minDistance = formatter.formatShortDistance(DESTINATION_RANGE_M.min);
-      const maxDistance = formatter.formatCompactDistance(DESTINATION_RANGE_M.max);
-      showErrorToast(t(`request.${error}`, { minDistance, maxDistance }));
+      showErrorToast(
+        t(`request.${error}`, {
+          name: formatPlaceName(planPlace),
+          minDistance: formatter.formatShortDistance(DESTINATION_RANGE_M.min),
+          maxDistance: formatter.formatCompactDistance(DESTINATION_RANGE_M.max),
+        }),
+      );
       return;
     }
     navigation.popTo('Tabs', { screen: 'Plan' });
-    changeRequest({ ...planPlace.lastRequest, loop: false, destination: { name, lat, lon } });
+    changeRequest(setDestination(request, { name, lat, lon }));
   }
 
   if (purpose === 'destination') return applyDestination;

@@ -3,16 +3,19 @@ import { useMemo } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { usePlusAction } from './usePlusAction';
+import { choiceDiscarded } from '../store/places/slice';
 import { selectPlanQuery } from '../store/plan/selectors';
-import { choiceSettled, selectionChanged } from '../store/plan/slice';
+import { selectionChanged } from '../store/plan/slice';
 import {
   changeRequest,
   changeStartTime,
   choosePlace,
   confirmPlanPlace,
   refreshPlan,
+  requestNextVariation,
+  reverseRequest,
 } from '../store/plan/thunks';
-import { toStoredRoute } from '../store/resources/schemas';
+import { toStoredRoute } from '../store/resources/cacheSchemas';
 
 /** The user's actions on Plan. Their identity is stable between renders. */
 export function usePlanActions() {
@@ -31,7 +34,9 @@ export function usePlanActions() {
         await runAction((options) => choosePlace({ start, ...options }));
       },
       changeRequest: (request) => runAction(() => changeRequest(request)),
-      discardChoice: () => dispatch(choiceSettled()),
+      reverseRequest: () => runAction(reverseRequest),
+      requestNextVariation: () => runAction(requestNextVariation),
+      discardChoice: () => dispatch(choiceDiscarded()),
       changeStartTime: ({ startMs }) => dispatch(changeStartTime(startMs)),
       changeSelection: ({ routeId, startMs }) => dispatch(selectionChanged({ routeId, startMs })),
       async openRoute(route) {
@@ -40,7 +45,7 @@ export function usePlanActions() {
         const query = { ...selectPlanQuery(store.getState()), storedRoute: toStoredRoute(route) };
         navigation.navigate('RouteDetail', { query });
       },
-      openPicker: (purpose) => navigation.navigate('PlacePicker', { purpose }),
+      openPicker: (purpose, params) => navigation.navigate('PlacePicker', { purpose, ...params }),
     }),
     [dispatch, navigation, runAction, store],
   );

@@ -1,12 +1,19 @@
 import { t } from 'i18next';
 
-/** Names a position after a street, or by its coordinates when `streetName` is undefined. */
-export function formatPositionName({ lat, lon }, streetName) {
-  if (streetName) return t('places.nearStreet', { street: streetName });
+/** The stored name of a located or pinned position until its street or locality is known. */
+export function formatCoordinateName({ lat, lon }) {
   return `${lat.toFixed(3)}, ${lon.toFixed(3)}`;
 }
 
-/** A place from the location or a pin has no name until its plan has loaded. */
-export function formatPlaceName(place) {
-  return place.name ?? t('places.unnamed');
+export function hasCoordinateName({ name }) {
+  return /^-?\d+\.\d+, -?\d+\.\d+$/.test(name);
+}
+
+export function formatStreetPlaceName(streetName) {
+  return t('places.nearStreet', { street: streetName });
+}
+
+/** Plan shows "Your spot" in place of coordinates. */
+export function formatPlaceName(position) {
+  return hasCoordinateName(position) ? t('places.unnamed') : position.name;
 }

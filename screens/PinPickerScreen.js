@@ -8,10 +8,10 @@ import { PinMap } from '../components/places/PinMap';
 import { usePinRegion } from '../hooks/usePinRegion';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
 
-/** The `purpose` parameter is that of `usePlaceSelection`. */
+/** Its parameters are those of `usePlaceSelection`. */
 export function PinPickerScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const selectPlace = usePlaceSelection(params.purpose);
+  const selectPlace = usePlaceSelection(params);
   const [region, setRegion] = usePinRegion();
 
   const footer = (

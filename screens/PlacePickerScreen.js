@@ -10,23 +10,22 @@ import { PickerShortcuts } from '../components/places/PickerShortcuts';
 import { SearchResults } from '../components/places/SearchResults';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
+import { useSearchCenter } from '../hooks/useSearchCenter';
 import { selectPlaces } from '../store/places/slice';
 
-const MAX_QUERY_LENGTH = 200;
-
-/** The `purpose` parameter is that of `usePlaceSelection`. */
+/** Its parameters are those of `usePlaceSelection`. */
 export function PlacePickerScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const { purpose } = params;
   const [text, setText] = useState('');
-  const search = usePlaceSearch(text);
-  const selectPlace = usePlaceSelection(purpose);
-  const dropPin = () => navigation.navigate('PinPicker', { purpose });
+  const center = useSearchCenter();
+  const search = usePlaceSearch(text, center);
+  const selectPlace = usePlaceSelection(params);
+  const dropPin = () => navigation.navigate('PinPicker', params);
   const hasSavedPlaces = useSelector(selectPlaces).some(({ saved }) => saved);
 
-  function selectFirstResult() {
-    const isAnswered = !search.isLoading && search.answeredQuery !== '';
-    if (isAnswered && search.places?.length > 0) selectPlace(search.places[0]);
+  function selectBestMatch() {
+    if (search.bestMatch) selectPlace(search.bestMatch);
   }
 
   return (
@@ -37,13 +36,12 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
           placeholder={t('picker.placeholder')}
           icon="search"
           value={text}
-          maxLength={MAX_QUERY_LENGTH}
           // The keyboard would cover a list of saved places.
           autoFocus={!hasSavedPlaces}
           autoCorrect={false}
           returnKeyType="search"
           onChangeText={setText}
-          onSubmitEditing={selectFirstResult}
+          onSubmitEditing={selectBestMatch}
           accessory={
             text !== '' && (
               <IconButton
@@ -61,7 +59,7 @@ export function PlacePickerScreen({ navigation, route: { params } }) {
             onDropPin={dropPin}
           />
         )}
-        <SearchResults search={search} onSelect={selectPlace} onDropPin={dropPin} />
+        <SearchResults search={search} center={center} onSelect={selectPlace} onDropPin={dropPin} />
         <AppText variant="footnote" tone="textSecondary" isCentered>
           {t('picker.credit')}
         </AppText>

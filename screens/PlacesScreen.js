@@ -16,7 +16,10 @@ export function PlacesScreen() {
   return (
     <TabScreen
       title={t('tabs.Places')}
-      subtitle={t('places.activeCount', { activeCount, maxCount })}
+      subtitle={t(activeCount > 0 ? 'places.activeCount' : `places.allowance.${tier}`, {
+        activeCount,
+        maxCount,
+      })}
     >
       {tier === 'plus' ? <PlusPlaceList /> : <StarterPlaces />}
     </TabScreen>

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../components/common/List';
 import { TabScreen } from '../components/common/Screen';
 import { Section } from '../components/common/Section';
+import { AqiAlertsRow } from '../components/settings/AqiAlertsRow';
+import { PaceSection } from '../components/settings/PaceSection';
 import { PermissionToggleRow } from '../components/settings/PermissionToggleRow';
+import { SensitiveGroupRow } from '../components/settings/SensitiveGroupRow';
 import { SubscriptionSection } from '../components/settings/SubscriptionSection';
 import { TargetAqiRow } from '../components/settings/TargetAqiRow';
 import { UnitsSection } from '../components/settings/UnitsSection';
@@ -23,9 +26,12 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('settings.planning')}>
         <ListGroup>
           <WindowsRow />
+          <AqiAlertsRow />
+          <SensitiveGroupRow />
           <TargetAqiRow />
         </ListGroup>
       </Section>
+      <PaceSection />
       <UnitsSection />
       <Section title={t('settings.connections')}>
         <ListGroup>

@@ -2,6 +2,11 @@
 
 export const SUCCESS = { status: 'success' };
 
+/** A success that the user is told of. `code` is a key under `notices` in the locales. */
+export function createNotice(code, values = {}) {
+  return { ...SUCCESS, notice: { code, values } };
+}
+
 /** `error` is a key under `errors` in the locales. Without one, the screen shows the failure. */
 export function createFailure(error = null) {
   return { status: 'failure', error };

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 
 import { assertProperty } from './fixtures';
 import { decideActivation, getActivePlaces, getCarriedOverPlace } from '../../domain/activePlaces';
+import { DEFAULT_REQUEST, setDestination } from '../../domain/routeRequest';
 import { toIsoString } from '../../utils/time';
 import { createPosition } from '../support/builders';
 
@@ -13,10 +14,12 @@ const YESTERDAY = '2027-01-06';
 function createPlace(index, { northM = index * 1000, ...overrides } = {}) {
   return {
     id: `place-${index}`,
+    name: `Place ${index}`,
     ...createPosition({ northM }),
     createdAt: toIsoString(index),
     activeDates: [],
     staysActive: false,
+    lastRequest: DEFAULT_REQUEST,
     ...overrides,
   };
 }
@@ -63,6 +66,12 @@ describe('getActivePlaces', () => {
     expect(listActiveIds(createPlaces(11, { staysActive: true }), 'plus')).toHaveLength(10);
   });
 
+  test('keeps the place of the last plan among 11 enabled places on Plus', () => {
+    const places = createPlaces(11, { staysActive: true });
+    const options = { places, lastPlanPlaceId: 'place-10', tier: 'plus', date: TODAY };
+    expect(getActivePlaces(options)).toEqual([...places.slice(0, 9), places[10]]);
+  });
+
   test('never returns two places on Starter, whatever is stored', () => {
     const flagsArbitrary = fc.record({
       staysActive: fc.boolean(),
@@ -97,51 +106,129 @@ describe('decideActivation', () => {
     ['plus', 9, true],
     ['plus', 10, false],
   ])('on %s with %i active places has isAllowed %s', (tier, activeCount, isAllowed) => {
-    const candidate = createPlace(20);
-    const decision = getDecision({ tier, candidate, activePlaces: createPlaces(activeCount) });
-    expect(decision).toEqual({ isAllowed, place: candidate, replacedPlaceId: null });
+    const start = createPlace(20);
+    const decision = getDecision({ tier, start, activePlaces: createPlaces(activeCount) });
+    expect(decision).toEqual({ isAllowed, resolution: 'new', place: start, replacedPlaceId: null });
   });
 
   test.each([
-    [249, 'place-0', true],
-    [251, 'place-1', false],
-  ])('resolves a start %i m from the active place to %s', (northM, id, isAllowed) => {
-    expect(getDecision({ candidate: createPlace(1, { northM }) })).toMatchObject({
-      isAllowed,
-      place: { id },
+    ['starter', 29, 'existing', true],
+    ['starter', 31, 'moved', true],
+    ['starter', 249, 'moved', true],
+    ['starter', 251, 'new', false],
+    ['plus', 29, 'existing', true],
+    ['plus', 31, 'new', true],
+  ])('on %s, a start %i m from the active place is %s', (tier, northM, resolution, isAllowed) => {
+    const start = createPlace(1, { northM });
+    expect(getDecision({ tier, start })).toMatchObject({ resolution, isAllowed });
+  });
+
+  test('a moved place keeps its id, and takes the name and position of the start', () => {
+    const start = createPlace(1, { northM: 220 });
+    expect(getDecision({ start }).place).toMatchObject({
+      id: 'place-0',
+      name: 'Place 1',
+      lat: start.lat,
     });
   });
 
-  test('prefers an active place within 250 m to a nearer inactive place', () => {
-    const places = [createPlace(0), createPlace(1, { northM: 300 })];
-    const candidate = createPlace(2, { northM: 240 });
-    expect(getDecision({ places, activePlaces: [places[0]], candidate }).place).toBe(places[0]);
-  });
-
-  test('reuses an inactive stored place within 250 m', () => {
-    const places = createPlaces(1);
-    const candidate = createPlace(1, { northM: 100 });
-    expect(getDecision({ places, activePlaces: [], candidate }).place).toBe(places[0]);
-  });
-
-  test('lets Starter replace the active place', () => {
-    const candidate = createPlace(1);
-    expect(getDecision({ candidate, isReplacement: true })).toEqual({
+  test('a start near a saved place replaces it on Starter instead of moving it', () => {
+    const activePlaces = createPlaces(1, { saved: true });
+    expect(getDecision({ activePlaces, start: createPlace(1, { northM: 220 }) })).toMatchObject({
       isAllowed: true,
-      place: candidate,
+      resolution: 'new',
       replacedPlaceId: 'place-0',
     });
   });
 
-  test('does not replace the active place with itself', () => {
-    expect(
-      getDecision({ candidate: createPlace(0), isReplacement: true }).replacedPlaceId,
-    ).toBeNull();
+  test('lets Starter replace the active place', () => {
+    expect(getDecision({ start: createPlace(1), isReplacement: true })).toMatchObject({
+      isAllowed: true,
+      replacedPlaceId: 'place-0',
+    });
   });
 
-  test('does not let a replacement exceed the Plus limit', () => {
-    const input = { tier: 'plus', activePlaces: createPlaces(10), candidate: createPlace(20) };
-    expect(getDecision({ ...input, isReplacement: true }).isAllowed).toBe(false);
+  test('a replacement within 30 m of a stored place is that place', () => {
+    const places = createPlaces(2);
+    const start = createPlace(2, { northM: 1020 });
+    const options = { places, activePlaces: [places[0]], start, isReplacement: true };
+    expect(getDecision(options).place).toBe(places[1]);
+  });
+
+  test('does not replace the active place with itself', () => {
+    expect(getDecision({ start: createPlace(0), isReplacement: true }).replacedPlaceId).toBeNull();
+  });
+
+  test.each([
+    ['a replacement', { start: createPlace(20), isReplacement: true }],
+    ['a start near an active place', { start: createPlace(20, { northM: 100 }) }],
+  ])('does not let %s exceed the Plus limit', (_, options) => {
+    const decision = getDecision({ tier: 'plus', activePlaces: createPlaces(10), ...options });
+    expect(decision.isAllowed).toBe(false);
+  });
+
+  describe('with a destination', () => {
+    function getTripDecision({
+      destinationNorthM = 2000,
+      startNorthM,
+      otherPlaces = [],
+      ...options
+    }) {
+      const destination = { name: 'Work', ...createPosition({ northM: destinationNorthM }) };
+      const planPlace = createPlace(0, {
+        lastRequest: setDestination(DEFAULT_REQUEST, destination),
+      });
+      return getDecision({
+        start: createPlace(9, { northM: startNorthM }),
+        planPlace,
+        activePlaces: [planPlace],
+        places: [planPlace, ...otherPlaces],
+        ...options,
+      });
+    }
+
+    test.each([
+      [2249, 'reversed'],
+      [2251, 'new'],
+    ])('2,000 m away, a start %i m away is %s', (startNorthM, expected) => {
+      expect(getTripDecision({ startNorthM }).resolution).toBe(expected);
+    });
+
+    test('the way back begins where the user is', () => {
+      expect(getTripDecision({ startNorthM: 2200 }).place.lastRequest).toMatchObject({
+        destination: { name: 'Work', ...createPosition({ northM: 2200 }) },
+        isReversed: true,
+      });
+    });
+
+    test('the way back keeps its start when the user is beyond the 15 km range', () => {
+      const { place } = getTripDecision({ destinationNorthM: 14_950, startNorthM: 15_100 });
+      expect(place.lastRequest.destination).toMatchObject(createPosition({ northM: 14_950 }));
+    });
+
+    test('a start nearer to the place than to the destination moves the place', () => {
+      expect(getTripDecision({ destinationNorthM: 300, startNorthM: 100 }).resolution).toBe(
+        'moved',
+      );
+    });
+
+    test('a move to within 100 m of the destination leaves a loop', () => {
+      const { place } = getTripDecision({ destinationNorthM: 150, startNorthM: 60 });
+      expect(place.lastRequest).toEqual(DEFAULT_REQUEST);
+    });
+
+    test('Replace at the destination replaces the place', () => {
+      const decision = getTripDecision({ startNorthM: 2000, isReplacement: true });
+      expect(decision.replacedPlaceId).toBe('place-0');
+    });
+
+    test.each([
+      ['starter', 'reversed'],
+      ['plus', 'existing'],
+    ])('on %s, a start at a destination that is stored is %s', (tier, expected) => {
+      const decision = getTripDecision({ tier, startNorthM: 2000, otherPlaces: [createPlace(2)] });
+      expect(decision.resolution).toBe(expected);
+    });
   });
 });
 

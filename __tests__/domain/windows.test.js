@@ -86,3 +86,10 @@ test.each([
 ])('moveWindowStart moves 07:00–08:00 to %s–%s', (start, end) => {
   expect(moveWindowStart({ start: '07:00', end: '08:00' }, start)).toEqual({ start, end });
 });
+
+test.each([
+  ['07:00', '19:00', '18:00'],
+  ['22:00', '02:00', '01:00'],
+])('moveWindowStart keeps the end of %s–%s for a start at %s', (start, end, newStart) => {
+  expect(moveWindowStart({ start, end }, newStart)).toEqual({ start: newStart, end });
+});

@@ -2,10 +2,10 @@ import { t } from 'i18next';
 
 import { createFormatter } from '../../locales/formatter';
 import { initLocalization } from '../../locales/initLocalization';
-import { formatPlaceName, formatPositionName } from '../../locales/placeText';
+import { formatPlaceName, formatStreetPlaceName } from '../../locales/placeText';
 import { formatRouteTitle } from '../../locales/routeText';
 import { formatInstructionWithDistance } from '../../locales/walkText';
-import { createRoute, START } from '../support/builders';
+import { createRoute } from '../support/builders';
 
 const formatter = createFormatter({ units: 'metric', uses24HourClock: true });
 
@@ -22,7 +22,7 @@ describe.each([
   });
 
   test('in a place name', () => {
-    expect(formatPlaceName({ name: formatPositionName(START, name) })).toContain(name);
+    expect(formatPlaceName({ name: formatStreetPlaceName(name) })).toContain(name);
   });
 
   test('beside other interpolated values', () => {

@@ -13,11 +13,13 @@ import {
   getHeading,
   getSwitch,
   openRoute,
+  openStartPicker,
   openTab,
   pickSearchResult,
   pressButton,
   setSwitch,
   simulateServiceEvent,
+  submitText,
 } from '../support/userActions';
 
 describe('place picker', () => {
@@ -34,6 +36,47 @@ describe('place picker', () => {
 
     expect(getHeading('Cities with routes')).toBeOnTheScreen();
     expect(getButton('Pocitos, Uruguay')).toBeOnTheScreen();
+  });
+
+  test('the Search key on a blank field chooses nothing', async () => {
+    await openPicker();
+    await enterSearchText(' ');
+
+    await submitText('Search for a place');
+
+    expect(getHeading('Cities with routes')).toBeOnTheScreen();
+  });
+
+  test('the Search key chooses the first match', async () => {
+    await openPicker();
+    await enterSearchText('buceo');
+
+    await submitText('Search for a place');
+
+    expect(getButton('Start: Buceo. Change')).toBeOnTheScreen();
+  });
+
+  test('searches around Plan’s place, rounded to 2 decimals', async () => {
+    const { api } = await renderApp({ place: { name: 'Home', lat: -34.9123, lon: -56.1567 } });
+    await openStartPicker();
+
+    await enterSearchText('buceo');
+
+    expect(api.getRequests('searchPlace').at(-1)).toEqual({
+      q: 'buceo',
+      biasPosition: { lat: -34.91, lon: -56.16 },
+    });
+  });
+
+  test.each([
+    ['text', 'a'.repeat(201), 'That’s too long to search for'],
+    ['link', `https://maps.example/${'a'.repeat(300)}`, 'Nothing found'],
+  ])('answers a %s of over 200 characters', async (_, text, heading) => {
+    await openPicker();
+
+    await enterSearchText(text);
+
+    expect(getHeading(heading)).toBeOnTheScreen();
   });
 
   test('marks a result without routes as "Air only"', async () => {
@@ -118,7 +161,7 @@ describe('saved places', () => {
 
   test('adds a place to the empty list', async () => {
     await openPlaces([]);
-    expect(getHeading('No place yet')).toBeOnTheScreen();
+    expect(getHeading('Where do you start?')).toBeOnTheScreen();
 
     await pressButton('Add a place');
     await pickSearchResult('Buceo');
@@ -144,7 +187,7 @@ describe('saved places', () => {
     await pressButton('Delete place');
     await pressButton('Delete');
 
-    expect(getHeading('No place yet')).toBeOnTheScreen();
+    expect(getHeading('Where do you start?')).toBeOnTheScreen();
     await openTab('Plan');
     expect(getHeading('Where do you start?')).toBeOnTheScreen();
   });
@@ -156,6 +199,7 @@ describe('saved places', () => {
     await pickSearchResult('Buceo');
 
     expect(getHeading('10 places are already active')).toBeOnTheScreen();
+    expect(getAlert('Buceo is saved, but it isn’t active yet.')).toBeOnTheScreen();
     expect(screen.queryByText(/Subscribe/)).not.toBeOnTheScreen();
     await pressButton('Manage places');
     expect(getSwitch('Buceo active')).not.toBeChecked();

@@ -53,6 +53,29 @@ describe('outdoor windows', () => {
     expect(getButton('Every day, 23:00–00:30')).toBeOnTheScreen();
   });
 
+  test('keeps an end that was chosen before the start', async () => {
+    await openWindows();
+    await pressButton('Every day');
+
+    await pickDateTime('End', createLocalTime('19:00'));
+    await pickDateTime('Start', createLocalTime('18:00'));
+    await pressButton('Save');
+
+    expect(getButton('Every day, 18:00–19:00')).toBeOnTheScreen();
+  });
+
+  test('a weekday does not offer the every-day window when there is none', async () => {
+    await openWindows({ tier: 'plus' });
+    await pressButton('Monday');
+    await pressButton('Save');
+    await pressButton('Every day');
+    await pressButton('Remove window');
+
+    await pressButton('Monday');
+
+    expect(screen.queryByText('Use the every-day window')).not.toBeOnTheScreen();
+  });
+
   test('weekday windows open the Paywall on Starter', async () => {
     await openWindows();
 
@@ -122,7 +145,7 @@ describe('units', () => {
     await openTab('Today');
     expect(screen.getByText('1.9 mi · 36 min')).toBeOnTheScreen();
     await openTab('Plan');
-    await pressButton('Length: 1.9 mi. Change');
+    await pressButton('Route options: Walk · 1.86 mi · Loop');
     expectNoMetricDistance();
     await pressButton('Close');
     await openRoute('Park loop');

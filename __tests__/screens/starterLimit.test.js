@@ -6,6 +6,7 @@ import { renderApp, suspendApp } from '../support/renderApp';
 import { BUCEO, POCITOS } from '../support/screenScenario';
 import {
   dropPin,
+  getAlert,
   getButton,
   getHeading,
   getRouteCard,
@@ -93,12 +94,13 @@ test('closing the Paywall changes nothing and sends no request', async () => {
   await expectActivePlaces({ startName: 'Pocitos', countText: '1 of 1 active today' });
 });
 
-test('a position within 250 m of the active place is that place', async () => {
+test('a position within 250 m of the active place moves it without the Paywall', async () => {
   await renderWithLocation(createPosition({ northM: 240 }));
 
   await pressButton('Use my location');
 
-  await expectActivePlaces({ startName: 'Pocitos', countText: '1 of 1 active today' });
+  expect(getAlert(/^Your start has moved/)).toBeOnTheScreen();
+  await expectActivePlaces({ startName: 'Near First Street', countText: '1 of 1 active today' });
 });
 
 test('Replace in Places does not open the Paywall', async () => {
@@ -114,7 +116,7 @@ test('Replace in Places does not open the Paywall', async () => {
 test('on the next day the place is carried over, and another can be chosen', async () => {
   await renderApp();
   await suspendApp(24 * HOUR_MS);
-  await expectActivePlaces({ startName: 'Pocitos', countText: '0 of 1 active today' });
+  await expectActivePlaces({ startName: 'Pocitos', countText: 'One active place a day' });
   expect(screen.getByText('Carried over from your last plan')).toBeOnTheScreen();
 
   await openTab('Plan');

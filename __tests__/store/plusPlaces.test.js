@@ -1,6 +1,5 @@
 import {
   AT_LIMIT,
-  BEACH,
   createRequest,
   flushPromises,
   getLocalTimeMs,
@@ -11,10 +10,7 @@ import {
 import { placeDeleted, placeRenamed, selectPlaces } from '../../store/places/slice';
 import { activateStoredPlace, deactivatePlace, savePlace } from '../../store/places/thunks';
 import { selectPlanPlace } from '../../store/plan/selectors';
-import { selectTargetAqi, selectWindows } from '../../store/settings/selectors';
-import { settingsChanged } from '../../store/settings/slice';
-import { saveWindow } from '../../store/settings/thunks';
-import { createPosition, createStarts, MORNING_WINDOW } from '../support/builders';
+import { createPosition, createStarts } from '../support/builders';
 
 let app;
 beforeEach(async () => {
@@ -46,7 +42,19 @@ describe('the limit of 10', () => {
   test('of two concurrent activations with nine places active, one succeeds', async () => {
     await app.savePlaces(createStarts(9));
     const results = await Promise.all([HOME, WORK].map((start) => app.dispatch(savePlace(start))));
-    expect(results).toEqual([{ status: 'success' }, AT_LIMIT]);
+    expect(results.map(({ notice }) => notice.code)).toEqual(['placeSaved', 'placeSavedInactive']);
+  });
+
+  test('the limit is checked again when the reply to a choice arrives', async () => {
+    await app.savePlaces(createStarts(9));
+    const calls = app.api.deferCalls('getRoutes');
+    const choice = app.choosePlace(HOME);
+    await flushPromises();
+    app.api.restoreCalls('getRoutes');
+    await app.savePlaces([WORK]);
+    calls[0].resolve();
+    expect(await choice).toEqual(AT_LIMIT);
+    expect(app.select(selectPlanPlace).name).not.toBe('Home');
   });
 });
 
@@ -58,15 +66,27 @@ describe('saved places', () => {
     expect(app.getActiveNames()).toEqual(['Home']);
   });
 
-  test('a saved pin is named after its first street', async () => {
-    await app.savePlaces([createPosition()]);
-    expect(app.getActiveNames()).toEqual(['Near First Street']);
+  test('a place 150 m from a saved one is saved as a place of its own', async () => {
+    await app.savePlaces([HOME, { name: 'Square', ...createPosition({ northM: 150 }) }]);
+    expect(app.getActiveNames()).toEqual(['Home', 'Square']);
+  });
+
+  test('adding a position within 30 m of a saved place names that place', async () => {
+    await app.savePlaces([HOME]);
+    const { notice } = await app.dispatch(savePlace(createPosition({ northM: 20 })));
+    expect(notice).toEqual({ code: 'placeAlreadySaved', values: { name: 'Home' } });
+  });
+
+  test('a save that storage refuses is not reported as saved', async () => {
+    jest.spyOn(app.storage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+    const { error, notice } = await app.dispatch(savePlace(HOME));
+    expect({ error, notice }).toEqual({ error: 'writeFailed', notice: undefined });
   });
 
   test('a place saved offline is kept but not active', async () => {
     app.network.setIsConnected(false);
     const result = await app.dispatch(savePlace(HOME));
-    expect(result).toEqual({ status: 'failure', error: 'placeNotLoaded' });
+    expect(result.notice.code).toBe('placeSavedInactive');
     expect(app.findPlace('Home').saved).toBe(true);
     expect(app.getActiveNames()).toEqual([]);
   });
@@ -111,6 +131,28 @@ describe('saved places', () => {
   });
 });
 
+describe('an unsaved place that is turned off', () => {
+  beforeEach(async () => {
+    await app.choosePlace(HOME);
+    app.dispatch(deactivatePlace(app.findPlace('Home').id));
+    await app.choosePlace(WORK);
+  });
+
+  test('stays listed for the day', () => {
+    expect(app.getPlaceStatuses()).toContainEqual(['Home', 'inactiveUnsaved']);
+  });
+
+  test('can be turned on again', async () => {
+    await app.dispatch(activateStoredPlace(app.findPlace('Home').id));
+    expect(app.getActiveNames()).toEqual(['Home', 'Work']);
+  });
+
+  test('is not listed on the next day', () => {
+    app.setTime(getLocalTimeMs('00:00', 1));
+    expect(app.getPlaceStatuses()).toEqual([['Work', 'carriedOver']]);
+  });
+});
+
 describe('edits while a plan loads', () => {
   const activationThunks = [
     ['a toggle', (place) => app.dispatch(activateStoredPlace(place.id))],
@@ -143,50 +185,5 @@ describe('edits while a plan loads', () => {
     calls[0].resolve();
     await activation;
     expect(app.findPlace('Home').lastRequest.targetDistanceM).toBe(5000);
-  });
-});
-
-describe('after a lapse', () => {
-  let placesBeforeLapse;
-  beforeEach(async () => {
-    await app.savePlaces([HOME, WORK]);
-    await app.choosePlace(BEACH);
-    app.dispatch(saveWindow(MORNING_WINDOW));
-    app.dispatch(saveWindow({ weekday: 6, start: '10:00', end: '12:00' }));
-    app.dispatch(settingsChanged({ targetAqi: 35 }));
-    placesBeforeLapse = app.select(selectPlaces);
-    await app.setTier('starter');
-  });
-
-  test('only the earliest-created place is active', () => {
-    expect(app.getActiveNames()).toEqual(['Home']);
-    expect(app.getPlanView().place.name).toBe('Home');
-  });
-
-  test('Starter’s route, window and target limits apply', () => {
-    expect(app.getPlanView().routes).toHaveLength(3);
-    expect(app.select(selectWindows)).toMatchObject([{ weekday: null }]);
-    expect(app.select(selectTargetAqi)).toBe(50);
-  });
-
-  test('another saved place needs Plus, from Places and from Plan', async () => {
-    expect(await app.dispatch(activateStoredPlace(app.findPlace('Work').id))).toEqual(AT_LIMIT);
-    expect(await app.choosePlace(app.findPlace('Work'))).toEqual(AT_LIMIT);
-  });
-
-  test('a renewal after a restart restores everything', async () => {
-    app = await app.restart();
-    await app.setTier('plus');
-    expect(app.select(selectPlaces)).toEqual(placesBeforeLapse);
-    expect(app.getActiveNames()).toEqual(['Home', 'Work', 'Beach']);
-    expect(app.select(selectWindows)).toMatchObject([{ weekday: null }, { weekday: 6 }]);
-    expect(app.select(selectTargetAqi)).toBe(35);
-  });
-
-  test('Replace changes the one place, and a renewal restores the others', async () => {
-    await app.choosePlace(app.findPlace('Work'), { isReplacement: true });
-    expect(app.getActiveNames()).toEqual(['Work']);
-    await app.setTier('plus');
-    expect(app.getActiveNames()).toEqual(['Home', 'Work', 'Beach']);
   });
 });

@@ -63,6 +63,10 @@ export function enterText(label, text) {
   return sendEvent(screen.getByLabelText(label), 'changeText', text);
 }
 
+export function submitText(label) {
+  return sendEvent(screen.getByLabelText(label), 'submitEditing');
+}
+
 export function pickDateTime(label, date) {
   return sendEvent(screen.getByLabelText(label), 'valueChange', { nativeEvent: {} }, date);
 }

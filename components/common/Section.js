@@ -1,13 +1,25 @@
-import { AppText } from './AppText';
-import { Column } from './Stack';
+import { StyleSheet } from 'react-native';
 
-export function Section({ title, children }) {
+import { AppText } from './AppText';
+import { Column, Row } from './Stack';
+
+/** A titled group. `action` is a plain Button, shown opposite the title. */
+export function Section({ title, action, children }) {
   return (
-    <Column gap={8}>
-      <AppText role="heading" variant="label" tone="textSecondary" style={{ marginLeft: 4 }}>
-        {title}
-      </AppText>
+    <Column gap={action ? 0 : 8} style={action && styles.withAction}>
+      <Row>
+        <AppText role="heading" variant="label" tone="textSecondary" style={styles.title}>
+          {title}
+        </AppText>
+        {action}
+      </Row>
       {children}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1, marginLeft: 4 },
+  // Offsets the height that the action's 44 pt target adds above the title.
+  withAction: { marginTop: -13 },
+});

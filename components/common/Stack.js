@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 /** Lays children out vertically. `isFlexible` makes it fill the remaining space. */
-export function Column({ gap = 0, align, isFlexible, style, ...props }) {
+export function Column({ gap, align, isFlexible, style, ...props }) {
   return <View {...props} style={[{ gap, alignItems: align }, isFlexible && { flex: 1 }, style]} />;
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { RecentDestinations } from './RecentDestinations';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { selectPermissions } from '../../store/device/slice';
 import { openSystemSettings } from '../../store/device/thunks';
@@ -9,7 +10,7 @@ import { IconButton } from '../common/Button';
 import { ListGroup, ListRow } from '../common/List';
 import { Section } from '../common/Section';
 
-/** The ways to pick a place without typing: the current location, a pin, and the user's places. */
+/** The ways to pick a place without typing: the location, a pin, a recent or a stored place. */
 export function PickerShortcuts({ hasStoredPlaces, onSelect, onDropPin }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -37,13 +38,14 @@ export function PickerShortcuts({ hasStoredPlaces, onSelect, onDropPin }) {
         />
         <ListRow icon="pin-outline" title={t('picker.dropPin')} onPress={onDropPin} />
       </ListGroup>
+      <RecentDestinations onSelect={onSelect} />
       {hasStoredPlaces && placeViews.length > 0 && (
         <Section title={t('picker.yourPlaces')}>
           <ListGroup>
             {placeViews.map(({ place, status }) => (
               <ListRow
                 key={place.id}
-                icon={place.saved ? 'bookmark-outline' : 'time-outline'}
+                icon={place.saved ? 'bookmark-outline' : 'location-outline'}
                 title={place.name}
                 subtitle={t(`places.status.${status}`)}
                 onPress={() => onSelect(place)}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { NoPlaceCard } from './NoPlaceCard';
 import { PlaceEditorSheet } from './PlaceEditorSheet';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { usePlanActions } from '../../hooks/usePlanActions';
@@ -10,7 +11,6 @@ import { selectPlaceViews } from '../../store/places/selectors';
 import { activateStoredPlace, deactivatePlace, savePlace } from '../../store/places/thunks';
 import { Button, IconButton } from '../common/Button';
 import { ListGroup, ListRow } from '../common/List';
-import { MessageCard } from '../common/MessageCard';
 import { Toggle } from '../common/Toggle';
 
 function PlaceRow({ place, status, isActive, onEdit }) {
@@ -62,11 +62,7 @@ export function PlusPlaceList() {
   return (
     <>
       {placeViews.length === 0 ? (
-        <MessageCard
-          icon="location-outline"
-          title={t('places.emptyTitle')}
-          message={t('places.emptyMessage')}
-        />
+        <NoPlaceCard />
       ) : (
         <ListGroup>
           {placeViews.map((placeView) => (

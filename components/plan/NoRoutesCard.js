@@ -6,74 +6,71 @@ import { RequestSheet } from './RequestSheet';
 import { findNearbyRegion, MAX_START_SNAP_M } from '../../domain/routeRequest';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanActions } from '../../hooks/usePlanActions';
-import { selectIsPlus } from '../../store/entitlement/selectors';
+import { selectCanDiscardChoice } from '../../store/plan/selectors';
 import { MessageCard } from '../common/MessageCard';
 
-/** Says why a plan has no routes, and offers the action that can fix it. */
-export function NoRoutesCard({ view: { place, notFound } }) {
+/** Says why a plan has no routes, and offers the action that can fix it, or the last plan. */
+export function NoRoutesCard({ view: { place, notFound, routeFailureCause, isRetrying } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { refreshPlan, chooseStart, openPicker } = usePlanActions();
-  // On Starter, moving to a covered city replaces the air-only place instead of opening the Paywall.
-  const isReplacement = !useSelector(selectIsPlus);
+  const { refreshPlan, chooseStart, discardChoice, openPicker } = usePlanActions();
+  const canDiscardChoice = useSelector(selectCanDiscardChoice);
   const [isEditing, setIsEditing] = useState(false);
 
-  if (notFound === null) {
-    return (
-      <MessageCard
-        icon="cloud-offline-outline"
-        title={t('plan.routesFailedTitle')}
-        message={t('plan.routesFailedMessage')}
-        actionLabel={t('common.retry')}
-        onAction={refreshPlan}
-      />
-    );
+  function getCardProps() {
+    if (notFound === null) {
+      return {
+        icon: 'cloud-offline-outline',
+        title: t('noRoutes.failedTitle'),
+        message: t(`noRoutes.failedMessage.${routeFailureCause ?? 'server'}`),
+        actionLabel: t('common.retry'),
+        isBusy: isRetrying,
+        onAction: refreshPlan,
+      };
+    }
+    if (notFound.reason === 'no-coverage') {
+      const region = findNearbyRegion(place, notFound.nearestRegion);
+      return {
+        icon: 'map-outline',
+        title: t('noRoutes.noCoverageTitle'),
+        message: t('noRoutes.noCoverageMessage'),
+        actionLabel: region
+          ? t('noRoutes.planInRegion', { name: region.name })
+          : t('noRoutes.seeCoveredCities'),
+        onAction: () => (region ? chooseStart(region) : openPicker('start')),
+      };
+    }
+    // With a destination, either end can be the one without a path.
+    const { destination, avoidStairs } = place.lastRequest;
+    if (notFound.reason === 'no-path-nearby' && !destination) {
+      const distance = formatter.formatShortDistance(MAX_START_SNAP_M);
+      return {
+        icon: 'footsteps-outline',
+        title: t('noRoutes.noPathTitle'),
+        message: t('noRoutes.noPathMessage', { distance }),
+        actionLabel: t('places.chooseStart'),
+        onAction: () => openPicker('start'),
+      };
+    }
+    return {
+      icon: 'git-branch-outline',
+      title: t('noRoutes.noRouteTitle'),
+      message: t(destination ? 'noRoutes.noConnectionMessage' : 'noRoutes.noRouteMessage', {
+        context: avoidStairs ? 'avoidStairs' : undefined,
+      }),
+      actionLabel: t('noRoutes.changeOptions'),
+      onAction: () => setIsEditing(true),
+    };
   }
-  if (notFound.reason === 'no-coverage') {
-    const region = findNearbyRegion(place, notFound.nearestRegion);
-    return (
-      <MessageCard
-        icon="map-outline"
-        title={t('plan.noCoverageTitle')}
-        message={t('plan.noCoverageMessage')}
-        actionLabel={
-          region ? t('plan.planInRegion', { name: region.name }) : t('plan.seeCoveredCities')
-        }
-        onAction={() =>
-          region
-            ? chooseStart(region, { isReplacement })
-            : openPicker(isReplacement ? 'replace' : 'start')
-        }
-      />
-    );
-  }
-  // With a destination, either end can be the one without a path.
-  const { destination } = place.lastRequest;
-  if (notFound.reason === 'no-path-nearby' && !destination) {
-    return (
-      <MessageCard
-        icon="footsteps-outline"
-        title={t('plan.noPathTitle')}
-        message={t('plan.noPathMessage', {
-          distance: formatter.formatShortDistance(MAX_START_SNAP_M),
-        })}
-        actionLabel={t('plan.chooseStart')}
-        onAction={() => openPicker('start')}
-      />
-    );
-  }
+
   return (
     <>
       <MessageCard
-        icon="git-branch-outline"
-        title={t('plan.noRouteTitle')}
-        message={t(destination ? 'plan.noConnectionMessage' : 'plan.noRouteMessage')}
-        actionLabel={t('plan.changeOptions')}
-        onAction={() => setIsEditing(true)}
+        {...getCardProps()}
+        secondaryLabel={canDiscardChoice && t('noRoutes.restoreLastPlan')}
+        onSecondaryAction={discardChoice}
       />
-      {isEditing && (
-        <RequestSheet request={place.lastRequest} onClose={() => setIsEditing(false)} />
-      )}
+      {isEditing && <RequestSheet place={place} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

@@ -1,41 +1,51 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { RequestSheet } from './RequestSheet';
-import { useFormatter } from '../../hooks/useFormatter';
-import { joinFacts } from '../../locales/formatter';
-import { formatRequestTarget } from '../../locales/routeText';
+import { getTargetDurationS } from '../../domain/routeRequest';
+import { usePlanActions } from '../../hooks/usePlanActions';
+import { formatRequest } from '../../locales/requestText';
+import { selectPlanPlace } from '../../store/plan/selectors';
+import { selectSettings } from '../../store/settings/slice';
+import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Stack';
 
-/** Summarizes the request. Every chip opens the sheet that edits it. */
+/** The request, which opens Route options, beside "Other routes" or, with a destination, "Way back". */
 export function RequestChips({ request }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const place = useSelector(selectPlanPlace);
+  const { units, speedMpsByMode } = useSelector(selectSettings);
+  const { requestNextVariation, reverseRequest } = usePlanActions();
   const [isEditing, setIsEditing] = useState(false);
-  const { mode, loop, destination, avoidStairs } = request;
-  const shape = destination
-    ? t('request.toDestination', { name: destination.name })
-    : t(loop ? 'request.loop' : 'request.oneWay');
-  const chips = [
-    { name: t('request.activity'), value: t(`request.mode.${mode}`) },
-    !destination && { name: t('request.length'), value: formatRequestTarget(request, formatter) },
-    { name: t('request.shape'), value: joinFacts(shape, avoidStairs && t('request.noStairs')) },
-  ].filter(Boolean);
+  const targetDurationS = request.targetDurationS && getTargetDurationS(request, speedMpsByMode);
+  const summary = formatRequest({ ...request, targetDurationS }, { place, units });
 
   return (
-    <Row gap={6}>
-      {chips.map((chip, index) => (
-        <Chip
-          key={chip.name}
-          label={chip.value}
-          aria-label={t('request.chipLabel', chip)}
-          hasMenu
-          canShrink={index === chips.length - 1}
-          onPress={() => setIsEditing(true)}
+    <Row gap={4} justify="space-between">
+      <Chip
+        label={summary}
+        aria-label={t('request.chipLabel', { summary })}
+        hasMenu
+        onPress={() => setIsEditing(true)}
+      />
+      {request.destination ? (
+        <Button
+          variant="plain"
+          icon="swap-vertical"
+          label={t(request.isReversed ? 'request.wayThere' : 'request.wayBack')}
+          onPress={reverseRequest}
         />
-      ))}
-      {isEditing && <RequestSheet request={request} onClose={() => setIsEditing(false)} />}
+      ) : (
+        <Button
+          variant="plain"
+          icon="shuffle"
+          label={t('request.otherRoutes')}
+          onPress={requestNextVariation}
+        />
+      )}
+      {isEditing && <RequestSheet place={place} onClose={() => setIsEditing(false)} />}
     </Row>
   );
 }

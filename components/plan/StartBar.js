@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { getEndpoints } from '../../domain/routeRequest';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { useStyles } from '../../hooks/useTheme';
@@ -19,11 +20,11 @@ export function StartBar({ place, style, children }) {
   const { t } = useTranslation();
   const { chooseStart, openPicker } = usePlanActions();
   const [locateUser, isLocating] = useCurrentLocation({ onPosition: chooseStart });
-  const name = formatPlaceName(place);
+  const name = formatPlaceName(getEndpoints(place).start);
   return (
     <Row gap={8} justify="space-between" style={[styles.bar, style]}>
       <Touchable
-        aria-label={t('plan.startLabel', { name })}
+        aria-label={t('places.startLabel', { name })}
         onPress={() => openPicker('start')}
         style={styles.start}
       >

@@ -1,73 +1,91 @@
-import isEqual from 'lodash/isEqual';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { getTargetDistanceM, getTargetDurationS } from '../../domain/routeRequest';
 import {
   convertTarget,
+  getScale,
   getTargetType,
-  listPresetRequests,
+  getTargetValue,
+  setTargetValue,
   stepTarget,
 } from '../../domain/targetScales';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatRequestTarget } from '../../locales/routeText';
-import { selectUnits } from '../../store/settings/selectors';
+import { formatDuration } from '../../locales/formatter';
+import { formatTarget } from '../../locales/requestText';
+import { selectSettings } from '../../store/settings/slice';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
+import { FieldHint } from '../common/FieldHint';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Row } from '../common/Stack';
+import { Stepper, StepperInput } from '../common/Stepper';
 
-/** Edits a request's distance or duration with a stepper and presets, in the user's units. */
-export function TargetEditor({ request, onChange }) {
+/** Edits the distance or duration of a `useRequestDraft` by typing, steps or presets. */
+export function TargetEditor({ draft }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const units = useSelector(selectUnits);
+  const settings = useSelector(selectSettings);
+  const { request, targetText, targetError, setTarget, setTargetText } = draft;
+  const targetType = getTargetType(request);
+  const scale = getScale(request, settings);
+  const value = getTargetValue(request, scale, settings);
+  const unit = t(`request.unit.${scale.unit}`);
+  const equivalent =
+    targetType === 'duration'
+      ? formatter.formatCompactDistance(getTargetDistanceM(request, settings.speedMpsByMode))
+      : formatDuration(getTargetDurationS(request, settings.speedMpsByMode));
 
-  function getStepProps(direction) {
-    const nextRequest = stepTarget(request, units, direction);
-    return { isDisabled: isEqual(nextRequest, request), onPress: () => onChange(nextRequest) };
+  function getStepProps(label, direction) {
+    const nextRequest = stepTarget(request, settings, direction);
+    return { label, isDisabled: nextRequest === request, onPress: () => setTarget(nextRequest) };
   }
 
   return (
-    <Card gap={8} style={{ padding: 12, paddingBottom: 6 }}>
+    <Card gap={8} style={{ padding: 12, paddingBottom: 4 }}>
       <SegmentedControl
         label={t('request.length')}
-        options={['distance', 'duration'].map((value) => ({
-          value,
-          label: t(`request.targetType.${value}`),
+        options={['distance', 'duration'].map((type) => ({
+          value: type,
+          label: t(`request.targetType.${type}`),
         }))}
-        value={getTargetType(request)}
-        onChange={(targetType) => onChange(convertTarget(request, units, targetType))}
+        value={targetType}
+        onChange={(type) => setTarget(convertTarget(request, settings, type))}
       />
-      <Row justify="space-between">
-        <IconButton
-          label={t('request.shorter')}
-          icon="remove"
-          variant="secondary"
-          isRepeatable
-          {...getStepProps(-1)}
+      <Stepper
+        decrement={getStepProps(t('request.shorter'), -1)}
+        increment={getStepProps(t('request.longer'), 1)}
+      >
+        <StepperInput
+          label={t(`request.targetLabel.${scale.unit}`)}
+          width={108}
+          inputMode="decimal"
+          maxLength={24}
+          value={targetText ?? String(value)}
+          onChangeText={setTargetText}
         />
-        <AppText variant="display" accessibilityLiveRegion="polite">
-          {formatRequestTarget(request, formatter)}
+        <AppText variant="heading" tone="textSecondary">
+          {unit}
         </AppText>
-        <IconButton
-          label={t('request.longer')}
-          icon="add"
-          variant="secondary"
-          isRepeatable
-          {...getStepProps(1)}
-        />
-      </Row>
-      <Row gap={6} justify="center" canWrap>
-        {listPresetRequests(request, units).map((preset) => {
-          const label = formatRequestTarget(preset, formatter);
+      </Stepper>
+      <FieldHint
+        hint={t('request.estimate', { value: equivalent })}
+        error={
+          targetError &&
+          t(`request.targetError.${targetError}`, { min: scale.min, max: scale.max, unit })
+        }
+      />
+      <Row gap={6} justify="center" canWrap style={{ marginTop: -4 }}>
+        {scale.presets.map((presetValue) => {
+          const presetRequest = setTargetValue(request, scale, presetValue);
           return (
             <Chip
-              key={label}
-              label={label}
-              isSelected={isEqual(preset, request)}
-              onPress={() => onChange(preset)}
+              key={presetValue}
+              label={formatTarget(presetRequest, settings.units)}
+              isSelected={presetValue === value && !targetError}
+              isRepeatable
+              onPress={() => setTarget(presetRequest)}
             />
           );
         })}

@@ -16,13 +16,28 @@ import { ListGroup, ToggleRow } from '../common/List';
 import { ModalSheet } from '../common/ModalSheet';
 
 /** Edits `{ weekday, start, end, isEnabled }`. `isStored` offers to remove it. */
-export function WindowSheet({ initialWindow, isStored, onClose }) {
+export function WindowSheet({ initialWindow, isStored, hasSharedWindow, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { runAction } = usePlusAction();
   const [draft, setDraft] = useState(initialWindow);
+  const [hasChosenEnd, setHasChosenEnd] = useState(false);
   const isShared = draft.weekday === null;
+  const canUseSharedWindow = !isShared && hasSharedWindow;
   const isValid = isWindowValid(draft);
+
+  // The end follows the start only until the user has chosen one. It is derived from
+  // `initialWindow`, because a wheel picker reports each time that it passes.
+  function changeStart(timeMs) {
+    const start = getClockTime(timeMs);
+    const { end } = hasChosenEnd ? draft : moveWindowStart(initialWindow, start);
+    setDraft({ ...draft, start, end });
+  }
+
+  function changeEnd(timeMs) {
+    setHasChosenEnd(true);
+    setDraft({ ...draft, end: getClockTime(timeMs) });
+  }
 
   async function saveDraft() {
     onClose();
@@ -45,7 +60,7 @@ export function WindowSheet({ initialWindow, isStored, onClose }) {
           {isStored && (
             <Button
               variant="plain"
-              label={t(isShared ? 'windows.remove' : 'windows.useShared')}
+              label={t(canUseSharedWindow ? 'windows.useShared' : 'windows.remove')}
               onPress={removeWindow}
             />
           )}
@@ -66,7 +81,7 @@ export function WindowSheet({ initialWindow, isStored, onClose }) {
             title={t('windows.start')}
             mode="time"
             timeMs={toReferenceTimeMs(draft.start)}
-            onChange={(timeMs) => setDraft(moveWindowStart(draft, getClockTime(timeMs)))}
+            onChange={changeStart}
           />
         )}
         {draft.isEnabled && (
@@ -74,7 +89,7 @@ export function WindowSheet({ initialWindow, isStored, onClose }) {
             title={t('windows.end')}
             mode="time"
             timeMs={toReferenceTimeMs(draft.end)}
-            onChange={(timeMs) => setDraft({ ...draft, end: getClockTime(timeMs) })}
+            onChange={changeEnd}
           />
         )}
       </ListGroup>

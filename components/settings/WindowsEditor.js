@@ -23,7 +23,7 @@ export function WindowsEditor() {
   const windows = useSelector(selectWindows);
   // With no window yet, setting one is the only thing to do here, so its sheet starts open.
   const [editedWindow, setEditedWindow] = useState(windows.length === 0 ? DEFAULT_WINDOW : null);
-  const findWindow = (weekday) => windows.find((candidate) => candidate.weekday === weekday);
+  const findWindow = (weekday) => windows.find((other) => other.weekday === weekday);
 
   function getRowProps(weekday) {
     const outdoorWindow = findWindow(weekday) ?? findWindow(null);
@@ -62,6 +62,7 @@ export function WindowsEditor() {
         <WindowSheet
           initialWindow={editedWindow}
           isStored={Boolean(findWindow(editedWindow.weekday))}
+          hasSharedWindow={Boolean(findWindow(null))}
           onClose={() => setEditedWindow(null)}
         />
       )}

@@ -1,23 +1,20 @@
 // Every activation runs `checkActivation` before its request and `commitActivation` after it.
-import { DEFAULT_REQUEST } from '../../domain/routeRequest';
-import { formatPositionName } from '../../locales/placeText';
+import { decideActivation, toNamedPosition } from '../../domain/activePlaces';
+import { DEFAULT_REQUEST, removeDestination } from '../../domain/routeRequest';
+import { formatCoordinateName } from '../../locales/placeText';
 import { toIsoString } from '../../utils/time';
 import { syncClock } from '../device/slice';
 import { selectIsPlanningBlocked, selectTier } from '../entitlement/selectors';
 import { selectPlanPlace } from '../plan/selectors';
-import { selectHasPlanLoaded, selectRouteSetEntry } from '../resources/slice';
-import { createFailure, createPlusRequirement, SUCCESS } from '../results';
-import { selectActivationDecision, selectLocalDate } from './selectors';
-import { placeActivated } from './slice';
+import { selectRouteSetEntry } from '../resources/slice';
+import { createPlusRequirement, SUCCESS } from '../results';
+import { selectActivePlaces, selectLocalDate } from './selectors';
+import { placeActivated, selectPendingChoice, selectPlaces } from './slice';
 
-/**
- * Returns a Place for `{ lat, lon, name? }`, without storing it. It takes Plan's current request,
- * except for the destination, which belongs to the previous start.
- */
-export function createPlace({ lat, lon, name = null }) {
+/** Returns a Place for `{ lat, lon, name? }` with Plan's route options, without storing it. */
+export function createPlace({ lat, lon, name = formatCoordinateName({ lat, lon }) }) {
   return (dispatch, getState, { device }) => {
-    const { destination, ...lastRequest } =
-      selectPlanPlace(getState())?.lastRequest ?? DEFAULT_REQUEST;
+    const request = selectPlanPlace(getState())?.lastRequest ?? DEFAULT_REQUEST;
     return {
       id: device.createId(),
       name,
@@ -26,43 +23,56 @@ export function createPlace({ lat, lon, name = null }) {
       saved: false,
       staysActive: false,
       activeDates: [],
+      deactivatedDate: null,
       createdAt: toIsoString(Date.now()),
-      lastRequest,
+      lastRequest: { ...removeDestination(request), variationIndex: 0 },
     };
   };
 }
 
-/** Names an unnamed place after the first named street of its routes, else its coordinates. */
-export function selectDefaultPlaceName(state, place) {
-  const streets = selectRouteSetEntry(state, place).data?.routes[0]?.streets;
-  return formatPositionName(place, streets?.find(({ name }) => name)?.name);
+/**
+ * True when Starter's next choice replaces the day's place without being asked to: a Replace has
+ * not finished, or that place is outside route coverage.
+ */
+export function selectIsReplacementImplied(state) {
+  if (selectTier(state) !== 'starter') return false;
+  if (selectPendingChoice(state)?.isReplacement) return true;
+  return selectActivePlaces(state).some(
+    (place) => selectRouteSetEntry(state, place).data?.notFound?.reason === 'no-coverage',
+  );
 }
 
-/** On success the result has the `place` and `replacedPlaceId` of `decideActivation`. */
-export function checkActivation(choice) {
+/** Runs `decideActivation` on the current state. A successful result includes the decision. */
+export function checkActivation({ start, isReplacement = false, planPlace }) {
   return (dispatch, getState) => {
     dispatch(syncClock());
-    if (selectIsPlanningBlocked(getState())) return createPlusRequirement('desktop');
-    const { isAllowed, ...decision } = selectActivationDecision(getState(), choice);
+    const state = getState();
+    if (selectIsPlanningBlocked(state)) return createPlusRequirement('desktop');
+    const { isAllowed, ...decision } = decideActivation({
+      start,
+      isReplacement,
+      planPlace,
+      places: selectPlaces(state),
+      activePlaces: selectActivePlaces(state),
+      tier: selectTier(state),
+    });
     return isAllowed ? { ...SUCCESS, ...decision } : createPlusRequirement('activePlaces');
   };
 }
 
-/** Activates `candidate` with its `lastRequest`, if the limit allows it and its plan has loaded. */
-export function commitActivation({ candidate, isReplacement, isPlanPlace }) {
+/** Activates `place` with its position and `lastRequest`, if the limit still allows it. */
+export function commitActivation({ place, isReplacement, isPlanPlace }) {
   return (dispatch, getState) => {
-    const check = dispatch(checkActivation({ candidate, isReplacement }));
+    const check = dispatch(checkActivation({ start: place, isReplacement }));
     if (check.status !== 'success') return check;
-    const state = getState();
-    if (!selectHasPlanLoaded(state, candidate)) return createFailure();
-
-    const name = check.place.name ?? selectDefaultPlaceName(state, candidate);
+    // A place that was stored at the same position during the request keeps its own name.
+    const position = check.place.id === place.id && toNamedPosition(place);
     dispatch(
       placeActivated({
-        place: { ...check.place, name, lastRequest: candidate.lastRequest },
+        place: { ...check.place, ...position, lastRequest: place.lastRequest },
         replacedPlaceId: check.replacedPlaceId,
-        date: selectLocalDate(state),
-        tier: selectTier(state),
+        date: selectLocalDate(getState()),
+        tier: selectTier(getState()),
         isPlanPlace,
       }),
     );

@@ -1,4 +1,4 @@
-import { decideActivation, getActivePlaces, getCarriedOverPlace } from '../../domain/activePlaces';
+import { getActivePlaces, getCarriedOverPlace, isPlaceEnabled } from '../../domain/activePlaces';
 import { getLocalDate } from '../../utils/time';
 import { createLruSelector, createStructuredLruSelector } from '../createLruSelector';
 import { selectLastPlanPlaceId, selectPlaces, selectStarterPlaceId } from './slice';
@@ -11,6 +11,7 @@ export const selectActivePlaces = createStructuredLruSelector(
   {
     places: selectPlaces,
     starterPlaceId: selectStarterPlaceId,
+    lastPlanPlaceId: selectLastPlanPlaceId,
     tier: selectTier,
     date: selectLocalDate,
   },
@@ -34,31 +35,32 @@ export const selectCurrentPlaces = createLruSelector(
     carriedOverPlace ? [...activePlaces, carriedOverPlace] : activePlaces,
 );
 
-/** Applies `decideActivation` to the current state. */
-export function selectActivationDecision(state, { candidate, isReplacement = false }) {
-  return decideActivation({
-    candidate,
-    isReplacement,
-    places: selectPlaces(state),
-    activePlaces: selectActivePlaces(state),
-    tier: selectTier(state),
-  });
+/** Returns a key under `places.status` in the locales, or null for a place that is not listed. */
+function getPlaceStatus(place, { activePlaces, carriedOverPlace, date, tier }) {
+  if (activePlaces.includes(place)) {
+    return tier === 'plus' && place.staysActive ? 'staysActive' : 'active';
+  }
+  if (place === carriedOverPlace) return 'carriedOver';
+  if (tier === 'plus' && isPlaceEnabled(place, date)) return 'overLimit';
+  if (place.saved) return 'inactive';
+  return tier === 'plus' && place.deactivatedDate === date ? 'inactiveUnsaved' : null;
 }
 
-function getPlaceStatus(place, { isActive, isCarriedOver }) {
-  if (isActive) return place.staysActive ? 'staysActive' : 'active';
-  return isCarriedOver ? 'carriedOver' : 'inactive';
-}
-
-/** One `{ place, isActive, status }` per place that is saved, active or carried over. */
-export const selectPlaceViews = createLruSelector(
-  [selectPlaces, selectActivePlaces, selectCarriedOverPlace],
-  (places, activePlaces, carriedOverPlace) =>
+/** One `{ place, isActive, status }` per place that Places and the picker list. */
+export const selectPlaceViews = createStructuredLruSelector(
+  {
+    places: selectPlaces,
+    activePlaces: selectActivePlaces,
+    carriedOverPlace: selectCarriedOverPlace,
+    date: selectLocalDate,
+    tier: selectTier,
+  },
+  ({ places, ...context }) =>
     places
-      .map((place) => {
-        const isActive = activePlaces.includes(place);
-        const isCarriedOver = place === carriedOverPlace;
-        return { place, isActive, status: getPlaceStatus(place, { isActive, isCarriedOver }) };
-      })
-      .filter(({ place, status }) => place.saved || status !== 'inactive'),
+      .map((place) => ({
+        place,
+        isActive: context.activePlaces.includes(place),
+        status: getPlaceStatus(place, context),
+      }))
+      .filter(({ status }) => status !== null),
 );

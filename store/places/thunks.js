@@ -1,30 +1,29 @@
+import { findSamePlace } from '../../domain/activePlaces';
+import { confirmWrite } from '../confirmWrite';
 import { syncClock } from '../device/slice';
 import { selectIsPlus } from '../entitlement/selectors';
+import { selectHasPlanLoaded } from '../resources/slice';
 import { loadPlanResources } from '../resources/thunks';
 import { createFailure, createPlusRequirement, SUCCESS } from '../results';
-import {
-  checkActivation,
-  commitActivation,
-  createPlace,
-  selectDefaultPlaceName,
-} from './activation';
-import { selectActivationDecision, selectActivePlaces, selectLocalDate } from './selectors';
-import { placeDeactivated, placeRenamed, placeSaved, selectPlaceById } from './slice';
+import { checkActivation, commitActivation, createPlace } from './activation';
+import { nameEndpoints } from './naming';
+import { selectActivePlaces, selectLocalDate } from './selectors';
+import { placeDeactivated, placeSaved, selectPlaceById, selectPlaces } from './slice';
 
-/** Toggles a stored place on without changing the place that Plan shows. */
+/** Turns a stored place on without changing the place that Plan shows. */
 export function activateStoredPlace(placeId) {
   return async (dispatch, getState) => {
-    const place = selectPlaceById(getState(), placeId);
-    if (!place) return createFailure();
-    const check = dispatch(checkActivation({ candidate: place }));
+    const start = selectPlaceById(getState(), placeId);
+    if (!start) return createFailure();
+    const check = dispatch(checkActivation({ start }));
     if (check.status !== 'success') return check;
 
-    await dispatch(loadPlanResources(place));
+    await dispatch(loadPlanResources(start));
     // The place can be deleted, or its request changed, while its plan loads.
-    const candidate = selectPlaceById(getState(), placeId);
-    if (!candidate) return createFailure();
-    const result = dispatch(commitActivation({ candidate, isPlanPlace: false }));
-    return result.status === 'failure' ? createFailure('placeNotLoaded') : result;
+    const place = selectPlaceById(getState(), placeId);
+    if (!place) return createFailure();
+    if (!selectHasPlanLoaded(getState(), place)) return createFailure('placeNotLoaded');
+    return dispatch(commitActivation({ place, isPlanPlace: false }));
   };
 }
 
@@ -35,26 +34,29 @@ export function deactivatePlace(placeId) {
   };
 }
 
-/** Saves a stored place or a `{ lat, lon, name? }` start, then tries to activate it. */
+function getSaveNoticeCode({ wasSaved, isActive }) {
+  if (wasSaved) return 'placeAlreadySaved';
+  return isActive ? 'placeSaved' : 'placeSavedInactive';
+}
+
+/**
+ * Saves a stored place or a `{ lat, lon, name? }` start, then tries to activate it. A successful
+ * result has `isAtLimit` when the limit of active places prevented that.
+ */
 export function savePlace(start) {
   return async (dispatch, getState) => {
+    dispatch(syncClock());
     if (!selectIsPlus(getState())) return createPlusRequirement('savedPlaces');
-    const candidate = start.id ? start : dispatch(createPlace(start));
-    const { place } = selectActivationDecision(getState(), { candidate });
-    if (selectActivePlaces(getState()).includes(place)) {
-      dispatch(placeSaved({ ...place, staysActive: true }));
-      return SUCCESS;
-    }
-    const initialName = place.name ?? selectDefaultPlaceName(getState(), place);
-    dispatch(placeSaved({ ...place, name: initialName }));
+    const place = findSamePlace(selectPlaces(getState()), start) ?? dispatch(createPlace(start));
+    const wasActive = selectActivePlaces(getState()).includes(place);
+    dispatch(placeSaved({ ...place, staysActive: place.staysActive || wasActive }));
+    const { status } = wasActive ? SUCCESS : await dispatch(activateStoredPlace(place.id));
+    await dispatch(nameEndpoints(place));
 
-    const result = await dispatch(activateStoredPlace(place.id));
-    // The street that names a pin is known only once its routes have loaded.
-    if (place.name === null && selectPlaceById(getState(), place.id)?.name === initialName) {
-      dispatch(
-        placeRenamed({ placeId: place.id, name: selectDefaultPlaceName(getState(), place) }),
-      );
-    }
-    return result;
+    const savedPlace = selectPlaceById(getState(), place.id);
+    if (!savedPlace) return createFailure();
+    const code = getSaveNoticeCode({ wasSaved: place.saved, isActive: status === 'success' });
+    const result = await dispatch(confirmWrite(code, { name: savedPlace.name }));
+    return { ...result, isAtLimit: status === 'plusRequired' };
   };
 }

@@ -1,43 +1,40 @@
-import { HOUR_MS, MINUTE_MS } from '../../constants/time';
-import { getDefaultStartMs } from '../../domain/hours';
-import { createLruSelector } from '../createLruSelector';
-import { selectPendingChoice, selectSelectedRouteId, selectSelectedStartMs } from './slice';
-import { selectNowMs } from '../device/slice';
-import { selectIsPlanningBlocked } from '../entitlement/selectors';
-import { selectCurrentPlaces } from '../places/selectors';
-import { selectLastPlanPlaceId } from '../places/slice';
-import { selectAqiGridEntry, selectRouteSetEntry } from '../resources/slice';
-import { selectWindowOccurrences } from '../settings/selectors';
+import isEqual from 'lodash/isEqual';
 
-const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
-const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
+import { HOUR_MS } from '../../constants/time';
+import { getDefaultStartMs } from '../../domain/hours';
+import { createRouteParams } from '../../domain/routeRequest';
+import { createLruSelector } from '../createLruSelector';
+import { selectSelectedRouteId, selectSelectedStartMs } from './slice';
+import { selectNowMs } from '../device/slice';
+import { selectCurrentPlaces } from '../places/selectors';
+import { selectLastPlanPlaceId, selectPendingChoice } from '../places/slice';
+import { selectSpeedMpsByMode, selectWindowOccurrences } from '../settings/selectors';
 
 /** The place that Plan shows, with the request to show as its `lastRequest`, or null. */
 export function selectPlanPlace(state) {
   const currentPlaces = selectCurrentPlaces(state);
   return (
-    selectPendingChoice(state)?.candidate ??
+    selectPendingChoice(state)?.place ??
     currentPlaces.find(({ id }) => id === selectLastPlanPlaceId(state)) ??
     currentPlaces[0] ??
     null
   );
 }
 
+/** True when Plan shows `place` at the same position and with the same request. */
+export function selectIsPlanShowing(state, place) {
+  const planPlace = selectPlanPlace(state);
+  if (planPlace?.id !== place.id) return false;
+  const speedMpsByMode = selectSpeedMpsByMode(state);
+  return isEqual(
+    createRouteParams(planPlace, planPlace.lastRequest, speedMpsByMode),
+    createRouteParams(place, place.lastRequest, speedMpsByMode),
+  );
+}
+
 /** True when discarding the pending choice returns Plan to an earlier plan. */
 export function selectCanDiscardChoice(state) {
   return selectPendingChoice(state) !== null && selectCurrentPlaces(state).length > 0;
-}
-
-/** True when a resource of `place` was never requested, is 30 min old, or failed 2 min ago. */
-export function selectIsRefreshDue(state, place) {
-  if (!place || selectIsPlanningBlocked(state)) return false;
-  const entries = [selectRouteSetEntry(state, place), selectAqiGridEntry(state, place)];
-  return entries.some(({ requestedAtMs, isFetching, isUnreachable }) => {
-    if (requestedAtMs === null) return true;
-    if (isFetching) return false;
-    const intervalMs = isUnreachable ? RETRY_INTERVAL_MS : REFRESH_INTERVAL_MS;
-    return Math.abs(selectNowMs(state) - requestedAtMs) >= intervalMs;
-  });
 }
 
 function selectPlanStartMs(state) {

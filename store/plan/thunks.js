@@ -1,19 +1,35 @@
-import { checkActivation, commitActivation, createPlace } from '../places/activation';
+import { confirmWrite } from '../confirmWrite';
+import { selectIsPlanningBlocked } from '../entitlement/selectors';
+import {
+  checkActivation,
+  commitActivation,
+  createPlace,
+  selectIsReplacementImplied,
+} from '../places/activation';
+import { nameEndpoints } from '../places/naming';
 import { selectCarriedOverPlace } from '../places/selectors';
-import { selectHasPlanLoaded } from '../resources/slice';
+import { choiceDiscarded, choiceMade, selectPendingChoice } from '../places/slice';
+import { selectHasPlanLoaded, selectRouteSetEntry } from '../resources/slice';
 import { loadResource } from '../resources/thunks';
-import { createFailure, SUCCESS } from '../results';
-import { selectPlanPlace, selectPlanQuery } from './selectors';
-import { choiceMade, choiceSettled, selectionChanged, selectPendingChoice } from './slice';
+import { createFailure, createNotice, SUCCESS } from '../results';
+import { selectIsPlanShowing, selectPlanPlace, selectPlanQuery } from './selectors';
+import { selectionChanged } from './slice';
 import { selectPlanView } from './viewSelectors';
+
+function activatePlanPlace(choice) {
+  return (dispatch, getState) =>
+    selectHasPlanLoaded(getState(), choice.place)
+      ? dispatch(commitActivation({ ...choice, isPlanPlace: true }))
+      : createFailure();
+}
 
 /** Activates the place that Plan shows: the pending choice, or a place that was carried over. */
 export function confirmPlanPlace() {
   return (dispatch, getState) => {
-    const choice = selectPendingChoice(getState()) ?? { candidate: selectPlanPlace(getState()) };
-    const result = dispatch(commitActivation({ ...choice, isPlanPlace: true }));
-    // A choice that failed to load stays pending, so that a retry activates it.
-    if (result.status !== 'failure') dispatch(choiceSettled());
+    const choice = selectPendingChoice(getState()) ?? { place: selectPlanPlace(getState()) };
+    const result = dispatch(activatePlanPlace(choice));
+    // A choice that failed to load stays pending instead, so that a retry activates it.
+    if (result.status === 'plusRequired') dispatch(choiceDiscarded());
     return result;
   };
 }
@@ -21,32 +37,42 @@ export function confirmPlanPlace() {
 /** Opening a route of the carried-over place chooses that place. Any other place is left alone. */
 export function confirmCarriedOverPlace(placeId) {
   return (dispatch, getState) => {
-    const candidate = selectCarriedOverPlace(getState());
-    if (candidate?.id !== placeId) return SUCCESS;
-    return dispatch(commitActivation({ candidate, isPlanPlace: true }));
+    const place = selectCarriedOverPlace(getState());
+    return place?.id === placeId ? dispatch(activatePlanPlace({ place })) : SUCCESS;
   };
 }
 
-function selectIsChoicePending(state, { id, lastRequest }) {
-  const candidate = selectPendingChoice(state)?.candidate;
-  return candidate?.id === id && candidate.lastRequest === lastRequest;
+/** Activates the choice of `place` if it is pending. It fails if a later choice superseded it. */
+function settleChoice(place) {
+  return (dispatch, getState) => {
+    if (!selectIsPlanShowing(getState(), place)) return createFailure();
+    return selectPendingChoice(getState()) ? dispatch(confirmPlanPlace()) : SUCCESS;
+  };
 }
 
-/** Loads Plan's routes and air data, and activates the pending choice unless it was superseded. */
+/** Loads Plan's routes and air data, then activates the pending choice and names its endpoints. */
 export function refreshPlan() {
   return async (dispatch, getState) => {
     const place = selectPlanPlace(getState());
-    if (!place) return createFailure();
+    if (!place || selectIsPlanningBlocked(getState())) return createFailure();
     const routeSetLoad = dispatch(loadResource('routeSets', place));
     const aqiGridLoad = dispatch(loadResource('aqiGrids', place));
     await routeSetLoad;
     // Only a place without routes needs the grid to activate.
     if (!selectHasPlanLoaded(getState(), place)) await aqiGridLoad;
-    const result = selectIsChoicePending(getState(), place)
-      ? dispatch(confirmPlanPlace())
-      : SUCCESS;
-    await aqiGridLoad;
+    const result = dispatch(settleChoice(place));
+    await Promise.all([aqiGridLoad, dispatch(nameEndpoints(place))]);
     return result;
+  };
+}
+
+/** Tells the user when a start was resolved to a place other than the one that they picked. */
+function reportResolution(start, { resolution, place: { name } }) {
+  return (dispatch) => {
+    if (resolution === 'moved') return dispatch(confirmWrite('placeMoved'));
+    if (resolution === 'reversed') return createNotice('requestReversed', { name });
+    if (resolution === 'existing' && start.name !== name) return createNotice('samePlace', { name });
+    return SUCCESS;
   };
 }
 
@@ -55,20 +81,58 @@ export function refreshPlan() {
  * `request` defaults to the place's last one. `isReplacement` replaces Starter's place of the day.
  */
 export function choosePlace({ start, request, isReplacement = false }) {
-  return async (dispatch) => {
-    const place = start.id ? start : dispatch(createPlace(start));
-    const check = dispatch(checkActivation({ candidate: place, isReplacement }));
+  return async (dispatch, getState) => {
+    const choice = {
+      start: start.id ? start : dispatch(createPlace(start)),
+      isReplacement: isReplacement || selectIsReplacementImplied(getState()),
+    };
+    const check = dispatch(checkActivation({ ...choice, planPlace: selectPlanPlace(getState()) }));
     if (check.status !== 'success') return check;
-    const candidate = { ...check.place, lastRequest: request ?? check.place.lastRequest };
-    dispatch(choiceMade({ candidate, isReplacement }));
+    const isReversed = check.resolution === 'reversed';
+    const lastRequest = request ?? { ...check.place.lastRequest, isReversed };
+    dispatch(
+      choiceMade({ place: { ...check.place, lastRequest }, isReplacement: choice.isReplacement }),
+    );
+    const result = await dispatch(refreshPlan());
+    return result.status === 'success' ? dispatch(reportResolution(start, check)) : result;
+  };
+}
+
+/** Plans `request` from the place that Plan shows. */
+export function changeRequest(request) {
+  return async (dispatch, getState) => {
+    const place = { ...selectPlanPlace(getState()), lastRequest: request };
+    const isReplacement = selectIsReplacementImplied(getState());
+    const check = dispatch(checkActivation({ start: place, isReplacement }));
+    if (check.status !== 'success') return check;
+    dispatch(choiceMade({ place, isReplacement }));
     return dispatch(refreshPlan());
   };
 }
 
-export function changeRequest(request) {
+/** Swaps the start and the destination of Plan's request, within the same place. */
+export function reverseRequest() {
   return (dispatch, getState) => {
-    const isReplacement = selectPendingChoice(getState())?.isReplacement;
-    return dispatch(choosePlace({ start: selectPlanPlace(getState()), request, isReplacement }));
+    const { lastRequest } = selectPlanPlace(getState());
+    return dispatch(changeRequest({ ...lastRequest, isReversed: !lastRequest.isReversed }));
+  };
+}
+
+function selectPlanRouteIds(state) {
+  const routes = selectRouteSetEntry(state, selectPlanPlace(state)).data?.routes ?? [];
+  return routes.map(({ id }) => id);
+}
+
+/** Plans the next `variationIndex`, and says so if it has no route that the previous one lacked. */
+export function requestNextVariation() {
+  return async (dispatch, getState) => {
+    const { lastRequest } = selectPlanPlace(getState());
+    const previousRouteIds = selectPlanRouteIds(getState());
+    const variationIndex = lastRequest.variationIndex + 1;
+    const result = await dispatch(changeRequest({ ...lastRequest, variationIndex }));
+    if (result.status !== 'success') return result;
+    const hasNewRoute = selectPlanRouteIds(getState()).some((id) => !previousRouteIds.includes(id));
+    return hasNewRoute ? SUCCESS : createFailure('noOtherRoutes');
   };
 }
 
