@@ -20,8 +20,8 @@ function addDeviceOverrides(device) {
 }
 
 /**
- * Adds the controls that the developer menu needs to `services`. `backgroundTask`, `billing` and
- * `health` must be the fakes; the others may be real adapters.
+ * Adds the controls that the developer menu needs to `services`. `billing` must be the fake;
+ * the others may be real adapters.
  */
 export function createMenuServices(services) {
   const billing = addEntitlementPersistence(services.billing, services.storage);

@@ -18,19 +18,23 @@ function createBrowserNetwork() {
   return network;
 }
 
-/** Shows each fired reminder as a banner until it is clicked. */
+/** Shows a notification as a banner until it is clicked. */
+function showBanner({ title, body }, onClick) {
+  const banner = document.createElement('button');
+  banner.textContent = `${title}\n${body}`;
+  banner.style.cssText = BANNER_STYLE;
+  banner.addEventListener('click', () => {
+    banner.remove();
+    onClick?.();
+  });
+  document.body.append(banner);
+}
+
 function createBrowserNotifications() {
   const notifications = createFakeNotifications({
-    onReminderFired({ id, title, body }) {
-      const banner = document.createElement('button');
-      banner.textContent = `${title}\n${body}`;
-      banner.style.cssText = BANNER_STYLE;
-      banner.addEventListener('click', () => {
-        banner.remove();
-        notifications.tapReminder(id);
-      });
-      document.body.append(banner);
-    },
+    onAlertShown: (alert) => showBanner(alert),
+    onReminderFired: (reminder) =>
+      showBanner(reminder, () => notifications.tapReminder(reminder.id)),
   });
   return notifications;
 }
