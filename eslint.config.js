@@ -38,6 +38,17 @@ const importZones = [
     from: [...APP_PATHS, 'services', 'dev', 'scripts'],
     message: 'functions/ is deployed alone and imports nothing outside itself.',
   },
+  {
+    target: ['scripts'],
+    from: [...APP_PATHS, 'services', 'dev'],
+    message: 'scripts/ holds only the region build.',
+  },
+  {
+    target: ['scripts', 'functions/regions'],
+    from: 'functions',
+    except: ['./regions', './node_modules'],
+    message: 'The region build depends on functions/regions/ alone.',
+  },
 ];
 
 module.exports = defineConfig([
