@@ -1,31 +1,40 @@
-import { getCoveredLength, measurePath } from './paths.js';
+import { FULL_SHARE } from '../regions/StreetGraph.js';
+import { EdgeUsage } from './EdgeUsage.js';
+import { getGreenShare, getLastResortShare, getTrafficLevel } from './edgeValues.js';
+import { findMinimum } from './findMinimum.js';
+import { getPathMean, measurePath } from './paths.js';
 
 export const MAX_ROUTE_COUNT = 4;
 
+/** Counted on shared edges. Within 20 m of each other, such routes overlap by at most 60 %. */
 const MAX_OVERLAP_SHARE = 0.52;
+/** About the cost of a quiet street, so that a route with a spur rarely outranks one without. */
 const SPUR_PENALTY = 1.5;
+/** Up to this share, a trunk road is a link between two networks and not the route itself. */
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
-/** Each candidate counts as this fraction of a use, which steers later searches elsewhere. */
-const CANDIDATE_USAGE_WEIGHT = 0.1;
+/** This fraction of a use moves later searches to the next quiet street, but not to a main road. */
+const CANDIDATE_USAGE_WEIGHT = 0.04;
 
 // The value of a selection, in units of score. The scales are far enough apart that any ordinary
 // route outweighs four last resorts, a loop four out-and-backs, and a route any score.
 const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
 const LAST_RESORT_VALUE_FACTOR = 0.01;
+// The app ranks by air and greenery, so the best member in each matters more than the other three.
 const GREENEST_ROUTE_VALUE = 4;
-const QUIETEST_ROUTE_VALUE = 2;
+const QUIETEST_ROUTE_VALUE = 4;
 
 /**
- * @typedef {object} Candidate
+ * @typedef {object} Candidate A route that may be offered.
  * @property {'loop' | 'outAndBack' | 'oneWay'} routeType
  * @property {import('./paths.js').Path} path For an out-and-back, the outward half.
  * @property {number} lengthM Of `path`.
  * @property {number} score Cost per metre plus penalties; lower is better.
+ * @property {number} value What it adds to a selection; higher is better.
  * @property {boolean} isLastResort Offered only where there is no other route.
  * @property {boolean} hasSpur
  * @property {number} retraceShare
  * @property {number} greenShare
- * @property {number} majorRoadShare
+ * @property {number} trafficLevel The mean.
  */
 
 /**
@@ -34,94 +43,135 @@ const QUIETEST_ROUTE_VALUE = 2;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM, lastResortM, hasSpur } = measurePath(context, path);
+  const { lengthM, cost, retracedM, hasSpur } = measurePath(context, path);
+  const score = cost / lengthM + (hasSpur ? SPUR_PENALTY : 0) + getPenalty(lengthM);
+  const isLastResort =
+    getPathMean(graph, path, getLastResortShare) > MAX_ORDINARY_LAST_RESORT_SHARE;
   return {
     routeType,
     path,
     lengthM,
-    score: cost / lengthM + (hasSpur ? SPUR_PENALTY : 0) + getPenalty(lengthM),
-    isLastResort: lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM,
+    score,
+    value: ROUTE_VALUES[routeType] * (isLastResort ? LAST_RESORT_VALUE_FACTOR : 1) - score,
+    isLastResort,
     hasSpur,
     retraceShare: retracedM / lengthM,
-    greenShare: getCoveredLength(graph, path, graph.edgeGreenShares) / lengthM,
-    majorRoadShare: getCoveredLength(graph, path, graph.edgeMajorRoadShares) / lengthM,
+    greenShare: getPathMean(graph, path, getGreenShare),
+    trafficLevel: getPathMean(graph, path, getTrafficLevel),
   };
 }
-
-const getRouteValue = ({ routeType, isLastResort, score }) =>
-  ROUTE_VALUES[routeType] * (isLastResort ? LAST_RESORT_VALUE_FACTOR : 1) - score;
 
 function getSelectionValue(selection) {
   let value = 0;
   let maxGreenShare = 0;
-  let minMajorRoadShare = 1;
+  let minTrafficLevel = Infinity;
   for (const candidate of selection) {
-    value += getRouteValue(candidate);
+    value += candidate.value;
     maxGreenShare = Math.max(maxGreenShare, candidate.greenShare);
-    minMajorRoadShare = Math.min(minMajorRoadShare, candidate.majorRoadShare);
+    minTrafficLevel = Math.min(minTrafficLevel, candidate.trafficLevel);
   }
-  return value + GREENEST_ROUTE_VALUE * maxGreenShare - QUIETEST_ROUTE_VALUE * minMajorRoadShare;
+  return value + GREENEST_ROUTE_VALUE * maxGreenShare - QUIETEST_ROUTE_VALUE * minTrafficLevel;
 }
+
+const sortByValue = (candidates) => candidates.toSorted((a, b) => b.value - a.value);
+
+const hasLoop = (candidates) => candidates.some(({ routeType }) => routeType === 'loop');
 
 /** The candidates found for one request, and the best choice of routes among them. */
 export class CandidateSet {
   #context;
-  /** Maps each candidate to the earlier ones that can be offered together with it. */
+  #usage;
+  /** Maps each candidate to those that can be offered together with it. */
   #compatibleCandidates = new Map();
-  #selectionValue = -Infinity;
   /** @type {Candidate[]} The most valuable set of mutually compatible candidates, best first. */
   selection = [];
 
+  /** @param {import('./searchContext.js').SearchContext} context */
   constructor(context) {
     this.#context = context;
+    this.#usage = new EdgeUsage(context.graph, context.buffers.candidateUsage);
   }
 
   get size() {
     return this.#compatibleCandidates.size;
   }
 
+  /** Lists every candidate, best first. */
+  listAll() {
+    return sortByValue([...this.#compatibleCandidates.keys()]);
+  }
+
   isComplete() {
     return this.selection.length === MAX_ROUTE_COUNT && !this.selection[0].isLastResort;
   }
 
-  /** @param {Candidate} candidate */
+  /** Adds `candidate`, and selects it if that gives a more valuable selection. */
   add(candidate) {
+    const selection = this.#findBestSelectionWith(candidate);
+    if (getSelectionValue(selection) > getSelectionValue(this.selection))
+      this.selection = selection;
+  }
+
+  /**
+   * Selects a new or known `candidate` whatever its score, unless that would leave fewer routes, or
+   * no loop where there was one. Returns whether it did. A later `add` may replace it.
+   */
+  forceSelect(candidate) {
+    const selection = this.#findBestSelectionWith(candidate);
+    const isAcceptable =
+      !candidate.isLastResort &&
+      selection.length >= this.selection.length &&
+      (hasLoop(selection) || !hasLoop(this.selection));
+    if (isAcceptable) this.selection = selection;
+    return isAcceptable;
+  }
+
+  /**
+   * Returns the usage that steers a search away from every candidate, and by `selectionWeight` of a
+   * full use more from the selected ones. It is valid until the next call.
+   */
+  getUsage(selectionWeight = 0) {
+    this.#usage.clear();
+    for (const candidate of this.#compatibleCandidates.keys()) {
+      const weight =
+        CANDIDATE_USAGE_WEIGHT + (this.selection.includes(candidate) ? selectionWeight : 0);
+      for (const arc of candidate.path.arcs) this.#usage.addArc(arc, weight);
+    }
+    return this.#usage;
+  }
+
+  #register(candidate) {
     const { graph, scratchUsage } = this.#context;
     scratchUsage.clear();
     for (const arc of candidate.path.arcs) scratchUsage.addArc(arc, 1);
+    const getUsedShare = (_, edge) => scratchUsage.shares[edge] / FULL_SHARE;
     const compatibleCandidates = [...this.#compatibleCandidates.keys()].filter(
       ({ path, lengthM, isLastResort }) =>
         isLastResort === candidate.isLastResort &&
-        getCoveredLength(graph, path, scratchUsage.shares) <=
+        lengthM * getPathMean(graph, path, getUsedShare) <=
           MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM),
     );
+    for (const other of compatibleCandidates) this.#compatibleCandidates.get(other).push(candidate);
     this.#compatibleCandidates.set(candidate, compatibleCandidates);
-    this.#evaluateSelections([candidate], compatibleCandidates);
   }
 
-  /** Evaluates `selection` and each way of extending it with mutually compatible `options`. */
-  #evaluateSelections(selection, options) {
-    const value = getSelectionValue(selection);
-    if (value > this.#selectionValue) {
-      this.#selectionValue = value;
-      this.selection = selection.toSorted((a, b) => getRouteValue(b) - getRouteValue(a));
-    }
-    if (selection.length === MAX_ROUTE_COUNT) return;
-    for (const option of options) {
-      const nextOptions = this.#compatibleCandidates
-        .get(option)
-        .filter((next) => options.includes(next));
-      this.#evaluateSelections([...selection, option], nextOptions);
-    }
+  #findBestSelectionWith(candidate) {
+    if (!this.#compatibleCandidates.has(candidate)) this.#register(candidate);
+    return sortByValue(
+      this.#extendSelection([candidate], this.#compatibleCandidates.get(candidate)),
+    );
   }
 
-  /** Resets the context's `searchUsage` to a light use of every candidate, and returns it. */
-  resetSearchUsage() {
-    const { searchUsage } = this.#context;
-    searchUsage.clear();
-    for (const { path } of this.#compatibleCandidates.keys()) {
-      for (const arc of path.arcs) searchUsage.addArc(arc, CANDIDATE_USAGE_WEIGHT);
-    }
-    return searchUsage;
+  /** Returns the most valuable extension of `selection` by mutually compatible `options`. */
+  #extendSelection(selection, options) {
+    if (selection.length === MAX_ROUTE_COUNT) return selection;
+    const extensions = options.map((option, index) => {
+      const compatibleCandidates = this.#compatibleCandidates.get(option);
+      const nextOptions = options
+        .slice(index + 1)
+        .filter((next) => compatibleCandidates.includes(next));
+      return this.#extendSelection([...selection, option], nextOptions);
+    });
+    return findMinimum(extensions, (extension) => -getSelectionValue(extension)) ?? selection;
   }
 }

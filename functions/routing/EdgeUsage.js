@@ -1,11 +1,21 @@
-import { CROSSING_COST, RETRACE_COST_PER_M } from './costModel.js';
-import { FULL_SHARE, getEdge } from './StreetGraph.js';
+import { FULL_SHARE, getEdge } from '../regions/StreetGraph.js';
 
-const RETRACE_COST_PER_SHARE_M = RETRACE_COST_PER_M / FULL_SHARE;
+/** About the cost of a main road, so that a route repeats a street only to avoid one. */
+const RETRACE_COST_PER_M = 60;
+/** More than a lap of one block costs, so that no loop gains length by a lap or a figure of eight. */
+const CROSSING_COST = 1500;
+
+/** Allocates the arrays of an EdgeUsage on any graph of at most this size. */
+export const createUsageBuffers = (nodeCount, edgeCount) => ({
+  shares: new Uint8Array(edgeCount),
+  usedEdges: new Int32Array(edgeCount),
+  isNodeVisited: new Uint8Array(nodeCount),
+  visitedNodes: new Int32Array(nodeCount),
+});
 
 /**
  * Records how much of each edge has been walked. Walking an edge also uses the edges beside it,
- * so the opposite sidewalk or carriageway does not pass for a new street.
+ * so the opposite sidewalk or carriageway does not count as a new street.
  */
 export class EdgeUsage {
   #graph;
@@ -16,13 +26,13 @@ export class EdgeUsage {
   #visitedNodes;
   #visitedNodeCount = 0;
 
-  constructor(graph) {
+  constructor(graph, buffers) {
     this.#graph = graph;
-    this.#isNodeVisited = new Uint8Array(graph.nodeCount);
-    this.#usedEdges = new Int32Array(graph.edgeCount);
-    this.#visitedNodes = new Int32Array(graph.nodeCount);
+    this.#isNodeVisited = buffers.isNodeVisited.fill(0, 0, graph.nodeCount);
+    this.#usedEdges = buffers.usedEdges;
+    this.#visitedNodes = buffers.visitedNodes;
     /** By edge, from 0 to FULL_SHARE. */
-    this.shares = new Uint8Array(graph.edgeCount);
+    this.shares = buffers.shares.fill(0, 0, graph.edgeCount);
   }
 
   clear() {
@@ -63,7 +73,7 @@ export class EdgeUsage {
 
   /** The extra cost of walking `lengthM` of `arc`, for retracing or for meeting the route again. */
   getCost(arc, lengthM) {
-    const retraceCost = lengthM * this.shares[getEdge(arc)] * RETRACE_COST_PER_SHARE_M;
+    const retraceCost = lengthM * this.shares[getEdge(arc)] * (RETRACE_COST_PER_M / FULL_SHARE);
     return retraceCost + (this.isCrossing(arc) ? CROSSING_COST : 0);
   }
 }

@@ -1,28 +1,34 @@
+import { getEdge } from '../regions/StreetGraph.js';
+import { getGreenShare } from './edgeValues.js';
 import { NO_NODE } from './SearchTree.js';
-import { FULL_SHARE, getEdge } from './StreetGraph.js';
 
 // Bonuses and penalties, in cost per metre of the path to a via node.
+/** A direct first part leaves room for a round loop. */
 const DIRECTNESS_BONUS = 1;
+/** About the cost of a quiet street: another direction is preferred, unless it is a main road. */
 const PREVIOUS_VIA_PENALTY = 1.5;
+/** Doubles the cost of a quiet street, so that a park beyond a main road is still chosen. */
 const NON_GREEN_PENALTY = 2;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
 const GREEN_AHEAD_SHARE = 0.4;
 /** The tree must go on this far beyond a via node, as a share of its path: no cul-de-sacs. */
 const MIN_CONTINUATION_SHARE = 0.11;
 
-/** No via node lies beyond this share of the tree's longest branch. */
+/** Beyond this share of the longest branch, a small network ends with no way to close a loop. */
 const MAX_DEPTH_SHARE = 0.78;
 
 /** Chooses the far points of successive loops in the context's `rootTree`. */
 export class ViaSelector {
   #graph;
+  #ruler;
   #tree;
   #previousVias = [];
   #viasByLength = new Map();
   #maxViaLengthM;
 
-  constructor({ graph, rootTree }) {
+  constructor({ graph, ruler, rootTree }) {
     this.#graph = graph;
+    this.#ruler = ruler;
     this.#tree = rootTree;
     const { nodes, lengthsM } = rootTree;
     let maxLengthM = 0;
@@ -56,11 +62,11 @@ export class ViaSelector {
 
   #getBaseScore(node) {
     const { costs, lengthsM, nodes } = this.#tree;
-    const distanceM = this.#graph.getNodeDistance(nodes[0], node);
+    const distanceM = this.#ruler.getDistanceM(nodes[0], node);
     let score = (costs[node] - DIRECTNESS_BONUS * distanceM) / lengthsM[node];
     for (const previousVia of this.#previousVias) {
       if (previousVia === node) return Infinity;
-      const proximity = 1 - this.#graph.getNodeDistance(previousVia, node) / lengthsM[node];
+      const proximity = 1 - this.#ruler.getDistanceM(previousVia, node) / lengthsM[node];
       score += PREVIOUS_VIA_PENALTY * Math.max(proximity, 0);
     }
     return score;
@@ -94,12 +100,12 @@ export class ViaSelector {
   /** Like `chooseVia`, but for a path that runs through greenery and ends in it. */
   chooseGreenVia(lengthM) {
     const { parentArcs, lengthsM } = this.#tree;
-    const getNonGreenLength = (arc, arcLengthM) =>
-      arcLengthM * (1 - this.#graph.edgeGreenShares[getEdge(arc)] / FULL_SHARE);
-    const getPathNonGreenLength = this.#tree.createPathSumGetter(getNonGreenLength);
+    const getNonGreenLengthM = (arc, arcLengthM) =>
+      arcLengthM * (1 - getGreenShare(this.#graph, getEdge(arc)));
+    const getPathNonGreenLengthM = this.#tree.createPathSumGetter(getNonGreenLengthM);
     return this.#chooseBestVia(lengthM, (node) => {
-      const aheadM = getNonGreenLength(parentArcs[node], GREEN_AHEAD_SHARE * lengthsM[node]);
-      return NON_GREEN_PENALTY * (getPathNonGreenLength(node) + aheadM);
+      const aheadM = getNonGreenLengthM(parentArcs[node], GREEN_AHEAD_SHARE * lengthsM[node]);
+      return NON_GREEN_PENALTY * (getPathNonGreenLengthM(node) + aheadM);
     });
   }
 }

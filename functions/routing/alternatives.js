@@ -1,82 +1,121 @@
+import { getForwardArc, reverseArc } from '../regions/StreetGraph.js';
 import { createCandidate } from './CandidateSet.js';
-import { createLengthModel } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { createPathBetween } from './paths.js';
-import { createSnapSources } from './searchContext.js';
+import { addScenicRoute } from './scenicRoutes.js';
+import { createCustomModel } from './searchContext.js';
 import { NO_NODE } from './SearchTree.js';
-import { getForwardArc, reverseArc } from './StreetGraph.js';
+import { createSnapSources } from './snapping.js';
 
 /** Just under 1.4, so that the limit also holds for rounded lengths and other earth models. */
-const MAX_STRETCH = 1.38;
+export const MAX_DETOUR_RATIO = 1.38;
+/** Less than this is a destination that snaps to the start. */
 const MIN_ROUTE_LENGTH_M = 1;
-const MIN_SEARCH_COUNT = 5;
+/** With the shortest path, this leaves one candidate more than the selection needs. */
+const MIN_SEARCH_COUNT = 4;
+/** Where this many searches give no four distinct paths, the network has none. */
 const MAX_SEARCH_COUNT = 8;
 
-/** Fills `rootTree` with the lengths to `endSnap` and returns the arcs of the shortest path. */
-function findShortestArcs(context, startSnap, endSnap) {
-  const { graph, rootTree, searchUsage } = context;
-  const costModel = createLengthModel(graph, context.costModel);
-  const exits = createSnapSources(graph, costModel, startSnap);
-  const getLengthVia = ({ arc, lengthM }) => {
+/** @typedef {{ startSnap: object, endSnap: object }} SnapPair */
+
+const createAlternative = (context, { startSnap, endSnap }, arcs) =>
+  createCandidate(context, 'oneWay', createPathBetween(context.graph, arcs, startSnap, endSnap));
+
+/** Also leaves in `legTree` the length from the start of each node that an alternative can use. */
+function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
+  const { graph, ruler, legTree } = context;
+  const costModel = createCustomModel(context, (edge) => graph.edgeLengthsM[edge]).derive({
+    turnCostPerDeg: 0,
+  });
+  const entrances = createSnapSources(graph, costModel, endSnap);
+  const [goalNode, otherGoalNode] = entrances.map(({ arc }) => graph.arcHeadNodes[arc]);
+  const getPathLengthM = ({ arc, lengthM }) => {
     const node = graph.arcHeadNodes[arc];
-    return rootTree.hasNode(node) ? lengthM + rootTree.lengthsM[node] : Infinity;
+    return legTree.isWithinLength(node, maxLengthM - lengthM)
+      ? lengthM + legTree.lengthsM[node]
+      : Infinity;
   };
 
-  searchUsage.clear();
-  rootTree.search({
-    sources: createSnapSources(graph, costModel, endSnap),
+  let shortestLengthM = maxLengthM;
+  legTree.search({
+    sources: createSnapSources(graph, costModel, startSnap),
     costModel,
-    usage: searchUsage,
-    maxLengthM: Infinity,
-    // No path within MAX_STRETCH gets farther than this from the destination.
-    visitNode: (node) =>
-      rootTree.lengthsM[node] >
-      (Math.min(getLengthVia(exits[0]), getLengthVia(exits[1])) * (1 + MAX_STRETCH)) / 2,
+    maxLengthM: maxLengthM * MAX_DETOUR_RATIO,
+    estimateCost: (node) => ruler.getDistanceM(node, goalNode),
+    visitNode(node) {
+      if (node === goalNode || node === otherGoalNode) {
+        shortestLengthM = Math.min(shortestLengthM, ...entrances.map(getPathLengthM));
+      }
+      const minRemainingM = ruler.getDistanceM(node, goalNode) - entrances[0].lengthM;
+      return legTree.lengthsM[node] + minRemainingM > shortestLengthM * MAX_DETOUR_RATIO;
+    },
   });
-  const { arc } = findMinimum(exits, getLengthVia);
-  return [arc, ...rootTree.getReturnArcs(graph.arcHeadNodes[arc])];
+  const entrance = findMinimum(entrances, getPathLengthM);
+  if (!entrance) return undefined;
+  return [...legTree.getArcs(graph.arcHeadNodes[entrance.arc]), reverseArc(entrance.arc)];
 }
 
-/** Returns the arcs of the cheapest path to the root of `rootTree`, or undefined. */
-function findCheapestArcs(context, startSnap, maxLengthM, usage) {
-  const { graph, costModel, rootTree, legTree } = context;
+/** Returns the cheapest candidate from the start to the root of `rootTree`, or undefined. */
+function findCheapestAlternative(context, snapPair, { costModel, usage, maxLengthM }) {
+  const { graph, rootTree, legTree } = context;
   const isGoal = (node) =>
-    rootTree.isWithinLength(node, maxLengthM - legTree.lengthsM[node]) &&
     rootTree.parentNodes[node] === NO_NODE &&
+    rootTree.isWithinLength(node, maxLengthM - legTree.lengthsM[node]) &&
     rootTree.parentArcs[node] !== legTree.parentArcs[node];
-  const sources = createSnapSources(graph, costModel, startSnap);
+  const sources = createSnapSources(graph, costModel, snapPair.startSnap);
   legTree.search({ sources, costModel, usage, maxLengthM, goalTree: rootTree, visitNode: isGoal });
 
   const lastNode = legTree.nodes.at(-1);
   if (!isGoal(lastNode)) return undefined;
-  return [...legTree.getArcs(lastNode), reverseArc(rootTree.parentArcs[lastNode])];
+  const arcs = [...legTree.getArcs(lastNode), reverseArc(rootTree.parentArcs[lastNode])];
+  return createAlternative(context, snapPair, arcs);
 }
 
-/**
- * Adds the shortest path between two snapped points of one component to `candidates`, and more
- * pleasant paths of at most MAX_STRETCH times its length. Adds nothing if the points coincide.
- * @param {import('./searchContext.js').SearchContext} context
- * @param {import('./CandidateSet.js').CandidateSet} candidates
- */
-export function addAlternatives(context, { startSnap, endSnap }, candidates) {
-  const createAlternative = (arcs) =>
-    createCandidate(context, 'oneWay', createPathBetween(context.graph, arcs, startSnap, endSnap));
+/** Requires the `legTree` of `findShortestArcs`. */
+function addDetours(context, snapPair, shortest, candidates) {
+  const { graph, costModel, rootTree, legTree } = context;
+  const maxLengthM = shortest.lengthM * MAX_DETOUR_RATIO;
+  // The exact remaining cost from every node keeps each of the following searches narrow.
+  const sources = createSnapSources(graph, costModel, snapPair.endSnap);
+  rootTree.search({ sources, costModel, maxLengthM, goalTree: legTree });
 
-  if (startSnap.edge === endSnap.edge) {
-    const arc = getForwardArc(startSnap.edge);
-    const direct = createAlternative([startSnap.offsetM < endSnap.offsetM ? arc : reverseArc(arc)]);
-    if (direct.lengthM >= MIN_ROUTE_LENGTH_M) candidates.add(direct);
-    return;
-  }
-
-  const shortest = createAlternative(findShortestArcs(context, startSnap, endSnap));
-  if (shortest.lengthM < MIN_ROUTE_LENGTH_M) return;
-  const maxLengthM = shortest.lengthM * MAX_STRETCH;
   for (let searchCount = 1; searchCount <= MAX_SEARCH_COUNT; searchCount++) {
-    const arcs = findCheapestArcs(context, startSnap, maxLengthM, candidates.resetSearchUsage());
-    if (!arcs) break;
-    candidates.add(createAlternative(arcs));
+    const usage = candidates.getUsage();
+    const candidate = findCheapestAlternative(context, snapPair, { costModel, usage, maxLengthM });
+    if (!candidate) break;
+    candidates.add(candidate);
     if (searchCount >= MIN_SEARCH_COUNT && candidates.isComplete()) break;
   }
   candidates.add(shortest);
+  addScenicRoute(context, candidates, {
+    nearbyNodes: rootTree.nodes,
+    routeLengthM: shortest.lengthM,
+    findCandidates: (scenicModel) => [
+      findCheapestAlternative(context, snapPair, { costModel: scenicModel, maxLengthM }),
+    ],
+  });
+}
+
+/**
+ * Adds the shortest path between two snapped points to `candidates`, with cheaper paths of at most
+ * MAX_DETOUR_RATIO times its length.
+ * @param {import('./searchContext.js').SearchContext} context
+ * @param {import('./CandidateSet.js').CandidateSet} candidates
+ * @param {SnapPair & { maxDirectLengthM: number }} trip
+ * @returns {import('./CandidateSet.js').Candidate | undefined} The shortest path. Undefined, with
+ *   nothing added, if the points coincide or no path of at most `maxDirectLengthM` joins them.
+ */
+export function addAlternatives(context, candidates, { maxDirectLengthM, ...snapPair }) {
+  const { startSnap, endSnap } = snapPair;
+  const isOnOneEdge = startSnap.edge === endSnap.edge;
+  const forwardArc = getForwardArc(startSnap.edge);
+  const arcs = isOnOneEdge
+    ? [startSnap.offsetM < endSnap.offsetM ? forwardArc : reverseArc(forwardArc)]
+    : findShortestArcs(context, snapPair, maxDirectLengthM);
+  const shortest = arcs && createAlternative(context, snapPair, arcs);
+  if (!shortest || shortest.lengthM < MIN_ROUTE_LENGTH_M) return undefined;
+
+  if (isOnOneEdge) candidates.add(shortest);
+  else addDetours(context, snapPair, shortest, candidates);
+  return shortest;
 }

@@ -1,33 +1,34 @@
+import { reverseArc } from '../regions/StreetGraph.js';
 import { createCandidate } from './CandidateSet.js';
-import { getTurnCost } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
 import { createPathBetween, getRoundness } from './paths.js';
 import { NO_NODE } from './SearchTree.js';
-import { reverseArc } from './StreetGraph.js';
+import { getLengthToleranceM, meetsTarget } from './targets.js';
 
-/** Just under 5 %, so that the limit also holds for lengths measured on another earth model. */
-const LENGTH_TOLERANCE_SHARE = 0.045;
-/** About a minute's walk. A short loop has too few combinations of blocks for a closer fit. */
-const MIN_LENGTH_TOLERANCE_M = 75;
-
-/** The middle part keeps this share of the via node's distance away from the start. */
-const START_CLEARANCE_SHARE = 0.45;
-/** The search ends once it has used up this share of the penalties of its best closing node. */
+/** The middle part keeps this share of the via node's distance from the start, so the loop is open. */
+const START_CLEARANCE_SHARE = 0.25;
+/**
+ * The search ends once it has used up this share of the penalties of its best closing node. At 1
+ * it would be exact, and take twice as long for the same quality figures.
+ */
 const SEARCH_MARGIN_SHARE = 0.4;
-/** The most promising closing nodes are built and measured until one has no spur. */
+/** Closings are built and measured until one has no spur. Later ones tend to share that spur. */
 const MAX_MEASURED_CLOSING_COUNT = 5;
 
 // Penalties, in cost per metre of the loop.
-const LENGTH_ERROR_PENALTY = 15;
+/** An error of 1 % costs about a tenth of a quiet street, which keeps the median error below 1 %. */
+const LENGTH_ERROR_PENALTY = 25;
+/** A loop out and back on adjacent streets costs about 40 % more than an open one. */
 const NARROW_LOOP_PENALTY = 2;
+/** That of a rectangle six times as long as it is wide. */
 const MIN_UNPENALIZED_ROUNDNESS = 0.4;
 
-/** The most, in metres, by which a route's length may differ from `targetM`. */
-export const getLengthTolerance = (targetM) =>
-  Math.max(LENGTH_TOLERANCE_SHARE * targetM, MIN_LENGTH_TOLERANCE_M);
+const getLengthPenalty = (lengthM, targetM) =>
+  (LENGTH_ERROR_PENALTY * Math.abs(lengthM - targetM)) / targetM;
 
-const getLengthError = (lengthM, targetM) => Math.abs(lengthM - targetM) / targetM;
+const getShapePenalty = (roundness) =>
+  NARROW_LOOP_PENALTY * Math.max(MIN_UNPENALIZED_ROUNDNESS - roundness, 0);
 
 /** False for a U-turn, and where the leg already follows `rootTree` back from an earlier node. */
 function closesNewLoop({ rootTree, legTree }, node) {
@@ -39,26 +40,29 @@ function closesNewLoop({ rootTree, legTree }, node) {
 
 /**
  * Searches a leg from `prefix`. Each node that it shares with `rootTree` closes a loop whose length
- * and cost are known without building it. Lists those near `targetM`, best estimated score first.
+ * and cost are known without building it. Lists those near the target, best estimated score first.
  */
-function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
-  const { graph, rootTree, legTree, searchUsage } = context;
-  for (const arc of [...prefix.arcs, prefix.sources[0].arc]) searchUsage.addOwnArc(arc);
-  const getReturnUsageCost = rootTree.createUsageCostGetter(searchUsage);
-  const toleranceM = getLengthTolerance(targetM);
+function findClosings(context, { prefix, costModel, usage, goalClearanceM }) {
+  const { graph, request, rootTree, legTree } = context;
+  const { targetM } = request;
+  for (const arc of [...prefix.arcs, prefix.sources[0].arc]) usage.addOwnArc(arc);
+  const getReturnUsageCost = rootTree.createUsageCostGetter(usage);
+  const toleranceM = getLengthToleranceM(request);
+  // The length that a loop still lacks is estimated to cost as much as the way to this leg did.
+  const legStart = graph.arcHeadNodes[prefix.sources[0].arc];
+  const missingCostPerM = rootTree.costs[legStart] / rootTree.lengthsM[legStart] || 0;
   const closings = [];
   let bestEstimate = Infinity;
   let maxCost = Infinity;
 
   const addClosing = (node, cost, lengthM) => {
-    const turnCost = getTurnCost(
+    const turnCost = costModel.getTurnCost(
       graph.getArrivalHeading(legTree.parentArcs[node]),
       graph.arcHeadings[reverseArc(rootTree.parentArcs[node])],
     );
-    const estimate =
-      (cost + turnCost + getReturnUsageCost(node)) / lengthM +
-      LENGTH_ERROR_PENALTY * getLengthError(lengthM, targetM);
-    closings.push({ node, estimate });
+    const lengthPenalty = getLengthPenalty(lengthM, targetM);
+    const estimate = (cost + turnCost + getReturnUsageCost(node)) / lengthM + lengthPenalty;
+    closings.push({ node, estimate, lengthPenalty });
     if (estimate >= bestEstimate) return;
     bestEstimate = estimate;
     maxCost = cost + SEARCH_MARGIN_SHARE * (estimate * targetM - cost);
@@ -67,62 +71,63 @@ function findClosings(context, { prefix, costModel, targetM, goalClearanceM }) {
   legTree.search({
     sources: prefix.sources,
     costModel,
-    usage: searchUsage,
+    usage,
     maxLengthM: targetM + toleranceM,
     goalTree: rootTree,
     goalClearanceM,
+    missingCostPerM,
     visitNode(node) {
       const cost = legTree.costs[node] + rootTree.costs[node];
       const lengthM = legTree.lengthsM[node] + rootTree.lengthsM[node];
       if (Math.abs(lengthM - targetM) <= toleranceM && closesNewLoop(context, node)) {
         addClosing(node, cost, lengthM);
       }
-      return cost > maxCost;
+      return cost + missingCostPerM * (targetM - lengthM) > maxCost;
     },
   });
   return closings.sort((a, b) => a.estimate - b.estimate);
 }
 
-function createLoopCandidate(context, { snap, targetM }, prefix, closingNode) {
+function createLoopCandidate(context, { snap, prefix }, { node, lengthPenalty }) {
   const { graph, rootTree, legTree } = context;
-  const returnArcs = rootTree.getReturnArcs(closingNode);
-  const arcs = prefix.arcs.concat(legTree.getArcs(closingNode), returnArcs);
+  const arcs = prefix.arcs.concat(legTree.getArcs(node), rootTree.getReturnArcs(node));
   const path = createPathBetween(graph, arcs, snap, snap);
-  return createCandidate(context, 'loop', path, (lengthM) => {
-    const narrowness = Math.max(MIN_UNPENALIZED_ROUNDNESS - getRoundness(graph, path, lengthM), 0);
-    return (
-      LENGTH_ERROR_PENALTY * getLengthError(lengthM, targetM) + NARROW_LOOP_PENALTY * narrowness
-    );
-  });
+  const getPenalty = (lengthM) =>
+    lengthPenalty + getShapePenalty(getRoundness(context, path, lengthM));
+  return createCandidate(context, 'loop', path, getPenalty);
 }
 
-function chooseLoop(context, request, prefix, closings) {
+function chooseLoop(context, { snap, prefix }, closings) {
   const loops = [];
-  for (const { node, estimate } of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
-    const candidate = createLoopCandidate(context, request, prefix, node);
-    loops.push({ candidate, estimate });
+  for (const closing of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
+    const candidate = createLoopCandidate(context, { snap, prefix }, closing);
+    if (candidate.retraceShare > MAX_RETRACE_SHARE || !meetsTarget(context, candidate)) continue;
+    loops.push({ candidate, estimate: closing.estimate });
     if (!candidate.hasSpur) break;
   }
   // The score is exact, but only the estimate includes the overlap with earlier candidates.
-  return findMinimum(loops, ({ candidate, estimate }) =>
-    candidate.retraceShare <= MAX_RETRACE_SHARE ? candidate.score + estimate : Infinity,
-  )?.candidate;
+  return findMinimum(loops, ({ candidate, estimate }) => candidate.score + estimate)?.candidate;
 }
 
 /**
- * Returns the best loop that follows the context's `rootTree` out to `via` and back from another
- * node, or undefined. Where one leg between the two cannot be long enough, it uses several.
- * @param {{ snap: object, targetM: number }} request
- * @param {import('./costModel.js').CostModel} costModel For those legs.
+ * Returns the best loop that starts with `prefix` and returns along the context's `rootTree`, or
+ * undefined. Where one leg between the two cannot be long enough, it uses several.
+ * @param {import('./searchContext.js').SearchContext} context
+ * @param {object} options
+ * @param {import('./snapping.js').Snap} options.snap
+ * @param {import('./legs.js').Prefix} options.prefix Ends on a node of `rootTree`.
+ * @param {import('./CostModel.js').CostModel} options.costModel For the legs.
+ * @param {import('./EdgeUsage.js').EdgeUsage} options.usage The edges to avoid. The loop's own are
+ *   added to it.
  */
-export function closeLoop(context, request, via, costModel) {
-  const { rootTree, legTree } = context;
-  const { targetM } = request;
+export function closeLoop(context, { snap, prefix: firstPrefix, costModel, usage }) {
+  const { graph, rootTree, legTree } = context;
+  const via = graph.arcHeadNodes[firstPrefix.sources[0].arc];
   const goalClearanceM = START_CLEARANCE_SHARE * rootTree.lengthsM[via];
-  let prefix = extendPrefix({ arcs: [] }, rootTree, via);
+  let prefix = firstPrefix;
   for (let legCount = 1; legCount <= MAX_LEG_COUNT; legCount++) {
-    const closings = findClosings(context, { prefix, costModel, targetM, goalClearanceM });
-    if (closings.length > 0) return chooseLoop(context, request, prefix, closings);
+    const closings = findClosings(context, { prefix, costModel, usage, goalClearanceM });
+    if (closings.length > 0) return chooseLoop(context, { snap, prefix }, closings);
 
     const legEnd = findLongLegEnd(prefix, legTree, legTree.nodes);
     if (legEnd === undefined) break;

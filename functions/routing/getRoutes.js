@@ -1,18 +1,19 @@
 import { HttpsError } from 'firebase-functions/https';
-import { getRegionFileName, GRAPH_FORMAT } from '../regions/regionFiles.js';
-import { describeRoutes } from './describeRoutes.js';
+import { MAX_SNAP_DISTANCE_M } from '../regions/StreetGraph.js';
+import { describePlan } from './describePlan.js';
 import { findMinimum } from './findMinimum.js';
-import { planRoutes } from './planRoutes.js';
+import { PlanFailure, planRoutes } from './planRoutes.js';
 import { parseRouteRequest } from './routeRequest.js';
-import { MAX_SNAP_DISTANCE_M } from './snapping.js';
-import { StreetGraph } from './StreetGraph.js';
+import { listSearchBounds } from './searchBounds.js';
+import { createSearchBuffers } from './searchContext.js';
 
 const ATTRIBUTION = '© OpenStreetMap contributors';
 
+const NO_COVERAGE = 'no-coverage';
 const NOT_FOUND_MESSAGES = {
-  'no-coverage': 'lat, lon is outside every compiled region.',
-  'no-path-nearby': `No walkable way is within ${MAX_SNAP_DISTANCE_M} m of the start or destination.`,
-  'no-route': 'The walkable ways around the start hold no route that fits the request.',
+  [NO_COVERAGE]: 'lat, lon is outside every compiled region.',
+  [PlanFailure.NO_PATH_NEARBY]: `No walkable way is within ${MAX_SNAP_DISTANCE_M} m of the start or destination.`,
+  [PlanFailure.NO_ROUTE]: 'The walkable ways around the start hold no route that fits the request.',
 };
 
 const createNotFoundError = (reason, details) =>
@@ -29,44 +30,38 @@ function getAngleCosine(from, to) {
 }
 
 /**
- * Returns the `getRoutes` handler, `async (data) => ({ attribution, routes })`. It throws the
- * HttpsError `invalid-argument`, or `not-found` with `details.reason`. See docs/routing.md.
+ * Returns the `getRoutes` handler, `async (data) => ({ attribution, routes, directRoute })`. It
+ * throws the HttpsError `invalid-argument`, or `not-found` with `details.reason`. See
+ * docs/callables.md.
  */
 export function createGetRoutes({ regionStore }) {
-  const loadGraph = (regionId) =>
-    regionStore.loadFile(
-      getRegionFileName(regionId, GRAPH_FORMAT),
-      GRAPH_FORMAT,
-      (contents) => new StreetGraph(contents),
-    );
+  let buffers = createSearchBuffers({ nodeCount: 0, edgeCount: 0 });
 
-  async function findNearestRegion(position) {
+  function reserveBuffers(graph) {
+    const nodeCount = Math.max(graph.nodeCount, buffers.nodeCount);
+    const edgeCount = Math.max(graph.edgeCount, buffers.edgeCount);
+    if (nodeCount > buffers.nodeCount || edgeCount > buffers.edgeCount) {
+      buffers = createSearchBuffers({ nodeCount, edgeCount });
+    }
+    return buffers;
+  }
+
+  async function createSnapError(start) {
+    if (await regionStore.isCovered(start)) return createNotFoundError(PlanFailure.NO_PATH_NEARBY);
     const regions = await regionStore.listRegions();
-    const { name, lat, lon } = findMinimum(regions, (region) => -getAngleCosine(position, region));
-    return { name, lat, lon };
+    const { name, lat, lon } = findMinimum(regions, (region) => -getAngleCosine(start, region));
+    return createNotFoundError(NO_COVERAGE, { nearestRegion: { name, lat, lon } });
   }
 
   return async function getRoutes(data) {
     const request = parseRouteRequest(data);
-    const regions = await regionStore.findRegionsAt(request);
-    if (regions.length === 0) {
-      throw createNotFoundError('no-coverage', { nearestRegion: await findNearestRegion(request) });
+    for (const bounds of listSearchBounds(request)) {
+      const graph = await regionStore.loadGraph(bounds.box);
+      if (!graph) throw await createSnapError(request);
+      const plan = planRoutes(graph, request, { bounds, buffers: reserveBuffers(graph) });
+      if (plan.failure === PlanFailure.NO_PATH_NEARBY) throw await createSnapError(request);
+      if (!plan.failure) return { attribution: ATTRIBUTION, ...describePlan(graph, plan, request) };
     }
-
-    // Where extents overlap, the region with the nearest centre has the most streets around.
-    regions.sort((a, b) => getAngleCosine(request, b) - getAngleCosine(request, a));
-    let reason = 'no-path-nearby';
-    for (const { id } of regions) {
-      const graph = await loadGraph(id);
-      const candidates = planRoutes(graph, request);
-      if (candidates?.length > 0) {
-        return {
-          attribution: ATTRIBUTION,
-          routes: describeRoutes(graph, candidates, request.mode),
-        };
-      }
-      if (candidates) reason = 'no-route';
-    }
-    throw createNotFoundError(reason);
+    throw createNotFoundError(PlanFailure.NO_ROUTE);
   };
 }

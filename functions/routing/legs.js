@@ -5,7 +5,7 @@ import { findMinimum } from './findMinimum.js';
  * ones before. This bounds their number.
  */
 export const MAX_LEG_COUNT = 10;
-/** The most that a loop or a one-way route may repeat of itself. */
+/** A loop or a one-way route that repeats more of itself than this is in effect an out-and-back. */
 export const MAX_RETRACE_SHARE = 0.2;
 /** A leg stops short of its far point, which is often at the edge of the map with no way on. */
 const LEG_END_SHARE = 0.85;
@@ -24,13 +24,13 @@ export function extendPrefix(prefix, tree, node) {
 /** Returns where to end the leg towards the one of `nodes` that is far and cheap per metre. */
 export function findLongLegEnd(prefix, tree, nodes) {
   const prefixLengthM = Math.max(...prefix.sources.map(({ lengthM }) => lengthM));
-  const getLegLength = (node) => tree.lengthsM[node] - prefixLengthM;
+  const getLegLengthM = (node) => tree.lengthsM[node] - prefixLengthM;
   let legEnd = findMinimum(nodes, (node) =>
-    getLegLength(node) > 1 ? tree.costs[node] / getLegLength(node) ** 2 : Infinity,
+    getLegLengthM(node) > 1 ? tree.costs[node] / getLegLengthM(node) ** 2 : Infinity,
   );
   if (legEnd === undefined) return undefined;
 
-  const minLengthM = getLegLength(legEnd) * LEG_END_SHARE;
-  while (getLegLength(tree.parentNodes[legEnd]) >= minLengthM) legEnd = tree.parentNodes[legEnd];
+  const minLengthM = getLegLengthM(legEnd) * LEG_END_SHARE;
+  while (getLegLengthM(tree.parentNodes[legEnd]) >= minLengthM) legEnd = tree.parentNodes[legEnd];
   return legEnd;
 }

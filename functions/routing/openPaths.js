@@ -1,17 +1,22 @@
 import { createCandidate } from './CandidateSet.js';
+import { getGreenShare } from './edgeValues.js';
 import { findMinimum } from './findMinimum.js';
 import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
-import { measurePath } from './paths.js';
-import { createSnapSources, getSnapOffset } from './searchContext.js';
-import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from './StreetGraph.js';
+import { createOpenPath, measurePath } from './paths.js';
+import { createSnapSources } from './snapping.js';
+import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGraph.js';
 
+/** Two more than the selection needs, which is as many distinct branches as one tree tends to have. */
 const MIN_CANDIDATE_COUNT = 6;
+/** Each candidate beyond the minimum costs a whole tree, so this bounds the time. */
 const MAX_CANDIDATE_COUNT = 10;
 /** A network that ends too soon offers its longest path, if that has this share of the length. */
 const MIN_LENGTH_SHARE = 0.5;
 
 // Bonuses, in cost per metre of the path.
+/** Outweighs the small saving of a path that winds through a park near the start. */
 const DIRECTNESS_BONUS = 1;
+// Each decides between paths on similar streets, and neither outweighs a main road.
 const GREEN_END_BONUS = 0.3;
 const NAMED_END_BONUS = 0.3;
 
@@ -21,11 +26,11 @@ function listLowRetraceNodes(context, prefix, usage) {
   if (prefix.arcs.length === 0) return legTree.nodes;
 
   const { retracedM } = measurePath(context, { arcs: prefix.arcs, startTrimM: 0, endTrimM: 0 });
-  const getLegRetracedLength = legTree.createPathSumGetter((arc, arcLengthM) =>
+  const getLegRetracedLengthM = legTree.createPathSumGetter((arc, arcLengthM) =>
     usage.shares[getEdge(arc)] === FULL_SHARE ? arcLengthM : 0,
   );
   return legTree.nodes.filter(
-    (node) => retracedM + getLegRetracedLength(node) <= MAX_RETRACE_SHARE * legTree.lengthsM[node],
+    (node) => retracedM + getLegRetracedLengthM(node) <= MAX_RETRACE_SHARE * legTree.lengthsM[node],
   );
 }
 
@@ -42,7 +47,7 @@ function searchLeg(context, prefix, lengthM, usage) {
 /** Searches legs until one reaches `lengthM`, and leaves the one that got farthest in `legTree`. */
 function searchToLength(context, { snap, lengthM }, candidates) {
   const { graph, costModel, legTree } = context;
-  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.resetSearchUsage());
+  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.getUsage());
   const isThroughNode = (node) => !(graph.arcFlags[legTree.parentArcs[node]] & ArcFlag.DEAD_END);
 
   let leg = searchFrom({ arcs: [], sources: createSnapSources(graph, costModel, snap) });
@@ -57,12 +62,12 @@ function searchToLength(context, { snap, lengthM }, candidates) {
 }
 
 /** Favours a path that ends at an outdoor place and far from where it starts. */
-function getEndBonus({ graph, legTree }, snap, endNode) {
+function getEndBonus({ graph, ruler, legTree }, snap, endNode) {
   const arc = legTree.parentArcs[endNode];
-  const distanceM = graph.getNodeDistance(graph.arcHeadNodes[getForwardArc(snap.edge)], endNode);
+  const distanceM = ruler.getDistanceM(graph.arcHeadNodes[getForwardArc(snap.edge)], endNode);
   return (
     (DIRECTNESS_BONUS * distanceM) / legTree.lengthsM[endNode] +
-    (GREEN_END_BONUS * graph.edgeGreenShares[getEdge(arc)]) / FULL_SHARE +
+    GREEN_END_BONUS * getGreenShare(graph, getEdge(arc)) +
     (graph.getOutdoorPlaceName(arc) ? NAMED_END_BONUS : 0)
   );
 }
@@ -71,15 +76,15 @@ function getEndBonus({ graph, legTree }, snap, endNode) {
  * Adds paths from `snap` that end after exactly `lengthM`, mid-edge if need be, to `candidates`:
  * one-way routes, or the outward halves of out-and-backs.
  * @param {import('./searchContext.js').SearchContext} context
- * @param {{ snap: object, lengthM: number, routeType: 'oneWay' | 'outAndBack' }} request
  * @param {import('./CandidateSet.js').CandidateSet} candidates
+ * @param {{ snap: object, lengthM: number, routeType: 'oneWay' | 'outAndBack' }} options
  */
-export function addOpenPaths(context, { snap, lengthM, routeType }, candidates) {
-  const { graph, legTree } = context;
+export function addOpenPaths(context, candidates, { snap, lengthM, routeType }) {
+  const { legTree } = context;
   let search;
   let endNodes;
   for (let candidateCount = 1; candidateCount <= MAX_CANDIDATE_COUNT; candidateCount++) {
-    const usage = candidates.resetSearchUsage();
+    const usage = candidates.getUsage();
     // One tree serves the first candidates. If they are too alike, each further one gets a tree
     // that avoids the others.
     if (candidateCount === 1 || candidateCount > MIN_CANDIDATE_COUNT) {
@@ -97,11 +102,12 @@ export function addOpenPaths(context, { snap, lengthM, routeType }, candidates) 
         getEndBonus(context, snap, node),
     );
     const arcs = search.prefix.arcs.concat(legTree.getArcs(endNode));
-    const path = {
+    const path = createOpenPath(
+      context,
       arcs,
-      startTrimM: getSnapOffset(graph, snap, arcs[0]),
-      endTrimM: legTree.lengthsM[endNode] - search.reachedLengthM,
-    };
+      snap,
+      legTree.lengthsM[endNode] - search.reachedLengthM,
+    );
     candidates.add(
       createCandidate(context, routeType, path, () => -getEndBonus(context, snap, endNode)),
     );

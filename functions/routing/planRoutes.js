@@ -1,67 +1,105 @@
 import { addAlternatives } from './alternatives.js';
 import { CandidateSet } from './CandidateSet.js';
-import { getLengthTolerance } from './closeLoop.js';
-import { createComfortModel } from './costModel.js';
 import { findMinimum } from './findMinimum.js';
 import { addLoops } from './loops.js';
 import { addOpenPaths } from './openPaths.js';
+import { findScenicCandidates } from './scenicPaths.js';
+import { addScenicRoute, listNearbyNodes } from './scenicRoutes.js';
 import { createSearchContext } from './searchContext.js';
 import { findSnaps } from './snapping.js';
+import { meetsTarget } from './targets.js';
 
-function planToDestination(context, request) {
-  const startSnaps = [...findSnaps(context.graph, request, request)];
-  const endSnaps = [...findSnaps(context.graph, request.destination, request)];
-  if (startSnaps.length === 0 || endSnaps.length === 0) return null;
+/** The values are the `details.reason` of a `not-found` error. */
+export const PlanFailure = {
+  /** The start or the destination has no usable way within snapping distance. */
+  NO_PATH_NEARBY: 'no-path-nearby',
+  /** The ways near the start hold no route that fits the request. */
+  NO_ROUTE: 'no-route',
+};
 
-  const connectedPairs = startSnaps.flatMap((startSnap) =>
+/**
+ * @typedef {object} Plan
+ * @property {import('./CandidateSet.js').Candidate[]} candidates One to four, best first.
+ * @property {number} startOffsetM From the requested position to the first point of every route.
+ * @property {import('./CandidateSet.js').Candidate} [shortest] With a destination.
+ */
+
+/** Returns the nearest snaps of both ends that lie in one component, or undefined. */
+function findConnectedSnaps(startSnaps, endSnaps) {
+  const snapPairs = startSnaps.flatMap((startSnap) =>
     endSnaps
       .filter(({ component }) => component === startSnap.component)
       .map((endSnap) => ({ startSnap, endSnap })),
   );
-  const nearestPair = findMinimum(
-    connectedPairs,
+  return findMinimum(
+    snapPairs,
     ({ startSnap, endSnap }) => startSnap.distanceM + endSnap.distanceM,
   );
-  const candidates = new CandidateSet(context);
-  if (nearestPair) addAlternatives(context, nearestPair, candidates);
-  return candidates.selection;
 }
 
-function planFromSnap(context, { loop, targetM }, snap) {
+function planToDestination(context, { maxDirectLengthM, isWidest }) {
+  const { graph, request } = context;
+  const [startSnap] = findSnaps(graph, request, request);
+  const [endSnap] = findSnaps(graph, request.destination, request);
+  if (!startSnap || !endSnap) return { failure: PlanFailure.NO_PATH_NEARBY };
+
+  // An end moves to a farther way only once no wider search can connect the nearest ones.
+  const snapPair = isWidest
+    ? findConnectedSnaps(
+        [...findSnaps(graph, request, request)],
+        [...findSnaps(graph, request.destination, request)],
+      )
+    : findConnectedSnaps([startSnap], [endSnap]);
+  const candidates = new CandidateSet(context);
+  const shortest =
+    snapPair && addAlternatives(context, candidates, { ...snapPair, maxDirectLengthM });
+  if (!shortest) return { failure: PlanFailure.NO_ROUTE };
+  return { candidates: candidates.selection, startOffsetM: snapPair.startSnap.distanceM, shortest };
+}
+
+function planFromSnap(context, snap) {
+  const { request, rootTree, legTree } = context;
+  const { loop, targetM } = request;
   const candidates = new CandidateSet(context);
   if (loop) {
-    addLoops(context, { snap, targetM }, candidates);
+    addLoops(context, candidates, snap);
     if (!candidates.isComplete()) {
-      addOpenPaths(context, { snap, lengthM: targetM / 2, routeType: 'outAndBack' }, candidates);
+      addOpenPaths(context, candidates, { snap, lengthM: targetM / 2, routeType: 'outAndBack' });
     }
   } else {
-    addOpenPaths(context, { snap, lengthM: targetM, routeType: 'oneWay' }, candidates);
+    addOpenPaths(context, candidates, { snap, lengthM: targetM, routeType: 'oneWay' });
   }
-  return candidates.selection;
+  addScenicRoute(context, candidates, {
+    nearbyNodes: listNearbyNodes(loop ? rootTree : legTree, targetM),
+    routeLengthM: targetM,
+    findCandidates: (scenicModel, followsFeature) =>
+      findScenicCandidates(context, candidates, { snap, scenicModel, followsFeature }),
+  });
+  return { candidates: candidates.selection, startOffsetM: snap.distanceM };
 }
 
 /** Plans from the nearest component that holds the target, or else the nearest with any route. */
-function planToLength(context, request) {
-  const minLengthM = request.targetM - getLengthTolerance(request.targetM);
-  const meetsTarget = ({ routeType, lengthM }) =>
-    lengthM * (routeType === 'outAndBack' ? 2 : 1) >= minLengthM;
-
-  let shortRoutes = null;
-  for (const snap of findSnaps(context.graph, request, request)) {
-    const routes = planFromSnap(context, request, snap);
-    if (routes.some(meetsTarget)) return routes;
-    if (!shortRoutes?.length) shortRoutes = routes;
+function planToLength(context) {
+  const { graph, request } = context;
+  const shortPlans = [];
+  for (const snap of findSnaps(graph, request, request)) {
+    const plan = planFromSnap(context, snap);
+    if (plan.candidates.some((candidate) => meetsTarget(context, candidate))) return plan;
+    shortPlans.push(plan);
   }
-  return shortRoutes;
+  if (shortPlans.length === 0) return { failure: PlanFailure.NO_PATH_NEARBY };
+  return shortPlans.find((plan) => plan.candidates.length > 0) ?? { failure: PlanFailure.NO_ROUTE };
 }
 
 /**
- * @param {import('./StreetGraph.js').StreetGraph} graph
+ * @param {import('../regions/StreetGraph.js').StreetGraph} graph
  * @param {import('./routeRequest.js').RouteRequest} request
- * @returns {import('./CandidateSet.js').Candidate[] | null} Up to four distinct routes, best
- *   first, or null if the start or the destination has no usable way within snapping distance.
+ * @param {object} options
+ * @param {import('./searchBounds.js').SearchBounds} options.bounds
+ * @param {object} options.buffers From `createSearchBuffers`, for at least this graph's size.
+ * @returns {Plan | { failure: string }} `failure` is a PlanFailure.
  */
-export function planRoutes(graph, request) {
-  const context = createSearchContext(graph, createComfortModel(graph, request));
-  return request.destination ? planToDestination(context, request) : planToLength(context, request);
+export function planRoutes(graph, request, { bounds, buffers }) {
+  const context = createSearchContext(graph, request, buffers);
+  return request.destination ? planToDestination(context, bounds) : planToLength(context);
 }

@@ -1,4 +1,4 @@
-import { getTrimmedLength } from './paths.js';
+import { getTrimmedLengthM } from './paths.js';
 
 /** A park or a waterside describes a route better than a street of the same length. */
 const OUTDOOR_PLACE_WEIGHT = 3;
@@ -16,7 +16,7 @@ function getNameWeights(graph, { path, lengthM }) {
   const outdoorPlaceShares = new Map();
   const addToName = (sums, name, value) => name && sums.set(name, (sums.get(name) ?? 0) + value);
   path.arcs.forEach((arc, arcIndex) => {
-    const share = getTrimmedLength(graph, path, arcIndex) / lengthM;
+    const share = getTrimmedLengthM(graph, path, arcIndex) / lengthM;
     const streetName = graph.getStreetName(arc);
     const outdoorPlaceName = graph.getOutdoorPlaceName(arc);
     addToName(outdoorPlaceShares, outdoorPlaceName, share);

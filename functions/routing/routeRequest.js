@@ -1,13 +1,23 @@
 import CheapRuler from 'cheap-ruler';
 import { z } from 'zod';
-import { createRangeSchema, latSchema, lonSchema, parseRequest } from '../validation.js';
+import {
+  createOptionalIntegerSchema,
+  createRangeSchema,
+  latSchema,
+  lonSchema,
+  parseRequest,
+} from '../validation.js';
 
 /** 5 km/h and 9 km/h. */
-const SECONDS_PER_KM = { walk: 720, jog: 400 };
+const DEFAULT_SPEEDS_MPS = { walk: 5000 / 3600, jog: 2.5 };
+const MIN_SPEED_MPS = 0.5;
+const MAX_SPEED_MPS = 6;
 
 const MIN_TARGET_M = 500;
 const MAX_TARGET_M = 30_000;
 const MAX_DESTINATION_DISTANCE_M = 15_000;
+/** The variation's hash reads a signed 32-bit integer. */
+const MAX_VARIATION_INDEX = 2 ** 31 - 1;
 
 /**
  * @typedef {object} RouteRequest
@@ -15,22 +25,30 @@ const MAX_DESTINATION_DISTANCE_M = 15_000;
  * @property {number} lon
  * @property {'walk' | 'jog'} mode
  * @property {boolean} loop
+ * @property {number} speedMps On level ground.
  * @property {boolean} avoidStairs
+ * @property {boolean} avoidHills
+ * @property {boolean} preferLit
+ * @property {number} variationIndex
  * @property {{ lat: number, lon: number } | null} destination
  * @property {number | null} targetM Null with a destination.
+ * @property {boolean} hasDurationTarget If true, `targetM` is that duration's length on level ground.
  */
 
-export const getDuration = (distanceM, mode) => (distanceM * SECONDS_PER_KM[mode]) / 1000;
+const getSpeedMps = ({ mode, speedMps }) => speedMps ?? DEFAULT_SPEEDS_MPS[mode];
 
 /** Returns `[parameter, requirement]` for the first rule between parameters that is broken. */
-function findConflict({ lat, lon, mode, loop, destination, targetDistanceM, targetDurationS }) {
+function findConflict(parameters) {
+  const { lat, lon, mode, loop, speedMps, destination, targetDistanceM, targetDurationS } =
+    parameters;
   if (targetDurationS !== null) {
     if (targetDistanceM !== null)
       return ['targetDurationS', 'must not be set with targetDistanceM'];
-    const minS = getDuration(MIN_TARGET_M, mode);
-    const maxS = getDuration(MAX_TARGET_M, mode);
+    const minS = Math.floor(MIN_TARGET_M / getSpeedMps(parameters));
+    const maxS = Math.ceil(MAX_TARGET_M / getSpeedMps(parameters));
     if (targetDurationS < minS || targetDurationS > maxS) {
-      return ['targetDurationS', `must be a number from ${minS} to ${maxS} for mode "${mode}"`];
+      const speedSource = speedMps === null ? `mode "${mode}"` : 'this speedMps';
+      return ['targetDurationS', `must be a number from ${minS} to ${maxS} for ${speedSource}`];
     }
   }
   if (destination) {
@@ -52,14 +70,16 @@ function findConflict({ lat, lon, mode, loop, destination, targetDistanceM, targ
 }
 
 const makeOptional = (schema) => schema.nullable().default(null);
+
 const booleanSchema = z.boolean({ error: 'must be true or false' });
+const optionalFlagSchema = booleanSchema.nullish().transform(Boolean);
 
 const requestSchema = z
   .object(
     {
       lat: latSchema,
       lon: lonSchema,
-      mode: z.enum(Object.keys(SECONDS_PER_KM), { error: 'must be "walk" or "jog"' }),
+      mode: z.enum(Object.keys(DEFAULT_SPEEDS_MPS), { error: 'must be "walk" or "jog"' }),
       loop: booleanSchema,
       targetDistanceM: makeOptional(createRangeSchema(MIN_TARGET_M, MAX_TARGET_M)),
       targetDurationS: makeOptional(z.number({ error: 'must be a number of seconds' })),
@@ -69,11 +89,17 @@ const requestSchema = z
           { error: 'must be an object with lat and lon' },
         ),
       ),
-      avoidStairs: makeOptional(booleanSchema),
+      speedMps: makeOptional(createRangeSchema(MIN_SPEED_MPS, MAX_SPEED_MPS)),
+      avoidStairs: optionalFlagSchema,
+      avoidHills: optionalFlagSchema,
+      preferLit: optionalFlagSchema,
+      variationIndex: createOptionalIntegerSchema(0, MAX_VARIATION_INDEX, 0),
     },
     { error: 'must be an object' },
   )
   .superRefine((request, refinement) => {
+    // A rule between parameters has no meaning while one of them is out of range.
+    if (refinement.issues.length > 0) return;
     const [parameter, message] = findConflict(request) ?? [];
     if (parameter) refinement.addIssue({ code: 'custom', path: [parameter], message });
   });
@@ -83,16 +109,13 @@ const requestSchema = z
  * @throws {HttpsError} `invalid-argument`
  */
 export function parseRouteRequest(data) {
-  const { lat, lon, mode, loop, avoidStairs, destination, targetDistanceM, targetDurationS } =
-    parseRequest(requestSchema, data);
-  const targetM = targetDistanceM ?? (targetDurationS * 1000) / SECONDS_PER_KM[mode];
+  const { targetDistanceM, targetDurationS, ...parameters } = parseRequest(requestSchema, data);
+  const speedMps = getSpeedMps(parameters);
+  const hasTarget = parameters.destination === null;
   return {
-    lat,
-    lon,
-    mode,
-    loop,
-    avoidStairs: avoidStairs ?? false,
-    destination,
-    targetM: destination ? null : targetM,
+    ...parameters,
+    speedMps,
+    targetM: hasTarget ? (targetDistanceM ?? targetDurationS * speedMps) : null,
+    hasDurationTarget: hasTarget && targetDurationS !== null,
   };
 }

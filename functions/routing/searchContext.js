@@ -1,45 +1,67 @@
-import { getArcCost } from './costModel.js';
-import { EdgeUsage } from './EdgeUsage.js';
-import { SearchTree } from './SearchTree.js';
-import { getForwardArc, reverseArc } from './StreetGraph.js';
+import { ArcFlag } from '../regions/StreetGraph.js';
+import { CostModel } from './CostModel.js';
+import { computeComfortCost, TURN_COST_PER_DEG } from './edgeCosts.js';
+import { createUsageBuffers, EdgeUsage } from './EdgeUsage.js';
+import { NodeRuler } from './NodeRuler.js';
+import { createNodeQueue, createTreeBuffers, SearchTree } from './SearchTree.js';
+import { getDurationFactor, getRoundTripDurationFactor } from './slopes.js';
 
 /**
- * @typedef {object} SearchContext
- * @property {import('./StreetGraph.js').StreetGraph} graph
- * @property {import('./costModel.js').CostModel} costModel
+ * @typedef {object} SearchContext The state of one request.
+ * @property {import('../regions/StreetGraph.js').StreetGraph} graph
+ * @property {import('./routeRequest.js').RouteRequest} request
+ * @property {ReturnType<typeof createSearchBuffers>} buffers
+ * @property {NodeRuler} ruler
+ * @property {CostModel} costModel The cost by which candidates are compared.
  * @property {SearchTree} rootTree Rooted where the routes end; searched once for many legs.
  * @property {SearchTree} legTree
- * @property {EdgeUsage} searchUsage The edges that the next search should avoid.
  * @property {EdgeUsage} scratchUsage For measurements, each of which clears it first.
  */
 
-// Planning is synchronous, so all requests on a graph can share one set of buffers.
-const buffersByGraph = new WeakMap();
+/**
+ * Allocates the working memory for requests on graphs of at most this size. Planning is
+ * synchronous, so successive requests can share it.
+ */
+export const createSearchBuffers = ({ nodeCount, edgeCount }) => ({
+  nodeCount,
+  edgeCount,
+  queue: createNodeQueue(edgeCount),
+  rootTree: createTreeBuffers(nodeCount),
+  legTree: createTreeBuffers(nodeCount),
+  candidateUsage: createUsageBuffers(nodeCount, edgeCount),
+  scratchUsage: createUsageBuffers(nodeCount, edgeCount),
+  comfortCosts: new Float32Array(edgeCount),
+  customCosts: new Float32Array(edgeCount),
+});
 
-/** @returns {SearchContext} */
-export function createSearchContext(graph, costModel) {
-  if (!buffersByGraph.has(graph)) {
-    buffersByGraph.set(graph, {
-      rootTree: new SearchTree(graph),
-      legTree: new SearchTree(graph),
-      searchUsage: new EdgeUsage(graph),
-      scratchUsage: new EdgeUsage(graph),
-    });
-  }
-  return { graph, costModel, ...buffersByGraph.get(graph) };
-}
-
-/** Returns how far along `arc`, which is one of the snap's edge, the snapped point lies. */
-export function getSnapOffset(graph, { edge, offsetM }, arc) {
-  return arc === getForwardArc(edge) ? offsetM : graph.edgeLengthsM[edge] - offsetM;
-}
-
-/** Returns the two search sources that lead from a snapped point to the ends of its edge. */
-export function createSnapSources(graph, costModel, snap) {
-  const forwardArc = getForwardArc(snap.edge);
-  return [forwardArc, reverseArc(forwardArc)].map((arc) => {
-    const lengthM = graph.getArcLength(arc) - getSnapOffset(graph, snap, arc);
-    const costPerM = getArcCost(graph, costModel, arc) / graph.getArcLength(arc);
-    return { arc, lengthM, cost: lengthM && lengthM * costPerM };
+function createComfortModel(graph, request, buffers) {
+  // A loop's outward and return paths come from one tree, which must count both directions alike.
+  const getFactor = request.loop ? getRoundTripDurationFactor : getDurationFactor;
+  return new CostModel({
+    graph,
+    computeEdgeCost: (edge) => computeComfortCost(graph, edge, request),
+    edgeCosts: buffers.comfortCosts.fill(0, 0, graph.edgeCount),
+    turnCostPerDeg: TURN_COST_PER_DEG,
+    excludedArcFlags: request.avoidStairs ? ArcFlag.WHEEL_UNFIT : 0,
+    getLengthFactor: request.hasDurationTarget ? (arc) => getFactor(graph, arc) : null,
   });
 }
+
+/** @returns {SearchContext} */
+export const createSearchContext = (graph, request, buffers) => ({
+  graph,
+  request,
+  buffers,
+  ruler: new NodeRuler(graph, request.lat),
+  costModel: createComfortModel(graph, request, buffers),
+  rootTree: new SearchTree(graph, buffers.rootTree, buffers.queue),
+  legTree: new SearchTree(graph, buffers.legTree, buffers.queue),
+  scratchUsage: new EdgeUsage(graph, buffers.scratchUsage),
+});
+
+/** Returns the context's cost model with other edge costs. It is valid until the next call. */
+export const createCustomModel = ({ graph, buffers, costModel }, computeEdgeCost) =>
+  costModel.derive({ computeEdgeCost, edgeCosts: buffers.customCosts.fill(0, 0, graph.edgeCount) });
+
+export const excludeDeadEnds = (costModel) =>
+  costModel.derive({ excludedArcFlags: costModel.excludedArcFlags | ArcFlag.DEAD_END });

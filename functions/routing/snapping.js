@@ -1,7 +1,10 @@
 import CheapRuler from 'cheap-ruler';
-import { getForwardArc, NO_COMPONENT } from './StreetGraph.js';
-
-export const MAX_SNAP_DISTANCE_M = 500;
+import {
+  getForwardArc,
+  MAX_SNAP_DISTANCE_M,
+  NO_COMPONENT,
+  reverseArc,
+} from '../regions/StreetGraph.js';
 
 /** Most positions are beside a way, so the small radii save measuring thousands of edges. */
 const SEARCH_RADII_M = [25, 120, MAX_SNAP_DISTANCE_M];
@@ -46,4 +49,19 @@ export function* findSnaps(graph, { lat, lon }, { avoidStairs }) {
       yield snap;
     }
   }
+}
+
+/** Returns how far along `arc`, which is one of the snap's edge, the snapped point lies. */
+export function getSnapOffsetM(graph, { edge, offsetM }, arc) {
+  return arc === getForwardArc(edge) ? offsetM : graph.edgeLengthsM[edge] - offsetM;
+}
+
+/** Returns the two search sources that lead from a snapped point to the ends of its edge. */
+export function createSnapSources(graph, costModel, snap) {
+  const forwardArc = getForwardArc(snap.edge);
+  return [forwardArc, reverseArc(forwardArc)].map((arc) => {
+    const share = 1 - getSnapOffsetM(graph, snap, arc) / graph.getArcLengthM(arc) || 0;
+    const lengthM = share * costModel.getEffectiveLengthM(arc);
+    return { arc, lengthM, cost: share * costModel.getArcCost(arc) };
+  });
 }

@@ -1,14 +1,29 @@
 import CheapRuler from 'cheap-ruler';
-import { getTrimmedLength } from './paths.js';
-import { getEdge, getForwardArc, MICRODEGREES_PER_DEGREE, reverseArc } from './StreetGraph.js';
+import { getTrimmedLengthM } from './paths.js';
+import {
+  getEdge,
+  getForwardArc,
+  MICRODEGREES_PER_DEGREE,
+  reverseArc,
+} from '../regions/StreetGraph.js';
 
 /** A path that starts or ends on a junction has a remnant of an arc there, shorter than this. */
 const MIN_TRIMMED_LENGTH_M = 0.2;
 
 /**
- * @typedef {{ arc: number, lengthM: number, pointIndex: number }} Span The part of a route on one
- *   arc, which starts at `polyline[pointIndex]`.
+ * @typedef {object} Span The part of a route on one arc.
+ * @property {number} arc
+ * @property {number} lengthM
+ * @property {number} edgeOffsetM Where it starts, measured along its edge's forward arc.
+ * @property {number} pointIndex Where it starts in the polyline.
+ * @property {number} endPointIndex
  */
+
+const isForwardArc = (arc) => arc === getForwardArc(getEdge(arc));
+
+/** Converts a distance from a span's start to one along its edge's forward arc. */
+export const getEdgeOffsetM = ({ arc, edgeOffsetM }, spanOffsetM) =>
+  Math.max(edgeOffsetM + (isForwardArc(arc) ? spanOffsetM : -spanOffsetM), 0);
 
 const roundDegrees = (degrees) =>
   Math.round(degrees * MICRODEGREES_PER_DEGREE) / MICRODEGREES_PER_DEGREE;
@@ -24,7 +39,7 @@ function appendArc(polyline, { edgePointOffsets, pointLatsE6, pointLonsE6 }, arc
   const firstPoint = edgePointOffsets[edge];
   const lastPoint = edgePointOffsets[edge + 1] - 1;
   for (let i = polyline.length === 0 ? 0 : 1; i <= lastPoint - firstPoint; i++) {
-    const point = arc === getForwardArc(edge) ? firstPoint + i : lastPoint - i;
+    const point = isForwardArc(arc) ? firstPoint + i : lastPoint - i;
     appendPoint(
       polyline,
       pointLatsE6[point] / MICRODEGREES_PER_DEGREE,
@@ -46,22 +61,28 @@ function tracePath(graph, path) {
   const polyline = [];
   const spans = [];
   path.arcs.forEach((arc, arcIndex) => {
-    const lengthM = getTrimmedLength(graph, path, arcIndex);
-    const isWholeArc = lengthM === graph.getArcLength(arc);
+    const lengthM = getTrimmedLengthM(graph, path, arcIndex);
+    const isWholeArc = lengthM === graph.getArcLengthM(arc);
     if (!isWholeArc && lengthM < MIN_TRIMMED_LENGTH_M) return;
-    spans.push({ arc, lengthM, pointIndex: Math.max(polyline.length - 1, 0) });
+    const pointIndex = Math.max(polyline.length - 1, 0);
+    const startM = arcIndex === 0 ? path.startTrimM : 0;
     if (isWholeArc) appendArc(polyline, graph, arc);
-    else appendArcSlice(polyline, graph, arc, arcIndex === 0 ? path.startTrimM : 0, lengthM);
+    else appendArcSlice(polyline, graph, arc, startM, lengthM);
+    const edgeOffsetM = isForwardArc(arc) ? startM : graph.getArcLengthM(arc) - startM;
+    spans.push({ arc, lengthM, edgeOffsetM, pointIndex, endPointIndex: polyline.length - 1 });
   });
   return { polyline, spans };
 }
 
 function appendReturn({ polyline, spans }) {
   const turnIndex = polyline.length - 1;
-  const returnSpans = spans.map(({ arc, lengthM }, index) => {
-    const endIndex = spans[index + 1]?.pointIndex ?? turnIndex;
-    return { arc: reverseArc(arc), lengthM, pointIndex: 2 * turnIndex - endIndex };
-  });
+  const returnSpans = spans.map((span) => ({
+    arc: reverseArc(span.arc),
+    lengthM: span.lengthM,
+    edgeOffsetM: getEdgeOffsetM(span, span.lengthM),
+    pointIndex: 2 * turnIndex - span.endPointIndex,
+    endPointIndex: 2 * turnIndex - span.pointIndex,
+  }));
   return {
     polyline: polyline.concat(polyline.slice(0, turnIndex).reverse()),
     spans: spans.concat(returnSpans.reverse()),

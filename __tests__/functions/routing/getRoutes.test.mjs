@@ -5,11 +5,11 @@ import { mean, median, quantile, sum } from 'd3-array';
 import * as fc from 'fast-check';
 import { createRegionStore } from '../../../functions/regions/regionStore.js';
 import { createGetRoutes } from '../../../functions/routing/getRoutes.js';
-import { runTrials } from '../../../dev/benchmarks/routing/runTrials.mjs';
-import { compileExtract } from '../../../scripts/regions/compileExtract.mjs';
+import { createBaselineRouter } from '../../../dev/benchmarks/routing/baselineRouter.mjs';
+import { readReferenceMap, sampleStarts } from '../../../dev/benchmarks/routing/referenceMap.mjs';
+import { runLoopTrials, runVariationTrials } from '../../../dev/benchmarks/routing/runTrials.mjs';
 import { DEFAULT_EXTRACT_DIRECTORY } from '../../../scripts/regions/extractFiles.mjs';
-import { writeCompiledRegions } from '../../../scripts/regions/writeCompiledRegions.mjs';
-import { createTemporaryDirectory } from './testRegion.mjs';
+import { createTemporaryDirectory, runTestBuild } from './testRegion.mjs';
 
 const EXTRACT_PATH = path.join(DEFAULT_EXTRACT_DIRECTORY, 'montevideo.osm.pbf');
 const POCITOS_REQUEST = {
@@ -21,8 +21,7 @@ const POCITOS_REQUEST = {
 };
 
 const directory = await createTemporaryDirectory();
-const compiledRegions = [await compileExtract(EXTRACT_PATH, () => {})];
-await writeCompiledRegions({ outputDirectory: directory, compiledRegions });
+await runTestBuild({ inputPath: EXTRACT_PATH, outputDirectory: directory });
 const regionStore = createRegionStore({ directory });
 const getRoutes = createGetRoutes({ regionStore });
 
@@ -121,7 +120,14 @@ test('every valid request gets well-formed routes or a not-found error', async (
 });
 
 test('loops from seeded random starts meet the quality targets', async (context) => {
-  const trials = await runTrials(EXTRACT_PATH, getRoutes);
+  const referenceMap = await readReferenceMap(EXTRACT_PATH);
+  const trialContext = {
+    getRoutes,
+    referenceMap,
+    baselineRouter: createBaselineRouter(referenceMap),
+  };
+  const starts = sampleStarts(referenceMap.connectedWays, { count: 40, seed: 1 });
+  const trials = await runLoopTrials(trialContext, starts);
   const routes = trials.flatMap((trial) => trial.routes);
 
   await context.test('every start gets a route', () => {
@@ -153,5 +159,8 @@ test('loops from seeded random starts meet the quality targets', async (context)
   });
   await context.test('the median route has at most 2.5 turns per km', () => {
     assert.ok(median(routes, ({ turnsPerKm }) => turnsPerKm) <= 2.5);
+  });
+  await context.test('the median start has 20 distinct routes in variations 0 to 6', async () => {
+    assert.ok(median(await runVariationTrials(trialContext, starts.slice(0, 5))) >= 20);
   });
 });

@@ -170,13 +170,3 @@ test('a destination at the start gives no-route', async () => {
     details: { reason: 'no-route' },
   });
 });
-
-for (const [mode, expectedDistanceM] of [
-  ['walk', 1000],
-  ['jog', 1800],
-]) {
-  test(`a ${mode} of 12 minutes is ${expectedDistanceM} m long`, async () => {
-    const [route] = await findRoutes([createStreet('0,0 2000,0')], { mode, targetDurationS: 720 });
-    assert.deepEqual([route.distanceM, route.durationS], [expectedDistanceM, 720]);
-  });
-}

@@ -11,6 +11,20 @@ for (const [overrides, message] of [
   [{ mode: 'cycle' }, 'mode: must be "walk" or "jog"'],
   [{ loop: null }, 'loop: must be true or false'],
   [{ avoidStairs: 1 }, 'avoidStairs: must be true or false'],
+  [{ avoidHills: 'yes' }, 'avoidHills: must be true or false'],
+  [{ preferLit: 0 }, 'preferLit: must be true or false'],
+  [{ speedMps: 0.49 }, 'speedMps: must be a number from 0.5 to 6'],
+  [{ speedMps: 6.01 }, 'speedMps: must be a number from 0.5 to 6'],
+  [
+    { speedMps: 0, targetDistanceM: null, targetDurationS: 600 },
+    'speedMps: must be a number from 0.5 to 6',
+  ],
+  [{ variationIndex: -1 }, 'variationIndex: must be an integer from 0 to 2147483647'],
+  [{ variationIndex: 1.5 }, 'variationIndex: must be an integer from 0 to 2147483647'],
+  [
+    { targetDistanceM: null, targetDurationS: 7501, speedMps: 4 },
+    'targetDurationS: must be a number from 125 to 7500 for this speedMps',
+  ],
   [{ targetDistanceM: 499 }, 'targetDistanceM: must be a number from 500 to 30000'],
   [{ targetDistanceM: 30_001 }, 'targetDistanceM: must be a number from 500 to 30000'],
   [{ targetDistanceM: NaN }, 'targetDistanceM: must be a number from 500 to 30000'],
@@ -48,15 +62,29 @@ test('parseRouteRequest refuses a request that is not an object', () => {
 
 test('parseRouteRequest treats null as an absent optional parameter', () => {
   assert.deepEqual(
-    parseRouteRequest({ ...REQUEST, targetDurationS: null, destination: null, avoidStairs: null }),
+    parseRouteRequest({
+      ...REQUEST,
+      targetDurationS: null,
+      destination: null,
+      speedMps: null,
+      avoidStairs: null,
+      avoidHills: null,
+      preferLit: null,
+      variationIndex: null,
+    }),
     {
       lat: 45,
       lon: 10,
       mode: 'walk',
       loop: true,
+      speedMps: 5000 / 3600,
       avoidStairs: false,
+      avoidHills: false,
+      preferLit: false,
+      variationIndex: 0,
       destination: null,
       targetM: 3000,
+      hasDurationTarget: false,
     },
   );
 });

@@ -9,61 +9,10 @@ const CROSSING = { highway: 'footway', footway: 'crossing' };
 const findRoutesFromApproach = (elements, request) =>
   findRoutes([APPROACH, ...elements], { from: '0,-1000', ...request });
 
-async function listCues(elements, request) {
-  const [{ polyline, turnCues }] = await findRoutesFromApproach(elements, request);
-  return turnCues.map((cue) => [
-    formatPoint(polyline[cue.pointIndex]),
-    cue.turnDirection,
-    cue.streetName,
-  ]);
-}
-
 async function listStreets(elements, request) {
   const [{ polyline, streets }] = await findRoutesFromApproach(elements, request);
   return streets.map((run) => [formatPoint(polyline[run.pointIndex]), run.name, run.wayType]);
 }
-
-for (const [to, expectedDirection] of [
-  ['200,0', 'right'],
-  ['-200,0', 'left'],
-  ['120,170', 'slightRight'],
-  ['-120,170', 'slightLeft'],
-  ['120,-170', 'sharpRight'],
-  ['-120,-170', 'sharpLeft'],
-]) {
-  test(`a turn from north towards ${to} is cued as ${expectedDirection}`, async () => {
-    const streets = [
-      createStreet('0,0 0,200', 'Main Street'),
-      createStreet(`0,0 ${to}`, 'Elm Road'),
-    ];
-    assert.deepEqual(await listCues(streets, { to }), [['0,0', expectedDirection, 'Elm Road']]);
-  });
-}
-
-test('a corner with no other way has no cue', async () => {
-  assert.deepEqual(await listCues([createStreet('0,0 200,0', 'Elm Road')], { to: '200,0' }), []);
-});
-
-test('going straight over a crossroads has no cue', async () => {
-  const streets = [createStreet('0,0 0,200', 'Elm Road'), createStreet('-200,0 0,0 200,0')];
-  assert.deepEqual(await listCues(streets, { to: '0,200' }), []);
-});
-
-test('going straight over a staggered crossroads has no cue', async () => {
-  const streets = [createStreet('10,0 10,200'), createStreet('-200,0 0,0 10,0 200,0')];
-  assert.deepEqual(await listCues(streets, { to: '10,200' }), []);
-});
-
-test('the straight branch of a narrow fork is cued by its side', async () => {
-  const streets = [createStreet('0,0 0,200'), createStreet('0,0 60,200')];
-  assert.deepEqual(await listCues(streets, { to: '0,200' }), [['0,0', 'slightLeft', null]]);
-});
-
-test('the turnaround of an out-and-back is a uTurn cue', async () => {
-  assert.deepEqual(await listCues([createStreet('0,0 0,200')], { targetDistanceM: 600 }), [
-    ['0,-700', 'uTurn', 'Main Street'],
-  ]);
-});
 
 test('streets leaves out a very short run', async () => {
   const streets = [createStreet('0,0 20,0', 'Short Lane'), createStreet('20,0 20,200', 'Elm Road')];
@@ -139,56 +88,43 @@ test('a path that meets only a sidewalk stays reachable over that sidewalk', asy
   assert.deepEqual(listPoints(route).slice(-4), ['0,0', '8,0', '8,100', '200,100']);
 });
 
-test('routes are named after the park or street that the others do not use', async () => {
-  const routes = await findRoutesFromApproach(
-    [
-      createStreet('0,0 400,600 0,1200', 'Elm Road'),
-      createStreet('0,0 -400,600 0,1200', 'Park Road'),
-      createWay('-600,200 -100,200 -100,1000 -600,1000 -600,200', {
-        leisure: 'park',
-        name: 'Oak Park',
-      }),
-    ],
-    { to: '0,1200' },
-  );
-  assert.deepEqual(
-    routes.map(({ name }) => name),
-    ['Oak Park', 'Elm Road'],
-  );
-});
-
-test('a route is not named after a small park that it only passes', async () => {
-  const [route] = await findRoutes(
-    [
-      createStreet('0,0 500,0', 'Elm Road'),
-      createStreet('500,0 900,0', 'Ash Road'),
-      createStreet('900,0 1100,0', 'Park Road'),
-      createStreet('1100,0 2000,0'),
-      createWay('900,10 1100,10 1100,60 900,60 900,10', { leisure: 'park', name: 'Oak Green' }),
-    ],
-    { to: '2000,0' },
-  );
-  assert.equal(route.name, 'Elm Road');
-});
-
-test('a route on unnamed ways has the name null', async () => {
-  const [route] = await findRoutes([createStreet('0,0 1200,0')], { to: '1200,0' });
-  assert.equal(route.name, null);
-});
-
-async function findRouteId(request) {
-  const [route] = await findRoutes([createStreet('0,0 1200,0')], { to: '900,0', ...request });
-  return route.id;
+for (const [offsetM, expectedNames] of [
+  [90, ['Main Street']],
+  [110, ['Main Street', 'Cross Street', 'Main Street']],
+]) {
+  test(`a street that resumes after ${offsetM} m gives ${expectedNames.length} entries`, async () => {
+    const to = `${offsetM},200`;
+    const streets = [
+      createStreet(`0,0 ${offsetM},0`, 'Cross Street'),
+      createStreet(`${offsetM},0 ${to}`, 'Main Street'),
+    ];
+    const entries = await listStreets(streets, { to });
+    assert.deepEqual(
+      entries.map(([, name]) => name),
+      expectedNames,
+    );
+  });
 }
 
-test('the same mode and geometry give the same id', async () => {
-  assert.equal(await findRouteId({ avoidStairs: true }), await findRouteId({}));
-});
+for (const [description, tags] of [
+  ['as a path', { highway: 'pedestrian', name: 'Main Street' }],
+  ['with other accents and capitals', { highway: 'residential', name: 'Maín street' }],
+]) {
+  test(`a street that continues ${description} is one entry`, async () => {
+    assert.deepEqual(await listStreets([createWay('0,0 0,200', tags)], { to: '0,200' }), [
+      ['0,-1000', 'Main Street', 'street'],
+    ]);
+  });
+}
 
-test('another mode gives another id', async () => {
-  assert.notEqual(await findRouteId({ mode: 'jog' }), await findRouteId({}));
-});
-
-test('another geometry gives another id', async () => {
-  assert.notEqual(await findRouteId({ to: '901,0' }), await findRouteId({}));
+test('steps between two parts of one street are listed', async () => {
+  const ways = [
+    createWay('0,0 0,5', { highway: 'steps', name: 'Main Street' }),
+    createStreet('0,5 0,200', 'Main Street'),
+  ];
+  const entries = await listStreets(ways, { to: '0,200' });
+  assert.deepEqual(
+    entries.map(([, , wayType]) => wayType),
+    ['street', 'steps', 'street'],
+  );
 });

@@ -1,0 +1,88 @@
+import { getEdge, getForwardArc } from '../regions/StreetGraph.js';
+import { computeComfortCost } from './edgeCosts.js';
+import { getLargeParkShare, getUnlitShare, getWaterfrontShare } from './edgeValues.js';
+import { getPathMean } from './paths.js';
+import { createCustomModel } from './searchContext.js';
+import { getArcGrade } from './slopes.js';
+
+/** In order of preference: the ordinary cost already leads to parks, but not to a busy promenade. */
+const FEATURE_SHARE_GETTERS = [getWaterfrontShare, getLargeParkShare];
+/** A route follows a feature if this share of it does. A loop that returns inland has under half. */
+const MIN_FOLLOWED_SHARE = 0.25;
+/** The most of its length that a route spends on getting to a feature. */
+const MAX_APPROACH_SHARE = 0.2;
+/** A feature with less than this share of the route's length within reach is only touched. */
+const MIN_NEARBY_SHARE = 0.02;
+/** Keeps a path on a shore even where a chord inland is a third as long. */
+const OFF_FEATURE_COST_FACTOR = 6;
+/** The steepest grade of an accessible walkway. */
+const MAX_FLAT_GRADE = 0.05;
+
+/** Wraps `getFeatureShare` so that it is 0 on the ways that the request asks to avoid. */
+function excludeAvoidedWays(getFeatureShare, { avoidHills, preferLit }) {
+  return (graph, edge) => {
+    if (preferLit && getUnlitShare(graph, edge) > 0) return 0;
+    if (avoidHills && Math.abs(getArcGrade(graph, getForwardArc(edge))) > MAX_FLAT_GRADE) return 0;
+    return getFeatureShare(graph, edge);
+  };
+}
+
+/** The length of the feature on the edges at `nodes`. Each end of an edge contributes half. */
+function getFeatureLengthM(graph, nodes, getShare) {
+  const { nodeArcOffsets, outgoingArcs, edgeLengthsM } = graph;
+  let lengthM = 0;
+  for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+    const node = nodes[nodeIndex];
+    for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
+      const edge = getEdge(outgoingArcs[i]);
+      lengthM += (edgeLengthsM[edge] * getShare(graph, edge)) / 2;
+    }
+  }
+  return lengthM;
+}
+
+/** Ignores traffic on the feature itself: the reply's `trafficLevels` disclose it. */
+function createScenicModel(context, getShare) {
+  const { graph, request, costModel } = context;
+  return createCustomModel(context, (edge) => {
+    const offShare = 1 - getShare(graph, edge);
+    const cost =
+      offShare === 1
+        ? costModel.getArcCost(getForwardArc(edge))
+        : computeComfortCost(graph, edge, request, offShare);
+    return cost * (1 + (OFF_FEATURE_COST_FACTOR - 1) * offShare);
+  });
+}
+
+/** Lists the nodes of a tree around the start from which a route of `targetM` can join a feature. */
+export const listNearbyNodes = (tree, targetM) =>
+  tree.nodes.filter((node) => tree.lengthsM[node] <= MAX_APPROACH_SHARE * targetM);
+
+/**
+ * Makes one selected route follow a waterfront, or else a large park, where one is within reach.
+ * It must be the last change to `candidates`.
+ * @param {import('./searchContext.js').SearchContext} context
+ * @param {import('./CandidateSet.js').CandidateSet} candidates
+ * @param {object} options
+ * @param {Int32Array} options.nearbyNodes A feature is within reach if it touches these.
+ * @param {number} options.routeLengthM
+ * @param {(scenicModel, followsFeature) => Iterable<object | undefined>} options.findCandidates Returns the routes
+ *   that are cheapest under a cost model, the preferred one first.
+ */
+export function addScenicRoute(context, candidates, { nearbyNodes, routeLengthM, findCandidates }) {
+  const { graph, request } = context;
+  for (const getFeatureShare of FEATURE_SHARE_GETTERS) {
+    const getShare = excludeAvoidedWays(getFeatureShare, request);
+    const followsFeature = ({ path }) => getPathMean(graph, path, getShare) >= MIN_FOLLOWED_SHARE;
+    const selectIfScenic = (candidate) =>
+      followsFeature(candidate) && candidates.forceSelect(candidate);
+    if (candidates.selection.some(followsFeature) || candidates.listAll().some(selectIfScenic))
+      return;
+
+    const nearbyLengthM = getFeatureLengthM(graph, nearbyNodes, getShare);
+    if (nearbyLengthM < MIN_NEARBY_SHARE * routeLengthM) continue;
+    for (const candidate of findCandidates(createScenicModel(context, getShare), followsFeature)) {
+      if (candidate && selectIfScenic(candidate)) return;
+    }
+  }
+}
