@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  '@badrap',
   '@gorhom',
   '@kingstinct',
   '@reduxjs',
