@@ -16,6 +16,7 @@ const CONTEXT_TIER_PENALTIES = [0, 1.5, 4];
 const SWAPPED_ROLES_PENALTY = 5;
 const MAX_HOUSE_NUMBER_DIFFERENCE = 100;
 const MIN_POSTAL_CODE_LENGTH = 4;
+const MIN_POSTAL_PREFIX_LENGTH = 3;
 
 /** The penalties for a term that is in neither the name nor the context. */
 const IGNORED_TERM_PENALTIES = {
@@ -129,7 +130,8 @@ function scoreName(placeKind, isAlias, nameMatch, query) {
   if (nameCoverage === 0 || (query.isNameTermRequired && !hasNameTerm)) return -Infinity;
   // The start of a postal code is a house number beside a word, and a street's name if it is short.
   if (placeKind === PLACE_KINDS.postalCode && nameCoverage < 1) {
-    if (remainingTerms.length > 0 || query.terms[0].text.length < 3) return -Infinity;
+    if (remainingTerms.length > 0 || query.terms[0].text.length < MIN_POSTAL_PREFIX_LENGTH)
+      return -Infinity;
   }
   // "rambla" means the Rambla República del Perú as much as a street that is called only Rambla.
   const isNamedByType = query.isStreetTypeOnly && placeKind === PLACE_KINDS.street;
@@ -139,6 +141,10 @@ function scoreName(placeKind, isAlias, nameMatch, query) {
     (isSwapped ? SWAPPED_ROLES_PENALTY : 0)
   );
 }
+
+/** Rises from 0.5 to 1. Even the next number can be far away, on the other side of the street. */
+const getHouseNumberPenalty = (difference) =>
+  difference === 0 ? 0 : (1 + Math.log(difference) / Math.log(MAX_HOUSE_NUMBER_DIFFERENCE)) / 2;
 
 /**
  * Reads the first typed number that is in neither the street's name nor its postal codes as the
@@ -160,7 +166,7 @@ function matchAddress(gazetteer, placeIndex, remainingTerms, query) {
   return {
     term,
     address,
-    penalty: Math.log1p(difference) / Math.log1p(MAX_HOUSE_NUMBER_DIFFERENCE),
+    penalty: getHouseNumberPenalty(difference),
   };
 }
 

@@ -25,11 +25,12 @@ function parsePostalCodes(tagValue = '') {
 
 const getPostalArea = (code) => code.match(POSTAL_AREA_PATTERN)?.[0] ?? code;
 
-/** Returns the sorted, distinct postal codes of `features`, a two-part code by its first part. */
+/** Returns the postal codes and postal towns of `features`, a two-part code by its first part. */
 export function listPostalAreas(features) {
   const tagValues = new Set(features.map(({ tags }) => getPostalCodeTag(tags)));
   const codes = [...tagValues].flatMap((tagValue) => parsePostalCodes(tagValue));
-  return [...new Set(codes.map(getPostalArea))].sort();
+  const townNames = features.flatMap(({ tags }) => tags['addr:city'] ?? []);
+  return [...new Set([...codes.map(getPostalArea), ...townNames])].sort();
 }
 
 /**

@@ -35,6 +35,16 @@ test('a house number 101 from every mapped one resolves to the street', async ()
   assert.deepEqual(await searchNames(PINE_STREET, '201 pine st'), ['Pine Street']);
 });
 
+test('the exact number ranks before the next one on a longer section in another tile', async () => {
+  const southPosition = getOffsetPosition(-0.03);
+  const features = [
+    ...PINE_STREET,
+    { ...createStreet('Pine Street', [southPosition]), sizeM: 2000 },
+    createAddress('901', 'Pine Street', southPosition),
+  ];
+  assert.deepEqual(await searchNames(features, '900 pine st'), ['900 Pine Street']);
+});
+
 test('each number of a mapped list is an address', async () => {
   const address = createAddress('12,14', 'Pine Street');
   assert.deepEqual(await searchNames([address], '14 pine st'), ['14 Pine Street']);
@@ -99,6 +109,11 @@ test('an address in an uncovered town finds the town, not a street named after i
 test('an uncovered town is not read as a typo of a covered suburb', async () => {
   const features = [createNode({ place: 'suburb', name: 'Santo' }), createAddress('12', 'Rivera')];
   assert.equal(await findFirstLabel(features, 'rivera 12, salto'), 'Salto (Uruguay)');
+});
+
+test('an address is found by its postal town', async () => {
+  const address = createAddress('12', 'Pine Street', SEATTLE, { 'addr:city': 'Highlandtown' });
+  assert.deepEqual(await searchNames([address], '12 pine st, highlandtown'), ['12 Pine Street']);
 });
 
 const VADUZ = getOffsetPosition(-0.03, 0, SCHAAN);
