@@ -13,7 +13,7 @@ export function formatCategory(category) {
 
 /** A category's name, shortened where it would not fit a card. */
 export function formatShortCategory(category) {
-  return t(`aqi.shortCategory.${category}`, { defaultValue: formatCategory(category) });
+  return category ? t(`aqi.category.${category}`, { context: 'short' }) : formatCategory(null);
 }
 
 /** "Mainly ozone", or null for an estimate without a value. */
