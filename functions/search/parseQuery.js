@@ -1,6 +1,7 @@
 import { formatOrdinal, groupNumerals } from '../regions/gazetteer/numerals.js';
 import { tokenizeText } from '../regions/gazetteer/tokenize.js';
 import { simplifyAddress } from './addressNotation.js';
+import { addRoles, findNameSegment, hasKind } from './termRoles.js';
 import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
 
 /** The terms that a name contains are tracked in one 16-bit mask. */
@@ -13,8 +14,6 @@ const MIN_SELECTIVE_LENGTH = 3;
 const NUMBER_PATTERN = /^\d+(?:[a-z]|bis)?$/;
 /** Letters and digits together, as in the postal codes "SW1A 2AA" and "1012LG". */
 const POSTAL_CODE_PATTERN = /^(?=.*\d)[a-z\d]{2,8}$/;
-const MAX_HOUSE_NUMBER_LENGTH = 4;
-const MAX_LEADING_NUMBER_LENGTH = 3;
 
 /**
  * @typedef {object} QueryTerm
@@ -58,44 +57,7 @@ function createTerm({ tokens, numeral }) {
   };
 }
 
-const hasKind = (terms, ...kinds) => terms.some(({ kind }) => kinds.includes(kind));
 const isAddress = (terms) => hasKind(terms, 'number', 'streetType');
-
-/** Whether a segment has a house number, and not a postal code before a town's name. */
-const hasHouseNumber = (terms) =>
-  terms.some(
-    ({ kind, text }, index) =>
-      kind === 'number' &&
-      (hasKind(terms, 'streetType') ||
-        text.length <= (index === 0 ? MAX_LEADING_NUMBER_LENGTH : MAX_HOUSE_NUMBER_LENGTH)),
-  );
-
-/** The name is the first segment, unless the query has the form "<area>, <street and number>". */
-function findNameSegment(segments) {
-  const [firstSegment = []] = segments;
-  if (hasKind(firstSegment, 'streetType')) return firstSegment;
-  return segments.find(hasHouseNumber) ?? firstSegment;
-}
-
-/** The name runs to the end of its segment, or to the first number that follows a word. */
-function addRoles(terms, nameSegment) {
-  const isGeneric = ({ kind }) => kind === 'streetType' || kind === 'stopWord';
-  const specificTerms = nameSegment.filter((term) => !isGeneric(term));
-  const numberTerm = specificTerms.slice(1).find(({ kind }) => kind === 'number');
-  const nameEndIndex = numberTerm ? terms.indexOf(numberTerm) : Infinity;
-
-  function getRole(term, index) {
-    if (!nameSegment.includes(term)) return isGeneric(term) ? 'generic' : 'area';
-    if (isGeneric(term)) return specificTerms.length > 0 ? 'generic' : 'name';
-    if (term === numberTerm) return 'houseNumber';
-    return index < nameEndIndex ? 'name' : 'area';
-  }
-  return terms.map((term, index) => ({
-    ...term,
-    role: getRole(term, index),
-    isInNameSegment: nameSegment.includes(term),
-  }));
-}
 
 /**
  * Sets `isPrefix` and `isRequired`. Without a selective word, a query such as "de la s" matches
@@ -137,7 +99,7 @@ function createQuery(typedTerms, isNameTermRequired = false) {
       )
       .slice(0, MAX_TERM_COUNT),
   );
-  const nameTerms = terms.filter(({ role }) => role === 'name');
+  const nameTerms = terms.filter(({ role, kind }) => role === 'name' && kind !== 'stopWord');
   return {
     terms,
     houseNumbers: typedTerms
@@ -145,7 +107,7 @@ function createQuery(typedTerms, isNameTermRequired = false) {
       .map(({ text }) => text),
     hasArea: terms.some(({ role }) => role === 'area'),
     isNameTermRequired,
-    isStreetTypeOnly: hasKind(nameTerms, 'streetType'),
+    isStreetTypeOnly: nameTerms.length === 1 && hasKind(nameTerms, 'streetType'),
   };
 }
 

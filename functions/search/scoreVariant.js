@@ -1,13 +1,10 @@
 // A score is the place's importance (log10 of a population, or its equivalent), plus
 // NAME_COVERAGE_SCORE × the weighted share of the name that the query covers, minus penalties.
 import { isSettlementKind, PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
-import { GENERIC_TOKENS } from './vocabulary.js';
+import { getTokenCoverage, matchName, PREFIX_COVERAGE } from './matchName.js';
 
 export const NAME_COVERAGE_SCORE = 4;
 
-/** Any other token of a name weighs 1. */
-const GENERIC_TOKEN_WEIGHT = 0.1;
-const PREFIX_COVERAGE = 0.65;
 const ALIAS_PENALTY = 0.3;
 const CONTEXT_PREFIX_PENALTY = 1.5;
 /** By context tier: enclosing, adjacent, outer. */
@@ -28,25 +25,6 @@ const IGNORED_TERM_PENALTIES = {
   postalCode: 2.5,
   areaCode: 4,
 };
-
-const tokenWeightsByGazetteer = new WeakMap();
-
-function getTokenWeights(gazetteer) {
-  if (!tokenWeightsByGazetteer.has(gazetteer)) {
-    const weights = new Float32Array(gazetteer.tokens.rowCount).fill(1);
-    for (const index of gazetteer.tokens.findIndices(GENERIC_TOKENS)) {
-      weights[index] = GENERIC_TOKEN_WEIGHT;
-    }
-    tokenWeightsByGazetteer.set(gazetteer, weights);
-  }
-  return tokenWeightsByGazetteer.get(gazetteer);
-}
-
-/** Returns 1 if `term` matches the whole token, PREFIX_COVERAGE if it is a prefix, and else 0. */
-function getTokenCoverage({ tokenIndices, prefixRange }, tokenIndex) {
-  if (tokenIndices.includes(tokenIndex)) return 1;
-  return tokenIndex >= prefixRange.start && tokenIndex < prefixRange.end ? PREFIX_COVERAGE : 0;
-}
 
 /** Returns the lowest penalty at which `term` matches the place's context, or Infinity. */
 function getContextPenalty({ contexts, arrays }, placeIndex, term) {
@@ -85,45 +63,6 @@ function getNameScore(nameCoverage, isAlias) {
   return NAME_COVERAGE_SCORE * nameCoverage ** 2 - ALIAS_PENALTY;
 }
 
-/** Assigns each term to the unassigned name token that it covers best. */
-function matchName(gazetteer, variantIndex, terms) {
-  const tokenWeights = getTokenWeights(gazetteer);
-  const { offsets, values } = gazetteer.variants;
-  const start = offsets[variantIndex];
-  const tokenCount = offsets[variantIndex + 1] - start;
-  const remainingTerms = [];
-  let assignedMask = 0;
-  let coveredWeight = 0;
-  let hasNameTerm = false;
-  let hasAreaTerm = false;
-
-  for (const term of terms) {
-    let bestCoverage = 0;
-    let bestPosition = 0;
-    for (let position = 0; position < tokenCount; position++) {
-      if (assignedMask & (1 << position)) continue;
-      const coverage = getTokenCoverage(term, values[start + position]);
-      if (coverage <= bestCoverage) continue;
-      bestCoverage = coverage;
-      bestPosition = position;
-    }
-    if (bestCoverage === 0 || term.kind === 'areaCode') {
-      remainingTerms.push(term);
-    } else {
-      assignedMask |= 1 << bestPosition;
-      coveredWeight += bestCoverage * tokenWeights[values[start + bestPosition]];
-      hasNameTerm ||= term.role === 'name';
-      hasAreaTerm ||= term.role === 'area';
-    }
-  }
-
-  let totalWeight = 0;
-  for (let position = 0; position < tokenCount; position++) {
-    totalWeight += tokenWeights[values[start + position]];
-  }
-  return { nameCoverage: coveredWeight / totalWeight, hasNameTerm, hasAreaTerm, remainingTerms };
-}
-
 /** Returns the score of the name alone, or -Infinity if the query cannot mean this place. */
 function scoreName(placeKind, isAlias, nameMatch, query) {
   const { nameCoverage, hasNameTerm, hasAreaTerm, remainingTerms } = nameMatch;
@@ -147,16 +86,18 @@ const getHouseNumberPenalty = (difference) =>
   difference === 0 ? 0 : (1 + Math.log(difference) / Math.log(MAX_HOUSE_NUMBER_DIFFERENCE)) / 2;
 
 /**
- * Reads the first typed number that is in neither the street's name nor its postal codes as the
- * house number. Returns `{ term, address, penalty }`, or null if no address is near that number.
+ * Reads the first typed number that is in neither the street's name nor its context as the house
+ * number; a short one may be in the context too, as in a suburb "6 de Diciembre". Returns
+ * `{ term, address, penalty }`, or null if no address is near that number.
  */
-function matchAddress(gazetteer, placeIndex, remainingTerms, query) {
-  const isPostalCode = (term) =>
-    term.text.length >= MIN_POSTAL_CODE_LENGTH &&
-    getContextPenalty(gazetteer, placeIndex, term) === 0;
-  const term = query.houseNumbers
-    .map((text) => remainingTerms.find((remainingTerm) => remainingTerm.text === text))
-    .find((numberTerm) => numberTerm && !isPostalCode(numberTerm));
+function matchAddress(gazetteer, placeIndex, remainingTerms, { houseNumbers }) {
+  if (houseNumbers.length === 0) return null;
+  const numberTerms = houseNumbers.flatMap((number) =>
+    remainingTerms.filter(({ text }) => text === number),
+  );
+  const term =
+    numberTerms.find((numberTerm) => getContextPenalty(gazetteer, placeIndex, numberTerm) > 0) ??
+    numberTerms.find(({ text }) => text.length < MIN_POSTAL_CODE_LENGTH);
   if (!term) return null;
 
   const houseNumber = parseInt(term.text, 10);

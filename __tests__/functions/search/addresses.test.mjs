@@ -116,6 +116,21 @@ test('an address is found by its postal town', async () => {
   assert.deepEqual(await searchNames([address], '12 pine st, highlandtown'), ['12 Pine Street']);
 });
 
+test('an address is found on a street whose name has only generic words', async () => {
+  const address = createAddress('12', 'Crescent Road');
+  assert.deepEqual(await searchNames([address], '12 Crescent Road, Seattle'), ['12 Crescent Road']);
+});
+
+test('a suburb that is named like a street can precede an address', async () => {
+  const features = [...PINE_STREET, createNode({ place: 'suburb', name: 'Silver Terrace' })];
+  assert.deepEqual(await searchNames(features, 'Silver Terrace, 900 Pine St'), ['900 Pine Street']);
+});
+
+test("the number in a suburb's name is not read as the house number", async () => {
+  const features = [...PINE_STREET, createNode({ place: 'suburb', name: '6 de Diciembre' })];
+  assert.deepEqual(await searchNames(features, '6 de diciembre pine st 900'), ['900 Pine Street']);
+});
+
 const VADUZ = getOffsetPosition(-0.03, 0, SCHAAN);
 const LANDSTRASSE = [
   createNode({ place: 'town', name: 'Vaduz' }, VADUZ),
