@@ -20,14 +20,7 @@ const NO_ELEVATION_DM = -10_000;
  * @property {number} elevationM NaN where no model covers the node.
  * @property {string | null} boundaryKey Equal in every tile that has this node; null if no other has.
  *
- * @typedef {object} TileEdge Shares and traffic levels are the stored integers of edgeFacts.js.
- * @property {number} tailNode
- * @property {number} headNode
- * @property {{ latE6: number, lonE6: number }[]} vertices From the tail to the head.
- * @property {boolean} isForwardDeadEnd
- * @property {boolean} isBackwardDeadEnd
- * @property {number} component An index into the tile's component labels in the region index.
- * @property {number} stepFreeComponent Likewise, for the network without WHEEL_UNFIT edges.
+ * @typedef {object} EdgeAttributes Shares and traffic levels are the integers of edgeFacts.js.
  * @property {string} highwayClass
  * @property {string} wayType
  * @property {number} flags
@@ -39,6 +32,16 @@ const NO_ELEVATION_DM = -10_000;
  * @property {string | null} name
  * @property {string | null} outdoorPlaceName
  * @property {object[]} accessRestrictions Edges with equal lists share one array.
+ *
+ * @typedef {object} TileEdge
+ * @property {number} tailNode
+ * @property {number} headNode
+ * @property {{ latE6: number, lonE6: number }[]} vertices From the tail to the head.
+ * @property {boolean} isForwardDeadEnd
+ * @property {boolean} isBackwardDeadEnd
+ * @property {number} component An index into the tile's component labels in the region index.
+ * @property {number} stepFreeComponent Likewise, for the network without WHEEL_UNFIT edges.
+ * @property {EdgeAttributes} attributes
  * @property {{ edge: number, share: number }[]} parallels The tile's edges that run beside this one,
  *   each with the share of this edge's length over which it does.
  * @property {{ segmentKey: string, share: number }[]} externalParallels Likewise, in other tiles.
@@ -54,13 +57,13 @@ function internValues(values) {
 
 /** @param {{ nodes: TileNode[], edges: TileEdge[], coverageMask: Uint8Array }} tile */
 export function encodeGraphTile({ nodes, edges, coverageMask }) {
-  const listValues = (key) => edges.map((edge) => edge[key]);
+  const listAttribute = (key) => edges.map(({ attributes }) => attributes[key]);
   const listInnerPointDeltas = (key) =>
-    edges.flatMap(({ vertices }) => encodeDeltas(vertices.map((point) => point[key])).slice(1, -1));
+    edges.map(({ vertices }) => encodeDeltas(vertices.map((point) => point[key])).slice(1, -1));
   const encodeElevation = ({ elevationM }) =>
     Number.isNaN(elevationM) ? NO_ELEVATION_DM : Math.round(elevationM * DECIMETERS_PER_METER);
-  const names = internValues([...listValues('name'), ...listValues('outdoorPlaceName')]);
-  const restrictionLists = internValues(listValues('accessRestrictions'));
+  const names = internValues([...listAttribute('name'), ...listAttribute('outdoorPlaceName')]);
+  const restrictionLists = internValues(listAttribute('accessRestrictions'));
 
   const metadata = {
     hasElevation: nodes.some(({ elevationM }) => !Number.isNaN(elevationM)),
@@ -85,23 +88,23 @@ export function encodeGraphTile({ nodes, edges, coverageMask }) {
     pointCounts: edges.map(({ vertices }) => vertices.length),
     innerLatDeltas: listInnerPointDeltas('latE6'),
     innerLonDeltas: listInnerPointDeltas('lonE6'),
-    components: listValues('component'),
-    stepFreeComponents: listValues('stepFreeComponent'),
-    highwayClasses: edges.map(({ highwayClass }) => HIGHWAY_CLASSES.indexOf(highwayClass)),
-    wayTypes: edges.map(({ wayType }) => WAY_TYPES.indexOf(wayType)),
-    flags: listValues('flags'),
-    cornerAngles: listValues('cornerAngleDeg'),
-    greenShares: listValues('greenShare'),
-    waterfrontShares: listValues('waterfrontShare'),
-    majorRoadShares: listValues('majorRoadShare'),
-    trafficCounts: edges.map(({ trafficLevels }) => trafficLevels.length),
-    trafficLevels: listValues('trafficLevels').flat(),
+    components: edges.map(({ component }) => component),
+    stepFreeComponents: edges.map(({ stepFreeComponent }) => stepFreeComponent),
+    highwayClasses: listAttribute('highwayClass').map((name) => HIGHWAY_CLASSES.indexOf(name)),
+    wayTypes: listAttribute('wayType').map((name) => WAY_TYPES.indexOf(name)),
+    flags: listAttribute('flags'),
+    cornerAngles: listAttribute('cornerAngleDeg'),
+    greenShares: listAttribute('greenShare'),
+    waterfrontShares: listAttribute('waterfrontShare'),
+    majorRoadShares: listAttribute('majorRoadShare'),
+    trafficCounts: listAttribute('trafficLevels').map(({ length }) => length),
+    trafficLevels: listAttribute('trafficLevels'),
     names: names.indices.slice(0, edges.length),
     outdoorPlaces: names.indices.slice(edges.length),
     restrictionLists: restrictionLists.indices,
     parallelCounts: edges.map(({ parallels }) => parallels.length),
-    parallelDeltas: edges.flatMap(({ parallels }, i) => parallels.map(({ edge }) => edge - i)),
-    parallelShares: edges.flatMap(({ parallels }) => parallels.map(({ share }) => share)),
+    parallelDeltas: edges.map(({ parallels }, i) => parallels.map(({ edge }) => edge - i)),
+    parallelShares: edges.map(({ parallels }) => parallels.map(({ share }) => share)),
   };
   const arrays = { coverageMask, packedGraph: packColumns({ metadata, columns }) };
   return encodeCompiledFile(GRAPH_TILE_FORMAT, { arrays });

@@ -4,16 +4,20 @@ import { PbfReader, PbfWriter } from 'pbf';
 /**
  * Compresses JSON `metadata` and named columns of 32-bit integers. Values near zero take the least
  * space, so callers store differences where neighbours are alike.
- * @param {{ metadata: object, columns: Record<string, number[]> }} contents
+ * @param {{ metadata: object, columns: Record<string, number[] | number[][]> }} contents A column
+ *   of lists is stored as their concatenation.
  * @returns {Buffer}
  */
 export function packColumns({ metadata, columns }) {
   const writer = new PbfWriter();
   writer.writeString(JSON.stringify(metadata));
-  for (const [name, values] of Object.entries(columns)) {
+  for (const [name, column] of Object.entries(columns)) {
+    const lists = Array.isArray(column[0]) ? column : [column];
     writer.writeString(name);
-    writer.writeVarint(values.length);
-    for (const value of values) writer.writeSVarint(value);
+    writer.writeVarint(lists.reduce((count, { length }) => count + length, 0));
+    for (const values of lists) {
+      for (const value of values) writer.writeSVarint(value);
+    }
   }
   return deflateSync(writer.finish());
 }

@@ -1,3 +1,4 @@
+import flatten from 'lodash/flatten.js';
 import { getBoundingBox, getDistanceToSegmentM } from './planarGeometry.mjs';
 import { createBoxSearch, SegmentIndex } from './spatialIndex.mjs';
 
@@ -53,12 +54,15 @@ export class AreaIndex {
 
   /** @param {Area[]} areas */
   constructor(areas) {
-    this.#findAreas = createBoxSearch(areas, ({ outlines }) =>
-      getBoundingBox([].concat(...outlines)),
-    );
+    this.#findAreas = createBoxSearch(areas, ({ outlines }) => getBoundingBox(flatten(outlines)));
     this.#outlineIndex = new SegmentIndex(
       areas.flatMap((area) => area.outlines.map((vertices) => ({ vertices, area }))),
     );
+  }
+
+  /** Whether the bounding box of `points` intersects that of an area. */
+  hasAreaNear(points) {
+    return this.#findAreas(getBoundingBox(points)).length > 0;
   }
 
   containsPoint(point) {

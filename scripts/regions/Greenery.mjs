@@ -21,6 +21,14 @@ const PROMENADE_NAME_PATTERN =
  * @property {string | null} outdoorPlaceName The park or water that most samples are in or beside.
  */
 
+const NO_GREENERY = {
+  greenSamples: [],
+  waterfrontShare: 0,
+  isInLargePark: false,
+  enclosingParkName: null,
+  outdoorPlaceName: null,
+};
+
 /** Whether each sample is within `maxDistanceM` of one of the measured areas. */
 const findSamplesWithin = (samples, measurements, maxDistanceM) =>
   samples.map((sample, index) =>
@@ -87,6 +95,7 @@ export class Greenery {
     const isPromenade = PROMENADE_NAME_PATTERN.test(name ?? '');
     const waterDistanceM = isPromenade ? PROMENADE_DISTANCE_M : WATERFRONT_DISTANCE_M;
     const measurements = isTunnel ? [] : this.#greenIndex.measureAreas(samples, waterDistanceM);
+    if (measurements.length === 0 && !isTowpath) return NO_GREENERY;
 
     const waters = measurements.filter(({ properties }) => properties.isWaterfront);
     const enclosingParks = measurements

@@ -125,8 +125,8 @@ export async function compileGraphTile({ tileId, features, elevationPaths }) {
       isBackwardDeadEnd: deadEndEntrances.get(edge) === head,
       component: indicesByEdge.get(edge),
       stepFreeComponent: stepFreeIndicesByEdge.get(edge),
+      attributes: getEdgeAttributes(edge, surroundings),
       ...parallelEdges[index],
-      ...getEdgeAttributes(edge, surroundings),
     };
   });
   const coverageMask = createCoverageMask(tileId, listCoveredPositions(tileEdges, projection));

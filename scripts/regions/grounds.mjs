@@ -39,6 +39,7 @@ export function applyGrounds(edges, areaFeatures, projection) {
       }),
   );
   return edges.flatMap((edge) => {
+    if (!index.hasAreaNear(edge.vertices)) return edge;
     const samples = sampleLine(edge.vertices, Math.ceil(edge.lengthM / SAMPLE_SPACING_M) || 1);
     const grounds = index
       .measureAreas(samples, MIN_DEPTH_M)

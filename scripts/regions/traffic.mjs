@@ -44,7 +44,9 @@ export function createTrafficModel(wayLines) {
   return function measureTraffic(samples, { highwayClass }) {
     // A road in a tunnel reaches no other way, but it does reach whoever walks along it.
     const ownLevel = ROAD_CLASSES.get(highwayClass)?.weight ?? 0;
-    const segments = roadIndex.findSegments(getBoundingBox(samples));
+    const segments = roadIndex
+      .findSegments(getBoundingBox(samples))
+      .filter(({ line: { roadClass } }) => roadClass.isMajor || roadClass.weight > ownLevel);
     return samples.map((sample) => {
       let level = ownLevel;
       let majorRoadDistanceM = Infinity;

@@ -1,6 +1,8 @@
 // Assembles the outline of a park, lake or other area, and cuts it along the tile grid.
 import { sum } from 'd3-array';
 import { clipPolygon, clipPolyline } from 'lineclip';
+import flatten from 'lodash/flatten.js';
+import mapValues from 'lodash/mapValues.js';
 import { getTileBoxE6, listTileIdsE6 } from '../../../functions/regions/tileGrid.js';
 import { joinLines } from '../topology.mjs';
 import {
@@ -67,6 +69,8 @@ export function assembleShape(parts, { isLinear }) {
   return shape;
 }
 
+const roundPoints = (points) => points.map((point) => [Math.round(point[0]), Math.round(point[1])]);
+
 const clipShape = ({ rings, lines }, box) => ({
   rings: rings
     .map((ring) => clipPolygon(ring, box))
@@ -81,7 +85,7 @@ function* clipToTiles(shape, tileIds, marginM) {
   const clippedShape = clipShape(shape, growBox(getPointBox(corners), marginM));
   if (clippedShape.rings.length + clippedShape.lines.length === 0) return;
   if (tileIds.length === 1) {
-    yield [tileIds[0], clippedShape];
+    yield [tileIds[0], mapValues(clippedShape, (pointLists) => pointLists.map(roundPoints))];
     return;
   }
   const middle = tileIds.length >> 1;
@@ -91,7 +95,7 @@ function* clipToTiles(shape, tileIds, marginM) {
 
 /** @returns {Iterable<[number, Shape]>} Each tile's id, with the part within `marginM` of it. */
 export function splitShapeByTile({ rings, lines }, marginM) {
-  const points = [...rings, ...lines].flat();
+  const points = flatten([...rings, ...lines]);
   if (points.length === 0) return [];
   const tileIds = listTileIdsE6(growBox(getPointBox(points), marginM));
   if (tileIds.length === 1) return [[tileIds[0], { rings, lines }]];

@@ -1,8 +1,10 @@
-// Temporary files of JSON records grouped by key. They keep a country's features out of memory
+// Temporary files of records grouped by key. They keep a country's features out of memory
 // between the tasks that read the extract and the tasks that compile its tiles.
 import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { PbfWriter } from 'pbf';
+import { decodeRecords, writeRecord } from './recordCodec.mjs';
 
 /**
  * @typedef {{ filePath: string, offset: number, length: number }} Chunk The records of one key in
@@ -13,24 +15,23 @@ import path from 'node:path';
 export const createSpillPath = (workDirectory) => path.join(workDirectory, randomUUID());
 
 export class SpillWriter {
-  #linesByKey = new Map();
+  #writersByKey = new Map();
 
   /** Stores `record` under each of `keys`. */
   add(keys, record) {
-    const line = `${JSON.stringify(record)}\n`;
     for (const key of keys) {
-      if (this.#linesByKey.has(key)) this.#linesByKey.get(key).push(line);
-      else this.#linesByKey.set(key, [line]);
+      if (!this.#writersByKey.has(key)) this.#writersByKey.set(key, new PbfWriter());
+      writeRecord(record, this.#writersByKey.get(key));
     }
   }
 
   /** @returns {Spill} */
   write(workDirectory) {
     const filePath = createSpillPath(workDirectory);
-    const buffers = [...this.#linesByKey.values()].map((lines) => Buffer.from(lines.join('')));
+    const buffers = [...this.#writersByKey.values()].map((writer) => writer.finish());
     writeFileSync(filePath, Buffer.concat(buffers));
     const lengths = buffers.map(({ length }) => length);
-    return { filePath, keys: [...this.#linesByKey.keys()], lengths };
+    return { filePath, keys: [...this.#writersByKey.keys()], lengths };
   }
 }
 
@@ -60,7 +61,5 @@ export function readChunk({ filePath, offset, length }) {
 }
 
 export function* readRecords(chunks) {
-  for (const chunk of chunks) {
-    for (const line of readChunk(chunk).toString().trimEnd().split('\n')) yield JSON.parse(line);
-  }
+  for (const chunk of chunks) yield* decodeRecords(readChunk(chunk));
 }

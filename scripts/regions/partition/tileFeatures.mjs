@@ -1,4 +1,5 @@
 // Turns OpenStreetMap elements into features, and assigns each to the tiles that need it.
+import flatMap from 'lodash/flatMap.js';
 import { listTileIdsE6 } from '../../../functions/regions/tileGrid.js';
 import { isSearchable } from '../../gazetteer/searchableTags.mjs';
 import { getGreenKind } from '../greenTags.mjs';
@@ -90,7 +91,7 @@ export function addElementFeatures(writer, element) {
   const isArea = isRelevantArea(tags);
   const isPlace = !tags.highway && isSearchable(tags);
   if (!isArea && !isPlace) return;
-  const points = parts.flatMap((part) => part.points).filter(Boolean);
+  const points = flatMap(parts, (part) => part.points).filter(Boolean);
   if (points.length === 0) return;
   const isClosed = type === 'relation' || parts[0].nodeIds[0] === parts[0].nodeIds.at(-1);
   const location = locatePoints(points, { isArea: isClosed });
