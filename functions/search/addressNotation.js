@@ -21,6 +21,8 @@ const REWRITE_RULES = [
   [String.raw`(?<=^\d.*)# ?\w+`, ''],
   // The label of a house number or a postal code: "Nº 1234", "C.P. 11300".
   [String.raw`${WORD_START}(?:n\.?[°º]|nro|nr|no|c\.?p|plz|cep|zip(?: code)?)[.: ]*(?=\d)`, ''],
+  // A house number without a space before it: "Hauptstraße11".
+  [String.raw`(?<=\p{L}{4})(?=\d)`, ' '],
   // The extension of a ZIP+4 code.
   [String.raw`(?<=\b\d{5})-\d{4}\b`, ''],
   // The letters of a Dutch postal code: ", 1012 LG".

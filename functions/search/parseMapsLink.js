@@ -4,7 +4,7 @@ import { parseCoordinates } from './parseCoordinates.js';
 
 /** A URL or a `geo:` URI, alone or inside other text. A typed pair can have a space in it. */
 const LINK_PATTERN =
-  /(?<![\w.-])(?:geo:|[a-z-]+:\/\/|[a-z\d.-]+\.(?:com|org)(?:\.[a-z]{2})?[/?#])(?:, (?=-?\d)|\S)+/i;
+  /(?<![\w.-])(?:geo:|[a-z-]+:\/\/|(?:\w+\.)?(?:google|apple|openstreetmap|osm|bing|waze)\.[a-z.]+[/?#])(?:, (?=-?\d)|\S)+/i;
 const TRAILING_PUNCTUATION = /[.,;)>"]{1,3}$/;
 
 const LAT = String.raw`(?<lat>-?\d+(?:\.\d+)?)`;
@@ -15,6 +15,8 @@ const GOOGLE_WAYPOINT_PATTERN = new RegExp(`^.*!2m2!1d${LON}!2d${LAT}`);
 const GOOGLE_PATH_PATTERN = /\/maps\/(?:place|search|dir(?:\/[^/@]*)*)\/(?!data=)([^/@?]+)/;
 const GOOGLE_VIEW_PATTERN = new RegExp(`/@${LAT},${LON}`);
 const OSM_VIEW_PATTERN = new RegExp(String.raw`#(?:map=)?[\d.]+/${LAT}/${LON}`);
+const OSM_SHORT_LINK_PATTERN = /(?:osm|openstreetmap)\.org\/go\/([\w~]{1,10})/;
+const OSM_SHORT_LINK_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_~';
 /** "geo:0,0?q=…" has no position of its own. */
 const GEO_URI_PATTERN = new RegExp(String.raw`^geo:(?!0,0\?)${LAT},${LON}`, 'i');
 
@@ -35,9 +37,23 @@ function matchPosition(link, pattern) {
   return parsePair(lat, lon);
 }
 
+/** The code's bits halve the ranges of longitude and latitude in turn, six to a character. */
+function decodeOsmShortLink(link) {
+  const code = link.match(OSM_SHORT_LINK_PATTERN)?.[1];
+  if (!code) return null;
+  const bits = [...code].flatMap((digit) => [
+    ...OSM_SHORT_LINK_DIGITS.indexOf(digit).toString(2).padStart(6, '0'),
+  ]);
+  const [lonFraction, latFraction] = [0, 1].map((axis) => {
+    const axisBits = bits.filter((_, index) => index % 2 === axis);
+    return parseInt(axisBits.join(''), 2) / 2 ** axisBits.length;
+  });
+  return { lat: 180 * latFraction - 90, lon: 360 * lonFraction - 180 };
+}
+
 /**
  * Reads a link of Google Maps, Apple Maps, OpenStreetMap or a similar service, or a `geo:` URI.
- * Nothing is fetched, so a shortened link has no position.
+ * Nothing is fetched, so a link that only redirects has no position.
  *
  * @returns {{ position: { lat, lon } | null, text: string } | null} The link's marker, else the
  *   centre of its view, and the text that names its place. Null if `text` contains no link.
@@ -61,6 +77,7 @@ export function parseMapsLink(text) {
     parsePair(parameters.get('lat'), parameters.get('lon')),
     matchPosition(link, GOOGLE_VIEW_PATTERN),
     matchPosition(link, OSM_VIEW_PATTERN),
+    decodeOsmShortLink(link),
   ];
   return {
     position: positions.find(Boolean) ?? null,

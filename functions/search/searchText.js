@@ -6,14 +6,17 @@ import { addTypoAlternatives } from './typos.js';
 import { STOP_WORDS } from './vocabulary.js';
 
 const CONNECTOR_PATTERN =
-  /[&/@+]|\s(?:and|at|x|y|e(?=\s+h?i)|con|casi|esquina|esq|und|ecke|et)(?:\s|(?<=esq)\.)/gi;
+  /[&＆/@+]|\s(?:and|at|x|y|e(?=\s+h?i)|con|casi|esquina|esq|und|ecke|et)(?:\s|(?<=esq)\.)/gi;
+/** "A between B and C" is read as the corner of A and B. Entre Ríos is a name. */
+const BLOCK_PATTERN = /\s(?:between|entre(?! r[ií]os))\s([^,]+?)\s(?:and|y|e|&)\s[^,]+/i;
 const CORNER_LABEL_PATTERN =
   /^\s*(?:(?:corner|cnr|intersection|esquina|ecke)\b\.?(?: of| de)?|con\b)/i;
 /** Street names contain connectors too, as in "Treinta y Tres y Batlle y Ordóñez". */
 const MAX_CONNECTOR_COUNT = 3;
 
 /** Returns the texts before and after each connector that could join two streets. */
-function splitAtConnectors(text) {
+function splitAtConnectors(typedText) {
+  const text = typedText.replace(BLOCK_PATTERN, ' & $1');
   return [...text.matchAll(CONNECTOR_PATTERN)]
     .slice(0, MAX_CONNECTOR_COUNT)
     .map((match) => [text.slice(0, match.index), text.slice(match.index + match[0].length)])

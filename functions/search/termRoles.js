@@ -15,15 +15,11 @@ const isHouseNumber = ({ kind, text }, index) =>
 
 /** Returns the segment that looks most like a street address, or else the first. */
 export function findNameSegment(segments) {
-  const hasStreetType = (terms) => hasKind(terms, 'streetType');
-  return (
-    segments.find((terms) => hasStreetType(terms) && terms.some(isHouseNumber)) ??
-    segments.find(
-      (terms, index) => terms.some(isHouseNumber) || (index === 0 && hasStreetType(terms)),
-    ) ??
-    segments[0] ??
-    []
-  );
+  const [firstSegment = []] = segments;
+  const numberedSegments = segments.filter((terms) => terms.some(isHouseNumber));
+  if (numberedSegments[0] === firstSegment) return firstSegment;
+  const candidates = [...numberedSegments, firstSegment];
+  return candidates.find((terms) => hasKind(terms, 'streetType')) ?? candidates[0];
 }
 
 /**

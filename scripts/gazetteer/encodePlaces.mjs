@@ -37,6 +37,8 @@ const SPELLING_RULES = [
   (name) => name.replace(/['’](?=\p{L}{2})/gu, ' '),
   // Hauptstraße → Haupt straße
   (name) => name.replace(COMPOUND_BOUNDARY, ' '),
+  // Studio54 → Studio 54
+  (name) => name.replace(/(?=\d)(?<=\p{L}{4})/gu, ' '),
   // Bergheimer Straße → BergheimerStraße
   (name) => name.replace(/[ -](?=(?:Straße|Strasse|Platz|Gasse)$)/, ''),
 ];

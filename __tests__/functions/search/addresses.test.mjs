@@ -148,6 +148,7 @@ for (const query of [
   'Landstr. 11, Schaan LI-9494',
   '9494 Schaan, Landstr. 11',
   'Landstrasse 11, 9494',
+  'Landstrasse11 Schaan',
 ]) {
   test(`"${query}" finds the address in Schaan`, async () => {
     assert.equal(

@@ -33,6 +33,7 @@ const CORNER_QUERIES = [
   '18 de julio / ejido',
   'Av. 18 de Julio esq. Ejido',
   '18 de julio con ejido',
+  '18 de julio entre ejido y yaguarón',
   'corner of 18 de julio and ejido',
   '18 de julio y ej',
   '18 de julio y ejdio',

@@ -14,6 +14,7 @@ const LINKS = [
   'https://www.google.com/maps/dir/?api=1&origin=-30,-50&destination=-34.75,-56.125',
   'https://www.google.com/maps/dir/-30,-50/-34.75,-56.125/@-30,-50,9z/data=!4m2',
   'https://www.google.com/maps/dir/A/B/@-30,-50,9z/data=!1m5!2m2!1d-50!2d-30!1m5!2m2!1d-56.125!2d-34.75',
+  'www.google.de/maps/@-34.75,-56.125,15z',
   'maps.google.com.uy/?q=loc:-34.75+-56.125',
   'https://maps.google.com/maps?q=-34.75,-56.125(Home)&ll=-30,-50',
   'https://maps.google.com/?q=-34.75, -56.125',
@@ -38,6 +39,11 @@ for (const link of LINKS) {
     assert.deepEqual(parseMapsLink(link).position, { lat: -34.75, lon: -56.125 });
   });
 }
+
+test('parseMapsLink decodes an OpenStreetMap short link', () => {
+  const { lat, lon } = parseMapsLink('https://osm.org/go/0EEQjE--?m=').position;
+  assert.deepEqual([lat.toFixed(3), lon.toFixed(3)], ['51.511', '0.055']);
+});
 
 const LINKS_WITHOUT_POSITION = [
   ['https://www.google.com/maps/place/Parque+Rod%C3%B3', 'Parque Rodó'],

@@ -21,6 +21,7 @@ const STREET_SPELLINGS = [
   ['Hauptstraße', 'haupt str.'],
   ['Bergheimer Straße', 'bergheimerstrasse'],
   ['Martin Luther King Way', 'm l k way'],
+  ['Route66', 'route66'],
   ['Biltstraat', 'bilt straat'],
   ['Avenida Paulista', 'rua paulista'],
   ['Königstuhlweg', 'koenigstuhlweg'],
