@@ -118,6 +118,14 @@ function refreshConnectivity() {
     );
 }
 
+const isResultChange = isAnyOf(
+  resourceReceived,
+  resourceFailed,
+  settingsChanged,
+  windowSaved,
+  windowRemoved,
+);
+
 const FOREGROUND_LISTENERS = [
   {
     predicate: (action, state) => selectDuePlaces(state).length > 0,
@@ -134,7 +142,8 @@ const FOREGROUND_LISTENERS = [
     effect: (action, { dispatch }) => dispatch(refreshEntitlement()),
   },
   {
-    matcher: isAnyOf(resourceReceived, resourceFailed, settingsChanged, windowSaved, windowRemoved),
+    predicate: (action, state, previousState) =>
+      isResultChange(action) || selectSummaryPlaces(state) !== selectSummaryPlaces(previousState),
     async effect(action, { dispatch, getState }) {
       if (!selectIsAnyResourceFetching(getState())) await dispatch(publishResults());
     },

@@ -93,7 +93,7 @@ describe('damaged user data', () => {
     changeFirstPlace({ lat: 'Home street' });
     await launchApp(services);
     expect(services.log.reports[0].error.message).toBe(
-      'The stored field "places" is invalid at path "items.0.lat".',
+      'The stored field "places" is invalid: invalid_type at .items.0.lat (expected number)',
     );
   });
 });

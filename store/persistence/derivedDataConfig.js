@@ -1,20 +1,20 @@
 // Derived data can be computed again, so a value that cannot be read or written is only logged.
 import { getStoredState } from 'redux-persist';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { CACHE_VERSION } from '../resources/cacheSchemas';
-import { isoTimeSchema } from '../schemas';
+import { createEnumSchema, isoTimeSchema } from '../schemas';
 
 const dailySummarySchema = v.object({
   id: v.string(),
   placeId: v.string(),
   date: v.string(),
   bestWindowStart: isoTimeSchema,
-  bestRouteId: v.nullable(v.string()),
-  estAqi: v.nullable(v.number()),
+  bestRouteId: v.string().nullable(),
+  estAqi: v.number().nullable(),
   dataState: v.string(),
   preparedAt: isoTimeSchema,
-  refreshedAt: v.nullable(isoTimeSchema),
+  refreshedAt: isoTimeSchema.nullable(),
 });
 
 /** Per storage key, its version and the schema of each stored state field. */
@@ -26,7 +26,7 @@ const DERIVED_DATA_FORMATS = {
   summaries: { version: 1, fields: { items: v.array(dailySummarySchema) } },
   aqiAlerts: {
     version: 1,
-    fields: { codeByPlaceId: v.record(v.string(), v.picklist(['reduceEffort', 'stayIndoors'])) },
+    fields: { codeByPlaceId: v.record(createEnumSchema(['reduceEffort', 'stayIndoors'])) },
   },
 };
 
@@ -38,7 +38,7 @@ export function createDerivedDataConfig(key, { storage, log }) {
     try {
       const storedState = await getStoredState(config);
       if (storedState?._persist.version !== version) return undefined;
-      return v.parse(v.object(fields), storedState);
+      return v.object(fields).parse(storedState, { mode: 'strip' });
     } catch (error) {
       log.reportError('readDerivedData', error);
       return undefined;

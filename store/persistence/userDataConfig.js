@@ -1,9 +1,9 @@
 import attempt from 'lodash/attempt';
+import get from 'lodash/get';
 import pull from 'lodash/pull';
 import { createMigrate, getStoredState } from 'redux-persist';
-import * as v from 'valibot';
 
-import { USER_DATA_SCHEMAS } from './userDataSchemas';
+import { USER_DATA_PARSE_OPTIONS, USER_DATA_SCHEMAS } from './userDataSchemas';
 import { polylineTransform } from '../scheduledRoutes/polylineTransform';
 
 /** A new field needs only a default in its schema. Any other change adds a version and a migration. */
@@ -17,26 +17,29 @@ const MIGRATIONS = {
 
 const TRANSFORMS = { root: [], scheduledRoutes: [polylineTransform] };
 
-/** Removes from its list each place, window or scheduled route that has an issue. */
-function removeInvalidItems(issues) {
-  for (const { path = [] } of issues) {
-    const listItem = path.find(({ type }) => type === 'array');
-    if (listItem) pull(listItem.input, listItem.value);
-  }
+/** Removes from the lists in `value` each place, window or scheduled route that has an issue. */
+function removeInvalidItems(value, issues) {
+  const invalidItems = issues
+    .filter(({ path }) => path.some(Number.isInteger))
+    .map(({ path }) => {
+      const depth = path.findIndex(Number.isInteger);
+      const list = depth === 0 ? value : get(value, path.slice(0, depth));
+      return { list, item: list[path[depth]] };
+    });
+  for (const { list, item } of invalidItems) pull(list, item);
 }
 
 /** Returns the valid part of `storedState`. `onDamage` receives an error per invalid field. */
 function parseStoredState(storedState, schemasByField, onDamage) {
   const state = {};
   for (const [field, schema] of Object.entries(schemasByField)) {
-    let result = v.safeParse(schema, storedState[field]);
-    if (!result.success) {
-      const path = v.getDotPath(result.issues[0]) ?? '';
-      onDamage(new Error(`The stored field "${field}" is invalid at path "${path}".`));
-      removeInvalidItems(result.issues);
-      result = v.safeParse(schema, storedState[field]);
+    let result = schema.try(storedState[field], USER_DATA_PARSE_OPTIONS);
+    if (!result.ok) {
+      onDamage(new Error(`The stored field "${field}" is invalid: ${result.message}`));
+      removeInvalidItems(storedState[field], result.issues);
+      result = schema.try(storedState[field], USER_DATA_PARSE_OPTIONS);
     }
-    if (result.success) state[field] = result.output;
+    if (result.ok) state[field] = result.value;
   }
   return state;
 }

@@ -1,134 +1,144 @@
-// Stored user data. Objects keep their unknown fields, so nothing that a slice stores is stripped.
-// A field that was added after version 1 has its default here.
-import * as v from 'valibot';
+// Stored user data. A field that was added after version 1 has its default here.
+import * as v from '@badrap/valita';
 
 import { entitlementSlice } from '../entitlement/slice';
-import { isoTimeSchema, polylineSchema, positiveSchema } from '../schemas';
+import {
+  createEnumSchema,
+  defaultToNull,
+  isoTimeSchema,
+  modeSchema,
+  numberSchema,
+  numbersSchema,
+  polylineSchema,
+  positionSchema,
+  positiveSchema,
+  tierSchema,
+} from '../schemas';
 import { settingsSlice } from '../settings/slice';
 
-const defaultSettings = settingsSlice.getInitialState();
+/** Keeps unknown fields, so that nothing that a slice stores is ever stripped. */
+export const USER_DATA_PARSE_OPTIONS = { mode: 'passthrough' };
 
-const modeSchema = v.picklist(['walk', 'jog']);
-const clockTimeSchema = v.pipe(v.string(), v.isoTime());
-const nullableStringSchema = v.nullable(v.string());
-const positionEntries = {
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.number(),
-};
+const CLOCK_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
-const requestSchema = v.pipe(
-  v.looseObject({
+const clockTimeSchema = v
+  .string()
+  .assert((text) => CLOCK_TIME_PATTERN.test(text), 'expected HH:MM');
+const nullableStringSchema = v.string().nullable();
+const optionalFlagSchema = v.boolean().optional(() => false);
+
+const requestSchema = v
+  .object({
     mode: modeSchema,
     loop: v.boolean(),
     avoidStairs: v.boolean(),
-    targetDistanceM: v.optional(positiveSchema),
-    targetDurationS: v.optional(positiveSchema),
-    destination: v.nullish(v.looseObject(positionEntries)),
-    avoidHills: v.optional(v.boolean(), false),
-    preferLit: v.optional(v.boolean(), false),
-    variationIndex: v.optional(v.number(), 0),
-    isReversed: v.optional(v.boolean(), false),
-  }),
-  v.check(
+    targetDistanceM: positiveSchema.optional(),
+    targetDurationS: positiveSchema.optional(),
+    destination: positionSchema.nullable().optional(),
+    avoidHills: optionalFlagSchema,
+    preferLit: optionalFlagSchema,
+    variationIndex: numberSchema.optional(() => 0),
+    isReversed: optionalFlagSchema,
+  })
+  .assert(
     (request) => Boolean(request.targetDistanceM ?? request.targetDurationS ?? request.destination),
-    'A request needs targetDistanceM, targetDurationS or destination.',
-  ),
-);
+    'expected targetDistanceM, targetDurationS or destination',
+  );
 
-const placeSchema = v.looseObject({
+const placeSchema = positionSchema.extend({
   id: v.string(),
   name: nullableStringSchema,
-  ...positionEntries,
   saved: v.boolean(),
   staysActive: v.boolean(),
   activeDates: v.array(v.string()),
   lastRequest: requestSchema,
-  deactivatedDate: v.nullish(v.string(), null),
+  deactivatedDate: defaultToNull(v.string()),
 });
 
-const windowSchema = v.looseObject({
-  weekday: v.nullable(v.picklist([0, 1, 2, 3, 4, 5, 6])),
+const windowSchema = v.object({
+  weekday: createEnumSchema([0, 1, 2, 3, 4, 5, 6]).nullable(),
   start: clockTimeSchema,
   end: clockTimeSchema,
   isEnabled: v.boolean(),
 });
 
-const settingsSchema = v.looseObject({
-  targetAqi: v.number(),
-  units: v.picklist(['metric', 'imperial']),
+const settingsSchema = v.object({
+  targetAqi: numberSchema,
+  units: createEnumSchema(['metric', 'imperial']),
   healthEnabled: v.boolean(),
   calendarEnabled: v.boolean(),
   isWatchPaired: v.boolean(),
-  isSensitiveGroup: v.optional(v.boolean(), defaultSettings.isSensitiveGroup),
-  areAqiAlertsEnabled: v.optional(v.boolean(), defaultSettings.areAqiAlertsEnabled),
-  speedMpsByMode: v.optional(
-    v.looseObject({ walk: positiveSchema, jog: positiveSchema }),
-    defaultSettings.speedMpsByMode,
-  ),
+  isSensitiveGroup: optionalFlagSchema,
+  areAqiAlertsEnabled: optionalFlagSchema,
+  speedMpsByMode: v
+    .object({ walk: positiveSchema, jog: positiveSchema })
+    .optional(() => settingsSlice.getInitialState().speedMpsByMode),
 });
 
-// The entitlement is only a copy of the last `Billing` reply, which the next launch reads again.
-const entitlementSchema = v.fallback(
-  v.looseObject({
-    tier: v.picklist(['starter', 'plus']),
-    expiresAt: v.nullable(isoTimeSchema),
-    checkedAt: v.nullable(isoTimeSchema),
-    plusEndedAt: v.nullish(isoTimeSchema, null),
-    approvalRequestedAt: v.nullish(isoTimeSchema, null),
-  }),
-  entitlementSlice.getInitialState(),
-);
+const entitlementSchema = v.object({
+  tier: tierSchema,
+  expiresAt: isoTimeSchema.nullable(),
+  checkedAt: isoTimeSchema.nullable(),
+  plusEndedAt: defaultToNull(isoTimeSchema),
+  approvalRequestedAt: defaultToNull(isoTimeSchema),
+});
 
-const pointReferencesSchema = v.array(v.looseObject({ pointIndex: v.number() }));
+/** A damaged entitlement is no loss: it is a copy of a `Billing` reply, which each launch rereads. */
+function parseEntitlement(value) {
+  const result = entitlementSchema.try(value, USER_DATA_PARSE_OPTIONS);
+  return result.ok ? result.value : entitlementSlice.getInitialState();
+}
 
-const storedRouteSchema = v.looseObject({
+const pointReferencesSchema = v.array(v.object({ pointIndex: numberSchema }));
+
+const storedRouteSchema = v.object({
   id: v.string(),
   mode: modeSchema,
   routeType: v.string(),
   polyline: polylineSchema,
   distanceM: positiveSchema,
   durationS: positiveSchema,
-  greenShare: v.number(),
-  majorRoadShare: v.number(),
+  greenShare: numberSchema,
+  majorRoadShare: numberSchema,
   turnCues: pointReferencesSchema,
   streets: pointReferencesSchema,
   fetchedAt: isoTimeSchema,
-  startOffsetM: v.optional(v.number(), 0),
-  unlitShare: v.optional(v.number(), 0),
-  waterfrontShare: v.optional(v.number(), 0),
-  accessRestrictions: v.optional(pointReferencesSchema, []),
-  trafficLevels: v.optional(v.array(v.number())),
-  ascentM: v.nullish(v.number(), null),
-  descentM: v.nullish(v.number(), null),
-  maxGrade: v.nullish(v.number(), null),
-  elevationsM: v.nullish(v.array(v.number()), null),
+  trafficLevels: numbersSchema.optional(),
+  startOffsetM: numberSchema.optional(() => 0),
+  unlitShare: numberSchema.optional(() => 0),
+  waterfrontShare: numberSchema.optional(() => 0),
+  accessRestrictions: pointReferencesSchema.optional(() => []),
+  ascentM: defaultToNull(numberSchema),
+  descentM: defaultToNull(numberSchema),
+  maxGrade: defaultToNull(numberSchema),
+  elevationsM: defaultToNull(numbersSchema),
 });
 
-const scheduledRouteSchema = v.looseObject({
+const scheduledRouteSchema = v.object({
   id: v.string(),
   routeId: v.string(),
   startAt: isoTimeSchema,
-  status: v.picklist(['scheduled', 'done', 'cancelled', 'expired']),
+  status: createEnumSchema(['scheduled', 'done', 'cancelled', 'expired']),
   title: v.string(),
   reminderId: nullableStringSchema,
   calendarEventId: nullableStringSchema,
-  place: v.looseObject({ ...positionEntries, lastRequest: requestSchema }),
-  route: v.nullable(storedRouteSchema),
+  place: positionSchema.extend({ lastRequest: requestSchema }),
+  route: storedRouteSchema.nullable(),
 });
 
 /** Per storage key, the schema of each stored state field. */
 export const USER_DATA_SCHEMAS = {
   root: {
-    onboarding: v.looseObject({ isComplete: v.boolean() }),
+    onboarding: v.object({ isComplete: v.boolean() }),
     settings: settingsSchema,
     windows: v.array(windowSchema),
-    entitlement: entitlementSchema,
-    places: v.looseObject({
+    entitlement: v.unknown().map(parseEntitlement),
+    places: v.object({
       items: v.array(placeSchema),
       starterPlaceId: nullableStringSchema,
       lastPlanPlaceId: nullableStringSchema,
-      pendingChoice: v.nullish(v.looseObject({ place: placeSchema }), null),
-      recentDestinations: v.optional(v.array(v.looseObject(positionEntries)), []),
+      pendingChoice: defaultToNull(v.object({ place: placeSchema })),
+      recentDestinations: v.array(positionSchema).optional(() => []),
     }),
   },
   scheduledRoutes: { items: v.array(scheduledRouteSchema) },

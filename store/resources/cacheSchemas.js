@@ -1,6 +1,6 @@
 // A cache entry is a reply plus the time of its receipt.
 import pick from 'lodash/pick';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { isoTimeSchema } from '../schemas';
 import {
@@ -13,12 +13,11 @@ import {
 /** Increment this when an entry's shape or key changes. Entries of other versions are removed. */
 export const CACHE_VERSION = 2;
 
-const cachedRouteSchema = v.object({ ...routeReplySchema.entries, fetchedAt: isoTimeSchema });
+const cachedRouteSchema = routeReplySchema.extend({ fetchedAt: isoTimeSchema });
 
-export const cachedRouteSetSchema = v.object({
-  ...routesReplySchema.entries,
+export const cachedRouteSetSchema = routesReplySchema.extend({
   routes: v.array(cachedRouteSchema),
-  notFound: v.nullable(notFoundReplySchema),
+  notFound: notFoundReplySchema.nullable(),
   fetchedAt: isoTimeSchema,
 });
 
@@ -26,5 +25,5 @@ export const cachedAqiGridSchema = createAqiGridSchema({ receivedAt: isoTimeSche
 
 /** Returns a copy of a ranked route without its derived fields. */
 export function toStoredRoute(route) {
-  return pick(route, Object.keys(cachedRouteSchema.entries));
+  return pick(route, Object.keys(cachedRouteSchema.shape));
 }

@@ -1,7 +1,6 @@
 // The cache is disposable: its entries have their own storage keys, apart from user data.
-import * as v from 'valibot';
-
 import { CACHE_VERSION } from './cacheSchemas';
+import { parseReply } from './replySchemas';
 import { RESOURCE_TYPES } from './resourceTypes';
 
 const CACHE_PREFIX = 'cache:';
@@ -14,7 +13,7 @@ function getStorageKey(type, key) {
 /** Resolves to the entry, or to null when it is absent. Rejects when it is unreadable or corrupt. */
 export async function readCacheEntry(storage, type, key) {
   const json = await storage.getItem(getStorageKey(type, key));
-  return json === null ? null : v.parse(RESOURCE_TYPES[type].cacheSchema, JSON.parse(json));
+  return json === null ? null : parseReply(RESOURCE_TYPES[type].cacheSchema, JSON.parse(json));
 }
 
 export function writeCacheEntry(storage, { type, key, data }) {

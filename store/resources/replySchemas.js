@@ -1,82 +1,85 @@
-// The callables' replies. Unknown fields are dropped. Fields that release 1.0 of the functions does
-// not send have defaults, so the app and the functions can be deployed in either order.
-import * as v from 'valibot';
+// The replies of the callables and of `Billing`. Fields that release 1.0 of the functions does not
+// send have defaults, so the app and the functions can be deployed in either order.
+import * as v from '@badrap/valita';
 
-import { createArraySchema, isoTimeSchema, polylineSchema, positiveSchema } from '../schemas';
+import {
+  createArraySchema,
+  createEnumSchema,
+  defaultToNull,
+  isoTimeSchema,
+  modeSchema,
+  numberSchema,
+  numbersSchema,
+  polylineSchema,
+  positionSchema,
+  positiveSchema,
+  tierSchema,
+} from '../schemas';
 
-const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-const countSchema = v.pipe(positiveSchema, v.integer());
-const numbersSchema = createArraySchema(Number.isFinite);
+const integerSchema = v.number().assert(Number.isInteger, 'expected an integer');
+const nameSchema = v.string().nullable();
 const aqiValuesSchema = createArraySchema(
   (aqi) => aqi === null || (Number.isFinite(aqi) && aqi >= 0),
 );
 
 const accessRestrictionSchema = v.object({
-  pointIndex: indexSchema,
-  name: v.nullable(v.string()),
-  openingHours: v.nullable(v.string()),
-  openIntervalsByMonth: v.nullish(v.array(v.array(numbersSchema)), null),
+  pointIndex: integerSchema,
+  name: nameSchema,
+  openingHours: v.string().nullable(),
+  openIntervalsByMonth: defaultToNull(v.array(v.array(numbersSchema))),
 });
 
 export const routeReplySchema = v.object({
   id: v.string(),
-  name: v.nullable(v.string()),
-  mode: v.picklist(['walk', 'jog']),
-  routeType: v.picklist(['loop', 'outAndBack', 'oneWay']),
+  name: nameSchema,
+  mode: modeSchema,
+  routeType: createEnumSchema(['loop', 'outAndBack', 'oneWay']),
   polyline: polylineSchema,
   distanceM: positiveSchema,
   durationS: positiveSchema,
-  greenShare: v.number(),
-  majorRoadShare: v.number(),
+  greenShare: numberSchema,
+  majorRoadShare: numberSchema,
   hasStairs: v.boolean(),
   turnCues: v.array(
-    v.object({
-      pointIndex: indexSchema,
-      turnDirection: v.string(),
-      streetName: v.nullable(v.string()),
-    }),
+    v.object({ pointIndex: integerSchema, turnDirection: v.string(), streetName: nameSchema }),
   ),
-  streets: v.array(
-    v.object({ pointIndex: indexSchema, name: v.nullable(v.string()), wayType: v.string() }),
-  ),
-  trafficLevels: v.optional(numbersSchema),
-  startOffsetM: v.optional(v.number(), 0),
-  unlitShare: v.optional(v.number(), 0),
-  waterfrontShare: v.optional(v.number(), 0),
-  accessRestrictions: v.optional(v.array(accessRestrictionSchema), []),
-  ascentM: v.nullish(v.number(), null),
-  descentM: v.nullish(v.number(), null),
-  maxGrade: v.nullish(v.number(), null),
-  elevationsM: v.nullish(numbersSchema, null),
+  streets: v.array(v.object({ pointIndex: integerSchema, name: nameSchema, wayType: v.string() })),
+  trafficLevels: numbersSchema.optional(),
+  startOffsetM: numberSchema.optional(() => 0),
+  unlitShare: numberSchema.optional(() => 0),
+  waterfrontShare: numberSchema.optional(() => 0),
+  accessRestrictions: v.array(accessRestrictionSchema).optional(() => []),
+  ascentM: defaultToNull(numberSchema),
+  descentM: defaultToNull(numberSchema),
+  maxGrade: defaultToNull(numberSchema),
+  elevationsM: defaultToNull(numbersSchema),
 });
 
 export const routesReplySchema = v.object({
   routes: v.array(routeReplySchema),
-  directRoute: v.nullish(
-    v.object({ distanceM: v.number(), durationS: v.number(), trafficLevels: numbersSchema }),
-    null,
+  directRoute: defaultToNull(
+    v.object({ distanceM: numberSchema, durationS: numberSchema, trafficLevels: numbersSchema }),
   ),
 });
 
 /** The `details` of the `not-found` error of `getRoutes`. */
 export const notFoundReplySchema = v.object({
-  reason: v.picklist(['no-coverage', 'no-path-nearby', 'no-route']),
-  nearestRegion: v.nullish(v.object({ name: v.string(), lat: v.number(), lon: v.number() })),
+  reason: createEnumSchema(['no-coverage', 'no-path-nearby', 'no-route']),
+  nearestRegion: positionSchema.extend({ name: v.string() }).nullable().optional(),
 });
 
-const hourlyGridSchema = v.pipe(
-  v.object({
+const hourlyGridSchema = v
+  .object({
     time: isoTimeSchema,
-    source: v.picklist(['observed', 'forecast']),
-    observedAt: v.nullable(isoTimeSchema),
-    isMonitorAdjusted: v.optional(v.boolean(), false),
-    utcOffsetMinutes: v.nullish(v.number(), null),
-    dominantPollutant: v.nullable(v.string()),
+    source: createEnumSchema(['observed', 'forecast']),
+    observedAt: isoTimeSchema.nullable(),
+    isMonitorAdjusted: v.boolean().optional(() => false),
+    utcOffsetMinutes: defaultToNull(numberSchema),
+    dominantPollutant: v.string().nullable(),
     aqiValues: aqiValuesSchema,
-    roadsideAqiValues: v.optional(aqiValuesSchema),
-  }),
-  v.transform((hour) => ({ ...hour, roadsideAqiValues: hour.roadsideAqiValues ?? hour.aqiValues })),
-);
+    roadsideAqiValues: aqiValuesSchema.optional(),
+  })
+  .map((hour) => ({ ...hour, roadsideAqiValues: hour.roadsideAqiValues ?? hour.aqiValues }));
 
 function hasValuePerSample({ rowCount, columnCount, hourlyGrids }) {
   return hourlyGrids
@@ -84,22 +87,32 @@ function hasValuePerSample({ rowCount, columnCount, hourlyGrids }) {
     .every((values) => values.length === rowCount * columnCount);
 }
 
-export function createAqiGridSchema(extraEntries) {
-  return v.pipe(
-    v.object({
+export function createAqiGridSchema(extraFields) {
+  return v
+    .object({
       fetchedAt: isoTimeSchema,
-      attribution: v.nullable(v.string()),
-      originLat: v.number(),
-      originLon: v.number(),
+      attribution: v.string().nullable(),
+      originLat: numberSchema,
+      originLon: numberSchema,
       latStepDeg: positiveSchema,
       lonStepDeg: positiveSchema,
-      rowCount: countSchema,
-      columnCount: countSchema,
+      rowCount: integerSchema,
+      columnCount: integerSchema,
       hourlyGrids: v.array(hourlyGridSchema),
-      ...extraEntries,
-    }),
-    v.check(hasValuePerSample, 'Each hour must have rowCount × columnCount values.'),
-  );
+      ...extraFields,
+    })
+    .assert(hasValuePerSample, 'expected rowCount × columnCount values per hour');
 }
 
 export const aqiGridReplySchema = createAqiGridSchema({});
+
+const entitlementReplySchema = v.object({ tier: tierSchema, expiresAt: isoTimeSchema.nullable() });
+
+/** Returns `reply` without the fields that `schema` does not know. Throws if it is malformed. */
+export function parseReply(schema, reply) {
+  return schema.parse(reply, { mode: 'strip' });
+}
+
+export function parseEntitlementReply(reply) {
+  return parseReply(entitlementReplySchema, reply);
+}

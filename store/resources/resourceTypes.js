@@ -1,8 +1,11 @@
 // A resource is one cached callable reply: a route set or an AQI grid.
-import * as v from 'valibot';
-
 import { cachedAqiGridSchema, cachedRouteSetSchema } from './cacheSchemas';
-import { aqiGridReplySchema, notFoundReplySchema, routesReplySchema } from './replySchemas';
+import {
+  aqiGridReplySchema,
+  notFoundReplySchema,
+  parseReply,
+  routesReplySchema,
+} from './replySchemas';
 import { clampGridTimes, getGridDefect, getPastHourCount } from '../../domain/aqiGrid';
 import { createAqiGridParams, createRouteParams } from '../../domain/routeRequest';
 import { toIsoString } from '../../utils/time';
@@ -10,10 +13,14 @@ import { toIsoString } from '../../utils/time';
 /** A `not-found` error is an answer, and so becomes a reply without routes. */
 async function callGetRoutes(api, params) {
   try {
-    return { ...v.parse(routesReplySchema, await api.getRoutes(params)), notFound: null };
+    return { ...parseReply(routesReplySchema, await api.getRoutes(params)), notFound: null };
   } catch (error) {
     if (error.code !== 'functions/not-found' || !error.details) throw error;
-    return { routes: [], directRoute: null, notFound: v.parse(notFoundReplySchema, error.details) };
+    return {
+      routes: [],
+      directRoute: null,
+      notFound: parseReply(notFoundReplySchema, error.details),
+    };
   }
 }
 
@@ -24,7 +31,7 @@ async function fetchRouteSet(api, params) {
 }
 
 async function fetchAqiGrid(api, params) {
-  const grid = v.parse(aqiGridReplySchema, await api.getAqiGrid(params));
+  const grid = parseReply(aqiGridReplySchema, await api.getAqiGrid(params));
   const nowMs = Date.now();
   return { ...clampGridTimes(grid, nowMs), receivedAt: toIsoString(nowMs) };
 }

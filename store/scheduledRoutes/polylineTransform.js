@@ -7,11 +7,18 @@ const DECIMAL_COUNT = 6;
 
 const encodePolyline = weakMapMemoize((polyline) => encode(polyline, DECIMAL_COUNT));
 
-function mapPolylines(items, convertPolyline) {
-  return items.map(({ route, ...item }) => ({
-    ...item,
-    route: route && { ...route, polyline: convertPolyline(route.polyline) },
-  }));
+function convertPolyline(item, convert) {
+  return { ...item, route: { ...item.route, polyline: convert(item.route.polyline) } };
+}
+
+function encodeItem(item) {
+  return item.route ? convertPolyline(item, encodePolyline) : item;
+}
+
+/** A damaged item passes through, so that its schema rejects it alone. */
+function decodeItem(item) {
+  const isEncoded = typeof item?.route?.polyline === 'string';
+  return isEncoded ? convertPolyline(item, (text) => decode(text, DECIMAL_COUNT)) : item;
 }
 
 /**
@@ -19,7 +26,7 @@ function mapPolylines(items, convertPolyline) {
  * and Android cannot read an AsyncStorage value over 2 MB.
  */
 export const polylineTransform = createTransform(
-  (items) => mapPolylines(items, encodePolyline),
-  (items) => mapPolylines(items, (text) => decode(text, DECIMAL_COUNT)),
+  (items) => items.map(encodeItem),
+  (items) => items.map(decodeItem),
   { whitelist: ['items'] },
 );
