@@ -55,7 +55,7 @@ test('Refresh replaces "Not refreshed" with the time of the refresh', async () =
   await openToday();
   await advanceTime(5 * MINUTE_MS);
   expect(screen.getByText('Not refreshed')).toBeOnTheScreen();
-  expect(getButton('Air data: Forecast · 5 min')).toBeOnTheScreen();
+  expect(getButton('Air data: Forecast · 5 min old')).toBeOnTheScreen();
 
   await pressButton('Refresh');
 
@@ -70,7 +70,7 @@ test('Refresh while offline keeps the summary as cached and not refreshed', asyn
 
   await pressButton('Refresh');
 
-  expect(getButton('Air data: Cached · 5 min')).toBeOnTheScreen();
+  expect(getButton('Air data: Cached · 5 min old')).toBeOnTheScreen();
   expect(screen.getByText('Not refreshed')).toBeOnTheScreen();
   expect(screen.getByText('Last updated at 06:00')).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ test('a summary that failed during a server outage recovers by itself', async ()
 
   await advanceTime(2 * MINUTE_MS);
 
-  expect(getButton('Air data: Forecast · <1 min')).toBeOnTheScreen();
+  expect(getButton('Air data: Forecast · just updated')).toBeOnTheScreen();
 });
 
 test('Plus has one summary per active place', async () => {

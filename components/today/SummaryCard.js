@@ -6,12 +6,16 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { selectStoredSummary, selectSummaryPlanView } from '../../store/summaries/selectors';
 import { AqiHeadline } from '../aqi/AqiHeadline';
 import { FreshnessChip } from '../aqi/FreshnessChip';
+import { HourChart } from '../aqi/HourChart';
 import { RecommendationBanner } from '../aqi/RecommendationBanner';
+import { TimeZoneNote } from '../aqi/TimeZoneNote';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { MessageCard } from '../common/MessageCard';
 import { Skeleton } from '../common/Skeleton';
-import { Row } from '../common/Stack';
+import { Column, Row } from '../common/Stack';
+
+const CHART_HEIGHT = 44;
 
 /** A start is called the best only if it may be recommended. */
 function StartHeadline({ view: { estAqi, startMs, isNow, activityRecommendation } }) {
@@ -21,7 +25,13 @@ function StartHeadline({ view: { estAqi, startMs, isNow, activityRecommendation 
   const overline = t(`today.${key}.${isNow ? 'now' : 'later'}`, {
     time: formatter.formatTime(startMs),
   });
-  return <AqiHeadline estAqi={estAqi} overline={overline} />;
+  return (
+    <AqiHeadline
+      estAqi={estAqi}
+      overline={overline}
+      isUncertain={activityRecommendation.code === 'unknown'}
+    />
+  );
 }
 
 function getNoRouteKey({ routeStatus, notFound }) {
@@ -58,12 +68,23 @@ export function SummaryCard({ place }) {
         {place.name}
       </AppText>
       <RecommendationBanner recommendation={view.activityRecommendation} />
-      {view.activityRecommendation.code !== 'unknown' && <StartHeadline view={view} />}
+      <StartHeadline view={view} />
       {view.selectedRoute ? (
         <SummaryRouteLink view={view} />
       ) : (
         <AppText tone="textSecondary">{t(`today.noRoute.${getNoRouteKey(view)}`)}</AppText>
       )}
+      <Column gap={6}>
+        <AppText variant="caption" tone="textSecondary">
+          {t('today.nextHours')}
+        </AppText>
+        <HourChart
+          hours={view.visibleHours}
+          selectedHour={view.selectedHour}
+          plotHeight={CHART_HEIGHT}
+        />
+        <TimeZoneNote placeTime={view.placeTime} />
+      </Column>
       <Row gap={8} justify="space-between" canWrap>
         <FreshnessChip freshness={view.freshness} />
         <RefreshTime view={view} />

@@ -24,7 +24,7 @@ function NoWindowCard() {
       icon="time-outline"
       title={t(hasWindows ? 'today.daysOffTitle' : 'today.noWindowTitle')}
       message={t(hasWindows ? 'today.daysOffMessage' : 'today.noWindowMessage')}
-      actionLabel={t(hasWindows ? 'today.editWindows' : 'advice.setWindow')}
+      actionLabel={t(hasWindows ? 'today.editWindows' : 'plan.setWindow')}
       onAction={() => navigation.navigate('Windows')}
     />
   );

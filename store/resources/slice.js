@@ -10,7 +10,6 @@ const INITIAL_ENTRY = {
   status: 'loading',
   isFetching: true,
   failureCause: null,
-  isUnreachable: false,
   lastRequest: null,
   dataSequenceNumber: 0,
 };
@@ -20,7 +19,6 @@ function settleRequest(entry, { sequenceNumber, failureCause }) {
   if (sequenceNumber !== entry.lastRequest.sequenceNumber) return;
   const status = entry.data ? 'ready' : 'failed';
   Object.assign(entry, { status, isFetching: false, failureCause });
-  entry.isUnreachable = failureCause !== null;
 }
 
 /** The resources in memory, by type and cache key. */
@@ -32,7 +30,6 @@ export const resourcesSlice = createSlice({
       const entry = state[type][key] ?? INITIAL_ENTRY;
       const failureCause = isOffline ? 'offline' : entry.failureCause;
       state[type][key] = { ...entry, isFetching: true, failureCause, lastRequest: request };
-      state[type][key].isUnreachable = failureCause !== null;
     },
     resourceRestored(state, { payload: { type, key, data } }) {
       Object.assign(state[type][key], { data, status: 'ready' });
@@ -54,7 +51,6 @@ export const resourcesSlice = createSlice({
     builder.addCase(connectivityChanged, (state, { payload: isConnected }) => {
       if (isConnected) return;
       for (const entry of listEntries(state)) entry.failureCause = 'offline';
-      for (const entry of listEntries(state)) entry.isUnreachable = true;
     }),
   selectors: {
     selectIsAnyResourceFetching: (state) => listEntries(state).some(({ isFetching }) => isFetching),
