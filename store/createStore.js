@@ -1,12 +1,11 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { aqiAlertsSlice } from './aqiAlerts/slice';
 import { deduplicationMiddleware } from './deduplication';
 import { deviceSlice, readDeviceState } from './device/slice';
-import { billingSequenceSlice, entitlementSlice } from './entitlement/slice';
+import { billingSlice, entitlementSlice } from './entitlement/slice';
 import { guidedWalkSlice } from './guidedWalk/slice';
-import { createListeners } from './listeners';
 import { createDerivedDataConfig } from './persistence/derivedDataConfig';
 import { createPersistenceMiddleware } from './persistence/middleware';
 import { readFailed, storageStatusSlice } from './persistence/slice';
@@ -38,7 +37,7 @@ function createRootReducer({ services, userDataStorage: storage, onReadFailure }
     settingsSlice,
     windowsSlice,
     entitlementSlice,
-    billingSequenceSlice,
+    billingSlice,
     placesSlice,
     resourcesSlice,
     watchedPlacesSlice,
@@ -66,6 +65,10 @@ export function createStore(services) {
     services.log.reportError('readUserData', error);
     store.dispatch(readFailed());
   }
+  const listeners = createListenerMiddleware({
+    extra: services,
+    onError: (error) => services.log.reportError('runListener', error),
+  });
   const { units } = services.device.getLocalePreferences();
   const store = configureStore({
     reducer: createRootReducer({ services, userDataStorage, onReadFailure }),
@@ -79,7 +82,7 @@ export function createStore(services) {
         immutableCheck: { ignoredPaths: UNCHECKED_PATHS },
         serializableCheck: { ignoredPaths: UNCHECKED_PATHS, ignoreActions: true },
       })
-        .prepend(deduplicationMiddleware, createListeners(services).middleware)
+        .prepend(deduplicationMiddleware, listeners.middleware)
         .concat(createPersistenceMiddleware(userDataStorage)),
   });
   let persistor;

@@ -13,7 +13,8 @@ import {
 } from './device/slice';
 import { refreshPermissions } from './device/thunks';
 import { restartIfTimeZoneChanged } from './device/timeZone';
-import { selectHasPlusExpired, selectIsPlanningBlocked } from './entitlement/selectors';
+import { entitlementListeners } from './entitlement/listener';
+import { selectIsPlanningBlocked } from './entitlement/selectors';
 import { refreshEntitlement } from './entitlement/thunks';
 import { selectHasReadFailed } from './persistence/slice';
 import { selectPlanPlace } from './plan/selectors';
@@ -136,11 +137,7 @@ const FOREGROUND_LISTENERS = [
       await dispatch(refreshPlaces(selectDuePlaces));
     },
   },
-  {
-    predicate: (action, state, previousState) =>
-      selectHasPlusExpired(state) && !selectHasPlusExpired(previousState),
-    effect: (action, { dispatch }) => dispatch(refreshEntitlement()),
-  },
+  ...entitlementListeners,
   {
     predicate: (action, state, previousState) =>
       isResultChange(action) || selectSummaryPlaces(state) !== selectSummaryPlaces(previousState),

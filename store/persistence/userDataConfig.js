@@ -3,7 +3,7 @@ import get from 'lodash/get';
 import pull from 'lodash/pull';
 import { createMigrate, getStoredState } from 'redux-persist';
 
-import { USER_DATA_PARSE_OPTIONS, USER_DATA_SCHEMAS } from './userDataSchemas';
+import { USER_DATA_SCHEMAS } from './userDataSchemas';
 import { polylineTransform } from '../scheduledRoutes/polylineTransform';
 
 /** A new field needs only a default in its schema. Any other change adds a version and a migration. */
@@ -33,11 +33,11 @@ function removeInvalidItems(value, issues) {
 function parseStoredState(storedState, schemasByField, onDamage) {
   const state = {};
   for (const [field, schema] of Object.entries(schemasByField)) {
-    let result = schema.try(storedState[field], USER_DATA_PARSE_OPTIONS);
+    let result = schema.try(storedState[field]);
     if (!result.ok) {
       onDamage(new Error(`The stored field "${field}" is invalid: ${result.message}`));
       removeInvalidItems(storedState[field], result.issues);
-      result = schema.try(storedState[field], USER_DATA_PARSE_OPTIONS);
+      result = schema.try(storedState[field]);
     }
     if (result.ok) state[field] = result.value;
   }

@@ -16,36 +16,40 @@ import {
 } from '../schemas';
 import { settingsSlice } from '../settings/slice';
 
-/** Keeps unknown fields, so that nothing that a slice stores is ever stripped. */
-export const USER_DATA_PARSE_OPTIONS = { mode: 'passthrough' };
-
 const CLOCK_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
+/**
+ * Keeps unknown fields, so that nothing that a slice stores is ever stripped. valita's `passthrough`
+ * mode is no substitute: it drops them from an object that takes a default.
+ */
+function createLooseSchema(fields) {
+  return v.object(fields).rest(v.unknown());
+}
+
+const storedPositionSchema = createLooseSchema(positionSchema.shape);
 const clockTimeSchema = v
   .string()
   .assert((text) => CLOCK_TIME_PATTERN.test(text), 'expected HH:MM');
 const nullableStringSchema = v.string().nullable();
 const optionalFlagSchema = v.boolean().optional(() => false);
 
-const requestSchema = v
-  .object({
-    mode: modeSchema,
-    loop: v.boolean(),
-    avoidStairs: v.boolean(),
-    targetDistanceM: positiveSchema.optional(),
-    targetDurationS: positiveSchema.optional(),
-    destination: positionSchema.nullable().optional(),
-    avoidHills: optionalFlagSchema,
-    preferLit: optionalFlagSchema,
-    variationIndex: numberSchema.optional(() => 0),
-    isReversed: optionalFlagSchema,
-  })
-  .assert(
-    (request) => Boolean(request.targetDistanceM ?? request.targetDurationS ?? request.destination),
-    'expected targetDistanceM, targetDurationS or destination',
-  );
+const requestSchema = createLooseSchema({
+  mode: modeSchema,
+  loop: v.boolean(),
+  avoidStairs: v.boolean(),
+  avoidHills: optionalFlagSchema,
+  preferLit: optionalFlagSchema,
+  variationIndex: numberSchema.optional(() => 0),
+  isReversed: optionalFlagSchema,
+  targetDistanceM: positiveSchema.optional(),
+  targetDurationS: positiveSchema.optional(),
+  destination: storedPositionSchema.nullable().optional(),
+}).assert(
+  (request) => Boolean(request.targetDistanceM ?? request.targetDurationS ?? request.destination),
+  'expected targetDistanceM, targetDurationS or destination',
+);
 
-const placeSchema = positionSchema.extend({
+const placeSchema = storedPositionSchema.extend({
   id: v.string(),
   name: nullableStringSchema,
   saved: v.boolean(),
@@ -55,14 +59,14 @@ const placeSchema = positionSchema.extend({
   deactivatedDate: defaultToNull(v.string()),
 });
 
-const windowSchema = v.object({
+const windowSchema = createLooseSchema({
   weekday: createEnumSchema([0, 1, 2, 3, 4, 5, 6]).nullable(),
   start: clockTimeSchema,
   end: clockTimeSchema,
   isEnabled: v.boolean(),
 });
 
-const settingsSchema = v.object({
+const settingsSchema = createLooseSchema({
   targetAqi: numberSchema,
   units: createEnumSchema(['metric', 'imperial']),
   healthEnabled: v.boolean(),
@@ -70,12 +74,12 @@ const settingsSchema = v.object({
   isWatchPaired: v.boolean(),
   isSensitiveGroup: optionalFlagSchema,
   areAqiAlertsEnabled: optionalFlagSchema,
-  speedMpsByMode: v
-    .object({ walk: positiveSchema, jog: positiveSchema })
-    .optional(() => settingsSlice.getInitialState().speedMpsByMode),
+  speedMpsByMode: createLooseSchema({ walk: positiveSchema, jog: positiveSchema }).optional(
+    () => settingsSlice.getInitialState().speedMpsByMode,
+  ),
 });
 
-const entitlementSchema = v.object({
+const entitlementSchema = createLooseSchema({
   tier: tierSchema,
   expiresAt: isoTimeSchema.nullable(),
   checkedAt: isoTimeSchema.nullable(),
@@ -85,13 +89,13 @@ const entitlementSchema = v.object({
 
 /** A damaged entitlement is no loss: it is a copy of a `Billing` reply, which each launch rereads. */
 function parseEntitlement(value) {
-  const result = entitlementSchema.try(value, USER_DATA_PARSE_OPTIONS);
+  const result = entitlementSchema.try(value);
   return result.ok ? result.value : entitlementSlice.getInitialState();
 }
 
-const pointReferencesSchema = v.array(v.object({ pointIndex: numberSchema }));
+const pointReferencesSchema = v.array(createLooseSchema({ pointIndex: numberSchema }));
 
-const storedRouteSchema = v.object({
+const storedRouteSchema = createLooseSchema({
   id: v.string(),
   mode: modeSchema,
   routeType: v.string(),
@@ -103,7 +107,6 @@ const storedRouteSchema = v.object({
   turnCues: pointReferencesSchema,
   streets: pointReferencesSchema,
   fetchedAt: isoTimeSchema,
-  trafficLevels: numbersSchema.optional(),
   startOffsetM: numberSchema.optional(() => 0),
   unlitShare: numberSchema.optional(() => 0),
   waterfrontShare: numberSchema.optional(() => 0),
@@ -112,9 +115,10 @@ const storedRouteSchema = v.object({
   descentM: defaultToNull(numberSchema),
   maxGrade: defaultToNull(numberSchema),
   elevationsM: defaultToNull(numbersSchema),
+  trafficLevels: numbersSchema.optional(),
 });
 
-const scheduledRouteSchema = v.object({
+const scheduledRouteSchema = createLooseSchema({
   id: v.string(),
   routeId: v.string(),
   startAt: isoTimeSchema,
@@ -122,23 +126,23 @@ const scheduledRouteSchema = v.object({
   title: v.string(),
   reminderId: nullableStringSchema,
   calendarEventId: nullableStringSchema,
-  place: positionSchema.extend({ lastRequest: requestSchema }),
+  place: storedPositionSchema.extend({ lastRequest: requestSchema }),
   route: storedRouteSchema.nullable(),
 });
 
 /** Per storage key, the schema of each stored state field. */
 export const USER_DATA_SCHEMAS = {
   root: {
-    onboarding: v.object({ isComplete: v.boolean() }),
+    onboarding: createLooseSchema({ isComplete: v.boolean() }),
     settings: settingsSchema,
     windows: v.array(windowSchema),
     entitlement: v.unknown().map(parseEntitlement),
-    places: v.object({
+    places: createLooseSchema({
       items: v.array(placeSchema),
       starterPlaceId: nullableStringSchema,
       lastPlanPlaceId: nullableStringSchema,
-      pendingChoice: defaultToNull(v.object({ place: placeSchema })),
-      recentDestinations: v.array(positionSchema).optional(() => []),
+      pendingChoice: defaultToNull(createLooseSchema({ place: placeSchema })),
+      recentDestinations: v.array(storedPositionSchema).optional(() => []),
     }),
   },
   scheduledRoutes: { items: v.array(scheduledRouteSchema) },

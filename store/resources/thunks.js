@@ -1,7 +1,6 @@
 import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '../../constants/time';
-import { roundPosition } from '../../utils/geo';
 import { toIsoString } from '../../utils/time';
 import { deduplicateThunk } from '../deduplication';
 import { pruneCache, readCacheEntry, writeCacheEntry } from './cacheStorage';
@@ -26,7 +25,6 @@ import { cacheWriteSettled } from '../persistence/slice';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const CACHE_READ_TIMEOUT_MS = 3 * SECOND_MS;
-const BIAS_DECIMAL_COUNT = 2;
 
 /** Runs `sendRequest(api)`, and resolves to `{ data, failureCause }`, of which one is null. */
 export function callApi(operationName, sendRequest) {
@@ -119,24 +117,5 @@ export function loadPlanResources(place) {
   return async (dispatch) => {
     const types = Object.keys(RESOURCE_TYPES);
     await Promise.all(types.map((type) => dispatch(loadResource(type, place))));
-  };
-}
-
-/**
- * Resolves to the matching places, or to null on failure. An empty `query` lists covered regions.
- * Places near the optional `position` come first; it is sent rounded to about 1 km.
- */
-export function searchPlaces(query, position) {
-  return async (dispatch, getState, { api, log }) => {
-    const bias = position && { biasPosition: roundPosition(position, BIAS_DECIMAL_COUNT) };
-    try {
-      const reply = await pTimeout(api.searchPlace({ q: query, ...bias }), {
-        milliseconds: REQUEST_TIMEOUT_MS,
-      });
-      return reply.places;
-    } catch (error) {
-      log.reportError('searchPlaces', error);
-      return null;
-    }
   };
 }
