@@ -1,6 +1,7 @@
 // The one module that decides when data is refreshed, and what follows a refresh.
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
 
 import { sendAqiAlerts } from './aqiAlerts/thunks';
 import {
@@ -92,7 +93,7 @@ function refreshPlaces(selectPlaces) {
   return (dispatch, getState) => {
     const planPlace = selectPlanPlace(getState());
     return Promise.all(
-      selectPlaces(getState()).map((place) =>
+      uniq(selectPlaces(getState())).map((place) =>
         dispatch(place === planPlace ? refreshPlan() : loadPlanResources(place)),
       ),
     );

@@ -1,2 +1,0 @@
-export { refreshOnForeground, runBackgroundRefresh } from './refresh';
-export { startRefreshing as connectServices } from './refresh';
