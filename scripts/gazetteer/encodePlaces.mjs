@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import uniqBy from 'lodash/uniqBy.js';
 
 import {
   CONTEXT_TIERS,
@@ -21,6 +22,8 @@ import { tokenizeText } from '../../functions/regions/gazetteer/tokenize.js';
  * @property {string[]} aliases Other names that find the place.
  * @property {Surroundings} surroundings
  */
+
+const EMPTY_LIST = [];
 
 /** Importance is rounded to a multiple of this, so that it compresses. */
 const IMPORTANCE_STEP = 1 / 128;
@@ -45,25 +48,30 @@ const SPELLING_RULES = [
 
 /** Returns the tokens of each way to type `name`, starting with the name as it is written. */
 function listSpellings(name) {
-  const spellings = new Set([name, ...SPELLING_RULES.map((applyRule) => applyRule(name))]);
-  return [...spellings].flatMap((spelling) => {
+  const spellings = [name];
+  for (const applyRule of SPELLING_RULES) {
+    const spelling = applyRule(name);
+    if (spelling !== name) spellings.push(spelling);
+  }
+
+  const tokenLists = [];
+  for (const spelling of spellings) {
     const tokens = tokenizeText(spelling).slice(0, MAX_VARIANT_TOKEN_COUNT);
     const groups = groupNumerals(tokens);
-    if (groups.every(({ numeral }) => numeral === null)) return [tokens];
-    return [tokens, groups.map((group) => group.numeral ?? group.tokens[0])];
-  });
+    tokenLists.push(tokens);
+    if (groups.every(({ numeral }) => numeral === null)) continue;
+    tokenLists.push(groups.map((group) => group.numeral ?? group.tokens[0]));
+  }
+  return tokenLists;
 }
 
 function listVariants({ name, aliases }) {
-  const variantsByText = new Map();
-  for (const variantName of new Set([name, ...aliases])) {
-    for (const tokens of listSpellings(variantName)) {
-      const text = tokens.join(' ');
-      if (variantsByText.has(text)) continue;
-      variantsByText.set(text, { tokens, isAlias: variantName !== name });
-    }
+  const variants = listSpellings(name).map((tokens) => ({ tokens, isAlias: false }));
+  for (const alias of aliases) {
+    if (alias === name) continue;
+    for (const tokens of listSpellings(alias)) variants.push({ tokens, isAlias: true });
   }
-  return [...variantsByText.values()];
+  return uniqBy(variants, ({ tokens }) => tokens.join(' '));
 }
 
 function createContext(surroundings, listAreaTokens) {
@@ -84,18 +92,20 @@ function createContext(surroundings, listAreaTokens) {
  */
 export function encodePlaces(places) {
   const listAreaTokens = memoize((areaName) => listSpellings(areaName).flat());
-  const getContext = memoize(
+  const getContextByValue = memoize(
     (surroundings) => createContext(surroundings, listAreaTokens),
     JSON.stringify,
   );
+  // Most world cities share a `surroundings` object, which is then serialized once.
+  const getContext = memoize(getContextByValue);
   return encodeGazetteer(
     places.map((place) => ({
       name: place.name,
       kind: place.kind,
       lat: place.lat,
       lon: place.lon,
-      addresses: place.addresses ?? [],
-      junctions: place.junctions ?? [],
+      addresses: place.addresses ?? EMPTY_LIST,
+      junctions: place.junctions ?? EMPTY_LIST,
       importance: Math.round(place.importance / IMPORTANCE_STEP) * IMPORTANCE_STEP,
       variants: listVariants(place),
       context: getContext(place.surroundings),

@@ -60,6 +60,8 @@ const LANDMARK_RULES = [
   ['shop', 'supermarket', 1.5],
 ].map(([key, values, importance]) => ({ key, values: new Set(values.split(' ')), importance }));
 
+export const LANDMARK_TAG_KEYS = LANDMARK_RULES.map(({ key }) => key);
+
 const TOWN_PLACE_TYPES = new Set(['city', 'town', 'village']);
 const MIN_POPULATION = 100;
 const MAX_POPULATION = 1e8;

@@ -27,10 +27,16 @@ const getPostalArea = (code) => code.match(POSTAL_AREA_PATTERN)?.[0] ?? code;
 
 /** Returns the postal codes and postal towns of `features`, a two-part code by its first part. */
 export function listPostalAreas(features) {
-  const tagValues = new Set(features.map(({ tags }) => getPostalCodeTag(tags)));
-  const codes = [...tagValues].flatMap((tagValue) => parsePostalCodes(tagValue));
-  const townNames = features.flatMap(({ tags }) => tags['addr:city'] ?? []);
-  return [...new Set([...codes.map(getPostalArea), ...townNames])].sort();
+  const areaNames = new Set();
+  const tagValues = new Set();
+  for (const { tags } of features) {
+    if (tags['addr:city']) areaNames.add(tags['addr:city']);
+    if (getPostalCodeTag(tags)) tagValues.add(getPostalCodeTag(tags));
+  }
+  for (const tagValue of tagValues) {
+    for (const code of parsePostalCodes(tagValue)) areaNames.add(getPostalArea(code));
+  }
+  return [...areaNames].sort();
 }
 
 /**

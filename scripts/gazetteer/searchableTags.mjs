@@ -1,7 +1,16 @@
-import { hasLandmarkTags, hasStreetTags } from './featureImportance.mjs';
+import { hasLandmarkTags, hasStreetTags, LANDMARK_TAG_KEYS } from './featureImportance.mjs';
 
 const ALIAS_KEY_PATTERN = /^(?:(?:alt|short|official|loc|int)_name|name:[a-z]{2,3}(?:-\w+)?)$/;
 const ROUNDABOUT_TYPES = new Set(['roundabout', 'circular']);
+
+const USED_TAG_KEYS = new Set([
+  ...LANDMARK_TAG_KEYS,
+  ...'name population wikipedia junction postal_code tiger:zip_left'.split(' '),
+  ...'housenumber street place city postcode'.split(' ').map((key) => `addr:${key}`),
+]);
+
+/** Whether the gazetteer reads the tag `key`. */
+export const isGazetteerTagKey = (key) => USED_TAG_KEYS.has(key) || ALIAS_KEY_PATTERN.test(key);
 
 export const hasAddress = (tags) => Boolean(tags['addr:housenumber'] && getAddressStreet(tags));
 

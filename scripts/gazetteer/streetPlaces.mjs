@@ -50,7 +50,7 @@ function createStreetPlace(section, importance, findLocality) {
   const postalAreas = listPostalAreas([...ways, ...addressFeatures]);
   return {
     name,
-    aliases: ways.flatMap(({ tags }) => listAliases(tags)),
+    aliases: [...new Set(ways.flatMap(({ tags }) => listAliases(tags)))],
     kind: PLACE_KINDS.street,
     importance,
     surroundings: getFeatureSurroundings(findLocality({ lat, lon }), postalAreas),
@@ -69,18 +69,27 @@ function createStreetPlace(section, importance, findLocality) {
 export function listStreetPlaces({ features, bounds, findLocality }) {
   const isInBounds = ({ lat, lon }) =>
     lat >= bounds.south && lat < bounds.north && lon >= bounds.west && lon < bounds.east;
-  const getStreetNameKey = memoize(getNameKey);
-  const sectionsByKey = new Map();
+  const sections = [];
+  const getSectionsByNameKey = memoize(() => new Map());
+  const getSectionsByName = memoize((name) => getSectionsByNameKey(getNameKey(name)));
 
   function getSection(name, position) {
-    const { town, isInTown, suburbName } = findLocality(position);
-    const streetKey = `${getStreetNameKey(name)},${town.name}`;
-    const sectionKey = `${streetKey},${isInTown},${suburbName}`;
-    if (!sectionsByKey.has(sectionKey)) {
-      const members = { ways: new Set(), points: [], junctions: new Set(), addressFeatures: [] };
-      sectionsByKey.set(sectionKey, { name, town, streetKey, ...members });
+    const namesakes = getSectionsByName(name);
+    const { key, town } = findLocality(position);
+    if (!namesakes.has(key)) {
+      const section = {
+        name,
+        town,
+        namesakes,
+        ways: new Set(),
+        points: [],
+        junctions: new Set(),
+        addressFeatures: [],
+      };
+      sections.push(section);
+      namesakes.set(key, section);
     }
-    return sectionsByKey.get(sectionKey);
+    return namesakes.get(key);
   }
 
   function addPoint(street, point) {
@@ -103,9 +112,14 @@ export function listStreetPlaces({ features, bounds, findLocality }) {
     getSection(getAddressStreet(feature.tags), feature).addressFeatures.push(feature);
   }
 
-  const sections = [...sectionsByKey.values()];
-  const importances = rollup(sections, getImportance, ({ streetKey }) => streetKey);
-  return sections.map((section) =>
-    createStreetPlace(section, importances.get(section.streetKey), findLocality),
+  const importances = rollup(
+    sections,
+    getImportance,
+    ({ namesakes }) => namesakes,
+    ({ town }) => town.name,
   );
+  return sections.map((section) => {
+    const importance = importances.get(section.namesakes).get(section.town.name);
+    return createStreetPlace(section, importance, findLocality);
+  });
 }

@@ -1,5 +1,5 @@
-import { sort } from 'd3-array';
 import memoize from 'lodash/memoize.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { getDistanceM } from '../../functions/regions/gazetteer/placeGeometry.js';
 import { getAdministrativeArea, listEnclosingNames } from './administrativeAreas.mjs';
@@ -16,6 +16,7 @@ const SMALL_PLACE_TYPES = new Set(['hamlet', 'neighbourhood']);
 
 /**
  * @typedef {object} Locality
+ * @property {string} key Equal for the positions of one suburb of one town.
  * @property {string} [suburbName] The nearest mapped settlement that belongs to the town.
  * @property {string[]} adjacentNames The next nearest ones.
  * @property {import('./towns.mjs').Town} town
@@ -32,7 +33,7 @@ export function createLocalityFinder({ features, center, worldGazetteer }) {
 
   function findLocality(position) {
     const { town, isInTown, nextTownName } = findTowns(position);
-    const suburbs = sort(
+    const suburbs = sortBy(
       findSuburbs(position, { maxCount: CANDIDATE_SUBURB_COUNT, radiusM: SUBURB_RADIUS_M }),
       (suburb) =>
         getDistanceM(position, suburb) * (SMALL_PLACE_TYPES.has(suburb.tags.place) ? 2 : 1),
@@ -40,7 +41,8 @@ export function createLocalityFinder({ features, center, worldGazetteer }) {
     const [suburbName, ...otherNames] = new Set(suburbs.map(({ tags }) => tags.name));
     const adjacentNames = otherNames.slice(0, ADJACENT_SUBURB_COUNT);
 
-    return { suburbName, adjacentNames, town, isInTown, nextTownName };
+    const key = [suburbName, town.name, isInTown].join();
+    return { key, suburbName, adjacentNames, town, isInTown, nextTownName };
   }
   return memoize(findLocality, (position) => getCellKey(position, SUBURB_CELL_DEG));
 }

@@ -164,13 +164,12 @@ export function createTownFinder({ features, center, worldGazetteer }) {
         getTownDistanceM(town) <=
         clamp(OUTSKIRTS_RADIUS_FACTOR * town.radiusM, MIN_TOWN_RADIUS_M, MAX_TOWN_RADIUS_M),
     );
-    const likelyTowns = [
-      findAddressTown(position),
-      ...sort(enclosingTowns, (town) => getTownDistanceM(town) / town.radiusM),
-    ].filter(Boolean);
-    const town = likelyTowns[0] ?? least(towns, getTownDistanceM);
-    const nextTownName = likelyTowns.find(({ name }) => name !== town.name)?.name;
-    return { town, isInTown: likelyTowns.length > 0, nextTownName };
+    const findLikeliest = (candidates) =>
+      least(candidates, (town) => getTownDistanceM(town) / town.radiusM);
+    const town = findAddressTown(position) ?? findLikeliest(enclosingTowns);
+    if (!town) return { town: least(towns, getTownDistanceM), isInTown: false };
+    const nextTown = findLikeliest(enclosingTowns.filter(({ name }) => name !== town.name));
+    return { town, isInTown: true, nextTownName: nextTown?.name };
   }
   return memoize(findTowns, (position) => getCellKey(position, ADDRESS_CELL_DEG));
 }

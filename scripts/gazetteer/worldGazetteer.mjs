@@ -1,4 +1,5 @@
 import { greatest, group, rollup } from 'd3-array';
+import memoize from 'lodash/memoize.js';
 
 import { PLACE_KINDS } from '../../functions/regions/gazetteer/Gazetteer.js';
 import { getDistanceM, getUrbanRadiusM } from '../../functions/regions/gazetteer/placeGeometry.js';
@@ -17,14 +18,10 @@ const isSuburbOf = (city, metropolis) =>
   getDistanceM(city, metropolis) <=
     Math.min(getUrbanRadiusM(metropolis.importance), MAX_METROPOLIS_RADIUS_M);
 
-/**
- * @param {object[]} metropolises The larger cities that `city` is a suburb of.
- * @returns {import('./encodePlaces.mjs').GazetteerPlace}
- */
-function createCityPlace(city, aliases, metropolises) {
-  const { name, areaCode, importance, isCapital, isDistrict, lat, lon } = city;
-  const { stateName, countryName, codesAndCountryNames } = getAdministrativeArea(areaCode);
-  const parentCity = isDistrict && findLargest(metropolises);
+/** @param {object[]} metropolises The larger cities that `city` is a suburb of. */
+function createSurroundings(city, metropolises) {
+  const { stateName, codesAndCountryNames } = getAdministrativeArea(city.areaCode);
+  const parentCity = city.isDistrict && findLargest(metropolises);
   const describingNames = parentCity
     ? [parentCity.name, ...listEnclosingNames(parentCity)]
     : listEnclosingNames(city);
@@ -33,16 +30,30 @@ function createCityPlace(city, aliases, metropolises) {
     ...listCityAliases(metropolis),
   ]);
   return {
+    description: [...new Set(describingNames)].join(', '),
+    areaCode: city.areaCode,
+    enclosing: [...metropolisNames, stateName, ...codesAndCountryNames].filter(Boolean),
+  };
+}
+
+/** Returns the surroundings that a state's towns share, apart from its seat and its suburbs. */
+const getStateSurroundings = memoize((areaCode) =>
+  createSurroundings({ areaCode, isSeat: false }, []),
+);
+
+/** @returns {import('./encodePlaces.mjs').GazetteerPlace} */
+function createCityPlace(city, aliases, metropolises) {
+  const { name, areaCode, importance, isCapital, isSeat, isDistrict, lat, lon } = city;
+  return {
     name,
     // A country's name finds its capital.
-    aliases: isCapital ? [...aliases, countryName] : aliases,
+    aliases: isCapital ? [...aliases, getAdministrativeArea(areaCode).countryName] : aliases,
     kind: isDistrict ? PLACE_KINDS.district : PLACE_KINDS.town,
     importance,
-    surroundings: {
-      description: [...new Set(describingNames)].join(', '),
-      areaCode,
-      enclosing: [...metropolisNames, stateName, ...codesAndCountryNames].filter(Boolean),
-    },
+    surroundings:
+      isSeat || metropolises.length > 0
+        ? createSurroundings(city, metropolises)
+        : getStateSurroundings(areaCode),
     lat,
     lon,
   };

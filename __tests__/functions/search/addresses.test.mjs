@@ -211,3 +211,15 @@ test('a house number is not read as the start of a postal code', async () => {
   const address = createAddress('500', 'Salto', SALTO, { 'addr:postcode': '50000' });
   assert.deepEqual(await searchNames([address], 'salto 500'), ['Salto 500']);
 });
+
+test('a postal code in two tiles is one result, where most of its features are', async () => {
+  const features = [-0.1, 0, 0].map((latOffset) =>
+    createNode({ 'addr:postcode': '98101' }, getOffsetPosition(latOffset)),
+  );
+  const suburb = createNode({ place: 'suburb', name: 'Capitol Hill' });
+  const places = await searchFeatures([...features, suburb], '98101', getOffsetPosition(-0.1));
+  assert.deepEqual(
+    places.map(({ lat }) => lat),
+    [47.62],
+  );
+});

@@ -98,3 +98,11 @@ test('among 100 tiles with a name, the one in the named town is found', async ()
   const { places } = await searchPlace({ q: 'main st, troy', biasPosition: SEATTLE });
   assert.equal(places[0].lon, -116.33);
 });
+
+test('a tile that lacks one of the words is not loaded', async () => {
+  const { searchPlace, loadedTileIds } = await createSearchFixture({
+    features: [createStreet('Main Street')],
+  });
+  await searchPlace({ q: 'main zzz' });
+  assert.equal(loadedTileIds.size, 0);
+});

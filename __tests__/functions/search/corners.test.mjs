@@ -131,3 +131,7 @@ test('an address with a cross street finds the address', async () => {
   ];
   assert.deepEqual(await searchNames(features, 'ejido 1234 esq. soriano'), ['Ejido 1234']);
 });
+
+test('a street has no corner with itself', async () => {
+  assert.deepEqual(await searchNames(JULIO_AND_EJIDO, 'ejido & ejido'), ['Ejido']);
+});

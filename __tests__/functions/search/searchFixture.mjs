@@ -16,7 +16,7 @@ import {
   compileGazetteerTile,
 } from '../../../scripts/gazetteer/compileGazetteer.mjs';
 import { encodePlaces } from '../../../scripts/gazetteer/encodePlaces.mjs';
-import { isSearchable } from '../../../scripts/gazetteer/searchableTags.mjs';
+import { isGazetteerTagKey, isSearchable } from '../../../scripts/gazetteer/searchableTags.mjs';
 
 export const SEATTLE = { lat: 47.62, lon: -122.33 };
 export const HEIDELBERG = { lat: 49.41, lon: 8.69 };
@@ -74,7 +74,14 @@ export const createAddress = (houseNumber, streetName, position, otherTags) =>
   );
 
 async function compileTiles(allFeatures) {
-  const features = allFeatures.filter(({ tags }) => isSearchable(tags));
+  const features = allFeatures
+    .filter(({ tags }) => isSearchable(tags))
+    .map((feature) => ({
+      ...feature,
+      tags: Object.fromEntries(
+        Object.entries(feature.tags).filter(([key]) => isGazetteerTagKey(key)),
+      ),
+    }));
   const positions = features.flatMap(
     (feature) => feature.line?.map(([lon, lat]) => ({ lat, lon })) ?? feature,
   );

@@ -72,3 +72,18 @@ test('"street, suburb" puts the section in that suburb before the section next t
   const [street] = await searchFeatures(features, 'lindenweg, neuenheim');
   assert.equal(street.description, 'Neuenheim, Heidelberg');
 });
+
+test('a rural street is described by a town in its own country before a nearer one abroad', async () => {
+  const features = [
+    createStreet('Camino Viejo', [{ lat: -31.1, lon: -57.6 }]),
+    createNode({ place: 'town', name: 'Federación' }, { lat: -31, lon: -58.03 }),
+  ];
+  const [street] = await searchFeatures(features, 'camino viejo');
+  assert.equal(street.description, 'Near Salto, Uruguay');
+});
+
+test('a position is described by a place just across a tile boundary', async () => {
+  const suburb = createNode({ place: 'suburb', name: 'Weststadt' }, { lat: 49.401, lon: 8.68 });
+  const [place] = await searchFeatures([suburb], '49.399, 8.68');
+  assert.equal(place.description, 'Weststadt, Heidelberg');
+});

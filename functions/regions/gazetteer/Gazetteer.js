@@ -1,6 +1,13 @@
 import { encodeCompiledFile } from '../compiledFile.js';
 import { createPointIndex } from './placeGeometry.js';
-import { createUintArray, encodeStringTable, encodeTable, StringTable, Table } from './tables.js';
+import {
+  createUintArray,
+  encodeStringTable,
+  encodeTable,
+  invertTable,
+  StringTable,
+  Table,
+} from './tables.js';
 
 /** The format of each tile's places, and of the two shared files below. */
 export const GAZETTEER_FORMAT = { kind: 'gazetteer', version: 3, isDeflated: true };
@@ -55,12 +62,13 @@ const decodeZigzag = (value) => (value >>> 1) ^ -(value & 1);
 
 /** Encodes rows of tokens as a table of token indices, and its inverse as `<tableName>Posting`. */
 function encodeTokenTable(tableName, tokenRows, indexByToken) {
-  const rows = tokenRows.map((tokens) => tokens.map((token) => indexByToken.get(token)));
-  const postingRows = Array.from({ length: indexByToken.size }, () => []);
-  rows.forEach((row, rowIndex) => {
-    for (const tokenIndex of row) postingRows[tokenIndex].push(rowIndex);
-  });
-  return { ...encodeTable(tableName, rows), ...encodeTable(`${tableName}Posting`, postingRows) };
+  const arrays = encodeTable(tableName, tokenRows, (tokens, index) =>
+    indexByToken.get(tokens[index]),
+  );
+  return {
+    ...arrays,
+    ...invertTable(`${tableName}Posting`, new Table(arrays, tableName), indexByToken.size),
+  };
 }
 
 /** Returns three values per address: its differences from the previous one, or from the street. */
@@ -84,12 +92,23 @@ function encodeAddresses({ lat, lon, addresses }) {
  */
 export function encodeGazetteer(places) {
   const listValues = (objects, key) => objects.map((object) => object[key]);
-  const variants = places.flatMap((place) => place.variants);
+  const variants = [];
+  const variantPlaceIndices = [];
+  places.forEach((place, placeIndex) => {
+    for (const variant of place.variants) {
+      variants.push(variant);
+      variantPlaceIndices.push(placeIndex);
+    }
+  });
   const contexts = [...new Set(listValues(places, 'context'))];
   const junctions = [...new Set(places.flatMap((place) => place.junctions))];
   const variantRows = listValues(variants, 'tokens');
   const contextRows = contexts.map(({ tiersByToken }) => [...tiersByToken.keys()]);
-  const tokens = [...new Set([...variantRows, ...contextRows].flat())].sort();
+  const distinctTokens = new Set();
+  for (const row of [...variantRows, ...contextRows]) {
+    for (const token of row) distinctTokens.add(token);
+  }
+  const tokens = [...distinctTokens].sort();
 
   const indexByToken = createIndexMap(tokens);
   const indexByContext = createIndexMap(contexts);
@@ -101,9 +120,7 @@ export function encodeGazetteer(places) {
   const arrays = {
     ...encodeStringTable('token', tokens),
     ...encodeTokenTable('variant', variantRows, indexByToken),
-    variantPlaceIndices: createUintArray(
-      places.flatMap((place, placeIndex) => place.variants.map(() => placeIndex)),
-    ),
+    variantPlaceIndices: createUintArray(variantPlaceIndices),
     variantAliasFlags: new Uint8Array(listValues(variants, 'isAlias')),
     ...encodeTokenTable('context', contextRows, indexByToken),
     contextTiers: new Uint8Array(

@@ -1,15 +1,22 @@
 // A table `x` of variable-length rows is stored as two typed arrays: `xValues`, all rows end to
 // end, and `xOffsets`, the start of each row followed by the end of the last.
-import { getListOffsets } from '../typedArrays.js';
+import { gatherValues, getListOffsets, groupIndicesByKey } from '../typedArrays.js';
 
 /** Returns the narrowest unsigned typed array that holds the non-negative integers `values`. */
 export function createUintArray(values) {
-  const maxValue = values.reduce((max, value) => Math.max(max, value), 0);
+  let maxValue = 0;
+  for (let index = 0; index < values.length; index++) maxValue = Math.max(maxValue, values[index]);
   if (maxValue <= 0xff) return new Uint8Array(values);
   return maxValue <= 0xffff ? new Uint16Array(values) : new Uint32Array(values);
 }
 
-function encodeRows(tableName, rows, getValue) {
+const createTableArrays = (tableName, offsets, values) => ({
+  [`${tableName}Offsets`]: createUintArray(offsets),
+  [`${tableName}Values`]: createUintArray(values),
+});
+
+/** Returns the arrays of a table. `getValue` gives each item of a row as a non-negative integer. */
+export function encodeTable(tableName, rows, getValue = (row, index) => row[index]) {
   const offsets = getListOffsets(rows.map((row) => row.length));
   const values = new Uint32Array(offsets.at(-1));
   rows.forEach((row, rowIndex) => {
@@ -17,19 +24,22 @@ function encodeRows(tableName, rows, getValue) {
       values[offsets[rowIndex] + index] = getValue(row, index);
     }
   });
-  return {
-    [`${tableName}Offsets`]: createUintArray(offsets),
-    [`${tableName}Values`]: createUintArray(values),
-  };
+  return createTableArrays(tableName, offsets, values);
 }
-
-/** Returns the arrays of a table whose `rows` are arrays of non-negative integers. */
-export const encodeTable = (tableName, rows) =>
-  encodeRows(tableName, rows, (row, index) => row[index]);
 
 /** Returns the arrays of a table with one row of UTF-16 code units for each of `strings`. */
 export const encodeStringTable = (tableName, strings) =>
-  encodeRows(tableName, strings, (text, index) => text.charCodeAt(index));
+  encodeTable(tableName, strings, (text, index) => text.charCodeAt(index));
+
+/** Returns the arrays of a table whose row `v` lists the rows of `table` that contain the value `v`. */
+export function invertTable(tableName, table, valueCount) {
+  const rowIndices = new Uint32Array(table.values.length);
+  for (let rowIndex = 0; rowIndex < table.rowCount; rowIndex++) {
+    rowIndices.fill(rowIndex, table.offsets[rowIndex], table.offsets[rowIndex + 1]);
+  }
+  const { offsets, indices } = groupIndicesByKey(table.values, valueCount);
+  return createTableArrays(tableName, offsets, gatherValues(rowIndices, indices));
+}
 
 /** Reads the output of `encodeTable`. */
 export class Table {
