@@ -20,7 +20,7 @@ const CANDIDATE_USAGE_WEIGHT = 0.04;
 const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
 const LAST_RESORT_VALUE_FACTOR = 0.01;
 // The app ranks by air and greenery, so the best member in each matters more than the other three.
-const GREENEST_ROUTE_VALUE = 4;
+const GREENEST_ROUTE_VALUE = 8;
 const QUIETEST_ROUTE_VALUE = 4;
 
 /**

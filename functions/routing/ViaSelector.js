@@ -8,7 +8,7 @@ const DIRECTNESS_BONUS = 1;
 /** About the cost of a quiet street: another direction is preferred, unless it is a main road. */
 const PREVIOUS_VIA_PENALTY = 1.5;
 /** Doubles the cost of a quiet street, so that a park beyond a main road is still chosen. */
-const NON_GREEN_PENALTY = 2;
+const NON_GREEN_PENALTY = 5;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
 const GREEN_AHEAD_SHARE = 0.4;
 /** The tree must go on this far beyond a via node, as a share of its path: no cul-de-sacs. */

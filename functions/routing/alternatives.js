@@ -9,6 +9,8 @@ import { createSnapSources } from './snapping.js';
 
 /** Just under 1.4, so that the limit also holds for rounded lengths and other earth models. */
 export const MAX_DETOUR_RATIO = 1.38;
+/** A score is per metre, so extra length is charged apart, at about a quiet street with turns. */
+const DETOUR_PENALTY = 3;
 /** Less than this is a destination that snaps to the start. */
 const MIN_ROUTE_LENGTH_M = 1;
 /** With the shortest path, this leaves one candidate more than the selection needs. */
@@ -18,8 +20,10 @@ const MAX_SEARCH_COUNT = 8;
 
 /** @typedef {{ startSnap: object, endSnap: object }} SnapPair */
 
-const createAlternative = (context, { startSnap, endSnap }, arcs) =>
-  createCandidate(context, 'oneWay', createPathBetween(context.graph, arcs, startSnap, endSnap));
+function createAlternative(context, { startSnap, endSnap }, arcs, getPenalty) {
+  const path = createPathBetween(context.graph, arcs, startSnap, endSnap);
+  return createCandidate(context, 'oneWay', path, getPenalty);
+}
 
 /** Also leaves in `legTree` the length from the start of each node that an alternative can use. */
 function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
@@ -56,8 +60,9 @@ function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
 }
 
 /** Returns the cheapest candidate from the start to the root of `rootTree`, or undefined. */
-function findCheapestAlternative(context, snapPair, { costModel, usage, maxLengthM }) {
+function findCheapestAlternative(context, snapPair, { costModel, usage, shortestLengthM }) {
   const { graph, rootTree, legTree } = context;
+  const maxLengthM = shortestLengthM * MAX_DETOUR_RATIO;
   const isGoal = (node) =>
     rootTree.parentNodes[node] === NO_NODE &&
     rootTree.isWithinLength(node, maxLengthM - legTree.lengthsM[node]) &&
@@ -68,30 +73,35 @@ function findCheapestAlternative(context, snapPair, { costModel, usage, maxLengt
   const lastNode = legTree.nodes.at(-1);
   if (!isGoal(lastNode)) return undefined;
   const arcs = [...legTree.getArcs(lastNode), reverseArc(rootTree.parentArcs[lastNode])];
-  return createAlternative(context, snapPair, arcs);
+  const getPenalty = (lengthM) => DETOUR_PENALTY * (lengthM / shortestLengthM - 1);
+  return createAlternative(context, snapPair, arcs, getPenalty);
 }
 
 /** Requires the `legTree` of `findShortestArcs`. */
 function addDetours(context, snapPair, shortest, candidates) {
   const { graph, costModel, rootTree, legTree } = context;
-  const maxLengthM = shortest.lengthM * MAX_DETOUR_RATIO;
+  const shortestLengthM = shortest.lengthM;
+  const maxLengthM = shortestLengthM * MAX_DETOUR_RATIO;
   // The exact remaining cost from every node keeps each of the following searches narrow.
   const sources = createSnapSources(graph, costModel, snapPair.endSnap);
   rootTree.search({ sources, costModel, maxLengthM, goalTree: legTree });
 
   for (let searchCount = 1; searchCount <= MAX_SEARCH_COUNT; searchCount++) {
     const usage = candidates.getUsage();
-    const candidate = findCheapestAlternative(context, snapPair, { costModel, usage, maxLengthM });
+    const candidate = findCheapestAlternative(context, snapPair, {
+      costModel,
+      usage,
+      shortestLengthM,
+    });
     if (!candidate) break;
     candidates.add(candidate);
     if (searchCount >= MIN_SEARCH_COUNT && candidates.isComplete()) break;
   }
   candidates.add(shortest);
   addScenicRoute(context, candidates, {
-    nearbyNodes: rootTree.nodes,
-    routeLengthM: shortest.lengthM,
+    routeLengthM: shortestLengthM,
     findCandidates: (scenicModel) => [
-      findCheapestAlternative(context, snapPair, { costModel: scenicModel, maxLengthM }),
+      findCheapestAlternative(context, snapPair, { costModel: scenicModel, shortestLengthM }),
     ],
   });
 }

@@ -47,11 +47,11 @@ const PENALIZED_FLAGS = FLAG_PENALTIES.reduce((flags, { flag }) => flags | flag,
 /** Steps slow a walker and stop a jogger. */
 const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
 /** A way through a park may be about half as long again as the street beside it. */
-const NON_GREEN_COST = 0.55;
+const NON_GREEN_COST = 1;
 /** Calibrated on measured NO2: see docs/routing.md. A higher value adds turns and saves no more. */
-const TRAFFIC_COST_PER_LEVEL = 3;
+const TRAFFIC_COST_PER_LEVEL = 5;
 /** Noise carries further from a major road than its traffic level does. */
-const MAJOR_ROAD_COST = 4;
+const MAJOR_ROAD_COST = 6;
 /** A right angle costs as much as about 60 m of quiet street, which keeps routes easy to follow. */
 export const TURN_COST_PER_DEG = 8;
 /** The bends of a park path need less attention than street corners. */
@@ -90,10 +90,11 @@ const getTrafficCost = (graph, edge) =>
 export function computeComfortCost(graph, edge, request, trafficWeight = 1) {
   const greenShare = getGreenShare(graph, edge);
   // A variation leaves the cost of traffic as it is, so that it moves routes among quiet ways only.
-  const quietCost = getVariationFactor(graph, edge, request.variationIndex);
+  const quietCost =
+    (1 + NON_GREEN_COST * (1 - greenShare)) *
+    getVariationFactor(graph, edge, request.variationIndex);
   const costPerM =
     (quietCost + trafficWeight * getTrafficCost(graph, edge)) *
-    (1 + NON_GREEN_COST * (1 - greenShare)) *
     getWayFactor(graph, edge, request.mode) *
     getOptionFactor(graph, edge, request);
   const bendAngleDeg = graph.edgeCornerAnglesDeg[edge] * (1 - GREEN_BEND_DISCOUNT * greenShare);

@@ -22,7 +22,7 @@ import { ViaSelector } from './ViaSelector.js';
 /** Three parts of about a third each make a round loop, and a small tree is fast. */
 const NARROW_PASS = {
   radiusShare: 0.43,
-  maxCostRatio: 1.35,
+  maxCostRatio: 1.7,
   viaShares: [0.38, 0.38, 0.38, 0.38, 0.27, 0.38],
   greenViaShares: [0.38, 0.27],
   selectionWeight: 0,

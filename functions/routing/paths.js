@@ -10,6 +10,8 @@ import { getSnapOffsetM } from './snapping.js';
 const RETURN_START_SHARE = 0.8;
 /** Less than this is the overlap of two ways at a junction. */
 const MIN_SPUR_LENGTH_M = 30;
+/** A path that starts this close to a junction can leave it in any direction without a turn. */
+const MIN_TURN_OFFSET_M = 10;
 
 /** @returns {Path} The part of `arcs` between snapped points on its first and last arc. */
 export function createPathBetween(graph, arcs, startSnap, endSnap) {
@@ -74,11 +76,11 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     const arc = arcs[i];
     const arcLengthM = getTrimmedLengthM(graph, path, i);
     if (arcLengthM <= 0) continue;
-    offsetM += arcLengthM;
     cost += (costModel.getArcCost(arc) * arcLengthM) / graph.getArcLengthM(arc);
-    if (i > 0) {
+    if (offsetM >= MIN_TURN_OFFSET_M) {
       cost += costModel.getTurnCost(graph.getArrivalHeading(arcs[i - 1]), graph.arcHeadings[arc]);
     }
+    offsetM += arcLengthM;
 
     // A loop that ends on its first arc covers only the part that was trimmed from its start.
     const completesFirstArc = i === arcs.length - 1 && arc === arcs[0];

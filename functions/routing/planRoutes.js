@@ -4,7 +4,7 @@ import { findMinimum } from './findMinimum.js';
 import { addLoops } from './loops.js';
 import { addOpenPaths } from './openPaths.js';
 import { findScenicCandidates } from './scenicPaths.js';
-import { addScenicRoute, listNearbyNodes } from './scenicRoutes.js';
+import { addScenicRoute } from './scenicRoutes.js';
 import { createSearchContext } from './searchContext.js';
 import { findSnaps } from './snapping.js';
 import { meetsTarget } from './targets.js';
@@ -58,8 +58,7 @@ function planToDestination(context, { maxDirectLengthM, isWidest }) {
 }
 
 function planFromSnap(context, snap) {
-  const { request, rootTree, legTree } = context;
-  const { loop, targetM } = request;
+  const { loop, targetM } = context.request;
   const candidates = new CandidateSet(context);
   if (loop) {
     addLoops(context, candidates, snap);
@@ -70,7 +69,6 @@ function planFromSnap(context, snap) {
     addOpenPaths(context, candidates, { snap, lengthM: targetM, routeType: 'oneWay' });
   }
   addScenicRoute(context, candidates, {
-    nearbyNodes: listNearbyNodes(loop ? rootTree : legTree, targetM),
     routeLengthM: targetM,
     findCandidates: (scenicModel, followsFeature) =>
       findScenicCandidates(context, candidates, { snap, scenicModel, followsFeature }),

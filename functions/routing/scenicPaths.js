@@ -11,12 +11,8 @@ import { createSnapSources } from './snapping.js';
  * a separate way back: a parallel street at first, and a wider detour if there is none.
  */
 const DIRECT_LOOP_SHARES = [0.88, 0.7];
-/** The return tree includes ways that cost this multiple of the cheapest return, for that detour. */
-const MAX_RETURN_COST_RATIO = 1.1;
-/** The typical cost of quiet streets with their turns, per metre of the straight line. */
-const RETURN_COST_PER_M = 3;
 /** Between the costs on and off a feature, so that the search follows the first one that it finds. */
-const SCENIC_COST_PER_M = 6;
+const SCENIC_COST_PER_M = 15;
 
 /** Searches `legTree` and returns the end of its cheapest path of `lengthM`, or undefined. */
 function findCheapestEnd({ graph, legTree }, { snap, lengthM, costModel }) {
@@ -33,24 +29,7 @@ function findCheapestEnd({ graph, legTree }, { snap, lengthM, costModel }) {
   return isEnd(lastNode) ? lastNode : undefined;
 }
 
-/** Searches `rootTree` in a corridor from the start to `endNode`. */
-function searchReturnTree({ graph, request, ruler, rootTree }, { snap, costModel, endNode }) {
-  const estimateCost = (node) => RETURN_COST_PER_M * ruler.getDistanceM(node, endNode);
-  let maxCost = Infinity;
-  rootTree.search({
-    sources: createSnapSources(graph, costModel, snap),
-    costModel,
-    maxLengthM: request.targetM / 2,
-    estimateCost,
-    visitNode(node) {
-      const cost = rootTree.costs[node] + estimateCost(node);
-      if (node === endNode) maxCost = cost * MAX_RETURN_COST_RATIO;
-      return cost > maxCost;
-    },
-  });
-}
-
-/** Returns the longest part of `legTree`'s path to `endNode` that `rootTree` can close in time. */
+/** Returns the longest part of `legTree`'s path to `endNode` that `rootTree` can close within a length. */
 function findPrefix({ rootTree, legTree }, endNode, maxLoopLengthM) {
   for (let node = endNode; node !== NO_NODE; node = legTree.parentNodes[node]) {
     if (rootTree.isWithinLength(node, maxLoopLengthM - legTree.lengthsM[node])) {
@@ -63,6 +42,7 @@ function findPrefix({ rootTree, legTree }, endNode, maxLoopLengthM) {
 /**
  * Yields routes of the target length from `snap` that follow the cheapest path of `scenicModel`: a
  * one-way route, or else loops, undefined where one does not close, and last an out-and-back.
+ * Loops return along the `rootTree` that `addLoops` left.
  * @param {import('./searchContext.js').SearchContext} context
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  */
@@ -78,7 +58,6 @@ export function* findScenicCandidates(context, candidates, { snap, scenicModel, 
   const openCandidate = createCandidate(context, loop ? 'outAndBack' : 'oneWay', path);
   if (loop && followsFeature(openCandidate)) {
     const costModel = excludeDeadEnds(context.costModel);
-    searchReturnTree(context, { snap, costModel, endNode });
     const prefixes = DIRECT_LOOP_SHARES.map((share) =>
       findPrefix(context, endNode, share * targetM),
     );

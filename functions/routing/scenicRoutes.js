@@ -1,3 +1,4 @@
+import CheapRuler from 'cheap-ruler';
 import { getEdge, getForwardArc } from '../regions/StreetGraph.js';
 import { computeComfortCost } from './edgeCosts.js';
 import { getLargeParkShare, getUnlitShare, getWaterfrontShare } from './edgeValues.js';
@@ -9,12 +10,12 @@ import { getArcGrade } from './slopes.js';
 const FEATURE_SHARE_GETTERS = [getWaterfrontShare, getLargeParkShare];
 /** A route follows a feature if this share of it does. A loop that returns inland has under half. */
 const MIN_FOLLOWED_SHARE = 0.25;
-/** The most of its length that a route spends on getting to a feature. */
-const MAX_APPROACH_SHARE = 0.2;
+/** How far a feature may be, as a share of the route. By street, and both ways, it is about a third. */
+const MAX_APPROACH_SHARE = 0.15;
 /** A feature with less than this share of the route's length within reach is only touched. */
-const MIN_NEARBY_SHARE = 0.02;
-/** Keeps a path on a shore even where a chord inland is a third as long. */
-const OFF_FEATURE_COST_FACTOR = 6;
+const MIN_NEARBY_SHARE = 0.05;
+/** Keeps a path on a shore even where a chord inland is a fifth as long. */
+const OFF_FEATURE_COST_PER_M = 20;
 /** The steepest grade of an accessible walkway. */
 const MAX_FLAT_GRADE = 0.05;
 
@@ -27,16 +28,19 @@ function excludeAvoidedWays(getFeatureShare, { avoidHills, preferLit }) {
   };
 }
 
-/** The length of the feature on the edges at `nodes`. Each end of an edge contributes half. */
-function getFeatureLengthM(graph, nodes, getShare) {
-  const { nodeArcOffsets, outgoingArcs, edgeLengthsM } = graph;
+/** The length of the feature in a square around the start, or around both ends of a trip. */
+function getNearbyLengthM({ graph, request }, getShare, radiusM) {
+  const { lat, lon } = request;
+  const end = request.destination ?? request;
+  const box = [
+    Math.min(lon, end.lon),
+    Math.min(lat, end.lat),
+    Math.max(lon, end.lon),
+    Math.max(lat, end.lat),
+  ];
   let lengthM = 0;
-  for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
-    const node = nodes[nodeIndex];
-    for (let i = nodeArcOffsets[node]; i < nodeArcOffsets[node + 1]; i++) {
-      const edge = getEdge(outgoingArcs[i]);
-      lengthM += (edgeLengthsM[edge] * getShare(graph, edge)) / 2;
-    }
+  for (const edge of graph.findEdges(new CheapRuler(lat, 'meters').bufferBBox(box, radiusM))) {
+    lengthM += graph.edgeLengthsM[edge] * getShare(graph, edge);
   }
   return lengthM;
 }
@@ -50,13 +54,9 @@ function createScenicModel(context, getShare) {
       offShare === 1
         ? costModel.getArcCost(getForwardArc(edge))
         : computeComfortCost(graph, edge, request, offShare);
-    return cost * (1 + (OFF_FEATURE_COST_FACTOR - 1) * offShare);
+    return cost + OFF_FEATURE_COST_PER_M * offShare * graph.edgeLengthsM[edge];
   });
 }
-
-/** Lists the nodes of a tree around the start from which a route of `targetM` can join a feature. */
-export const listNearbyNodes = (tree, targetM) =>
-  tree.nodes.filter((node) => tree.lengthsM[node] <= MAX_APPROACH_SHARE * targetM);
 
 /**
  * Makes one selected route follow a waterfront, or else a large park, where one is within reach.
@@ -64,12 +64,11 @@ export const listNearbyNodes = (tree, targetM) =>
  * @param {import('./searchContext.js').SearchContext} context
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  * @param {object} options
- * @param {Int32Array} options.nearbyNodes A feature is within reach if it touches these.
  * @param {number} options.routeLengthM
  * @param {(scenicModel, followsFeature) => Iterable<object | undefined>} options.findCandidates Returns the routes
  *   that are cheapest under a cost model, the preferred one first.
  */
-export function addScenicRoute(context, candidates, { nearbyNodes, routeLengthM, findCandidates }) {
+export function addScenicRoute(context, candidates, { routeLengthM, findCandidates }) {
   const { graph, request } = context;
   for (const getFeatureShare of FEATURE_SHARE_GETTERS) {
     const getShare = excludeAvoidedWays(getFeatureShare, request);
@@ -79,7 +78,7 @@ export function addScenicRoute(context, candidates, { nearbyNodes, routeLengthM,
     if (candidates.selection.some(followsFeature) || candidates.listAll().some(selectIfScenic))
       return;
 
-    const nearbyLengthM = getFeatureLengthM(graph, nearbyNodes, getShare);
+    const nearbyLengthM = getNearbyLengthM(context, getShare, MAX_APPROACH_SHARE * routeLengthM);
     if (nearbyLengthM < MIN_NEARBY_SHARE * routeLengthM) continue;
     for (const candidate of findCandidates(createScenicModel(context, getShare), followsFeature)) {
       if (candidate && selectIfScenic(candidate)) return;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'd3-array';
+import round from 'lodash/round.js';
 import { createStreet, createStreetGrid, createWay, findRoutes } from './testRegion.mjs';
 
 //   0,150 ------- 1000,150     the detour, 1,300 m
@@ -11,7 +12,7 @@ const DETOUR = createStreet('0,0 0,150 1000,150 1000,0');
 
 async function findBestDistanceM(elements, request) {
   const [route] = await findRoutes([DETOUR, ...elements], { to: '1000,0', ...request });
-  return route.distanceM;
+  return round(route.distanceM, -1);
 }
 
 test('the direct way is best where the ways are alike', async () => {

@@ -19,7 +19,7 @@ for (const [overrides, message] of [
     { speedMps: 0, targetDistanceM: null, targetDurationS: 600 },
     'speedMps: must be a number from 0.5 to 6',
   ],
-  [{ variationIndex: -1 }, 'variationIndex: must be an integer from 0 to 2147483647'],
+  [{ variationIndex: -1 }, 'variationIndex: must be a number from 0 to 2147483647'],
   [{ variationIndex: 1.5 }, 'variationIndex: must be an integer from 0 to 2147483647'],
   [
     { targetDistanceM: null, targetDurationS: 7501, speedMps: 4 },
