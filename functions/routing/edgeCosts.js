@@ -33,19 +33,19 @@ const HIGHWAY_COST_FACTORS = Float64Array.from(
 const FLAG_PENALTIES = [
   // Unpleasant, but ordinary outside towns.
   { flag: EdgeFlag.NO_SIDEWALK, factor: 1.5 },
-  // Worth the other three sides of a block.
-  { flag: EdgeFlag.PARKING_ACCESS, factor: 3 },
-  { flag: EdgeFlag.DISCOURAGED, factor: 3 },
+  // Worth the other three sides of a block, with their turns.
+  { flag: EdgeFlag.PARKING_ACCESS, factor: 6 },
+  { flag: EdgeFlag.DISCOURAGED, factor: 6 },
   // Unsafe, so used only where nothing else crosses a barrier.
-  { flag: EdgeFlag.LAST_RESORT, factor: 4 },
-  { flag: EdgeFlag.LONG_TUNNEL, factor: 4 },
+  { flag: EdgeFlag.LAST_RESORT, factor: 8 },
+  { flag: EdgeFlag.LONG_TUNNEL, factor: 8 },
   // Above the cost of a main road, so that a route goes around the course even along one.
-  { flag: EdgeFlag.GOLF_COURSE, factor: 12 },
+  { flag: EdgeFlag.GOLF_COURSE, factor: 15 },
 ];
 const PENALIZED_FLAGS = FLAG_PENALTIES.reduce((flags, { flag }) => flags | flag, 0);
 
 /** Steps slow a walker and stop a jogger. */
-const STEPS_COST_FACTORS = { walk: 3, jog: 8 };
+const STEPS_COST_FACTORS = { walk: 6, jog: 25 };
 /** A way through a park may be about half as long again as the street beside it. */
 const NON_GREEN_COST = 1;
 /** Calibrated on measured NO2: see docs/routing.md. A higher value adds turns and saves no more. */
