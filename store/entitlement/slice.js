@@ -65,5 +65,3 @@ export const { selectBilling, selectTransaction } = billingSlice.selectors;
 export const { entitlementReceived, approvalRequested, approvalDismissed } =
   entitlementSlice.actions;
 export const { selectEntitlement } = entitlementSlice.selectors;
-
-export const billingSequenceSlice = billingSlice;

@@ -1,5 +1,4 @@
 import pTimeout from 'p-timeout';
-import * as v from 'valibot';
 
 import { SECOND_MS } from '../../constants/time';
 import { getTier } from '../../domain/tiers';
@@ -7,8 +6,8 @@ import { toIsoString } from '../../utils/time';
 import { selectIsOffline, syncClock } from '../device/slice';
 import { commitActivation } from '../places/activation';
 import { selectCarriedOverPlace } from '../places/selectors';
+import { parseEntitlementReply } from '../resources/replySchemas';
 import { createPlusRequirement, SUCCESS } from '../results';
-import { isoTimeSchema } from '../schemas';
 import { selectIsAwaitingApproval, selectIsPlus } from './selectors';
 import {
   approvalRequested,
@@ -23,11 +22,6 @@ import {
 // Purchases and restores have no timeout, because they wait for the user.
 const BILLING_READ_TIMEOUT_MS = 10 * SECOND_MS;
 
-const entitlementSchema = v.object({
-  tier: v.picklist(['starter', 'plus']),
-  expiresAt: v.nullable(isoTimeSchema),
-});
-
 function takeRequestNumber() {
   return (dispatch, getState) => {
     dispatch(requestNumbered());
@@ -36,7 +30,7 @@ function takeRequestNumber() {
 }
 
 function grantsPlus(reply) {
-  return getTier(v.parse(entitlementSchema, reply), Date.now()) === 'plus';
+  return getTier(parseEntitlementReply(reply), Date.now()) === 'plus';
 }
 
 /** Activates the carried-over place, since the places that a renewal restores can fill the limit. */
@@ -50,7 +44,7 @@ function retainPlanPlace() {
 /** Stores a `Billing` reply unless that of a later request is stored. Throws if it is malformed. */
 function storeBillingReply(reply, requestNumber) {
   return (dispatch, getState) => {
-    const entitlement = v.parse(entitlementSchema, reply);
+    const entitlement = parseEntitlementReply(reply);
     if (requestNumber < selectBilling(getState()).storedRequestNumber) return;
     dispatch(replyAccepted(requestNumber));
     const { payload: nowMs } = dispatch(syncClock());
