@@ -36,14 +36,14 @@ const MAX_RADIUS_M = 30_000;
 const DESTINATION_REACH_FACTOR = 1.5;
 
 /** A stored duration is clamped, because a change of pace can take it out of the routable range. */
-export function getTargetDurationS(request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
+export function getTargetDurationS(request, speedMpsByMode) {
   const speedMps = speedMpsByMode[request.mode];
   if (request.targetDistanceM) return request.targetDistanceM / speedMps;
   const { min, max } = TARGET_DISTANCE_RANGE_M;
   return clamp(request.targetDurationS, Math.ceil(min / speedMps), Math.floor(max / speedMps));
 }
 
-export function getTargetDistanceM(request, speedMpsByMode = DEFAULT_SPEED_MPS_BY_MODE) {
+export function getTargetDistanceM(request, speedMpsByMode) {
   const speedMps = speedMpsByMode[request.mode];
   return request.targetDistanceM ?? getTargetDurationS(request, speedMpsByMode) * speedMps;
 }

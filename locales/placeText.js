@@ -9,10 +9,6 @@ export function hasCoordinateName({ name }) {
   return /^-?\d+\.\d+, -?\d+\.\d+$/.test(name);
 }
 
-export function formatStreetPlaceName(streetName) {
-  return t('places.nearStreet', { street: streetName });
-}
-
 /** Plan shows "Your spot" in place of coordinates. */
 export function formatPlaceName(position) {
   return hasCoordinateName(position) ? t('places.unnamed') : position.name;

@@ -28,12 +28,11 @@ function formatRouteType({ loop, destination, isReversed }, place) {
     : t('request.toDestination', { name: formatPlaceName(destination) });
 }
 
-/** "Jog · 5 km · Loop" or "Walk · To Buceo · No stairs" */
+/** "Jog · 5 km · Loop" or "Walk · To Buceo" */
 export function formatRequest(request, { place, units }) {
   return joinFacts(
     t(`request.mode.${request.mode}`),
     !request.destination && formatTarget(request, units),
     formatRouteType(request, place),
-    formatPreferences(request),
   );
 }

@@ -42,12 +42,12 @@ async function searchForBuceo() {
 describe.each([
   {
     source: 'the location button of Plan',
-    startName: 'Near First Street',
+    startName: 'First Street',
     chooseStart: () => pressButton('Use my location'),
   },
   {
     source: 'the current location in the picker',
-    startName: 'Near First Street',
+    startName: 'First Street',
     async chooseStart() {
       await openStartPicker();
       await pressButton('Current location');
@@ -56,7 +56,7 @@ describe.each([
   { source: 'search', startName: 'Buceo', chooseStart: searchForBuceo },
   {
     source: 'a pin',
-    startName: 'Near First Street',
+    startName: 'First Street',
     async chooseStart() {
       await openStartPicker();
       await dropPin(SECOND_POSITION);
@@ -100,7 +100,7 @@ test('a position within 250 m of the active place moves it without the Paywall',
   await pressButton('Use my location');
 
   expect(getAlert(/^Your start has moved/)).toBeOnTheScreen();
-  await expectActivePlaces({ startName: 'Near First Street', countText: '1 of 1 active today' });
+  await expectActivePlaces({ startName: 'First Street', countText: '1 of 1 active today' });
 });
 
 test('Replace in Places does not open the Paywall', async () => {

@@ -95,7 +95,7 @@ describe('a position without a name', () => {
 
   test('is named after the first street of its routes', async () => {
     await app.choosePlace(createPosition());
-    expect(app.getActiveNames()).toEqual(['Near First Street']);
+    expect(app.getActiveNames()).toEqual(['First Street']);
   });
 
   test('is named after its locality outside route coverage', async () => {
@@ -116,7 +116,7 @@ describe('a position without a name', () => {
   test('is named when it is saved', async () => {
     app = await launchPlusApp();
     await app.savePlaces([createPosition()]);
-    expect(app.getActiveNames()).toEqual(['Near First Street']);
+    expect(app.getActiveNames()).toEqual(['First Street']);
   });
 
   test('is named after the last street when it is a destination', async () => {
@@ -128,6 +128,6 @@ describe('a position without a name', () => {
     app.api.setRoutes([createRoute({ streets })]);
     await app.choosePlace(HOME);
     await planTo({ ...WORK, name: '-34.860, -56.200' });
-    expect(app.getPlanView().place.lastRequest.destination.name).toBe('Near Elm');
+    expect(app.getPlanView().place.lastRequest.destination.name).toBe('Elm');
   });
 });

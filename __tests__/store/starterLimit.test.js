@@ -148,6 +148,15 @@ describe('with the day’s place active', () => {
     expect(app.select(selectPlaces)).toMatchObject([HOME]);
   });
 
+  test('a move that loads only after an upgrade is a place of its own', async () => {
+    app.api.failCalls('getRoutes');
+    await app.choosePlace({ name: 'Door', ...createPosition({ northM: 220 }) });
+    await app.setTier('plus');
+    app.api.restoreCalls('getRoutes');
+    await app.dispatch(refreshPlan());
+    expect(app.getActiveNames()).toEqual(['Home', 'Door']);
+  });
+
   test('a destination is not a place', async () => {
     const request = { ...createRequest(3000), loop: false, destination: WORK };
     expect(await app.dispatch(changeRequest(request))).toEqual({ status: 'success' });

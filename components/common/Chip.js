@@ -3,20 +3,27 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { createCardStyle } from './Card';
 import { Icon } from './Icon';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
 
-/** A compact button whose label wraps. `hasMenu` adds a chevron. Other props go to the Touchable. */
-export function Chip({ label, isSelected, hasMenu, ...props }) {
+/** A compact Touchable. `detail` is a second line, and `hasMenu` adds a chevron. */
+export function Chip({ label, detail, isSelected, hasMenu, ...props }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable aria-selected={isSelected} {...props} style={[styles.target, styles.shrinkable]}>
       <Row gap={4} style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="label" tone={isSelected ? 'onAccent' : 'text'} style={styles.shrinkable}>
-          {label}
-        </AppText>
+        <Column style={styles.shrinkable}>
+          <AppText variant="label" tone={isSelected ? 'onAccent' : 'text'}>
+            {label}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="tag" tone="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </Column>
         {hasMenu && <Icon name="chevron-down" size={14} />}
       </Row>
     </Touchable>
@@ -26,7 +33,7 @@ export function Chip({ label, isSelected, hasMenu, ...props }) {
 const createStyles = (colors) =>
   StyleSheet.create({
     target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingVertical: 4 },
-    chip: { ...createCardStyle(colors), minHeight: 32, paddingHorizontal: 11, paddingVertical: 4 },
+    chip: { ...createCardStyle(colors), minHeight: 32, paddingHorizontal: 12, paddingVertical: 3 },
     selected: { backgroundColor: colors.accent, borderColor: colors.accent },
     shrinkable: { flexShrink: 1 },
   });

@@ -77,6 +77,7 @@ export function RequestSheet({ place, onClose }) {
           value={request.mode}
           onChange={(mode) => setOptions({ ...request, mode })}
         />
+        {!request.destination && <TargetEditor draft={draft} />}
         <SegmentedControl
           label={t('request.shape')}
           options={[
@@ -88,7 +89,6 @@ export function RequestSheet({ place, onClose }) {
             setOptions({ ...(loop ? removeDestination(request) : request), loop })
           }
         />
-        {!request.destination && <TargetEditor draft={draft} />}
         <RequestSheetOptions
           request={request}
           onChange={setOptions}

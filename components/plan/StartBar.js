@@ -29,7 +29,7 @@ export function StartBar({ place, style, children }) {
         style={styles.start}
       >
         <Icon name="location" size={18} tone="accent" />
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
         <Icon name="chevron-down" size={16} />
@@ -58,7 +58,7 @@ const createStyles = (colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,
-      paddingHorizontal: 14,
+      paddingHorizontal: 12,
       borderRadius: MIN_TARGET_SIZE / 2,
     },
     controls: { pointerEvents: 'box-none' },

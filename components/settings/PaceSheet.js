@@ -44,6 +44,7 @@ export function PaceSheet({ mode, onClose }) {
 
   function savePace() {
     onClose();
+    if (paceS === storedPaceS) return;
     const speedMps = toSpeedMps(paceS, units);
     dispatch(settingsChanged({ speedMpsByMode: { ...speedMpsByMode, [mode]: speedMps } }));
     runAction(() => confirmWrite('paceSaved'));

@@ -1,5 +1,5 @@
 // Every activation runs `checkActivation` before its request and `commitActivation` after it.
-import { decideActivation, toNamedPosition } from '../../domain/activePlaces';
+import { decideActivation } from '../../domain/activePlaces';
 import { DEFAULT_REQUEST, removeDestination } from '../../domain/routeRequest';
 import { formatCoordinateName } from '../../locales/placeText';
 import { toIsoString } from '../../utils/time';
@@ -60,16 +60,14 @@ export function checkActivation({ start, isReplacement = false, planPlace }) {
   };
 }
 
-/** Activates `place` with its position and `lastRequest`, if the limit still allows it. */
+/** Activates `place` with its `lastRequest`, if the limit still allows it. */
 export function commitActivation({ place, isReplacement, isPlanPlace }) {
   return (dispatch, getState) => {
     const check = dispatch(checkActivation({ start: place, isReplacement }));
     if (check.status !== 'success') return check;
-    // A place that was stored at the same position during the request keeps its own name.
-    const position = check.place.id === place.id && toNamedPosition(place);
     dispatch(
       placeActivated({
-        place: { ...check.place, ...position, lastRequest: place.lastRequest },
+        place: { ...check.place, lastRequest: place.lastRequest },
         replacedPlaceId: check.replacedPlaceId,
         date: selectLocalDate(getState()),
         tier: selectTier(getState()),

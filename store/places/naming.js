@@ -1,4 +1,4 @@
-import { formatStreetPlaceName, hasCoordinateName } from '../../locales/placeText';
+import { hasCoordinateName } from '../../locales/placeText';
 import { selectRouteSetEntry } from '../resources/slice';
 import { searchPlaces } from './search';
 import { positionNamed } from './slice';
@@ -14,9 +14,8 @@ function namePosition(position, streetName) {
   return async (dispatch) => {
     if (!position || !hasCoordinateName(position)) return;
     // A search for a coordinate pair describes its locality.
-    const name = streetName
-      ? formatStreetPlaceName(streetName)
-      : (await dispatch(searchPlaces(position.name))).places?.[0]?.description;
+    const name =
+      streetName ?? (await dispatch(searchPlaces(position.name))).places?.[0]?.description;
     if (name) dispatch(positionNamed({ lat: position.lat, lon: position.lon, name }));
   };
 }

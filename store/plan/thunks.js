@@ -71,7 +71,8 @@ function reportResolution(start, { resolution, place: { name } }) {
   return (dispatch) => {
     if (resolution === 'moved') return dispatch(confirmWrite('placeMoved'));
     if (resolution === 'reversed') return createNotice('requestReversed', { name });
-    if (resolution === 'existing' && start.name !== name) return createNotice('samePlace', { name });
+    if (resolution === 'existing' && start.name !== name)
+      return createNotice('samePlace', { name });
     return SUCCESS;
   };
 }
@@ -90,9 +91,9 @@ export function choosePlace({ start, request, isReplacement = false }) {
     if (check.status !== 'success') return check;
     const isReversed = check.resolution === 'reversed';
     const lastRequest = request ?? { ...check.place.lastRequest, isReversed };
-    dispatch(
-      choiceMade({ place: { ...check.place, lastRequest }, isReplacement: choice.isReplacement }),
-    );
+    // A move is decided again on activation, since the tier or the day can change until then.
+    const place = check.resolution === 'moved' ? choice.start : check.place;
+    dispatch(choiceMade({ place: { ...place, lastRequest }, isReplacement: choice.isReplacement }));
     const result = await dispatch(refreshPlan());
     return result.status === 'success' ? dispatch(reportResolution(start, check)) : result;
   };
