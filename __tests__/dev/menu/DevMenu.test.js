@@ -19,8 +19,8 @@ import {
   startGuidedWalk,
 } from '../../support/userActions';
 
-function renderAppWithMenu(scenarioOptions) {
-  const services = createMenuServices(createScenario(scenarioOptions));
+function renderAppWithMenu(options = {}) {
+  const services = createMenuServices(options.services ?? createScenario(options));
   return renderApp({
     services,
     outdoorWindow: MORNING_WINDOW,
@@ -72,7 +72,7 @@ test('a data age also applies to the daily summaries', async () => {
   await renderAppWithMenu();
   await selectMenuOption('Age of stored data', '30 h');
   await openTab('Today');
-  expect(getButton('Air data: Limited · 30 h')).toBeOnTheScreen();
+  expect(getButton('Air data: Limited · 30 h old')).toBeOnTheScreen();
 });
 
 test('a data age is written to storage', async () => {
@@ -87,7 +87,15 @@ test('Fresh goes online and replaces old data', async () => {
   await renderAppWithMenu();
   await selectMenuOption('Age of stored data', '30 h');
   await selectMenuOption('Age of stored data', 'Fresh');
-  expect(getRouteCard(/^Route 1/)).toHaveTextContent(/Forecast · <1 min/);
+  expect(getRouteCard(/^Route 1/)).toHaveTextContent(/Forecast · just updated/);
+});
+
+test('a simulated air scenario is sent with a new grid request', async () => {
+  const services = createScenario();
+  const getAqiGrid = jest.spyOn(services.api, 'getAqiGrid');
+  await renderAppWithMenu({ services });
+  await selectMenuOption('Simulated air', 'Smoke');
+  expect(getAqiGrid.mock.lastCall[0].scenario.name).toBe('smoke');
 });
 
 test('Offline marks the plan as cached', async () => {
@@ -134,7 +142,10 @@ describe('during a guided walk', () => {
 
   test('a denied health permission leaves the walk unsaved', async () => {
     await selectMenuOption('Health permission', 'Denied');
+    await selectMenuOption('Location replay', '60×');
+    await advanceTime(2 * SECOND_MS);
     await pressButton('End walk');
+    await pressButton('End it now');
     expect(screen.getByText(/not saved, because Health access is off/)).toBeOnTheScreen();
   });
 });
