@@ -110,6 +110,16 @@ test.each([
   expect(screen.queryByText(/^Best start/)).toBeNull();
 });
 
+test('a 30 h old forecast of clean air is not shown as Good', async () => {
+  const services = createScenario();
+  services.api.setAqi(20, { fetchedAt: createLocalTime('00:00', { dayOffset: -1 }).toISOString() });
+
+  await openToday({ services });
+
+  expect(getButton('Air data: Limited · 30 h old')).toBeOnTheScreen();
+  expect(screen.queryByText('Good')).toBeNull();
+});
+
 test('at AQI 246 no route is called the best', async () => {
   await openToday({ getAqi: () => 246 });
 

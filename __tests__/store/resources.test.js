@@ -7,6 +7,7 @@ import {
   launchAppAtHome,
 } from './storeHarness';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { choiceDiscarded } from '../../store/places/slice';
 import { changeRequest, changeStartTime, refreshPlan } from '../../store/plan/thunks';
 import { selectAqiGridEntry } from '../../store/resources/slice';
 import { settingsChanged } from '../../store/settings/slice';
@@ -192,11 +193,14 @@ describe('failures', () => {
     expect(visibleHours.map(({ estAqi }) => estAqi)).toEqual(Array(24).fill(40));
   });
 
-  test('a request that never loaded is not the last plan after a restart', async () => {
-    const app = await launchAppAtHome();
-    app.api.failCalls('getRoutes');
-    await app.dispatch(changeRequest(createRequest(5000)));
-    expect((await app.restartOffline()).getPlanView().selectedRoute.distanceM).toBe(3000);
+  test('after a request that never loaded, the last plan still opens offline', async () => {
+    const onlineApp = await launchAppAtHome();
+    onlineApp.api.failCalls('getRoutes');
+    await onlineApp.dispatch(changeRequest(createRequest(5000)));
+    const app = await onlineApp.restartOffline();
+    app.dispatch(choiceDiscarded());
+    await flushPromises();
+    expect(app.getPlanView().selectedRoute.distanceM).toBe(3000);
   });
 
   test('a late reply to a superseded request does not replace the current one', async () => {

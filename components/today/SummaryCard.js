@@ -17,21 +17,16 @@ import { Column, Row } from '../common/Stack';
 
 const CHART_HEIGHT = 44;
 
-/** A start is called the best only if it may be recommended. */
+/** A start is called the best only if it may be recommended, and unknown air gets no category. */
 function StartHeadline({ view: { estAqi, startMs, isNow, activityRecommendation } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  if (activityRecommendation.code === 'unknown') return null;
   const key = activityRecommendation.isRecommendable ? 'bestStart' : 'otherStart';
   const overline = t(`today.${key}.${isNow ? 'now' : 'later'}`, {
     time: formatter.formatTime(startMs),
   });
-  return (
-    <AqiHeadline
-      estAqi={estAqi}
-      overline={overline}
-      isUncertain={activityRecommendation.code === 'unknown'}
-    />
-  );
+  return <AqiHeadline estAqi={estAqi} overline={overline} />;
 }
 
 function getNoRouteKey({ routeStatus, notFound }) {

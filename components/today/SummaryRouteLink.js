@@ -20,7 +20,7 @@ export function SummaryRouteLink({ view: { place, startMs, selectedRoute: route 
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { runAction } = usePlusAction();
-  const overline = t(route.isBestChoice ? 'today.bestRoute' : 'today.estimatedRoute');
+  const overline = t(route.isBestChoice ? 'today.bestRoute' : 'today.otherRoute');
   const title = formatRouteTitle(route);
   const size = formatRouteSize(route, formatter);
 

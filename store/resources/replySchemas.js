@@ -25,6 +25,7 @@ const aqiValuesSchema = createArraySchema(
 const accessRestrictionSchema = v.object({
   pointIndex: integerSchema,
   name: nameSchema,
+  endPointIndex: integerSchema.optional(),
   openingHours: v.string().nullable(),
   openIntervalsByMonth: defaultToNull(v.array(v.array(numbersSchema))),
 });
