@@ -136,7 +136,7 @@ export function parseQuery(typedText) {
  * without its numbers, and its name or its area alone.
  * @returns {Query[]}
  */
-export function listSubqueries(query) {
+export function listSubqueries(query, { isCorner }) {
   const { terms, isNameTermRequired } = query;
   const words = terms.filter(({ kind }) => kind !== 'number' && kind !== 'postalCode');
   const nameQuery = createQuery(terms.filter(({ isInNameSegment }) => isInNameSegment));
@@ -144,6 +144,6 @@ export function listSubqueries(query) {
   return [
     createQuery(words, isNameTermRequired),
     // For an address in an uncovered city, that city is a better answer than a street elsewhere.
-    ...(isAddress(nameQuery.terms) ? [areaQuery, nameQuery] : [nameQuery, areaQuery]),
+    ...(isCorner || isAddress(nameQuery.terms) ? [areaQuery, nameQuery] : [nameQuery, areaQuery]),
   ].filter((subquery) => subquery.terms.length > 0 && subquery.terms.length < terms.length);
 }

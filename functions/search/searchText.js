@@ -55,7 +55,8 @@ function listPartialQueries(text) {
   const withoutCrossStreet = splitAtConnectors(text)
     .slice(-1)
     .map(([before, after]) => parseQuery(before + after.replace(/^[^,]*/, '')));
-  return [...withoutCrossStreet, ...listSubqueries(parseQuery(text))];
+  const isCorner = withoutCrossStreet.length > 0;
+  return [...withoutCrossStreet, ...listSubqueries(parseQuery(text), { isCorner })];
 }
 
 /**

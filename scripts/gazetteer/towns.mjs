@@ -74,10 +74,17 @@ export function findWorldTowns(worldGazetteer, position) {
   return [...indices].map((index) => createWorldTown(worldGazetteer.getPlace(index)));
 }
 
-/** Whether one name starts with the words of the other, as "San José de Mayo" and "San José" do. */
-function isSameTownName(leftName, rightName) {
-  const [left, right] = [leftName, rightName].map((name) => `${getNameKey(name)} `);
-  return left.startsWith(right) || right.startsWith(left);
+/** A town's name can be shorter in one source, as "San José" is for "San José de Mayo". */
+function isSameTown(worldTown, tags, distanceM) {
+  if (distanceM > Math.max(SAME_TOWN_RADIUS_M, worldTown.radiusM)) return false;
+  const listKeys = (names) => names.filter(Boolean).map((name) => `${getNameKey(name)} `);
+  const isSameKey = (left, right) =>
+    distanceM > MIN_TOWN_RADIUS_M
+      ? left === right
+      : left.startsWith(right) || right.startsWith(left);
+  return listKeys([worldTown.name, ...worldTown.aliases]).some((worldKey) =>
+    listKeys([tags.name, tags['name:en']]).some((mappedKey) => isSameKey(worldKey, mappedKey)),
+  );
 }
 
 /** Returns `worldTowns` and the mapped towns. A town in both sources takes its mapped name. */
@@ -85,23 +92,14 @@ function mergeTowns(worldTowns, townFeatures) {
   const towns = new Set(worldTowns);
   for (const { tags, lat, lon } of townFeatures) {
     const getTownDistanceM = createTownDistanceFunction({ lat, lon });
-    const duplicate = worldTowns.find(
-      (town) =>
-        getTownDistanceM(town) < Math.max(SAME_TOWN_RADIUS_M, town.radiusM) &&
-        [town.name, ...town.aliases].some((name) => getNameKey(name) === getNameKey(tags.name)),
-    );
-    const nearestTown = duplicate ?? least(worldTowns, getTownDistanceM);
-    const isNamesake =
-      getTownDistanceM(nearestTown) < MIN_TOWN_RADIUS_M &&
-      isSameTownName(nearestTown.name, tags['name:en'] ?? tags.name);
-    const sameTown = duplicate ?? (isNamesake ? nearestTown : null);
+    const sameTown = worldTowns.find((town) => isSameTown(town, tags, getTownDistanceM(town)));
     const population = Number(tags.population) || DEFAULT_POPULATIONS[tags.place];
     const importance = sameTown?.importance ?? getPopulationImportance(population);
     towns.delete(sameTown);
     towns.add({
       name: tags.name,
       aliases: sameTown ? [sameTown.name, ...sameTown.aliases] : [],
-      areaCode: nearestTown.areaCode,
+      areaCode: (sameTown ?? least(worldTowns, getTownDistanceM)).areaCode,
       timeZone: getTimeZone(lat, lon),
       importance,
       radiusM: getUrbanRadiusM(importance),

@@ -135,3 +135,8 @@ test('an address with a cross street finds the address', async () => {
 test('a street has no corner with itself', async () => {
   assert.deepEqual(await searchNames(JULIO_AND_EJIDO, 'ejido & ejido'), ['Ejido']);
 });
+
+test('a corner in an uncovered town finds the town', async () => {
+  const cafe = createNode({ amenity: 'cafe', name: 'Pine & Pike' });
+  assert.deepEqual(await searchNames([cafe], 'pine & pike, heidelberg'), ['Heidelberg']);
+});
