@@ -1,5 +1,5 @@
 import flatten from 'lodash/flatten.js';
-import { getBoundingBox, getDistanceToSegmentM } from './planarGeometry.mjs';
+import { getBoundingBox } from './planarGeometry.mjs';
 import { createBoxSearch, SegmentIndex } from './spatialIndex.mjs';
 
 /** A ring's segments are grouped into rows of this height, so that a test reads only one row. */
@@ -37,7 +37,7 @@ export class Area {
   }
 
   /** Even-odd test with a ray to the east. */
-  containsPoint({ x, y }) {
+  containsPoint(x, y) {
     this.#segmentsByRow ??= groupSegmentsByRow(this.#rings);
     let isInside = false;
     for (const { from, to } of this.#segmentsByRow.get(getRow(y)) ?? []) {
@@ -56,7 +56,7 @@ export class AreaIndex {
   constructor(areas) {
     this.#findAreas = createBoxSearch(areas, ({ outlines }) => getBoundingBox(flatten(outlines)));
     this.#outlineIndex = new SegmentIndex(
-      areas.flatMap((area) => area.outlines.map((vertices) => ({ vertices, area }))),
+      areas.flatMap((area) => area.outlines.map((vertices) => ({ vertices, group: area }))),
     );
   }
 
@@ -66,7 +66,9 @@ export class AreaIndex {
   }
 
   containsPoint(point) {
-    return this.#findAreas(getBoundingBox([point])).some((area) => area.containsPoint(point));
+    return this.#findAreas(getBoundingBox([point])).some((area) =>
+      area.containsPoint(point.x, point.y),
+    );
   }
 
   /**
@@ -76,23 +78,24 @@ export class AreaIndex {
    *   and exact up to `maxDistanceM`.
    */
   measureAreas(samples, maxDistanceM) {
-    const box = getBoundingBox(samples, maxDistanceM);
+    const box = getBoundingBox(samples.vertices, maxDistanceM);
     const areas = this.#findAreas(box);
     if (areas.length === 0) return [];
-    const nearSegments = this.#outlineIndex.findSegments(box);
+    const distancesByArea = this.#outlineIndex.measureDistancesM(samples, box);
 
+    const { xs, ys } = samples;
     const measurements = [];
     for (const area of areas) {
-      const segments = nearSegments.filter(({ line }) => line.area === area);
       // With no outline nearby, all samples are on the same side of it.
-      if (segments.length === 0 && !area.containsPoint(samples[0])) continue;
-      const distancesM = samples.map((sample) => {
-        let distanceM = Infinity;
-        for (const segment of segments) {
-          distanceM = Math.min(distanceM, getDistanceToSegmentM(sample, segment));
-        }
-        return segments.length === 0 || area.containsPoint(sample) ? -distanceM : distanceM;
-      });
+      if (!distancesByArea.has(area)) {
+        if (!area.containsPoint(xs[0], ys[0])) continue;
+        measurements.push({ properties: area.properties, distancesM: xs.map(() => -Infinity) });
+        continue;
+      }
+      const distancesM = distancesByArea.get(area);
+      for (let i = 0; i < xs.length; i++) {
+        if (area.containsPoint(xs[i], ys[i])) distancesM[i] = -distancesM[i];
+      }
       if (distancesM.some((distanceM) => distanceM <= maxDistanceM)) {
         measurements.push({ properties: area.properties, distancesM });
       }

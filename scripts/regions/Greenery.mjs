@@ -1,6 +1,7 @@
-import { greatest, least, rollups } from 'd3-array';
+import { greatest, least } from 'd3-array';
 import { Area, AreaIndex } from './AreaIndex.mjs';
 import { getGreenKind, isWaterfrontArea } from './greenTags.mjs';
+import { getShareAtMost } from './planarGeometry.mjs';
 
 const GREEN_DISTANCE_M = 30;
 const MIN_AREA_M2 = 5000;
@@ -29,27 +30,31 @@ const NO_GREENERY = {
   outdoorPlaceName: null,
 };
 
-/** Whether each sample is within `maxDistanceM` of one of the measured areas. */
-const findSamplesWithin = (samples, measurements, maxDistanceM) =>
-  samples.map((sample, index) =>
-    measurements.some(({ distancesM }) => distancesM[index] <= maxDistanceM),
-  );
+/** Each sample's distance from the nearest of the measured areas. */
+function getMinDistancesM(samples, measurements) {
+  const minDistancesM = samples.xs.map(() => Infinity);
+  for (const { distancesM } of measurements) {
+    for (let i = 0; i < distancesM.length; i++) {
+      minDistancesM[i] = Math.min(minDistancesM[i], distancesM[i]);
+    }
+  }
+  return minDistancesM;
+}
 
 const getShareWithin = (samples, measurements, maxDistanceM) =>
   measurements.length === 0
     ? 0
-    : findSamplesWithin(samples, measurements, maxDistanceM).filter(Boolean).length /
-      samples.length;
+    : getShareAtMost(getMinDistancesM(samples, measurements), maxDistanceM);
 
 /** Returns the name of the areas that at least half of the samples are in or beside, or null. */
 function findDominantName(samples, measurements) {
-  const shares = rollups(
-    measurements.filter(({ properties }) => properties.name),
-    (namesakes) => getShareWithin(samples, namesakes, GREEN_DISTANCE_M),
-    ({ properties }) => properties.name,
-  );
-  const [name, share] = greatest(shares, (entry) => entry[1]) ?? [];
-  return share >= 0.5 ? name : null;
+  const names = measurements.map(({ properties }) => properties.name).filter(Boolean);
+  const getShare = (name) => {
+    const namesakes = measurements.filter(({ properties }) => properties.name === name);
+    return getShareWithin(samples, namesakes, GREEN_DISTANCE_M);
+  };
+  const name = greatest(names, getShare);
+  return name && getShare(name) >= 0.5 ? name : null;
 }
 
 /** The parks, woods and watersides of a tile. */
@@ -79,10 +84,12 @@ export class Greenery {
   }
 
   #findGreenSamples(samples, measurements) {
-    const exclusions = measurements.length > 0 ? this.#excludedIndex.measureAreas(samples, 0) : [];
-    const excludedSamples = findSamplesWithin(samples, exclusions, 0);
-    return findSamplesWithin(samples, measurements, GREEN_DISTANCE_M).map(
-      (isGreen, index) => isGreen && !excludedSamples[index],
+    const exclusionDistancesM = getMinDistancesM(
+      samples,
+      this.#excludedIndex.measureAreas(samples, 0),
+    );
+    return getMinDistancesM(samples, measurements).map(
+      (distanceM, index) => distanceM <= GREEN_DISTANCE_M && exclusionDistancesM[index] > 0,
     );
   }
 

@@ -1,21 +1,21 @@
-import { sort } from 'd3-array';
+import flatMap from 'lodash/flatMap.js';
 import partition from 'lodash/partition.js';
 import { createCoverageMask } from '../../functions/regions/coverageMask.js';
 import { encodeGraphTile } from '../../functions/regions/graphTile.js';
-import { getTileBoxE6, toDegrees } from '../../functions/regions/tileGrid.js';
-import { findTileComponents, removeSmallComponents } from './components.mjs';
+import { getTileBounds, getTileBoxE6 } from '../../functions/regions/tileGrid.js';
+import { EMPTY_COMPONENT_INDEX, findTileComponents, removeSmallComponents } from './components.mjs';
 import { getEdgeAttributes } from './edgeAttributes.mjs';
 import { findVertexElevations } from './elevation/vertexElevations.mjs';
 import { Greenery } from './Greenery.mjs';
 import { applyGrounds } from './grounds.mjs';
-import { findUnlitEdges } from './lighting.mjs';
+import { findLitEdges } from './lighting.mjs';
 import { createRestrictionGetter } from './openingHours.mjs';
 import { findParallelEdges } from './parallelEdges.mjs';
 import { growBox } from './partition/points.mjs';
 import { TILE_MARGIN_M } from './partition/tileFeatures.mjs';
-import { createProjection, sampleLine } from './planarGeometry.mjs';
+import { createProjection } from './planarGeometry.mjs';
 import { findClosedRoads, resolveSidewalks } from './sidewalks.mjs';
-import { findDeadEndEntrances, getEndVertices } from './topology.mjs';
+import { collectEndVertices, findDeadEndEntrances, getEndVertices } from './topology.mjs';
 import { createTrafficModel } from './traffic.mjs';
 import {
   createWalkableEdges,
@@ -26,7 +26,6 @@ import {
 import { createWayLines } from './wayLines.mjs';
 
 const SORT_BAND_HEIGHT_M = 500;
-const COVERAGE_SAMPLE_SPACING_M = 50;
 /** Enough of a node's id to tell apart two nodes at one position, as on and under a bridge. */
 const NODE_ID_MODULUS = 256;
 
@@ -38,7 +37,7 @@ function createMarginTest(tileId) {
 
 /** Maps each vertex that the tile shares with another to a key that is equal in both. */
 function findBoundaryKeys(tileVertices, marginEdges) {
-  const marginVertices = new Set(marginEdges.flatMap(getEndVertices));
+  const marginVertices = collectEndVertices(marginEdges);
   const getKey = ({ lonE6, latE6, nodeId }) =>
     `${lonE6},${latE6},${nodeId & (NODE_ID_MODULUS - 1)}`;
   return new Map(
@@ -48,11 +47,10 @@ function findBoundaryKeys(tileVertices, marginEdges) {
   );
 }
 
-function* listCoveredPositions(edges, projection) {
-  for (const { vertices, lengthM } of edges) {
-    const sampleCount = Math.ceil(lengthM / COVERAGE_SAMPLE_SPACING_M) || 1;
-    yield* sampleLine(vertices, sampleCount).map(projection.unprojectPoint);
-  }
+/** Neighbours on the map become neighbours in memory, which saves the search cache misses. */
+function compareByPosition(a, b) {
+  const getBand = ({ vertices }) => Math.floor(vertices[0].y / SORT_BAND_HEIGHT_M);
+  return getBand(a) - getBand(b) || a.vertices[0].lonE6 - b.vertices[0].lonE6;
 }
 
 /** Lists the edges of the tile and of its margin. */
@@ -60,7 +58,7 @@ function createNetwork({ wayLines, features, projection, isBeyondMargin }) {
   const walkableEdges = createWalkableEdges(wayLines, features.nodes);
   const openEdges = applyGrounds(walkableEdges, features.areas, projection);
   const namedEdges = resolveSidewalks(openEdges, findClosedRoads(wayLines));
-  return removeSmallComponents(mergeEdgeChains(namedEdges), isBeyondMargin).flatMap(splitEdge);
+  return flatMap(removeSmallComponents(mergeEdgeChains(namedEdges), isBeyondMargin), splitEdge);
 }
 
 /**
@@ -77,13 +75,8 @@ export async function compileGraphTile({ tileId, features, elevationPaths }) {
   const [unsortedEdges, marginEdges] = partition(network, (edge) => getEdgeTileId(edge) === tileId);
   if (unsortedEdges.length === 0) return null;
 
-  // Neighbours on the map become neighbours in memory, which saves the search cache misses.
-  const tileEdges = sort(
-    unsortedEdges,
-    ({ vertices }) => Math.floor(vertices[0].y / SORT_BAND_HEIGHT_M),
-    ({ vertices }) => vertices[0].x,
-  );
-  const tileVertices = [...new Set(tileEdges.flatMap(getEndVertices))];
+  const tileEdges = unsortedEdges.sort(compareByPosition);
+  const tileVertices = [...collectEndVertices(tileEdges)];
   const nodesByVertex = new Map(tileVertices.map((vertex, node) => [vertex, node]));
   const boundaryKeysByVertex = findBoundaryKeys(tileVertices, marginEdges);
   const { components, indicesByEdge, stepFreeIndicesByEdge } = findTileComponents(
@@ -98,14 +91,14 @@ export async function compileGraphTile({ tileId, features, elevationPaths }) {
     elevationPaths,
     isBeyondMargin,
   });
-  const center = projection.unprojectPoint({ x: 0, y: 0 });
+  const { south, west, north, east } = getTileBounds(tileId);
   const surroundings = {
     greenery: new Greenery(features.areas, projection),
     measureTraffic: createTrafficModel(wayLines),
-    unlitEdges: findUnlitEdges(network),
+    litEdges: findLitEdges(network),
     getAccessRestrictions: createRestrictionGetter({
-      lat: toDegrees(center.latE6),
-      lon: toDegrees(center.lonE6),
+      lat: (south + north) / 2,
+      lon: (west + east) / 2,
     }),
   };
 
@@ -124,11 +117,11 @@ export async function compileGraphTile({ tileId, features, elevationPaths }) {
       isForwardDeadEnd: deadEndEntrances.get(edge) === tail,
       isBackwardDeadEnd: deadEndEntrances.get(edge) === head,
       component: indicesByEdge.get(edge),
-      stepFreeComponent: stepFreeIndicesByEdge.get(edge),
+      stepFreeComponent: stepFreeIndicesByEdge.get(edge) ?? EMPTY_COMPONENT_INDEX,
       attributes: getEdgeAttributes(edge, surroundings),
       ...parallelEdges[index],
     };
   });
-  const coverageMask = createCoverageMask(tileId, listCoveredPositions(tileEdges, projection));
+  const coverageMask = createCoverageMask(tileId, tileEdges);
   return { bytes: encodeGraphTile({ nodes, edges, coverageMask }), components, edges };
 }

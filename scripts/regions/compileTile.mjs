@@ -29,7 +29,9 @@ function* listInputParts(sources, elevationModels) {
       fileName,
       sources.filter((other) => other.timestampS > timestampS).length,
     ]);
-    for (const chunk of chunks) yield readChunk(chunk);
+    const sections = chunks.map(readChunk);
+    yield* sections.map(({ text }) => text);
+    yield* sections.map(({ geometry }) => geometry);
   }
 }
 

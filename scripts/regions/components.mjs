@@ -2,10 +2,13 @@
 // that whether two places are connected never depends on the tiles that a request has read.
 import { sum } from 'd3-array';
 import { EdgeFlag, NO_COMPONENT } from '../../functions/regions/edgeFacts.js';
-import { findComponents, getEndVertices } from './topology.mjs';
+import { collectEndVertices, findComponents } from './topology.mjs';
 
 /** A smaller network is a mapping error or a private yard, and a larger one a real island. */
 const MIN_COMPONENT_LENGTH_M = 1000;
+
+/** Every tile's first component has no edges. It is the step-free component of steps. */
+export const EMPTY_COMPONENT_INDEX = 0;
 
 /** @typedef {{ lengthM: number, boundaryKeys: string[] }} TileComponent */
 
@@ -15,7 +18,7 @@ const isRoutable = (parts) => sum(parts, ({ lengthM }) => lengthM) >= MIN_COMPON
 export function removeSmallComponents(edges, mayContinue) {
   return findComponents(edges)
     .filter(
-      (component) => isRoutable(component) || component.flatMap(getEndVertices).some(mayContinue),
+      (component) => isRoutable(component) || [...collectEndVertices(component)].some(mayContinue),
     )
     .flat();
 }
@@ -26,18 +29,17 @@ export function removeSmallComponents(edges, mayContinue) {
  * @returns {{ components: TileComponent[], indicesByEdge: Map, stepFreeIndicesByEdge: Map }}
  */
 export function findTileComponents(edges, boundaryKeysByVertex) {
-  // The first component is empty, and stands for that of an edge which wheels cannot use.
   const components = [{ lengthM: 0, boundaryKeys: [] }];
   function addComponents(networkName, networkEdges) {
-    const indicesByEdge = new Map(edges.map((edge) => [edge, 0]));
+    const indicesByEdge = new Map();
     for (const componentEdges of findComponents(networkEdges)) {
       for (const edge of componentEdges) indicesByEdge.set(edge, components.length);
-      const vertices = componentEdges
-        .flatMap(getEndVertices)
-        .filter((vertex) => boundaryKeysByVertex.has(vertex));
+      const vertices = [...collectEndVertices(componentEdges)].filter((vertex) =>
+        boundaryKeysByVertex.has(vertex),
+      );
       components.push({
         lengthM: Math.round(sum(componentEdges, ({ lengthM }) => lengthM)),
-        boundaryKeys: [...new Set(vertices)].map(
+        boundaryKeys: vertices.map(
           (vertex) => `${networkName} ${boundaryKeysByVertex.get(vertex)}`,
         ),
       });

@@ -6,7 +6,7 @@ export const DEFAULT_EXTRACT_DIRECTORY = fileURLToPath(new URL('../../regions', 
 
 const BYTES_PER_MB = 1_000_000;
 /** The largest extract that the build benchmark has measured. */
-export const MAX_EXTRACT_MB = 500;
+export const MAX_EXTRACT_MB = 600;
 
 const EXTRACT_SUFFIX = /(\.osm)?\.pbf$/i;
 const ELEVATION_MODEL_SUFFIX = /\.(?:geo)?tiff?$/i;

@@ -3,6 +3,7 @@ import { listSchedules } from './accessTags.mjs';
 import { Area, AreaIndex } from './AreaIndex.mjs';
 import { getGroundsKind, isRestrictedArea } from './groundsTags.mjs';
 import { sampleLine } from './planarGeometry.mjs';
+import { createEdge } from './walkableEdges.mjs';
 
 const SAMPLE_SPACING_M = 10;
 /** Outlines are often drawn on or just across the way that runs along the outside of a fence. */
@@ -17,11 +18,10 @@ function restrictProfile(profile, grounds) {
   // A park's hours also hold for its public paths, but not for a road that passes through it.
   const isExempt = profile.isThroughRoad || profile.isSidewalk;
   const groundsSchedules = isExempt ? [] : grounds.flatMap(({ schedules }) => schedules);
-  return {
-    ...profile,
+  return profile.with({
     flags: profile.flags | (isIn('golfCourse') ? EdgeFlag.GOLF_COURSE : 0),
     schedules: [...profile.schedules, ...groundsSchedules],
-  };
+  });
 }
 
 /**
@@ -38,15 +38,17 @@ export function applyGrounds(edges, areaFeatures, projection) {
         return new Area({ rings, lines: [] }, projection, properties);
       }),
   );
-  return edges.flatMap((edge) => {
-    if (!index.hasAreaNear(edge.vertices)) return edge;
-    const samples = sampleLine(edge.vertices, Math.ceil(edge.lengthM / SAMPLE_SPACING_M) || 1);
-    const grounds = index
-      .measureAreas(samples, MIN_DEPTH_M)
-      .filter(({ distancesM }) => distancesM.some((distanceM) => distanceM <= -MIN_DEPTH_M))
-      .map(({ properties }) => properties);
-    if (grounds.length === 0) return edge;
-    const profile = restrictProfile(edge.profile, grounds);
-    return profile ? { ...edge, profile } : [];
-  });
+  return edges
+    .map((edge) => {
+      if (!index.hasAreaNear(edge.vertices)) return edge;
+      const samples = sampleLine(edge.vertices, Math.ceil(edge.lengthM / SAMPLE_SPACING_M) || 1);
+      const grounds = index
+        .measureAreas(samples, MIN_DEPTH_M)
+        .filter(({ distancesM }) => distancesM.some((distanceM) => distanceM <= -MIN_DEPTH_M))
+        .map(({ properties }) => properties);
+      if (grounds.length === 0) return edge;
+      const profile = restrictProfile(edge.profile, grounds);
+      return profile && createEdge(edge.vertices, profile);
+    })
+    .filter(Boolean);
 }

@@ -8,28 +8,24 @@ const URBAN_HIGHWAYS = new Set(['residential', 'living_street', 'pedestrian']);
 const BUILT_UP_DISTANCE_M = 250;
 /** A path this close to a lit street is lit by the lamps of that street. */
 const LAMP_RANGE_M = 25;
-const SAMPLE_COUNT = 3;
 
-const isMostlyWithin = ({ vertices }, index, distanceM) =>
-  sampleLine(vertices, SAMPLE_COUNT).filter((sample) => index.hasSegmentWithin(sample, distanceM))
-    .length >
-  SAMPLE_COUNT / 2;
+function isMiddleWithin({ vertices }, index, distanceM) {
+  const { xs, ys } = sampleLine(vertices, 1);
+  return index.hasSegmentWithin(xs[0], ys[0], distanceM);
+}
+
+const isUrban = ({ profile }) => URBAN_HIGHWAYS.has(profile.highwayClass) || profile.isSidewalk;
+const isStreet = (edge) => edge.profile.wayType === 'street' || isUrban(edge);
 
 /** @param {import('./walkableEdges.mjs').Edge[]} edges @returns {Set<object>} */
-export function findUnlitEdges(edges) {
-  const isUrban = ({ profile }) => URBAN_HIGHWAYS.has(profile.highwayClass) || profile.isSidewalk;
-  const isStreet = (edge) => edge.profile.wayType === 'street' || isUrban(edge);
+export function findLitEdges(edges) {
   const urbanIndex = new SegmentIndex(edges.filter(isUrban));
   const isLitStreet = (edge) =>
-    edge.profile.isLit ??
-    (isUrban(edge) ||
-      urbanIndex.hasSegmentWithin(sampleLine(edge.vertices, 1)[0], BUILT_UP_DISTANCE_M));
+    edge.profile.isLit ?? (isUrban(edge) || isMiddleWithin(edge, urbanIndex, BUILT_UP_DISTANCE_M));
+  const litStreets = edges.filter((edge) => isStreet(edge) && isLitStreet(edge));
 
-  const litStreets = new Set(edges.filter(isStreet).filter(isLitStreet));
   const litStreetIndex = new SegmentIndex(litStreets);
   const isLitPath = (edge) =>
-    edge.profile.isLit ?? isMostlyWithin(edge, litStreetIndex, LAMP_RANGE_M);
-  return new Set(
-    edges.filter((edge) => !(isStreet(edge) ? litStreets.has(edge) : isLitPath(edge))),
-  );
+    edge.profile.isLit ?? isMiddleWithin(edge, litStreetIndex, LAMP_RANGE_M);
+  return new Set(litStreets.concat(edges.filter((edge) => !isStreet(edge) && isLitPath(edge))));
 }

@@ -96,6 +96,6 @@ export function createRestrictionGetter(position) {
   });
   return memoize(
     (schedules) => schedules.map(createRestriction).filter((item) => !isAlwaysOpen(item)),
-    JSON.stringify,
+    (schedules) => (schedules.length === 0 ? '' : JSON.stringify(schedules)),
   );
 }

@@ -29,7 +29,7 @@ export function findParallelEdges(tileEdges, marginEdges) {
   return lines.slice(0, tileEdges.length).map(({ vertices, edge }) => {
     const lengthM = getLineLengthM(vertices);
     const result = { parallels: [], externalParallels: [], segmentKeys: [] };
-    for (const [other, parallelLengthM] of lineIndex.getParallelLengths(
+    for (const [other, parallelLengthM] of lineIndex.getParallelLengthsM(
       vertices,
       MAX_PARALLEL_DISTANCE_M,
     )) {

@@ -1,11 +1,26 @@
 import CheapRuler from 'cheap-ruler';
 import { toDegrees } from '../../functions/regions/tileGrid.js';
 
+/** @typedef {{ xs: number[], ys: number[], vertices: Vertex[] }} Samples Along `vertices`. */
+
 /**
- * @typedef {{ x: number, y: number }} Point Metres east and north of a tile's centre.
- * @typedef {Point & { lonE6: number, latE6: number, nodeId: number }} Vertex A point with its
- *   position in microdegrees. Ways that share a node share the vertex object.
+ * A position in microdegrees, and in metres east (`x`) and north (`y`) of a tile's centre. Ways that
+ * share a node share the vertex object.
  */
+export class Vertex {
+  constructor(x, y, lonE6, latE6, nodeId) {
+    this.x = x;
+    this.y = y;
+    this.lonE6 = lonE6;
+    this.latE6 = latE6;
+    this.nodeId = nodeId;
+  }
+
+  /** A copy made by spreading would have its own hidden class in V8, and slow every geometry loop. */
+  clone() {
+    return new Vertex(this.x, this.y, this.lonE6, this.latE6, this.nodeId);
+  }
+}
 
 /** An equirectangular projection centred on `[west, south, east, north]` in microdegrees. */
 export function createProjection([west, south, east, north]) {
@@ -15,18 +30,11 @@ export function createProjection([west, south, east, north]) {
   const metersPerLonE6 = ruler.distance([0, 0], [toDegrees(1), 0]);
   const metersPerLatE6 = ruler.distance([0, 0], [0, toDegrees(1)]);
   return {
-    /** @returns {Vertex} */
-    createVertex: (lonE6, latE6, nodeId = 0) => ({
-      x: (lonE6 - originLonE6) * metersPerLonE6,
-      y: (latE6 - originLatE6) * metersPerLatE6,
-      lonE6,
-      latE6,
-      nodeId,
-    }),
-    unprojectPoint: ({ x, y }) => ({
-      lonE6: originLonE6 + x / metersPerLonE6,
-      latE6: originLatE6 + y / metersPerLatE6,
-    }),
+    createVertex(lonE6, latE6, nodeId = 0) {
+      const x = (lonE6 - originLonE6) * metersPerLonE6;
+      const y = (latE6 - originLatE6) * metersPerLatE6;
+      return new Vertex(x, y, lonE6, latE6, nodeId);
+    },
   };
 }
 
@@ -53,33 +61,29 @@ export function getBoundingBox(points, marginM = 0) {
   return box;
 }
 
-/** Divides a line into `count` equal parts and returns the midpoint of each. */
-export function sampleLine(points, count) {
-  const stepM = getLineLengthM(points) / count;
-  if (stepM === 0) return Array(count).fill({ x: points[0].x, y: points[0].y });
-
-  const samples = [];
+/** Divides a line into `count` equal parts. @returns {Samples} The midpoint of each. */
+export function sampleLine(vertices, count) {
+  const stepM = getLineLengthM(vertices) / count;
+  const xs = [];
+  const ys = [];
   let offsetM = stepM / 2;
-  for (let i = 1; i < points.length; i++) {
-    const from = points[i - 1];
-    const to = points[i];
+  for (let i = 1; i < vertices.length; i++) {
+    const from = vertices[i - 1];
+    const to = vertices[i];
     const lengthM = getDistanceM(from, to);
-    for (; offsetM < lengthM; offsetM += stepM) {
-      const fraction = offsetM / lengthM;
-      samples.push({
-        x: from.x + (to.x - from.x) * fraction,
-        y: from.y + (to.y - from.y) * fraction,
-      });
+    for (; offsetM <= lengthM && xs.length < count; offsetM += stepM) {
+      const fraction = offsetM / (lengthM || 1);
+      xs.push(from.x + (to.x - from.x) * fraction);
+      ys.push(from.y + (to.y - from.y) * fraction);
     }
     offsetM -= lengthM;
   }
-  return samples;
+  return { xs, ys, vertices };
 }
 
-export function getDistanceToSegmentM({ x, y }, { from, to }) {
-  const dx = to.x - from.x;
-  const dy = to.y - from.y;
-  const projection = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const fraction = Math.min(Math.max(projection, 0), 1);
-  return getNorm(from.x + dx * fraction - x, from.y + dy * fraction - y);
+/** The share of `distancesM` that are at most `maxDistanceM`. */
+export function getShareAtMost(distancesM, maxDistanceM) {
+  let count = 0;
+  for (let i = 0; i < distancesM.length; i++) if (distancesM[i] <= maxDistanceM) count++;
+  return count / distancesM.length;
 }

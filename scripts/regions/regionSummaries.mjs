@@ -1,9 +1,12 @@
 // Each extract is listed as a region, with a name, an extent and a central point.
-import { greatest, least, median, rollups } from 'd3-array';
+import { greatest, group, least, median } from 'd3-array';
+import flatMap from 'lodash/flatMap.js';
 import { MAX_SNAP_DISTANCE_M } from '../../functions/regions/edgeFacts.js';
 import { toDegrees } from '../../functions/regions/tileGrid.js';
 import { getRegionId, getRegionName } from './extractFiles.mjs';
 import { getPointBox, getPointDistanceM, growBox } from './partition/points.mjs';
+
+const CENTER_SAMPLE_COUNT = 50;
 
 /**
  * @typedef {{ fileName: string, edgeCount: number, box: number[], center: number[] }} RegionPart
@@ -24,24 +27,28 @@ function findCentralPoint(points) {
  */
 export function summarizeRegionPart({ fileName, features }, tileEdges) {
   const [west, south, east, north] = getPointBox(
-    features.ways.flatMap(({ points }) => points).filter(Boolean),
+    flatMap(features.ways, ({ points }) => points).filter(Boolean),
   );
-  const edges = tileEdges.filter(
-    ({ vertices: [{ lonE6, latE6 }] }) =>
-      lonE6 >= west && lonE6 <= east && latE6 >= south && latE6 <= north,
-  );
+  const isAmongWays = ({ lonE6, latE6 }) =>
+    lonE6 >= west && lonE6 <= east && latE6 >= south && latE6 <= north;
+  const edges = tileEdges.filter(({ vertices }) => isAmongWays(vertices[0]));
   if (edges.length === 0) return null;
 
-  const junctionLists = rollups(
-    edges,
-    (componentEdges) => componentEdges.map(({ vertices }) => getPoint(vertices[0])),
-    ({ component }) => component,
-  );
+  const listPoints = (someEdges, vertexIndex) =>
+    someEdges.map(({ vertices }) => getPoint(vertices.at(vertexIndex)));
+  const sampleStep = Math.ceil(edges.length / CENTER_SAMPLE_COUNT);
+  const sampledEdges = edges.filter((edge, index) => index % sampleStep === 0);
+  const components = group(sampledEdges, ({ component }) => component).values();
   return {
     fileName,
     edgeCount: edges.length,
-    box: getPointBox(edges.flatMap(({ vertices }) => [vertices[0], vertices.at(-1)]).map(getPoint)),
-    center: findCentralPoint(greatest(junctionLists, ([, junctions]) => junctions.length)[1]),
+    box: getPointBox(listPoints(edges, 0).concat(listPoints(edges, -1))),
+    center: findCentralPoint(
+      listPoints(
+        greatest(components, ({ length }) => length),
+        0,
+      ),
+    ),
   };
 }
 

@@ -28,7 +28,7 @@ function findAdjacentStreet(edge, streetIndex) {
     ? MAX_SIDEWALK_OFFSET_M
     : MAX_UNTAGGED_SIDEWALK_OFFSET_M;
   const streets = rollups(
-    streetIndex.getParallelLengths(edge.vertices, maxOffsetM),
+    streetIndex.getParallelLengthsM(edge.vertices, maxOffsetM),
     (entries) => ({ profile: entries[0][0].profile, lengthM: sum(entries, (entry) => entry[1]) }),
     ([street]) => street.profile.name,
   ).map(([, street]) => street);
@@ -101,7 +101,7 @@ export function resolveSidewalks(edges, closedRoads) {
     if (!isSidewalk && (name || wayType !== 'path')) continue;
 
     const street = findAdjacentStreet(edge, streetIndex);
-    if (street && !name) edge.profile = { ...edge.profile, name: street.name, wayType: 'street' };
+    if (street && !name) edge.profile = edge.profile.with({ name: street.name, wayType: 'street' });
     const isRedundant = street ? street.isMinorStreet : edge.lengthM <= MAX_CONNECTOR_LENGTH_M;
     if (isSidewalk && isRedundant) redundantEdges.add(edge);
   }

@@ -4,6 +4,12 @@ import { group } from 'd3-array';
 
 export const getEndVertices = ({ vertices }) => [vertices[0], vertices.at(-1)];
 
+export function collectEndVertices(lines) {
+  const endVertices = new Set();
+  for (const { vertices } of lines) endVertices.add(vertices[0]).add(vertices.at(-1));
+  return endVertices;
+}
+
 export const getOppositeVertex = ({ vertices }, vertex) =>
   vertices[0] === vertex ? vertices.at(-1) : vertices[0];
 
@@ -81,7 +87,9 @@ export function findComponents(lines, getVertices = getEndVertices) {
 export function findDeadEndEntrances(lines, mayContinue) {
   const linesByVertex = groupByEndVertex(lines);
   const entrancesByLine = new Map();
-  const pendingVertices = [...linesByVertex.keys()];
+  const pendingVertices = [...linesByVertex.keys()].filter(
+    (vertex) => linesByVertex.get(vertex).length === 1,
+  );
   for (const vertex of pendingVertices) {
     const remainingLines = linesByVertex.get(vertex).filter((line) => !entrancesByLine.has(line));
     if (remainingLines.length !== 1 || mayContinue(vertex)) continue;

@@ -2,7 +2,7 @@
 // is the maximum, over the roads that are not in tunnels, of
 // weight * exp(-max(distanceM - KERB_DISTANCE_M, 0) / decayM).
 import { getHighwayClass, isTunnel } from './footAccess.mjs';
-import { getBoundingBox, getDistanceToSegmentM } from './planarGeometry.mjs';
+import { getBoundingBox } from './planarGeometry.mjs';
 import { SegmentIndex } from './spatialIndex.mjs';
 
 /** The weights follow the median NO2 excess measured by road class in four cities. */
@@ -28,40 +28,33 @@ const getReachM = ({ weight, decayM }) =>
   KERB_DISTANCE_M + decayM * Math.log(weight / MIN_TRAFFIC_LEVEL);
 
 /**
- * Returns `measureTraffic(samples, profile)`, which gives `{ level, majorRoadDistanceM }` for each
- * sample of an edge.
+ * Returns `measureTraffic(samples, profile)`, which gives the `levels` and the `majorRoadDistancesM`
+ * of an edge's samples.
  * @param {import('./wayLines.mjs').WayLine[]} wayLines
  */
 export function createTrafficModel(wayLines) {
   const roads = wayLines.flatMap(({ vertices, tags }) => {
     const roadClass = ROAD_CLASSES.get(getHighwayClass(tags));
     return roadClass && !isTunnel(tags)
-      ? { vertices, roadClass, reachM: getReachM(roadClass) }
+      ? { vertices, group: roadClass, reachM: getReachM(roadClass) }
       : [];
   });
-  const roadIndex = new SegmentIndex(roads, ({ reachM }) => reachM);
+  const roadIndex = new SegmentIndex(roads);
 
   return function measureTraffic(samples, { highwayClass }) {
     // A road in a tunnel reaches no other way, but it does reach whoever walks along it.
     const ownLevel = ROAD_CLASSES.get(highwayClass)?.weight ?? 0;
-    const segments = roadIndex
-      .findSegments(getBoundingBox(samples))
-      .filter(({ line: { roadClass } }) => roadClass.isMajor || roadClass.weight > ownLevel);
-    return samples.map((sample) => {
-      let level = ownLevel;
-      let majorRoadDistanceM = Infinity;
-      for (const segment of segments) {
-        const distanceM = getDistanceToSegmentM(sample, segment);
-        if (distanceM > segment.line.reachM) continue;
-        const { weight, decayM, isMajor } = segment.line.roadClass;
-        if (isMajor) majorRoadDistanceM = Math.min(majorRoadDistanceM, distanceM);
-        if (weight <= level) continue;
-        level = Math.max(
-          level,
-          weight * Math.exp(-Math.max(distanceM - KERB_DISTANCE_M, 0) / decayM),
-        );
+    const levels = samples.xs.map(() => ownLevel);
+    const majorRoadDistancesM = samples.xs.map(() => Infinity);
+    const distancesByClass = roadIndex.measureDistancesM(samples, getBoundingBox(samples.vertices));
+    for (const [{ weight, decayM, isMajor }, distancesM] of distancesByClass) {
+      for (let i = 0; i < levels.length; i++) {
+        if (isMajor) majorRoadDistancesM[i] = Math.min(majorRoadDistancesM[i], distancesM[i]);
+        if (weight <= levels[i]) continue;
+        const level = weight * Math.exp(-Math.max(distancesM[i] - KERB_DISTANCE_M, 0) / decayM);
+        if (level >= MIN_TRAFFIC_LEVEL) levels[i] = Math.max(levels[i], level);
       }
-      return { level, majorRoadDistanceM };
-    });
+    }
+    return { levels, majorRoadDistancesM };
   };
 }

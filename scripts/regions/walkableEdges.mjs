@@ -29,7 +29,7 @@ const UNIFORM_PROFILE_KEYS = [
  * @property {import('./wayProfile.mjs').WayProfile} profile
  */
 
-const createEdge = (vertices, profile) => ({
+export const createEdge = (vertices, profile) => ({
   vertices,
   lengthM: getLineLengthM(vertices),
   profile,
@@ -76,11 +76,10 @@ function applyObstacles(edges, obstaclesById) {
     const paths = vertexEdges.filter(({ profile }) => profile.wayType !== 'street');
     for (const edge of vertexEdges.length > 2 && paths.length > 0 ? paths : vertexEdges) {
       const { profile } = edge;
-      edge.profile = {
-        ...profile,
+      edge.profile = profile.with({
         flags: profile.flags | flags,
         schedules: [...profile.schedules, ...schedules],
-      };
+      });
     }
   }
 }
@@ -97,7 +96,7 @@ export function createWalkableEdges(wayLines, nodes) {
 
   // Each edge ends on its own copy of a barrier, so that it reaches the barrier but nothing beyond.
   const detachBarrier = (vertex) =>
-    obstaclesById.get(vertex.nodeId)?.isBlocking ? { ...vertex } : vertex;
+    obstaclesById.get(vertex.nodeId)?.isBlocking ? vertex.clone() : vertex;
   const edges = [];
   for (const { vertices, tags } of lines) {
     const profile = getWayProfile(tags, getLineLengthM(vertices));

@@ -18,22 +18,29 @@ const PARKING_ACCESS_SERVICES = new Set(['driveway', 'parking_aisle', 'parking',
 const SIDEWALK_KINDS = new Set(['sidewalk', 'crossing', 'traffic_island']);
 const UNLIT_VALUES = new Set(['no', 'disused']);
 
-/**
- * @typedef {object} WayProfile What a way's own tags say.
- * @property {string | null} name
- * @property {string} highwayClass
- * @property {'street' | 'path' | 'steps'} wayType
- * @property {number} flags A sum of EdgeFlag values.
- * @property {import('./accessTags.mjs').Schedule[]} schedules
- * @property {boolean | null} isLit Null if untagged.
- * @property {boolean} isPublic Open to walkers whatever grounds it crosses.
- * @property {boolean} isThroughRoad
- * @property {boolean} isTunnel
- * @property {boolean} isStructure Above or below the surface that an elevation model shows.
- * @property {boolean} isTowpath
- * @property {boolean} isSidewalk A separately mapped sidewalk or crossing.
- * @property {boolean} isMinorStreet A street whose centre line can stand for its sidewalks.
- */
+/** What the tags of a way, and of the gates and grounds on it, say. */
+export class WayProfile {
+  constructor(fields) {
+    this.name = fields.name; // Null if it has none.
+    this.highwayClass = fields.highwayClass;
+    this.wayType = fields.wayType;
+    this.flags = fields.flags; // A sum of EdgeFlag values.
+    this.schedules = fields.schedules;
+    this.isLit = fields.isLit; // Null if untagged.
+    this.isPublic = fields.isPublic; // Open to walkers whatever grounds it crosses.
+    this.isThroughRoad = fields.isThroughRoad;
+    this.isTunnel = fields.isTunnel;
+    this.isStructure = fields.isStructure; // Above or below what an elevation model shows.
+    this.isTowpath = fields.isTowpath;
+    this.isSidewalk = fields.isSidewalk; // A separately mapped sidewalk or crossing.
+    this.isMinorStreet = fields.isMinorStreet; // Its centre line can stand for its sidewalks.
+  }
+
+  /** Returns a changed copy, since the edges of a way share one profile. */
+  with(changes) {
+    return Object.assign(new WayProfile(this), changes);
+  }
+}
 
 function getFlags(tags, lengthM) {
   const sidewalk = getSidewalkStatus(tags);
@@ -61,7 +68,7 @@ export function getWayProfile(tags, lengthM) {
   const isSidewalk =
     isPath && [tags.footway, tags.path, tags.cycleway].some((kind) => SIDEWALK_KINDS.has(kind));
   const levelWayType = isPath && !isSidewalk ? 'path' : 'street';
-  return {
+  return new WayProfile({
     name: tags.name ?? (isThroughRoad(tags) ? tags.ref?.split(';')[0] : null) ?? null,
     highwayClass,
     wayType: highwayClass === 'steps' ? 'steps' : levelWayType,
@@ -75,5 +82,5 @@ export function getWayProfile(tags, lengthM) {
     isTowpath: tags.towpath === 'yes',
     isSidewalk,
     isMinorStreet: MINOR_STREET_HIGHWAYS.has(highwayClass) && flags === 0 && schedules.length === 0,
-  };
+  });
 }

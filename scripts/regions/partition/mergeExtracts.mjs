@@ -1,7 +1,6 @@
 // Merges what several extracts hold of one tile. Of two copies of an object, the newer is kept. An
 // object that only the older extract has is kept too, unless the newer one covers its position.
 // Extracts may be renumbered, so an id counts only together with a position.
-import { sort } from 'd3-array';
 import { arePointsNear } from './points.mjs';
 import { readRecords } from './spillFile.mjs';
 import { removeSupersededFeatures } from './supersededFeatures.mjs';
@@ -102,13 +101,18 @@ function joinNodes(newerWays, older, idOffset) {
   };
 }
 
-/** Orders features by geometry, so that a tile does not depend on ids or on how the data was cut. */
-function sortFeatures({ ways, ...layers }) {
-  const sortByPoint = (features) =>
-    features.toSorted((a, b) => a.point[0] - b.point[0] || a.point[1] - b.point[1] || a.id - b.id);
+/** Orders ways and areas by position, so that the graph does not depend on how the data was cut. */
+function sortFeatures({ ways, nodes, areas, places }) {
+  const comparePoints = (a, b) => (a && b ? a[0] - b[0] || a[1] - b[1] : Boolean(a) - Boolean(b));
+  const compareWays = (a, b) =>
+    comparePoints(a.points[0], b.points[0]) ||
+    comparePoints(a.points[1], b.points[1]) ||
+    a.id - b.id;
   return {
-    ways: sort(ways, ({ points }) => points.slice(0, 3).join()),
-    ...Object.fromEntries(POINT_LAYERS.map((layer) => [layer, sortByPoint(layers[layer])])),
+    ways: ways.toSorted(compareWays),
+    nodes,
+    areas: areas.toSorted((a, b) => comparePoints(a.point, b.point) || a.id - b.id),
+    places,
   };
 }
 

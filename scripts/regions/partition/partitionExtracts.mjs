@@ -6,7 +6,7 @@ import { createNodeStore } from './nodeStore.mjs';
 import { groupChunksByKey } from './spillFile.mjs';
 
 // Batches are small enough to keep each worker's heap small, and to keep all workers busy.
-const NODE_BLOBS_PER_TASK = 16;
+const NODE_BLOBS_PER_TASK = 4;
 const WAY_BLOBS_PER_TASK = 1;
 const RELATIONS_PER_TASK = 250;
 

@@ -116,7 +116,7 @@ export function partitionRelations({ relations, memberChunks, workDirectory }) {
 
 /** Takes the chunks of each extract's partial elements, and returns one spill for each extract. */
 export function partitionPartialElements({ chunkLists, workDirectory }) {
-  const elementLists = chunkLists.map((chunks) => [...readRecords(chunks)]);
+  const elementLists = chunkLists.map(readRecords);
   completeElements(elementLists.flat());
   return elementLists.map((elements) => {
     const writer = new SpillWriter();

@@ -11,8 +11,11 @@ const getMetersPerLonE6 = (latE6) =>
 export const arePointsEqual = (a, b) => a[0] === b[0] && a[1] === b[1];
 
 /** In metres, to about 0.5 %. */
-export const getPointDistanceM = (a, b) =>
-  Math.hypot((b[0] - a[0]) * getMetersPerLonE6(a[1]), (b[1] - a[1]) * METERS_PER_LAT_E6);
+export function getPointDistanceM(a, b) {
+  const eastM = (b[0] - a[0]) * getMetersPerLonE6(a[1]);
+  const northM = (b[1] - a[1]) * METERS_PER_LAT_E6;
+  return Math.sqrt(eastM * eastM + northM * northM);
+}
 
 /** False if either point is missing. */
 export const arePointsNear = (a, b, maxDistanceM) =>

@@ -1,25 +1,22 @@
-// The encoding of a spilled record: JSON, followed by its geometry as varint differences. Geometry is
-// most of an extract, and as JSON it would take five times the space and twice the time.
-import { PbfReader } from 'pbf';
-import { decodeDeltas, encodeDeltas } from '../../../functions/regions/packedColumns.js';
+// The encoding of spilled records: their JSON, and apart from it their geometry as varint deltas.
+// Geometry is most of an extract, and as JSON it would take five times the space.
+import { PbfReader, PbfWriter } from 'pbf';
 
-const Field = { JSON: 1, NODE_IDS: 2, POINTS: 3, RING: 4, LINE: 5 };
+const LENGTH_PREFIX_BYTES = 4;
 
 function writePoints(points, writer) {
-  let previous = [0, 0];
-  for (const point of points) {
-    writer.writeSVarint(point[0] - previous[0]);
-    writer.writeSVarint(point[1] - previous[1]);
-    previous = point;
+  writer.writeVarint(points.length);
+  for (let i = 0; i < points.length; i++) {
+    writer.writeSVarint(points[i][0] - (i > 0 ? points[i - 1][0] : 0));
+    writer.writeSVarint(points[i][1] - (i > 0 ? points[i - 1][1] : 0));
   }
 }
 
 function readPoints(reader) {
-  const end = reader.readVarint() + reader.pos;
   const points = [];
   let lonE6 = 0;
   let latE6 = 0;
-  while (reader.pos < end) {
+  for (let count = reader.readVarint(); count > 0; count--) {
     lonE6 += reader.readSVarint();
     latE6 += reader.readSVarint();
     points.push([lonE6, latE6]);
@@ -27,29 +24,65 @@ function readPoints(reader) {
   return points;
 }
 
-/** Appends a feature, an element or a part to a PbfWriter. Coordinates must be integers. */
-export function writeRecord(record, writer) {
-  const { nodeIds, points, rings, lines } = record;
-  if (rings) {
-    writer.writeStringField(Field.JSON, JSON.stringify({ ...record, rings: [], lines: [] }));
-    for (const ring of rings) writer.writeMessage(Field.RING, writePoints, ring);
-    for (const line of lines) writer.writeMessage(Field.LINE, writePoints, line);
-  } else if (points?.every(Boolean)) {
-    writer.writeStringField(Field.JSON, JSON.stringify({ ...record, nodeIds: [], points: [] }));
-    writer.writePackedSVarint(Field.NODE_IDS, encodeDeltas(nodeIds));
-    writer.writeMessage(Field.POINTS, writePoints, points);
-  } else {
-    writer.writeStringField(Field.JSON, JSON.stringify(record));
+function writeIds(ids, writer) {
+  for (let i = 0; i < ids.length; i++) writer.writeSVarint(ids[i] - (i > 0 ? ids[i - 1] : 0));
+}
+
+function readIds(reader, count) {
+  const ids = [];
+  for (let i = 0; i < count; i++) ids.push(reader.readSVarint() + (i > 0 ? ids[i - 1] : 0));
+  return ids;
+}
+
+/** Encodes features, elements and parts. Their coordinates must be integers. */
+export class RecordEncoder {
+  #records = [];
+  #geometryWriter = new PbfWriter();
+
+  add(record) {
+    const { nodeIds, points, rings, lines } = record;
+    // A null in the JSON stands for the next list in the geometry.
+    if (rings) {
+      for (const line of [...rings, ...lines]) writePoints(line, this.#geometryWriter);
+      this.#records.push({ ...record, rings: rings.map(() => null), lines: lines.map(() => null) });
+    } else if (points?.every(Boolean)) {
+      writePoints(points, this.#geometryWriter);
+      writeIds(nodeIds, this.#geometryWriter);
+      this.#records.push({ ...record, nodeIds: null, points: null });
+    } else {
+      this.#records.push(record);
+    }
+  }
+
+  finish() {
+    // With a comma after every record and no brackets, the texts of two chunks concatenate.
+    const text = Buffer.from(`${JSON.stringify(this.#records).slice(1, -1)},`);
+    const lengthPrefix = Buffer.alloc(LENGTH_PREFIX_BYTES);
+    lengthPrefix.writeUInt32LE(text.length);
+    return Buffer.concat([lengthPrefix, text, this.#geometryWriter.finish()]);
   }
 }
 
-function readField(field, records, reader) {
-  if (field === Field.JSON) records.push(JSON.parse(reader.readString()));
-  else if (field === Field.NODE_IDS)
-    records.at(-1).nodeIds = decodeDeltas(reader.readPackedSVarint());
-  else if (field === Field.POINTS) records.at(-1).points = readPoints(reader);
-  else if (field === Field.RING) records.at(-1).rings.push(readPoints(reader));
-  else if (field === Field.LINE) records.at(-1).lines.push(readPoints(reader));
+/** Splits the result of `RecordEncoder.finish`. Neither section depends on how records are batched. */
+export function splitSections(buffer) {
+  const textEnd = LENGTH_PREFIX_BYTES + buffer.readUInt32LE();
+  return {
+    text: buffer.subarray(LENGTH_PREFIX_BYTES, textEnd),
+    geometry: buffer.subarray(textEnd),
+  };
 }
 
-export const decodeRecords = (bytes) => new PbfReader(bytes).readFields(readField, []);
+export function decodeRecords({ text, geometry }) {
+  const records = JSON.parse(`[${text.toString().slice(0, -1)}]`);
+  const reader = new PbfReader(geometry);
+  for (const record of records) {
+    if (record.rings) {
+      record.rings = record.rings.map(() => readPoints(reader));
+      record.lines = record.lines.map(() => readPoints(reader));
+    } else if (record.points === null) {
+      record.points = readPoints(reader);
+      record.nodeIds = readIds(reader, record.points.length);
+    }
+  }
+  return records;
+}

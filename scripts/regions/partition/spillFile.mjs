@@ -3,8 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { PbfWriter } from 'pbf';
-import { decodeRecords, writeRecord } from './recordCodec.mjs';
+import flatMap from 'lodash/flatMap.js';
+import { decodeRecords, RecordEncoder, splitSections } from './recordCodec.mjs';
 
 /**
  * @typedef {{ filePath: string, offset: number, length: number }} Chunk The records of one key in
@@ -15,23 +15,23 @@ import { decodeRecords, writeRecord } from './recordCodec.mjs';
 export const createSpillPath = (workDirectory) => path.join(workDirectory, randomUUID());
 
 export class SpillWriter {
-  #writersByKey = new Map();
+  #encodersByKey = new Map();
 
   /** Stores `record` under each of `keys`. */
   add(keys, record) {
     for (const key of keys) {
-      if (!this.#writersByKey.has(key)) this.#writersByKey.set(key, new PbfWriter());
-      writeRecord(record, this.#writersByKey.get(key));
+      if (!this.#encodersByKey.has(key)) this.#encodersByKey.set(key, new RecordEncoder());
+      this.#encodersByKey.get(key).add(record);
     }
   }
 
   /** @returns {Spill} */
   write(workDirectory) {
     const filePath = createSpillPath(workDirectory);
-    const buffers = [...this.#writersByKey.values()].map((writer) => writer.finish());
+    const buffers = [...this.#encodersByKey.values()].map((encoder) => encoder.finish());
     writeFileSync(filePath, Buffer.concat(buffers));
     const lengths = buffers.map(({ length }) => length);
-    return { filePath, keys: [...this.#writersByKey.keys()], lengths };
+    return { filePath, keys: [...this.#encodersByKey.keys()], lengths };
   }
 }
 
@@ -57,9 +57,7 @@ export function readChunk({ filePath, offset, length }) {
   } finally {
     closeSync(descriptor);
   }
-  return buffer;
+  return splitSections(buffer);
 }
 
-export function* readRecords(chunks) {
-  for (const chunk of chunks) yield* decodeRecords(readChunk(chunk));
-}
+export const readRecords = (chunks) => flatMap(chunks, (chunk) => decodeRecords(readChunk(chunk)));

@@ -85,17 +85,17 @@ export function removeSupersededFeatures(features, { newerWays, laterWayLists, h
     createEnclosureTest(projectLines(ways, projectPoint)),
   );
   const isEnclosed = (point) => enclosureTests.some((test) => test(projectPoint(point)));
-  const isDuplicate = (from, to) =>
-    sampleLine([from, to].map(projectPoint), DUPLICATE_SAMPLE_COUNT).every((sample) =>
-      newerIndex.hasSegmentWithin(sample, MAX_SURVEY_ERROR_M),
-    );
+  function isDuplicate(from, to) {
+    const { xs, ys } = sampleLine([from, to].map(projectPoint), DUPLICATE_SAMPLE_COUNT);
+    return xs.every((x, index) => newerIndex.hasSegmentWithin(x, ys[index], MAX_SURVEY_ERROR_M));
+  }
   const isSuperseded = (from, to) =>
     (!hasCommonWays && isDuplicate(from, to)) || isEnclosed(from) || isEnclosed(to);
   function findJoinPoint(point) {
     const vertex = projectPoint(point);
     const candidates = newerIndex
-      .findSegments(getBoundingBox([vertex], MAX_JOIN_DISTANCE_M))
-      .flatMap(({ from, to, line }) => (isWalkableWay(line.tags) ? [from, to] : []))
+      .findLines(getBoundingBox([vertex], MAX_JOIN_DISTANCE_M))
+      .flatMap(({ vertices, tags }) => (isWalkableWay(tags) ? vertices : []))
       .filter((candidate) => getDistanceM(vertex, candidate) <= MAX_JOIN_DISTANCE_M);
     const nearest = least(candidates, (candidate) => getDistanceM(vertex, candidate));
     return nearest && [nearest.lonE6, nearest.latE6];
@@ -107,7 +107,7 @@ export function removeSupersededFeatures(features, { newerWays, laterWayLists, h
     ? [remainingWays]
     : findComponents(remainingWays, ({ nodeIds }) => nodeIds);
   const addsCoverage = ({ points }) =>
-    points.some((point) => !newerIndex.hasSegmentWithin(projectPoint(point), FRINGE_WIDTH_M));
+    points.map(projectPoint).some(({ x, y }) => !newerIndex.hasSegmentWithin(x, y, FRINGE_WIDTH_M));
   const ways = groups.filter((group) => group.some(addsCoverage)).flat();
   if (ways.length === 0) return NO_FEATURES;
 
