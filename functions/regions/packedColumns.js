@@ -1,25 +1,44 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 import { PbfReader, PbfWriter } from 'pbf';
 
-/**
- * Compresses JSON `metadata` and named columns of 32-bit integers. Values near zero take the least
- * space, so callers store differences where neighbours are alike.
- * @param {{ metadata: object, columns: Record<string, number[] | number[][]> }} contents A column
- *   of lists is stored as their concatenation.
- * @returns {Buffer}
- */
+/** Writes a column of 32-bit integers. Values near zero take the least space. */
+class ColumnWriter {
+  writer = new PbfWriter();
+  length = 0;
+  #previousValue = 0;
+
+  add(value) {
+    this.writer.writeSVarint(value);
+    this.length++;
+  }
+
+  /** Stores the difference from the previous value, which `decodeDeltas` reverses. */
+  addDelta(value) {
+    this.add(value - this.#previousValue);
+    this.#previousValue = value;
+  }
+}
+
+export const createColumns = (names) =>
+  Object.fromEntries(names.map((name) => [name, new ColumnWriter()]));
+
+/** Compresses JSON `metadata` and the result of `createColumns` into one buffer. */
 export function packColumns({ metadata, columns }) {
   const writer = new PbfWriter();
   writer.writeString(JSON.stringify(metadata));
   for (const [name, column] of Object.entries(columns)) {
-    const lists = Array.isArray(column[0]) ? column : [column];
     writer.writeString(name);
-    writer.writeVarint(lists.reduce((count, { length }) => count + length, 0));
-    for (const values of lists) {
-      for (const value of values) writer.writeSVarint(value);
-    }
+    writer.writeVarint(column.length);
+    writer.writeBytes(column.writer.finish());
   }
   return deflateSync(writer.finish());
+}
+
+function readColumn(reader) {
+  const values = new Int32Array(reader.readVarint());
+  const valueReader = new PbfReader(reader.readBytes());
+  for (let i = 0; i < values.length; i++) values[i] = valueReader.readSVarint();
+  return values;
 }
 
 /** Reverses `packColumns`. Each column is an Int32Array. */
@@ -29,18 +48,12 @@ export function unpackColumns(bytes) {
   const columns = {};
   while (reader.pos < reader.length) {
     const name = reader.readString();
-    const values = new Int32Array(reader.readVarint());
-    for (let i = 0; i < values.length; i++) values[i] = reader.readSVarint();
-    columns[name] = values;
+    columns[name] = readColumn(reader);
   }
   return { metadata, columns };
 }
 
-/** Replaces each value by its difference from the one before. */
-export const encodeDeltas = (values) =>
-  values.map((value, i) => value - (i > 0 ? values[i - 1] : 0));
-
-/** Reverses `encodeDeltas` in place. */
+/** Replaces differences by their running sums, in place. */
 export function decodeDeltas(deltas) {
   for (let i = 1; i < deltas.length; i++) deltas[i] += deltas[i - 1];
   return deltas;

@@ -5,10 +5,17 @@ import path from 'node:path';
 import pMap from 'p-map';
 import { Piscina } from 'piscina';
 
-/** Each worker adds up to 250 MB, so a machine with more cores still builds in the stated memory. */
-const WORKER_COUNT = Math.min(availableParallelism(), 4);
-/** With a higher limit, V8 lets a heap grow to four times its live size before it collects. */
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 48 };
+/**
+ * V8 compiles and collects for each worker on threads of its own, which use about one more core. The
+ * maximum keeps a machine with many cores within the stated memory.
+ */
+const WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 3);
+const RESOURCE_LIMITS = {
+  // With a higher limit, V8 lets a heap grow to four times its live size before it collects.
+  maxOldGenerationSizeMb: 1024,
+  // Above the default, so that the objects of most tiles are never copied to the old generation.
+  maxYoungGenerationSizeMb: 192,
+};
 const PROGRESS_INTERVAL_MS = 3000;
 
 /**

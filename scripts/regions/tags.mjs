@@ -1,13 +1,16 @@
 export const isSet = (value) => value !== undefined && value !== 'no';
 
+/** Splits a tag's value into the values that it lists. */
+export function splitValues(value) {
+  if (value === undefined) return [];
+  return value.includes(';') ? value.split(/\s*;\s*/) : [value];
+}
+
 /** Whether, for some key of `valuesByKey`, `tags` has one of the listed values. */
 export function matchesAnyTag(tags, valuesByKey) {
-  for (const key in valuesByKey) {
-    if (tags[key] === undefined) continue;
+  for (const key in tags) {
+    if (!Object.hasOwn(valuesByKey, key)) continue;
     if (splitValues(tags[key]).some((value) => valuesByKey[key].includes(value))) return true;
   }
   return false;
 }
-
-/** Splits a tag's value into the values that it lists. */
-export const splitValues = (value) => value?.split(/\s*;\s*/) ?? [];

@@ -1,7 +1,7 @@
 // Turns OpenStreetMap elements into features, and assigns each to the tiles that need it.
 import flatMap from 'lodash/flatMap.js';
 import { listTileIdsE6 } from '../../../functions/regions/tileGrid.js';
-import { isSearchable } from '../../gazetteer/searchableTags.mjs';
+import { isGazetteerTagKey, isSearchable } from '../../gazetteer/searchableTags.mjs';
 import { getGreenKind } from '../greenTags.mjs';
 import { isRestrictedArea } from '../groundsTags.mjs';
 import { isPassageNode } from '../nodeAccess.mjs';
@@ -57,6 +57,12 @@ export function locatePoints(points, { isArea }) {
   };
 }
 
+function pickPlaceTags(tags) {
+  const placeTags = {};
+  for (const key in tags) if (isGazetteerTagKey(key)) placeTags[key] = tags[key];
+  return placeTags;
+}
+
 function addHighway(writer, tags, { wayId, nodeIds, points }) {
   const marginM = tags.bridge || tags.tunnel ? STRUCTURE_MARGIN_M : TILE_MARGIN_M;
   const tileIds = new Set(listLines(points).flatMap((line) => listTilesNear(line, marginM)));
@@ -76,7 +82,7 @@ export function addNodeFeatures(writer, { id, tags, point }) {
   }
   if (isSearchable(tags)) {
     const tileIds = listTilesNear([point], tags.place ? SETTLEMENT_MARGIN_M : TILE_MARGIN_M);
-    writer.add(tileIds, { layer: 'places', type: 'node', id, tags, point });
+    writer.add(tileIds, { layer: 'places', type: 'node', id, tags: pickPlaceTags(tags), point });
   }
 }
 
@@ -98,7 +104,11 @@ export function addElementFeatures(writer, element) {
   const feature = { type, id, tags, ...location, isPartial: isPartialElement(element) };
 
   if (isPlace)
-    writer.add(listTilesNear([location.point], TILE_MARGIN_M), { layer: 'places', ...feature });
+    writer.add(listTilesNear([location.point], TILE_MARGIN_M), {
+      layer: 'places',
+      ...feature,
+      tags: pickPlaceTags(tags),
+    });
   if (isArea) {
     // Some tools cut a closed way by removing its outside nodes, so an open way may be an area too.
     const shape = assembleShape(parts, { isLinear: getGreenKind(tags) === 'waterLine' });
