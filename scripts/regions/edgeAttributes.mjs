@@ -1,6 +1,6 @@
 import { EdgeFlag, FULL_SHARE, TRAFFIC_LEVEL_SCALE } from '../../functions/regions/edgeFacts.js';
 import { getShareAtMost, sampleLine } from './planarGeometry.mjs';
-import { MAJOR_ROAD_DISTANCE_M, ROADSIDE_DISTANCE_M } from './traffic.mjs';
+import { MAJOR_ROAD_DISTANCE_M, ROADSIDE_TRAFFIC_LEVEL } from './traffic.mjs';
 
 /** An edge is measured in equal parts of at most this length, each at two samples. */
 const MAX_PART_LENGTH_M = 25;
@@ -45,7 +45,7 @@ export function getEdgeAttributes(
   const { levels, majorRoadDistancesM } = measureTraffic(samples, profile);
   const greeneryFacts = greenery.describeSamples(samples, profile);
   const greenSamples = greeneryFacts.greenSamples.filter(
-    (isGreen, index) => isGreen && majorRoadDistancesM[index] > ROADSIDE_DISTANCE_M,
+    (isGreen, index) => isGreen && levels[index] < ROADSIDE_TRAFFIC_LEVEL,
   );
 
   return {

@@ -21,8 +21,8 @@ const MIN_TRAFFIC_LEVEL = 0.02;
 
 /** A position within this distance of a major road counts towards `majorRoadShare`. */
 export const MAJOR_ROAD_DISTANCE_M = 50;
-/** A position within this distance of a major road is not green, whatever is on its other side. */
-export const ROADSIDE_DISTANCE_M = 20;
+/** From this level a position is not green, so that the green override promotes no roadside. */
+export const ROADSIDE_TRAFFIC_LEVEL = 0.5;
 
 const getReachM = ({ weight, decayM }) =>
   KERB_DISTANCE_M + decayM * Math.log(weight / MIN_TRAFFIC_LEVEL);
