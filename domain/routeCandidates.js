@@ -1,3 +1,4 @@
+import intersectionBy from 'lodash/intersectionBy';
 import minBy from 'lodash/minBy';
 
 import { estimateActivity } from './activity';
@@ -5,15 +6,18 @@ import { getAqiCategory, getTargetFit } from './aqi';
 import { createRouteAqiSeries, getEstimate, getMeanEstimate } from './aqiSeries';
 import { rankRoutes } from './ranking';
 import { explainRanking } from './reasons';
+import { getEndpoints } from './routeRequest';
+import { isWaterfrontRoute } from './routeTraits';
 import { getRouteWarnings } from './routeWarnings';
 import { TIER_LIMITS } from './tiers';
 import { compareWithDirectRoute, getMainRoadMinutes } from './traffic';
-import { getCompassDirection } from '../utils/polyline';
+import { getCompassDirection, measurePolyline } from '../utils/polyline';
 
 /** Does all the per-point work on routes once, so that ranking any hour needs only lookups. */
 export function createCandidates(routes, grid) {
   return routes.map((route) => ({
     ...route,
+    path: measurePolyline(route.polyline),
     compassDirection: getCompassDirection(route.polyline),
     mainRoadMinutes: getMainRoadMinutes(route),
     aqiSeries: createRouteAqiSeries(route, grid),
@@ -28,8 +32,9 @@ function getTarget(routes, { destination, targetDistanceM, targetDurationS }) {
 }
 
 /**
- * Keeps as many candidates as `tier` allows: those that rank best over all hours of the grid. The
- * result does not depend on a start time, so every hour compares the same routes.
+ * Keeps as many candidates as `tier` allows: those that rank best over all hours of the grid,
+ * including one along the water if there is one. The result does not depend on a start time, so
+ * every hour compares the same routes.
  */
 export function limitCandidates({ candidates, request, tier }) {
   const { routeCount } = TIER_LIMITS[tier];
@@ -39,10 +44,13 @@ export function limitCandidates({ candidates, request, tier }) {
     estimate: getMeanEstimate(route.aqiSeries),
   }));
   const target = getTarget(routes, request);
-  const allowedIds = rankRoutes({ routes, target, startMs: 0, occurrences: [] })
-    .slice(0, routeCount)
-    .map(({ id }) => id);
-  return candidates.filter(({ id }) => allowedIds.includes(id));
+  const rankedRoutes = rankRoutes({ routes, target, startMs: 0, occurrences: [] });
+  const allowedRoutes = rankedRoutes.slice(0, routeCount);
+  const waterfrontRoute = rankedRoutes.find(isWaterfrontRoute);
+  if (waterfrontRoute && !allowedRoutes.includes(waterfrontRoute)) {
+    allowedRoutes[routeCount - 1] = waterfrontRoute;
+  }
+  return intersectionBy(candidates, allowedRoutes, 'id');
 }
 
 /** Estimates, ranks and explains `candidates` for a start at `startMs`. */
@@ -60,9 +68,18 @@ export function rankCandidates({ candidates, request, directRoute, startMs, occu
 
 /**
  * Adds `activity`, `targetFit`, `warnings` and `isBestChoice` to the result of `rankCandidates`.
- * Nothing is the best choice while the advice, which is the selected route's, is to stay indoors.
+ * The first route is the best choice unless its air is `limited`, it may be closed, or the advice for
+ * it or for the selected route is to stay indoors.
  */
-export function assessRoutes({ routes, selectedRouteId, grid, targetAqi, ...activityInputs }) {
+export function assessRoutes({
+  routes,
+  selectedRouteId,
+  place,
+  grid,
+  targetAqi,
+  ...activityInputs
+}) {
+  const { destination } = getEndpoints(place);
   const assessedRoutes = routes.map((route) => {
     const activity = estimateActivity({ ...activityInputs, aqiSeries: route.aqiSeries });
     const { estAqi, code, startMs } = activity;
@@ -70,7 +87,7 @@ export function assessRoutes({ routes, selectedRouteId, grid, targetAqi, ...acti
       ...route,
       activity,
       targetFit: code === 'unknown' ? null : getTargetFit({ estAqi, targetAqi }),
-      warnings: getRouteWarnings({ route, grid, startMs }),
+      warnings: getRouteWarnings({ route, destination, grid, startMs }),
     };
   });
   const selectedCode = assessedRoutes.find(({ id }) => id === selectedRouteId)?.activity.code;

@@ -3,13 +3,17 @@ import { EPSILON } from './ranking';
 import { getMeanTrafficLevel } from './traffic';
 
 const MIN_SHARE_LEAD = 0.05;
-const MIN_WATERFRONT_SHARE = 0.2;
+const MIN_WATERFRONT_SHARE = 0.25;
 const MIN_ASCENT_LEAD_M = 15;
 const MIN_TURN_COUNT_LEAD = 3;
 const MIN_TRAFFIC_LEVEL_LEAD = 0.02;
 
 export function toPercent(share) {
   return Math.round(share * 100);
+}
+
+export function isWaterfrontRoute({ waterfrontShare }) {
+  return waterfrontShare >= MIN_WATERFRONT_SHARE;
 }
 
 /** Lists the traits of `route` as `{ code, ...values }`, the most informative first. */
@@ -34,7 +38,7 @@ export function listTraits(route, otherRoutes) {
 
   return [
     hasLeastTraffic && { code: 'leastTraffic', count: mainRoadMinutes },
-    waterfrontShare >= MIN_WATERFRONT_SHARE && {
+    isWaterfrontRoute(route) && {
       code: 'waterfront',
       distanceM: waterfrontShare * route.distanceM,
     },

@@ -1,16 +1,16 @@
 // A warning is a fact other than the air that can rule a route out for one start time.
+import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
-import uniqBy from 'lodash/uniqBy';
 
 import { isDarkAt } from './hours';
 import { getPlaceTime } from './placeTime';
 import { MINUTE_MS, SECOND_MS } from '../constants/time';
-import { toPosition } from '../utils/geo';
+import { getDistanceM, toPosition } from '../utils/geo';
 
 const MINUTES_PER_DAY = 24 * 60;
 const CLOSURE_SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;
-const MIN_UNLIT_DISTANCE_M = 100;
-const MIN_START_OFFSET_M = 100;
+const DELAY_MARGIN_MS = 10 * MINUTE_MS;
+const MIN_NOTABLE_DISTANCE_M = 100;
 
 function isOpenAt({ openIntervalsByMonth }, { monthIndex, weekdayIndex, minuteOfDay }) {
   const minuteOfWeek = weekdayIndex * MINUTES_PER_DAY + minuteOfDay;
@@ -19,45 +19,57 @@ function isOpenAt({ openIntervalsByMonth }, { monthIndex, weekdayIndex, minuteOf
   );
 }
 
-/**
- * Lists a route's distinct `accessRestrictions`, each with `mayBeClosed`: its hours are unreadable,
- * or it is closed at some time between the start and the finish. A restriction gives only the point
- * at which it begins, and a loop can be walked either way, so the time of passing it is unknown.
- */
-function listRestrictions({ accessRestrictions }, { grid, startMs, endMs }) {
-  if (accessRestrictions.length === 0) return [];
-  const placeTimes = [...range(startMs, endMs, CLOSURE_SAMPLE_INTERVAL_MS), endMs - 1].map(
-    (timeMs) => getPlaceTime(grid, timeMs),
-  );
-  return uniqBy(accessRestrictions, ({ name, openingHours }) => `${name}:${openingHours}`).map(
-    (restriction) => ({
-      name: restriction.name,
-      openingHours: restriction.openingHours,
-      mayBeClosed:
-        restriction.openIntervalsByMonth === null ||
-        placeTimes.some((placeTime) => !isOpenAt(restriction, placeTime)),
-    }),
+/** Lists times from entering a restriction to leaving it, allowing for a late finish. */
+function listPassingTimes({ pointIndex, endPointIndex }, { route, startMs }) {
+  const { offsetsM, lengthM } = route.path;
+  const getArrivalMs = (offsetM) => startMs + (offsetM / lengthM) * route.durationS * SECOND_MS;
+  const exitMs = getArrivalMs(offsetsM[endPointIndex] ?? lengthM) + DELAY_MARGIN_MS;
+  return [...range(getArrivalMs(offsetsM[pointIndex]), exitMs, CLOSURE_SAMPLE_INTERVAL_MS), exitMs];
+}
+
+function mayBeClosedOnPassing(restriction, { route, grid, startMs }) {
+  return (
+    restriction.openIntervalsByMonth === null ||
+    listPassingTimes(restriction, { route, startMs }).some(
+      (timeMs) => !isOpenAt(restriction, getPlaceTime(grid, timeMs)),
+    )
   );
 }
 
+/** Lists each gate, way or park of `accessRestrictions` once, however often the route passes it. */
+function listRestrictions(context) {
+  const passesByKey = groupBy(context.route.accessRestrictions, ({ name, openingHours }) =>
+    JSON.stringify([name, openingHours]),
+  );
+  return Object.values(passesByKey).map((passes) => ({
+    name: passes[0].name,
+    openingHours: passes[0].openingHours,
+    mayBeClosed: passes.some((pass) => mayBeClosedOnPassing(pass, context)),
+  }));
+}
+
+function getNotableDistanceM(distanceM) {
+  return distanceM >= MIN_NOTABLE_DISTANCE_M ? distanceM : 0;
+}
+
 /**
- * `unlitDistanceM` and `startOffsetM` are 0 when they are too small to mention. `grid` gives the
- * place's time zone.
+ * `route` is from `createCandidates`, `destination` is a position or null, and `grid` gives the
+ * place's time zone. Distances under 100 m are returned as 0.
  *
  * @returns {{ restrictions: { name, openingHours, mayBeClosed }[], mayBeClosed: boolean,
- *   unlitDistanceM: number, isUnlitAfterDark: boolean, startOffsetM: number }}
+ *   unlitDistanceM: number, isUnlitAfterDark: boolean, startOffsetM: number, endOffsetM: number }}
  */
-export function getRouteWarnings({ route, grid, startMs }) {
+export function getRouteWarnings({ route, destination, grid, startMs }) {
+  const restrictions = listRestrictions({ route, grid, startMs });
+  const unlitDistanceM = getNotableDistanceM(route.unlitShare * route.distanceM);
+  const end = toPosition(route.polyline.at(-1));
   const endMs = startMs + route.durationS * SECOND_MS;
-  const restrictions = listRestrictions(route, { grid, startMs, endMs });
-  const unlitDistanceM = route.unlitShare * route.distanceM;
-  const isUnlit = unlitDistanceM >= MIN_UNLIT_DISTANCE_M;
-  const start = toPosition(route.polyline[0]);
   return {
     restrictions,
     mayBeClosed: restrictions.some(({ mayBeClosed }) => mayBeClosed),
-    unlitDistanceM: isUnlit ? unlitDistanceM : 0,
-    isUnlitAfterDark: isUnlit && (isDarkAt(start, startMs) || isDarkAt(start, endMs)),
-    startOffsetM: route.startOffsetM >= MIN_START_OFFSET_M ? route.startOffsetM : 0,
+    unlitDistanceM,
+    isUnlitAfterDark: unlitDistanceM > 0 && (isDarkAt(end, startMs) || isDarkAt(end, endMs)),
+    startOffsetM: getNotableDistanceM(route.startOffsetM),
+    endOffsetM: destination ? getNotableDistanceM(getDistanceM(end, destination)) : 0,
   };
 }

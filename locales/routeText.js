@@ -21,13 +21,6 @@ export function formatRouteSize({ distanceM, durationS, ascentM, hasStairs }, fo
   );
 }
 
-/** "3 km" or "45 min" */
-export function formatRequestTarget({ targetDistanceM, targetDurationS }, formatter) {
-  return targetDurationS
-    ? formatDuration(targetDurationS)
-    : formatter.formatCompactDistance(targetDistanceM);
-}
-
 /** Words a reason from `explainRanking`. */
 export function formatReason({ code, distanceM, durationS, direction, ...values }, formatter) {
   return t(`reason.${code}`, {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 
 import { assertProperty } from './fixtures';
-import { createDirectionsLink } from '../../domain/directions';
+import { createDirectionsUrl, listMapsApps } from '../../domain/directions';
 import { createPosition, createRoute, START } from '../support/builders';
 
 const SQUARE = [
@@ -18,22 +18,54 @@ const ROUTES = {
   oneWay: { routeType: 'oneWay', polyline: SQUARE.slice(0, 4) },
 };
 
-function parseLink(route, platform) {
-  const { url, scope } = createDirectionsLink(route, platform);
+function parseLink(route, mapsApp, userPosition = null) {
+  const url = createDirectionsUrl({ route, mapsApp, userPosition });
   const [baseUrl, query] = url.split('?');
-  return { url, scope, baseUrl, ...Object.fromEntries(new URLSearchParams(query)) };
+  return { url, baseUrl, ...Object.fromEntries(new URLSearchParams(query)) };
 }
 
 test.each([
-  ['loop', 'farthestPoint', '10.01000,20.01000'],
-  ['outAndBack', 'farthestPoint', '10.01000,20.00000'],
-  ['oneWay', 'endPoint', '10.00000,20.01000'],
-])('the Apple Maps link of a %s leads to its %s', (routeType, scope, daddr) => {
-  expect(parseLink(ROUTES[routeType], 'ios')).toMatchObject({
+  [{ platform: 'android', osVersion: '15' }, ['google']],
+  [{ platform: 'ios', osVersion: '17.7' }, ['appleLegacy']],
+  [{ platform: 'ios', osVersion: '18.3.2' }, ['appleLegacy']],
+  [{ platform: 'ios', osVersion: '18.4' }, ['apple']],
+  [{ platform: 'ios', osVersion: '18.10' }, ['apple']],
+  [{ platform: 'ios', osVersion: '26.0', isGoogleMapsInstalled: true }, ['apple', 'google']],
+])('listMapsApps of %j is %j', (support, expected) => {
+  expect(listMapsApps(support)).toEqual(expected);
+});
+
+test('the Apple Maps link has one waypoint parameter for each corner', () => {
+  expect(decodeURIComponent(parseLink(ROUTES.oneWay, 'apple').url)).toBe(
+    'https://maps.apple.com/directions?source=10.00000,20.00000&waypoint=10.01000,20.00000&waypoint=10.01000,20.01000&destination=10.00000,20.01000&mode=walking',
+  );
+});
+
+test.each([
+  ['loop', '10.01000,20.01000'],
+  ['outAndBack', '10.01000,20.00000'],
+  ['oneWay', '10.00000,20.01000'],
+])('before iOS 18.4, the Apple Maps link of a %s leads to %s', (routeType, daddr) => {
+  expect(parseLink(ROUTES[routeType], 'appleLegacy')).toMatchObject({
     baseUrl: 'https://maps.apple.com/',
     saddr: '10.00000,20.00000',
     daddr,
-    scope,
+  });
+});
+
+describe.each([
+  ['apple', 'source'],
+  ['appleLegacy', 'saddr'],
+  ['google', 'origin'],
+])('the %s link', (mapsApp, originName) => {
+  test('has no origin when the user is 99 m from the start', () => {
+    const link = parseLink(createRoute(), mapsApp, createPosition({ northM: 99 }));
+    expect(link).not.toHaveProperty(originName);
+  });
+
+  test('has an origin when the user is 101 m from the start', () => {
+    const link = parseLink(createRoute(), mapsApp, createPosition({ northM: 101 }));
+    expect(link).toHaveProperty(originName, '-34.91000,-56.15000');
   });
 });
 
@@ -42,23 +74,22 @@ test.each([
   ['outAndBack', '10.01000,20.00000'],
   ['oneWay', '10.01000,20.00000|10.01000,20.01000'],
 ])('the Google Maps link of a %s has its corners as waypoints', (routeType, waypoints) => {
-  expect(parseLink(ROUTES[routeType], 'android')).toMatchObject({
+  expect(parseLink(ROUTES[routeType], 'google')).toMatchObject({
     baseUrl: 'https://www.google.com/maps/dir/',
     origin: '10.00000,20.00000',
     waypoints,
-    scope: 'waypoints',
   });
 });
 
 test('the Google Maps link of a straight route has no waypoints parameter', () => {
   const route = { routeType: 'oneWay', polyline: SQUARE.slice(0, 2) };
-  expect(parseLink(route, 'android')).not.toHaveProperty('waypoints');
+  expect(parseLink(route, 'google')).not.toHaveProperty('waypoints');
 });
 
 test('the Google Maps link of a loop that passes its start 50 m before its end has a length', () => {
   const { polyline } = createRoute({ distanceM: 1000 });
   const spur = createRoute({ routeType: 'outAndBack', distanceM: 50, bearingDeg: 180 }).polyline;
-  const link = parseLink({ routeType: 'loop', polyline: [...polyline, ...spur] }, 'android');
+  const link = parseLink({ routeType: 'loop', polyline: [...polyline, ...spur] }, 'google');
   expect(link.destination).not.toBe(link.origin);
 });
 
@@ -99,8 +130,8 @@ describe('the link of any route', () => {
 
   test('never has a destination equal to its origin', () => {
     assertProperty(routeArbitrary, (route) => {
-      const { saddr, daddr } = parseLink(route, 'ios');
-      const { origin, destination } = parseLink(route, 'android');
+      const { saddr, daddr } = parseLink(route, 'appleLegacy');
+      const { origin, destination } = parseLink(route, 'google');
       expect(daddr).not.toBe(saddr);
       expect(destination).not.toBe(origin);
     });
@@ -108,21 +139,21 @@ describe('the link of any route', () => {
 
   test('asks for walking directions', () => {
     assertProperty(routeArbitrary, (route) => {
-      expect(parseLink(route, 'ios').dirflg).toBe('w');
-      expect(parseLink(route, 'android').travelmode).toBe('walking');
+      expect(parseLink(route, 'appleLegacy').dirflg).toBe('w');
+      expect(parseLink(route, 'google').travelmode).toBe('walking');
     });
   });
 
   test('has at most 8 waypoints', () => {
     assertProperty(routeArbitrary, (route) => {
-      const { waypoints = '' } = parseLink(route, 'android');
+      const { waypoints = '' } = parseLink(route, 'google');
       expect(waypoints.split('|').length).toBeLessThanOrEqual(8);
     });
   });
 
   test('has under 2,048 characters', () => {
     assertProperty(routeArbitrary, (route) => {
-      expect(parseLink(route, 'android').url.length).toBeLessThan(2048);
+      expect(parseLink(route, 'google').url.length).toBeLessThan(2048);
     });
   });
 });

@@ -1,10 +1,11 @@
 import { assert, property } from 'fast-check';
 
-import { createPositionAqiSeries } from '../../domain/aqiSeries';
+import { getActivityRecommendation } from '../../domain/activityRecommendation';
+import { createRouteAqiSeries } from '../../domain/aqiSeries';
 import { estimateHours, listHours } from '../../domain/hours';
 import { listWindowOccurrences } from '../../domain/windows';
 import { getClockTime, getLocalDate } from '../../utils/time';
-import { createAqiGrid, START } from '../support/builders';
+import { createAqiGrid, createRoute, START } from '../support/builders';
 
 export const PROPERTY_SEED = 20270107;
 
@@ -36,25 +37,40 @@ export function createOccurrence(start, end) {
  * Creates a spatially uniform grid. The keys of `aqiByTime` are arguments of `parseLocalTime` that
  * fall on whole UTC hours.
  */
-export function createHourlyAqiGrid({ nowMs, aqiByTime = {}, defaultAqi = 70 }) {
+export function createHourlyAqiGrid({ nowMs, aqiByTime = {}, defaultAqi = 70, ...gridOptions }) {
   const aqiByTimeMs = new Map(
     Object.entries(aqiByTime).map(([time, aqi]) => [parseLocalTime(time), aqi]),
   );
   const getAqi = ({ timeMs }) => (aqiByTimeMs.has(timeMs) ? aqiByTimeMs.get(timeMs) : defaultAqi);
-  return createAqiGrid({ nowMs, sideCount: 3, getAqi });
+  return createAqiGrid({ nowMs, sideCount: 3, getAqi, ...gridOptions });
 }
 
-/** Estimates the 48 hours from the local time `now`. The default window is 07:00–08:00. */
-export function estimateLocalHours({
+/**
+ * Creates the argument of `getActivityRecommendation` at the local time `now`, for a route that takes
+ * `durationS` from `start`. The default window is 07:00–08:00.
+ */
+function createRecommendationInputs({
   now,
+  start = now,
+  durationS = 1800,
   windows = [createWindow('07:00', '08:00')],
+  isSensitiveGroup = false,
+  tier = 'starter',
   ...gridOptions
 }) {
   const nowMs = parseLocalTime(now);
+  const grid = createHourlyAqiGrid({ nowMs, ...gridOptions });
+  const aqiSeries = createRouteAqiSeries(createRoute({ durationS }), grid);
   const occurrences = listWindowOccurrences(windows, nowMs);
-  return estimateHours({
-    hours: listHours({ position: START, occurrences, nowMs }),
-    aqiSeries: createPositionAqiSeries(START, createHourlyAqiGrid({ nowMs, ...gridOptions })),
-    nowMs,
-  });
+  const inputs = { aqiSeries, nowMs, isSensitiveGroup, tier, startMs: parseLocalTime(start) };
+  const hours = listHours({ position: START, grid, occurrences, nowMs });
+  return { ...inputs, hours: estimateHours({ ...inputs, hours }) };
+}
+
+export function estimateLocalHours(scenario) {
+  return createRecommendationInputs(scenario).hours;
+}
+
+export function getLocalRecommendation(scenario) {
+  return getActivityRecommendation(createRecommendationInputs({ now: '10:00', ...scenario }));
 }

@@ -1,6 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { createGpx, createGpxFileName } from '../../domain/gpx';
+import { createRoute } from '../support/builders';
 
 const attribution = '© OpenStreetMap contributors';
 const polyline = [
@@ -25,6 +26,16 @@ test('createGpx writes a GPX 1.1 track with decimal coordinates and the attribut
       },
     },
   });
+});
+
+test('createGpx gives each point the height between the two nearest interval centres', () => {
+  const route = createRoute({ routeType: 'outAndBack', distanceM: 200 });
+  const gpx = parseGpx(createGpx({ ...route, title: 'Hill', elevationsM: [10, 20, 25, 12] }));
+  expect(gpx.trk.trkseg.trkpt.map(({ ele }) => ele)).toEqual([10, 22.5, 12]);
+});
+
+test('createGpx writes no heights without an elevation model', () => {
+  expect(createGpx({ title: 'Loop', polyline, elevationsM: null })).not.toContain('<ele');
 });
 
 test.each(['🏃‍♀️ Rodó', 'A < B & C', '{{name}}', '</name><name>', '&amp; "it\'s" ]]>'])(

@@ -1,4 +1,6 @@
-import { findLabelPositions } from '../../domain/routeLabels';
+import { findLabelPositions, findLabelSide } from '../../domain/routeLabels';
+import { measurePolyline } from '../../utils/polyline';
+import { createPosition, createRoute } from '../support/builders';
 
 const START = [0, 0];
 const END = [0.02, 0];
@@ -17,3 +19,15 @@ test('a single route is labelled away from its start', () => {
 
   expect(only.lat).toBeCloseTo(0.004, 5);
 });
+
+test.each([
+  [{ northM: 375, eastM: 0 }, /west|east/],
+  [{ northM: 750, eastM: 375 }, /north|south/],
+])(
+  'findLabelSide puts the label at %j of a square across the line, not along it',
+  (offset, expected) => {
+    const path = measurePolyline(createRoute().polyline);
+    const position = createPosition(offset);
+    expect(findLabelSide(path, position)).toMatch(expected);
+  },
+);

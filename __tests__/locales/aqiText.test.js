@@ -16,8 +16,8 @@ test.each([
 });
 
 test.each([
-  [{ dataState: 'recent', ageMs: 59_999 }, 'Recent · <1 min'],
-  [{ dataState: 'forecast', ageMs: 60_000 }, 'Forecast · 1 min'],
+  [{ dataState: 'recent', ageMs: 59_999 }, 'Recent · just updated'],
+  [{ dataState: 'forecast', ageMs: 60_000 }, 'Forecast · 1 min old'],
   [{ dataState: 'cached', ageMs: 0, isUpdating: true }, 'Cached · Updating'],
   [{ dataState: 'limited', ageMs: Infinity }, 'Limited'],
 ])('formatFreshness of %p is %s', (freshness, expected) => {
@@ -25,6 +25,8 @@ test.each([
 });
 
 test.each([
+  [{ dataState: 'forecast' }, 'a forecast alone'],
+  [{ dataState: 'forecast', isMonitorAdjusted: true }, 'monitors have corrected'],
   [{ dataState: 'recent' }, '90 minutes'],
   [{ dataState: 'limited', limitedCause: 'age' }, 'more than a day old'],
 ])('formatFreshnessExplanation of %j contains "%s"', (freshness, expected) => {
@@ -32,13 +34,15 @@ test.each([
 });
 
 test.each([
-  ['walk', null, null, /no air estimate/],
-  ['jog', 'moderate', null, /breathing rate/],
-  ['walk', 'unhealthy', 'unhealthy', /^Everyone.*staying in\.$/],
-  ['jog', 'unhealthy', 'unhealthy', /^Everyone.*breathing rate/],
-])(
-  'formatActivityNote advises on a %s in category %s',
-  (mode, category, cautionCategory, expected) => {
-    expect(formatActivityNote({ mode, category, cautionCategory })).toMatch(expected);
-  },
-);
+  ['walk', { code: 'unknown', peakCategory: 'good' }, /isn’t enough air data/],
+  ['jog', { code: 'unrestricted', peakCategory: 'moderate' }, /breathing rate/],
+  ['walk', { code: 'reduceEffort', peakCategory: 'unhealthy' }, /^Everyone.*stay in\.$/],
+  ['jog', { code: 'reduceEffort', peakCategory: 'unhealthy' }, /^Everyone.*breathing rate/],
+  [
+    'jog',
+    { code: 'stayIndoors', peakCategory: 'unhealthy', isSensitiveGroup: true },
+    /until it clears\.$/,
+  ],
+])('formatActivityNote advises on a %s with %j', (mode, recommendation, expected) => {
+  expect(formatActivityNote(recommendation, mode)).toMatch(expected);
+});

@@ -1,8 +1,8 @@
 import { createFormatter } from '../../locales/formatter';
 import { initLocalization } from '../../locales/initLocalization';
 import {
+  formatDetour,
   formatReason,
-  formatRequestTarget,
   formatRouteLabel,
   formatRouteTitle,
 } from '../../locales/routeText';
@@ -22,35 +22,44 @@ test.each([
 });
 
 test.each([
-  [{ targetDistanceM: 3000 }, '3 km'],
-  [{ targetDurationS: 2700 }, '45 min'],
-])('formatRequestTarget of %j is %s', (request, expected) => {
-  expect(formatRequestTarget(request, formatter)).toBe(expected);
+  [{ code: 'greenOverride', greenPercent: 40 }, 'Nearer outdoor places: 40% by parks or water'],
+  [{ code: 'overDistance', distanceM: 240 }, '240 m longer than asked'],
+  [{ code: 'outsideWindow', durationS: 720 }, '12 min outside your window'],
+  [{ code: 'leastTraffic', count: 0 }, 'Least traffic: no main roads'],
+  [{ code: 'leastTraffic', count: 2 }, 'Least traffic: 2 min by main roads'],
+  [{ code: 'direction', direction: 'southWest' }, 'Heads south-west'],
+])('formatReason of %j is "%s"', (reason, expected) => {
+  expect(formatReason(reason, formatter)).toBe(expected);
 });
 
 test.each([
-  [{ code: 'greenOverride', greenPercent: 40 }, 'outdoor places'],
-  [{ code: 'overTarget', distanceM: 240 }, '240 m longer'],
-  [{ code: 'outsideWindow', durationS: 720 }, '12 min outside'],
-  [{ code: 'similarAqi', trait: { code: 'turns', count: 2 } }, 'same air; 2 turns'],
-  [{ code: 'similarAqi', trait: { code: 'direction', direction: 'southWest' } }, 'south-west'],
-])('formatReason of %j contains "%s"', (reason, expected) => {
-  expect(formatReason(reason, formatter)).toContain(expected);
-});
+  [3, 8, 'A 3 min detour that saves 8 min by main roads'],
+  [0, 8, 'As quick as the direct way, 8 min less by main roads'],
+  [3, 0, 'A 3 min detour that saves no time by main roads'],
+  [0, 0, 'As quick as the direct way'],
+])(
+  'formatDetour of %i extra and %i saved minutes is "%s"',
+  (extraMinutes, savedMainRoadMinutes, expected) => {
+    expect(formatDetour({ extraMinutes, savedMainRoadMinutes })).toBe(expected);
+  },
+);
 
 test('formatRouteLabel has every fact of the card', () => {
   const route = createRoute({
     name: 'Rambla',
     hasStairs: true,
+    ascentM: 40,
     rank: 1,
-    badges: ['bestChoice'],
+    isBestChoice: true,
     estAqi: 47,
     category: 'good',
     targetFit: 'near',
     freshness: { dataState: 'cached', ageMs: 10_800_000 },
-    reason: { code: 'cleanest', aqiDifference: 4 },
+    reason: { code: 'flattest' },
+    mainRoadMinutes: 4,
+    warnings: { mayBeClosed: true, unlitDistanceM: 0 },
   });
   expect(formatRouteLabel(route, formatter)).toBe(
-    'Route 1, Rambla loop, Best choice, Estimated AQI 47, Good, 3.0 km · 36 min · Stairs, Near target, Cached · 3 h, Cleanest by 4',
+    'Route 1, Rambla loop, Best choice, Estimated AQI 47, Good, 3.0 km · 36 min · 40 m of climb · Stairs, Near target, Cached · 3 h old, The flattest of these routes, 4 min by main roads, Part may be closed at this hour',
   );
 });

@@ -42,7 +42,7 @@ test.each([
 
   fireEvent(getMap(), 'mapReady');
 
-  expect(getMap().props.mapPadding).toEqual({ top: expectedTop, right: 0, bottom: 458, left: 0 });
+  expect(getMap().props.mapPadding).toEqual({ top: expectedTop, right: 0, bottom: 434, left: 0 });
 });
 
 test('the camera is fitted one frame after mapPadding is set', async () => {
@@ -68,6 +68,12 @@ test('selecting another route remounts every overlay', async () => {
   await selectOtherRoute();
 
   expect(listOverlays().filter((overlay) => previousOverlays.includes(overlay)).length).toBe(0);
+});
+
+test('the content of a marker is not flattened, so that it keeps its size', async () => {
+  await renderApp();
+
+  expect(screen.getAllByTestId('Marker')[0].props.children.props.collapsable).toBe(false);
 });
 
 describe.each([
@@ -110,9 +116,9 @@ test('on android, the map stays mounted when nothing changed in the background',
 });
 
 test.each([
-  [630, [108, 458, 630]],
-  [440, [108, 280, 440]],
-  [100, [25, 50, 100]],
+  [630, [120, 434, 630]],
+  [440, [120, 310, 440]],
+  [100, [49, 50, 100]],
 ])('a height of %d gives the ascending snap points %j', async (height, expectedSnapPoints) => {
   await renderApp();
   const sheet = screen.UNSAFE_getByType(BottomSheet);

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNativeComponents } from '../../contexts/NativeComponentsContext';
 import { useStyles } from '../../hooks/useTheme';
-import { toMapCoordinate, toMapCoordinates, toPosition } from '../../utils/geo';
+import { getBearingDeg, toMapCoordinate, toMapCoordinates, toPosition } from '../../utils/geo';
+import { getPointAtOffset } from '../../utils/polyline';
 import { Icon } from '../common/Icon';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const ARROW_LOOKAHEAD_M = 20;
 const COURSE_STEP_DEG = 15;
 
 export function RouteLine({ polyline, color, width, zIndex, onPress }) {
@@ -51,6 +53,14 @@ export function IconMarker({ position, icon, rotationDeg = 0 }) {
       </View>
     </CenteredMarker>
   );
+}
+
+/** Points along `path`, a result of `measurePolyline`, at `offsetM`. */
+export function DirectionArrow({ path, offsetM }) {
+  const position = toPosition(getPointAtOffset(path, offsetM));
+  const nextPosition = toPosition(getPointAtOffset(path, offsetM + ARROW_LOOKAHEAD_M));
+  const rotationDeg = getBearingDeg(position, nextPosition);
+  return <IconMarker position={position} icon="arrow-up" rotationDeg={rotationDeg} />;
 }
 
 export function StartMarker({ position }) {

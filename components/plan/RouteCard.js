@@ -34,7 +34,9 @@ function CardDetails({ route }) {
   const warningTags = listWarningTags(route.warnings, formatter);
   return (
     <>
-      <AppText variant="caption">{formatReason(route.reason, formatter)}</AppText>
+      <AppText testID="reason" variant="caption">
+        {formatReason(route.reason, formatter)}
+      </AppText>
       {route.detour && <AppText variant="caption">{formatDetour(route.detour)}</AppText>}
       <Row canWrap style={styles.facts}>
         {mainRoadTime && <QuietFact label={mainRoadTime} />}

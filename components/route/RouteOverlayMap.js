@@ -5,26 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ExtremeMarker } from './ExtremeMarker';
 import { getAqiColors } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { getBearingDeg, toPosition } from '../../utils/geo';
-import { getPointAtOffset } from '../../utils/polyline';
 import { FittedMap } from '../map/FittedMap';
-import { EndpointMarkers, IconMarker, RouteLine } from '../map/MapOverlays';
+import { DirectionArrow, EndpointMarkers, RouteLine } from '../map/MapOverlays';
 
 const ARROW_SPACING_M = 400;
 const MIN_ARROW_COUNT = 3;
 // An arrow's position within its share of the route. It is off-centre so that the arrows of an
 // out-and-back's two halves alternate.
 const ARROW_PHASE = 0.25;
-const ARROW_LOOKAHEAD_M = 20;
 // Leaves room for an `ExtremeMarker` on any side.
 const EDGE_PADDING = { top: 42, right: 80, bottom: 42, left: 80 };
-
-function DirectionArrow({ path, offsetM }) {
-  const position = toPosition(getPointAtOffset(path, offsetM));
-  const nextPosition = toPosition(getPointAtOffset(path, offsetM + ARROW_LOOKAHEAD_M));
-  const rotationDeg = getBearingDeg(position, nextPosition);
-  return <IconMarker position={position} icon="arrow-up" rotationDeg={rotationDeg} />;
-}
 
 /**
  * A map of the route coloured by AQI category, with a heavy outline beside main roads. `analysis` is

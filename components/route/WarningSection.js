@@ -4,18 +4,18 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { ListGroup, ListRow } from '../common/List';
 import { Section } from '../common/Section';
 
-/** Opening hours, unlit paths, stairs and a distant start. `onPreferLit` adds a row that calls it. */
+/** Opening hours, unlit paths, stairs and distant ends. `onPreferLit` adds a row that calls it. */
 export function WarningSection({ route: { warnings, hasStairs }, onPreferLit }) {
   const { t } = useTranslation();
   const { formatShortDistance } = useFormatter();
-  const { restrictions, unlitDistanceM, isUnlitAfterDark, startOffsetM } = warnings;
+  const { restrictions, unlitDistanceM, isUnlitAfterDark, startOffsetM, endOffsetM } = warnings;
   const rows = [
     ...restrictions.map(({ name, openingHours, mayBeClosed }) => ({
       icon: mayBeClosed ? 'lock-closed' : 'time-outline',
       title: t(mayBeClosed ? 'detail.mayBeClosed' : 'detail.hasOpeningHours', {
         name: name ?? t('detail.unnamedRestriction'),
       }),
-      subtitle: t('detail.openingHours', { openingHours }),
+      subtitle: openingHours && t('detail.openingHours', { openingHours }),
     })),
     unlitDistanceM > 0 && {
       icon: isUnlitAfterDark ? 'moon' : 'moon-outline',
@@ -32,7 +32,12 @@ export function WarningSection({ route: { warnings, hasStairs }, onPreferLit }) 
     startOffsetM > 0 && {
       icon: 'footsteps-outline',
       title: t('detail.startOffset', { distance: formatShortDistance(startOffsetM) }),
-      subtitle: t('detail.startOffsetDetail'),
+      subtitle: t('detail.offsetDetail'),
+    },
+    endOffsetM > 0 && {
+      icon: 'flag-outline',
+      title: t('detail.endOffset', { distance: formatShortDistance(endOffsetM) }),
+      subtitle: t('detail.offsetDetail'),
     },
   ].filter(Boolean);
 

@@ -93,6 +93,7 @@ const selectRankedRoutes = createViewSelector(
 const selectRoutes = createViewSelector(
   {
     routes: selectRankedRoutes,
+    place: selectPlace,
     gridEntry: selectGridEntry,
     startMs: selectStartMs,
     targetAqi: selectTargetAqi,
