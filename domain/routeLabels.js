@@ -8,25 +8,14 @@ import { getPointAtOffset, measurePolyline } from '../utils/polyline';
 // Shares of a route's length. The ends are left to the start and finish markers.
 const SAMPLE_SHARES = range(0.2, 0.85, 0.05);
 const CLEARANCE_SAMPLE_SHARES = range(0, 1, 0.02);
-// The `[east, north]` offsets of a label's two ends from its position, on a map that frames the
-// route. They are shares of the route's length.
-const LABEL_ENDS_BY_SIDE = {
-  north: [
-    [-0.04, 0.04],
-    [0.04, 0.04],
-  ],
-  east: [
-    [0.03, 0],
-    [0.11, 0],
-  ],
-  south: [
-    [-0.04, -0.04],
-    [0.04, -0.04],
-  ],
-  west: [
-    [-0.11, 0],
-    [-0.03, 0],
-  ],
+// A label's size and the `[east, north]` offset of its centre, on a map that frames the route. They
+// are shares of the route's length.
+const LABEL_HALF_WIDTH = 0.04;
+const LABEL_OFFSET_BY_SIDE = {
+  north: [0, 0.04],
+  east: [0.07, 0],
+  south: [0, -0.04],
+  west: [-0.07, 0],
 };
 
 /** Returns `[lon, lat]` points, the order that a ruler takes. */
@@ -42,13 +31,13 @@ function getClearanceM(ruler, point, otherPoints) {
 export function findLabelSide(path, { lat, lon }) {
   const ruler = createRuler(lat);
   const samples = samplePath(path, CLEARANCE_SAMPLE_SHARES);
-  function getEndClearanceM([eastShare, northShare]) {
-    const end = ruler.offset([lon, lat], eastShare * path.lengthM, northShare * path.lengthM);
-    return getClearanceM(ruler, end, samples);
-  }
-  return maxBy(Object.keys(LABEL_ENDS_BY_SIDE), (side) =>
-    min(LABEL_ENDS_BY_SIDE[side].map(getEndClearanceM)),
-  );
+  return maxBy(Object.keys(LABEL_OFFSET_BY_SIDE), (side) => {
+    const [east, north] = LABEL_OFFSET_BY_SIDE[side];
+    const labelPoints = [east - LABEL_HALF_WIDTH, east, east + LABEL_HALF_WIDTH].map((eastShare) =>
+      ruler.offset([lon, lat], eastShare * path.lengthM, north * path.lengthM),
+    );
+    return min(labelPoints.map((point) => getClearanceM(ruler, point, samples)));
+  });
 }
 
 /** Returns, by route id, the `{ lat, lon }` on each route that is farthest from the other routes. */

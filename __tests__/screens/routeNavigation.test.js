@@ -109,7 +109,7 @@ test.each([
   ['Open directions', 'device', 'openUrl', /maps app didn’t open/],
   ['Share GPX', 'sharing', 'shareFile', /couldn’t be shared/],
 ])('%s reports a failure', async (actionLabel, serviceName, methodName, message) => {
-  const services = await openParkLoop();
+  await openParkLoop({ services });
   jest.spyOn(services[serviceName], methodName).mockRejectedValue(new Error('No handler.'));
 
   await pressButton(actionLabel);
