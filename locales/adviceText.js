@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
 import { formatAqiDescription, formatCategory } from './aqiText';
@@ -9,9 +10,19 @@ export function formatDeparture({ isNow, startMs, nowMs }, formatter) {
   return t('hours.leaving', { time: formatter.formatTimePhrase(startMs, nowMs) });
 }
 
-/** "right now", "at 09:00" or "tomorrow at 09:00", for use inside a sentence. */
-export function formatHourPhrase({ isNow, startMs }, { formatter, nowMs }) {
-  return isNow ? t('hours.rightNow') : formatter.formatTimePhrase(startMs, nowMs);
+/**
+ * "right now", "at 09:00" or "tomorrow at 09:00", for use inside a sentence. Beside a
+ * `selectedStartMs` on a later day it is "today at 09:00", since "at 09:00" would imply that day.
+ */
+export function formatHourPhrase(
+  { isNow, startMs },
+  { formatter, nowMs, selectedStartMs = nowMs },
+) {
+  if (isNow) return t('hours.rightNow');
+  if (isSameDay(startMs, nowMs) && !isSameDay(selectedStartMs, nowMs)) {
+    return t('hours.todayAt', { time: formatter.formatTime(startMs) });
+  }
+  return formatter.formatTimePhrase(startMs, nowMs);
 }
 
 /** "Now" or "Tomorrow, 09:00" */

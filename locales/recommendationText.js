@@ -107,7 +107,11 @@ function listRestrictedSentences(recommendation, context) {
 
 /** Words a result of `getActivityRecommendation` as `{ title, detail }`, as of its own `nowMs`. */
 export function formatActivityRecommendation(recommendation, formatter) {
-  const context = { formatter, nowMs: recommendation.nowMs };
+  const context = {
+    formatter,
+    nowMs: recommendation.nowMs,
+    selectedStartMs: recommendation.startMs,
+  };
   const listSentences =
     recommendation.code === 'unrestricted' ? listUnrestrictedSentences : listRestrictedSentences;
   return {

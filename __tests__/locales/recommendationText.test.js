@@ -42,6 +42,17 @@ test.each([
     detail: 'For now, sensitive groups should ease off: AQI 127.',
   },
   {
+    name: 'a smoky window tomorrow after a clean evening',
+    scenario: {
+      now: '19:00',
+      start: '2027-01-08T07:00',
+      defaultAqi: 166,
+      aqiByTime: { '20:00': 44 },
+    },
+    title: 'Keep it short and easy tomorrow at 07:00',
+    detail: 'Unhealthy: AQI 166. Good to go today at 20:00: AQI 44.',
+  },
+  {
     name: 'smoke that clears in the evening',
     scenario: { defaultAqi: 129, aqiByTime: { '19:00': 44 } },
     title: 'Sensitive groups: ease off',

@@ -29,7 +29,11 @@ function BestCellButton({ cell, view, onSelect }) {
       <AppText variant="caption" tone="accent" style={styles.flexible}>
         {t(`plan.tableBest.${hour.baseline.scope}`, {
           title: formatRouteTitle(view.routes.find(({ id }) => id === routeId)),
-          time: formatHourPhrase(hour, { formatter, nowMs: view.nowMs }),
+          time: formatHourPhrase(hour, {
+            formatter,
+            nowMs: view.nowMs,
+            selectedStartMs: view.startMs,
+          }),
           aqi: estAqi,
           category: formatCategory(category),
         })}

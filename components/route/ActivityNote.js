@@ -13,9 +13,10 @@ import { Section } from '../common/Section';
 export function ActivityNote({ view, onSelectHour }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { activityRecommendation, selectedRoute, nowMs } = view;
+  const { activityRecommendation, selectedRoute, nowMs, startMs: selectedStartMs } = view;
   const { suggestedHour } = activityRecommendation;
-  const time = suggestedHour && formatHourPhrase(suggestedHour, { formatter, nowMs });
+  const time =
+    suggestedHour && formatHourPhrase(suggestedHour, { formatter, nowMs, selectedStartMs });
   const sentences = [
     formatActivityNote(activityRecommendation, selectedRoute.mode),
     suggestedHour &&
