@@ -1,43 +1,52 @@
 import { PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
 import { getBiasPenalty } from './distancePenalty.js';
 import { findCandidates } from './findCandidates.js';
+import { isSelectiveWord } from './parseQuery.js';
 import { scoreVariant } from './scoreVariant.js';
 import { selectTiles } from './selectTiles.js';
+import { hasKind } from './termRoles.js';
 
 /** More than are returned, because a corner of divided roads has several junctions. */
 const MAX_CORNER_COUNT = 32;
 
-/** Returns the best match among the streets of each junction, by junction index. */
-function matchJunctions(gazetteer, query) {
+/** Returns the street variants that can match `query`, and the query for `scoreVariant`. */
+function findStreetCandidates(gazetteer, query) {
   const { placeKinds, variantPlaceIndices } = gazetteer.arrays;
   const { terms, variantIndices } = findCandidates(gazetteer, query.terms);
-  const resolvedQuery = { ...query, terms, isNameTermRequired: true };
-  const streetsByJunction = new Map();
+  return {
+    resolvedQuery: { ...query, terms, isNameTermRequired: true },
+    variantIndices: variantIndices.filter(
+      (variantIndex) => placeKinds[variantPlaceIndices[variantIndex]] === PLACE_KINDS.street,
+    ),
+  };
+}
 
+/** Returns the best match among the streets of each junction, by junction index. */
+function matchJunctions(gazetteer, { resolvedQuery, variantIndices }) {
+  const matchesByJunction = new Map();
   for (const variantIndex of variantIndices) {
-    const placeIndex = variantPlaceIndices[variantIndex];
-    if (placeKinds[placeIndex] !== PLACE_KINDS.street) continue;
     const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
     // In "ejido 1234 esq. colonia" the address is more precise than the corner.
     if (!match || match.address) continue;
-
-    for (const junctionIndex of gazetteer.placeJunctions.getValues(placeIndex)) {
-      const bestScore = streetsByJunction.get(junctionIndex)?.score ?? -Infinity;
-      if (match.score > bestScore) streetsByJunction.set(junctionIndex, match);
+    for (const junctionIndex of gazetteer.placeJunctions.getValues(match.placeIndex)) {
+      const bestScore = matchesByJunction.get(junctionIndex)?.score ?? -Infinity;
+      if (match.score > bestScore) matchesByJunction.set(junctionIndex, match);
     }
   }
-  return streetsByJunction;
+  return matchesByJunction;
 }
 
-function matchCorners(gazetteer, [firstQuery, secondQuery], biasPosition) {
-  const firstStreets = matchJunctions(gazetteer, firstQuery);
-  if (firstStreets.size === 0) return [];
+function matchCorners(gazetteer, streetQueries, biasPosition) {
+  const sides = streetQueries.map((query) => findStreetCandidates(gazetteer, query));
+  if (sides.some(({ variantIndices }) => variantIndices.length === 0)) return [];
+
+  const [firstMatches, secondMatches] = sides.map((side) => matchJunctions(gazetteer, side));
   const corners = [];
-  for (const [junctionIndex, second] of matchJunctions(gazetteer, secondQuery)) {
-    const first = firstStreets.get(junctionIndex);
+  for (const [junctionIndex, second] of secondMatches) {
+    const first = firstMatches.get(junctionIndex);
     if (!first || first.placeIndex === second.placeIndex) continue;
-    const penalty = getBiasPenalty(gazetteer, second, biasPosition);
-    const score = first.score + second.score - 2 * penalty;
+    const score =
+      (first.score + second.score) / 2 - getBiasPenalty(gazetteer, second, biasPosition);
     corners.push({ gazetteer, junctionIndex, first, second, score });
   }
   return corners;
@@ -57,6 +66,8 @@ function createResult({ gazetteer, junctionIndex, first, second }) {
  */
 export async function findCorners(store, streetQueries, biasPosition) {
   const terms = streetQueries.flatMap((query) => query.terms);
+  // Every junction would match "st & st".
+  if (!terms.some(isSelectiveWord) && !hasKind(terms, 'number')) return [];
   return (await selectTiles(store, terms, biasPosition))
     .flatMap((gazetteer) => matchCorners(gazetteer, streetQueries, biasPosition))
     .sort((left, right) => right.score - left.score)

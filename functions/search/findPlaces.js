@@ -7,7 +7,7 @@ import { NAME_COVERAGE_SCORE, scoreVariant } from './scoreVariant.js';
 import { selectTiles } from './selectTiles.js';
 
 /** More than are returned, because several matches can be one place. */
-const MAX_MATCH_COUNT = 64;
+const MAX_MATCH_COUNT = 48;
 /** Countries where an address is written "12 Main Street", not "Main Street 12". */
 const HOUSE_NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB IE IN NZ PH SG US ZA'.split(' '));
 

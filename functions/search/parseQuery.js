@@ -57,6 +57,9 @@ function createTerm({ tokens, numeral }) {
   };
 }
 
+export const isSelectiveWord = ({ text, kind }) =>
+  kind === 'word' && text.length >= MIN_SELECTIVE_LENGTH;
+
 const isAddress = (terms) => hasKind(terms, 'number', 'streetType');
 
 /**
@@ -65,9 +68,7 @@ const isAddress = (terms) => hasKind(terms, 'number', 'streetType');
  * letters is no prefix.
  */
 function addMatchRules(terms) {
-  const isSelective = terms.some(
-    ({ text, kind }) => kind === 'word' && text.length >= MIN_SELECTIVE_LENGTH,
-  );
+  const isSelective = terms.some(isSelectiveWord);
   const isNumeric = !hasKind(terms, 'word', 'streetType', 'stopWord', 'postalCode');
   const isRequiredByKind = {
     word: true,

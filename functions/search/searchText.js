@@ -2,7 +2,7 @@ import { tokenizeText } from '../regions/gazetteer/tokenize.js';
 import { findCorners } from './findCorners.js';
 import { findPlaces } from './findPlaces.js';
 import { listSubqueries, parseQuery } from './parseQuery.js';
-import { addTypoAlternatives } from './typos.js';
+import { addCorrections, findCorrections } from './typos.js';
 import { STOP_WORDS } from './vocabulary.js';
 
 const CONNECTOR_PATTERN =
@@ -36,42 +36,47 @@ function isConnectorInName([before, after], { name, description }) {
   );
 }
 
-/**
- * Resolves to the corners that `text` can mean, then to its other matches.
- * @param {(text: string) => Query | Promise<Query>} readQuery
- */
-async function findCornersAndPlaces(store, text, biasPosition, readQuery) {
-  const places = await findPlaces(store, await readQuery(text), biasPosition);
+/** Resolves to the corners that `text` can mean, followed by its other matches. */
+async function findCornersAndPlaces(store, text, biasPosition, correctionsByText = new Map()) {
+  const readQuery = (part) => addCorrections(parseQuery(part), correctionsByText);
+  const places = await findPlaces(store, readQuery(text), biasPosition);
   for (const sides of splitAtConnectors(text)) {
     if (places.length > 0 && isConnectorInName(sides, places[0])) continue;
-    const corners = await findCorners(store, await Promise.all(sides.map(readQuery)), biasPosition);
+    const corners = await findCorners(store, sides.map(readQuery), biasPosition);
     if (corners.length > 0) return [...corners, ...places];
   }
   return places;
 }
 
-/** Returns the queries that each leave out a part of `text`, the best first. */
-function listPartialQueries(text) {
-  const withoutCrossStreet = splitAtConnectors(text)
-    .slice(-1)
-    .map(([before, after]) => parseQuery(before + after.replace(/^[^,]*/, '')));
-  const isCorner = withoutCrossStreet.length > 0;
-  return [...withoutCrossStreet, ...listSubqueries(parseQuery(text), { isCorner })];
+/**
+ * Yields the results of each reading of `text`, strictest first: as typed, with typos, without a
+ * cross street, without its numbers, and its name or its area alone.
+ */
+async function* generateResultLists(store, text, biasPosition) {
+  yield findCornersAndPlaces(store, text, biasPosition);
+
+  const query = parseQuery(text);
+  const correctionsByText = await findCorrections(store, query);
+  if (correctionsByText.size > 0) {
+    yield findCornersAndPlaces(store, text, biasPosition, correctionsByText);
+  }
+
+  const [street, crossStreet] = splitAtConnectors(text).at(-1) ?? [];
+  if (crossStreet) {
+    const area = crossStreet.replace(/^[^,]*/, '');
+    yield findPlaces(store, parseQuery(street + area), biasPosition);
+  }
+  for (const subquery of listSubqueries(query, { isCorner: Boolean(crossStreet) })) {
+    yield findPlaces(store, subquery, biasPosition);
+  }
 }
 
 /**
- * Resolves to the results of the strictest reading of `text` that has any: as typed, with typos,
- * without a cross street, without its numbers, and its name or its area alone.
+ * Resolves to the results of the strictest reading of `text` that has any.
  * @returns {Promise<import('./removeDuplicates.js').SearchResult[]>}
  */
 export async function searchText(store, text, biasPosition) {
-  const parseWithTypos = (part) => addTypoAlternatives(store, parseQuery(part));
-  for (const readQuery of [parseQuery, parseWithTypos]) {
-    const results = await findCornersAndPlaces(store, text, biasPosition, readQuery);
-    if (results.length > 0) return results;
-  }
-  for (const query of listPartialQueries(text)) {
-    const results = await findPlaces(store, query, biasPosition);
+  for await (const results of generateResultLists(store, text, biasPosition)) {
     if (results.length > 0) return results;
   }
   return [];

@@ -29,23 +29,34 @@ async function findIndexedTokens(store, tokens) {
   return [...new Set(indexedTokens)];
 }
 
-async function addCorrections(store, term) {
-  const corrections = await findIndexedTokens(store, listSingleEdits(term.text));
+async function listCorrections(store, { text, role }) {
+  const indexedTokens = await findIndexedTokens(store, listSingleEdits(text));
   // In "artigas 1234, salto", an uncovered Salto must not become a covered Santo.
-  if (term.role === 'area' && corrections.includes(term.text)) return term;
-  return { ...term, alternatives: [...term.alternatives, ...corrections] };
+  if (role === 'area' && indexedTokens.includes(text)) return [];
+  return indexedTokens.filter((token) => token !== text);
 }
 
 /**
- * Resolves to `query` with its longest terms also matching the indexed tokens that are one typo
- * away, after the first letter.
+ * Resolves to the indexed tokens that are one typo, after the first letter, from each of the
+ * longest terms of `query`.
  * @param {import('./parseQuery.js').Query} query
+ * @returns {Promise<Map<string, string[]>>} By term text, without the terms that have none.
  */
-export async function addTypoAlternatives(store, query) {
-  const terms = query.terms.map((term, index) =>
-    index < MAX_CORRECTED_TERM_COUNT && CORRECTABLE_PATTERN.test(term.text)
-      ? addCorrections(store, term)
-      : term,
-  );
-  return { ...query, terms: await Promise.all(terms) };
+export async function findCorrections(store, query) {
+  const correctionsByText = new Map();
+  for (const term of query.terms.slice(0, MAX_CORRECTED_TERM_COUNT)) {
+    if (!CORRECTABLE_PATTERN.test(term.text)) continue;
+    const corrections = await listCorrections(store, term);
+    if (corrections.length > 0) correctionsByText.set(term.text, corrections);
+  }
+  return correctionsByText;
+}
+
+/** Returns `query` with each term also matching its corrections. */
+export function addCorrections(query, correctionsByText) {
+  const terms = query.terms.map((term) => ({
+    ...term,
+    alternatives: [...term.alternatives, ...(correctionsByText.get(term.text) ?? [])],
+  }));
+  return { ...query, terms };
 }
