@@ -17,6 +17,7 @@ import { FONTS } from './constants/theme';
 import { NativeComponentsContext } from './contexts/NativeComponentsContext';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { RootNavigator } from './navigation/RootNavigator';
+import { reportError } from './store/log';
 import { selectHasReadFailed } from './store/persistence/slice';
 
 const FONT_SOURCES = {
@@ -53,6 +54,10 @@ function AppContent() {
 /** The splash screen stays up until the fonts and the stored data have loaded or failed. */
 export function App({ store, persistor, components }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  useEffect(() => {
+    if (fontError) store.dispatch(reportError('loadFonts', fontError));
+  }, [fontError, store]);
+
   return (
     <GestureHandlerRootView>
       <StatusBar style="auto" />

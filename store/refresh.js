@@ -88,6 +88,10 @@ function selectDuePlaces(state) {
   );
 }
 
+function selectIsRefreshSettled(state) {
+  return !selectIsAnyResourceFetching(state) && selectDuePlaces(state).length === 0;
+}
+
 /** The places load independently. `refreshPlan` also activates a choice that had failed to load. */
 function refreshPlaces(selectPlaces) {
   return (dispatch, getState) => {
@@ -143,7 +147,7 @@ const FOREGROUND_LISTENERS = [
     predicate: (action, state, previousState) =>
       isResultChange(action) || selectSummaryPlaces(state) !== selectSummaryPlaces(previousState),
     async effect(action, { dispatch, getState }) {
-      if (!selectIsAnyResourceFetching(getState())) await dispatch(publishResults());
+      if (selectIsRefreshSettled(getState())) await dispatch(publishResults());
     },
   },
 ];

@@ -29,7 +29,7 @@ describe('onboarding', () => {
 
     await pressButton('Use my location');
 
-    expect(getButton('Start: Near First Street. Change')).toBeOnTheScreen();
+    expect(getButton('Start: First Street. Change')).toBeOnTheScreen();
     expect(listRouteCards()).toHaveLength(3);
     expect(api.getRequests('getRoutes')).toMatchObject([
       { mode: 'walk', loop: true, targetDistanceM: 3000 },

@@ -93,6 +93,20 @@ describe('with alerts on', () => {
     expect(listAlertTitles()).toEqual([WARNING]);
   });
 
+  test('turning alerts off and on again repeats a warning that still applies', async () => {
+    await receiveAqiValues([160]);
+    app.dispatch(settingsChanged({ areAqiAlertsEnabled: false }));
+    app.dispatch(settingsChanged({ areAqiAlertsEnabled: true }));
+    await flushPromises();
+    expect(listAlertTitles()).toEqual([WARNING, WARNING]);
+  });
+
+  test('nothing is sent until the app has restarted in a new time zone', async () => {
+    app.device.setHasTimeZoneChanged(true);
+    await receiveAqiValues([160]);
+    expect(listAlertTitles()).toEqual([]);
+  });
+
   test('a restart does not repeat a warning', async () => {
     await receiveAqiValues([160]);
     app = await app.restart();

@@ -136,3 +136,12 @@ export async function launchAppAtHome(options) {
   await app.choosePlace(HOME);
   return app;
 }
+
+/** Launches offline on the `entries` of a stored-data fixture, at noon UTC of its day. */
+export function launchAppFromFixture(entries) {
+  const services = setUpServices({ nowMs: Date.parse('2026-06-10T12:00:00Z') });
+  services.storage.setEntries(entries);
+  services.network.setIsConnected(false);
+  services.billing.setIsReachable(false);
+  return launchApp(services);
+}

@@ -3,7 +3,7 @@
  * Every later release must keep passing these tests. Never edit or regenerate the fixture: when a
  * stored shape changes, add a migration in userDataConfig.js and a fixture of its own.
  */
-import { flushPromises, launchApp, setUpServices } from './storeHarness';
+import { flushPromises, launchAppFromFixture } from './storeHarness';
 import { selectTier } from '../../store/entitlement/selectors';
 import { selectHasReadFailed } from '../../store/persistence/slice';
 import { selectPlaces } from '../../store/places/slice';
@@ -38,11 +38,7 @@ describe.each([
 ])('version 1 data, %s', (_, reopenApp) => {
   let app;
   beforeEach(async () => {
-    const services = setUpServices({ nowMs: Date.parse('2026-06-10T12:00:00Z') });
-    services.storage.setEntries(storedData);
-    services.network.setIsConnected(false);
-    services.billing.setIsReachable(false);
-    app = await reopenApp(await launchApp(services));
+    app = await reopenApp(await launchAppFromFixture(storedData));
   });
 
   test('belongs to an onboarded Plus user', () => {

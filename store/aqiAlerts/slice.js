@@ -1,5 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
+import { placeDeactivated, placeDeleted } from '../places/slice';
 import { settingsChanged } from '../settings/slice';
 
 /** `codeByPlaceId` holds the recommendation code of each warning that has not cleared yet. */
@@ -13,9 +14,13 @@ export const aqiAlertsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(settingsChanged, (state, { payload: changes }) => {
-      if (changes.areAqiAlertsEnabled === false) state.codeByPlaceId = {};
-    }),
+    builder
+      .addCase(settingsChanged, (state, { payload: changes }) => {
+        if (changes.areAqiAlertsEnabled === false) state.codeByPlaceId = {};
+      })
+      .addMatcher(isAnyOf(placeDeactivated, placeDeleted), (state, { payload: { placeId } }) => {
+        delete state.codeByPlaceId[placeId];
+      }),
   selectors: { selectAlertedCode: (state, placeId) => state.codeByPlaceId[placeId] },
 });
 

@@ -50,8 +50,8 @@ function restoreResource(type, key) {
     const data = await readCacheEntry(storage, type, key).catch((error) =>
       log.reportError('readCacheEntry', error),
     );
-    if (data && isDataMissing())
-      dispatch(resourceRestored({ type, key, data: Object.freeze(data) }));
+    if (!data || !isDataMissing()) return;
+    dispatch(resourceRestored({ type, key, data: Object.freeze(data) }));
   };
 }
 
