@@ -1,12 +1,13 @@
 /**
  * The `Billing` interface with no app store attached: it reports Starter, offers no plans and never
- * grants Plus. Attaching a store replaces these four functions.
+ * grants Plus. Attaching a store replaces these four functions, which must then pass
+ * `describeBillingContract`.
  */
 export function createBilling() {
   const getEntitlement = async () => ({ tier: 'starter', expiresAt: null });
 
   return {
-    /** Resolves to `[{ id, period: 'monthly' | 'yearly', priceText }]`. */
+    /** Resolves to `[{ id, period: 'monthly' | 'yearly', priceText }]`, or rejects if unreachable. */
     getPlans: async () => [],
     /**
      * Takes a plan's id and resolves to the entitlement. Rejects with `error.code` 'cancelled',
