@@ -104,10 +104,11 @@ const COMMANDS = {
     app.api[model.isRoutingDown ? 'failCalls' : 'restoreCalls']('getRoutes');
   },
   async restart(context) {
-    const planPlace = context.app.select(selectPlanPlace);
+    const getPlanPlaceId = () => context.app.select(selectPlanPlace)?.id;
+    const planPlaceId = getPlanPlaceId();
     context.app = await context.app.restart();
     // Once routing is back, a launch also settles the choice that was waiting for it.
-    if (context.model.isRoutingDown) expect(context.app.select(selectPlanPlace)).toEqual(planPlace);
+    if (context.model.isRoutingDown) expect(getPlanPlaceId()).toBe(planPlaceId);
   },
 };
 

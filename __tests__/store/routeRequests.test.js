@@ -60,6 +60,14 @@ describe('after planning to a destination', () => {
   });
 });
 
+test('a request that failed gives way to the last plan at a restart', async () => {
+  app = await launchAppAtHome();
+  app.api.failCalls('getRoutes');
+  await planTo(WORK);
+  app = await app.restartOffline();
+  expect(app.getPlanView().routes).toHaveLength(3);
+});
+
 describe('requestNextVariation', () => {
   beforeEach(async () => {
     app = await launchAppAtHome();

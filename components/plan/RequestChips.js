@@ -34,7 +34,9 @@ function RequestAction({ request }) {
 
 function selectIsPlanRoutable(state) {
   const place = selectPlanPlace(state);
-  return place !== null && !selectRouteSetEntry(state, place).data?.notFound;
+  if (!place) return false;
+  const { status, data } = selectRouteSetEntry(state, place);
+  return status !== 'failed' && !data?.notFound;
 }
 
 /** Plan's header: the request, which opens Route options, and the action that varies it. */

@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../constants/time';
 import { getTier, isPlanningBlocked } from '../../domain/tiers';
 import { selectDeviceType, selectNowMs } from '../device/slice';
 
-// A store reports an approval but not a refusal, so the wait for one has to time out.
+// `Billing` reports an approval but not a refusal, so the wait for one has to time out.
 const APPROVAL_TIMEOUT_MS = 24 * HOUR_MS;
 
 export function selectTier(state) {

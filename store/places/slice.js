@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import partition from 'lodash/partition';
 import uniqWith from 'lodash/uniqWith';
+import { REHYDRATE } from 'redux-persist';
 
 import { isSamePosition, toNamedPosition } from '../../domain/activePlaces';
 import { getTier } from '../../domain/tiers';
@@ -50,6 +51,15 @@ function removeUnusedPlaces(state, date) {
 function removePlanReferences(state, placeId) {
   if (state.lastPlanPlaceId === placeId) state.lastPlanPlaceId = null;
   if (state.pendingChoice?.place.id === placeId) state.pendingChoice = null;
+}
+
+/**
+ * A launch keeps the pending choice of another place, but not a pending request of the last plan's
+ * place, whose earlier request has routes in the cache.
+ */
+function removePendingRequest(state) {
+  const isSamePlace = state.pendingChoice?.place.id === state.lastPlanPlaceId;
+  return isSamePlace ? { ...state, pendingChoice: null } : state;
 }
 
 /**
@@ -122,10 +132,14 @@ export const placesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(entitlementReceived, (state, { payload: entitlement }) => {
-      const isPlus = getTier(entitlement, Date.parse(entitlement.checkedAt)) === 'plus';
-      if (isPlus) state.starterPlaceId = null;
-    }),
+    builder
+      .addCase(entitlementReceived, (state, { payload: entitlement }) => {
+        const isPlus = getTier(entitlement, Date.parse(entitlement.checkedAt)) === 'plus';
+        if (isPlus) state.starterPlaceId = null;
+      })
+      .addCase(REHYDRATE, (state, { payload }) =>
+        payload?.places ? removePendingRequest(payload.places) : state,
+      ),
   selectors: {
     selectPlaces: (state) => state.items,
     selectPlaceById: (state, placeId) => findPlace(state, placeId) ?? null,
