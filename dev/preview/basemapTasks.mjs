@@ -8,8 +8,9 @@ import simplify from 'simplify-js';
 
 import { getTileBoxE6, toDegrees } from '../../functions/regions/tileGrid.js';
 import { getGreenKind } from '../../scripts/regions/greenTags.mjs';
-import { mergeExtracts, readTileSources } from '../../scripts/regions/partition/mergeExtracts.mjs';
+import { decodeFeatures, mergeExtracts } from '../../scripts/regions/partition/mergeExtracts.mjs';
 import { listLines } from '../../scripts/regions/partition/points.mjs';
+import { readChunk } from '../../scripts/regions/partition/spillFile.mjs';
 import { projectCoordinate } from './projection.mjs';
 
 export * from '../../scripts/regions/partition/partitionTasks.mjs';
@@ -70,7 +71,12 @@ function getLandOutline(shapes) {
  * resolves to the tile's entry in the basemap's index.
  */
 export async function writeBasemapTile({ tileId, sources, hasAllNeighbors, outputDirectory }) {
-  const { ways, areas, places } = mergeExtracts(readTileSources(sources));
+  const { ways, areas, places } = mergeExtracts(
+    sources.map(({ timestampS, chunks }) => ({
+      timestampS,
+      features: decodeFeatures(chunks.map(readChunk)),
+    })),
+  );
   const shapes = [
     ...areas.map(({ tags, rings, lines }) =>
       createShape(getAreaLayer(tags), rings.length > 0 ? rings : lines),

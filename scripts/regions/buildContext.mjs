@@ -30,13 +30,13 @@ const PROGRESS_INTERVAL_MS = 3000;
  */
 
 /** @returns {TaskPool} */
-export const createWorkerPool = (moduleUrl, resourceLimits = RESOURCE_LIMITS) =>
+export const createWorkerPool = (moduleUrl) =>
   new Piscina({
     filename: moduleUrl.href,
     minThreads: 0,
     maxThreads: WORKER_COUNT,
     idleTimeout: Infinity,
-    resourceLimits,
+    resourceLimits: RESOURCE_LIMITS,
     // geotiff imports web-worker, which throws in a thread that has no workerData.
     workerData: {},
   });

@@ -10,17 +10,11 @@ import { readModelBox } from './elevation/elevationModel.mjs';
 import { listInputFiles } from './extractFiles.mjs';
 import { createRegion } from './regionSummaries.mjs';
 
-/** Enough for the lists of cities. A higher limit only lets their garbage raise the peak memory. */
-const WORLD_GAZETTEER_LIMITS = { maxOldGenerationSizeMb: 350 };
-
 /** Resolves to its content hash. The lists of cities are large, so they get a short-lived worker. */
 async function stageWorldGazetteer({ workDirectory }, previousManifest) {
   const previousHash = previousManifest?.sharedFileHashes[WORLD_GAZETTEER_NAME];
   if (previousHash) return previousHash;
-  const pool = createWorkerPool(
-    new URL('../gazetteer/worldGazetteer.mjs', import.meta.url),
-    WORLD_GAZETTEER_LIMITS,
-  );
+  const pool = createWorkerPool(new URL('../gazetteer/worldGazetteer.mjs', import.meta.url));
   const bytes = await pool.run({}, { name: 'compileWorldGazetteer' }).finally(() => pool.destroy());
   return stageDataFile(workDirectory, WORLD_GAZETTEER_NAME, bytes);
 }

@@ -5,7 +5,7 @@ import { isSearchable } from '../gazetteer/searchableTags.mjs';
 import { getDigest, getFileFingerprint } from './buildFingerprint.mjs';
 import { stageDataFile } from './buildOutput.mjs';
 import { compileGraphTile } from './compileGraphTile.mjs';
-import { mergeExtracts, readTileSources } from './partition/mergeExtracts.mjs';
+import { decodeFeatures, mergeExtracts } from './partition/mergeExtracts.mjs';
 import { listLines } from './partition/points.mjs';
 import { readChunk } from './partition/spillFile.mjs';
 import { locatePoints } from './partition/tileFeatures.mjs';
@@ -24,12 +24,11 @@ import { summarizeRegionPart } from './regionSummaries.mjs';
 /** Of the extracts' dates only the order counts, so a new download keeps its unchanged tiles. */
 function* listInputParts(sources, elevationModels) {
   yield getFileFingerprint(elevationModels);
-  for (const { fileName, timestampS, chunks } of sources) {
+  for (const { fileName, timestampS, sections } of sources) {
     yield JSON.stringify([
       fileName,
       sources.filter((other) => other.timestampS > timestampS).length,
     ]);
-    const sections = chunks.map(readChunk);
     yield* sections.map(({ text }) => text);
     yield* sections.map(({ geometry }) => geometry);
   }
@@ -88,10 +87,17 @@ async function stageGazetteer({ tileId, worldGazetteerPath, workDirectory }, fea
  * @returns {Promise<TileRecord | null>} Null if the tile's input is that of the previous build.
  */
 export async function compileTile(task) {
-  const inputDigest = getDigest(listInputParts(task.sources, task.elevationModels));
+  const encodedSources = task.sources.map((source) => ({
+    ...source,
+    sections: source.chunks.map(readChunk),
+  }));
+  const inputDigest = getDigest(listInputParts(encodedSources, task.elevationModels));
   if (inputDigest === task.previousInputDigest) return null;
 
-  const sources = readTileSources(task.sources);
+  const sources = encodedSources.map((source) => ({
+    ...source,
+    features: decodeFeatures(source.sections),
+  }));
   const features = mergeExtracts(sources);
   return {
     id: task.tileId,

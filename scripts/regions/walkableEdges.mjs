@@ -1,4 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
+import isEqual from 'lodash/isEqual.js';
 import { EdgeFlag } from '../../functions/regions/edgeFacts.js';
 import { getTileIdE6 } from '../../functions/regions/tileGrid.js';
 import { listSchedules } from './accessTags.mjs';
@@ -114,8 +114,7 @@ export function createWalkableEdges(wayLines, nodes) {
 /** Merges each chain of edges that has no junction and agrees in UNIFORM_PROFILE_KEYS. */
 export function mergeEdgeChains(edges) {
   const canJoin = ([first, second, third]) =>
-    !third &&
-    UNIFORM_PROFILE_KEYS.every((key) => isDeepStrictEqual(first.profile[key], second.profile[key]));
+    !third && UNIFORM_PROFILE_KEYS.every((key) => isEqual(first.profile[key], second.profile[key]));
 
   return joinLines(edges, canJoin).map(({ vertices, lines }) =>
     lines.length === 1 ? lines[0] : createEdge(vertices, lines[0].profile),

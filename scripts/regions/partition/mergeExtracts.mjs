@@ -2,13 +2,15 @@
 // object that only the older extract has is kept too, unless the newer one covers its position.
 // Extracts may be renumbered, so an id counts only together with a position.
 import { arePointsNear } from './points.mjs';
-import { readRecords } from './spillFile.mjs';
+import { decodeRecords } from './recordCodec.mjs';
 import { removeSupersededFeatures } from './supersededFeatures.mjs';
 
 /** Added to an older extract's node ids, to keep them apart from unrelated nodes with equal ids. */
 const NODE_ID_STRIDE = 2 ** 44;
 /** A node with the same id in two extracts is the same node if it moved no further than this. */
 const MAX_NODE_MOVE_M = 50;
+/** Two extracts with one id this close together number their objects alike. */
+const MAX_UNMOVED_DISTANCE_M = 1;
 const POINT_LAYERS = ['nodes', 'areas', 'places'];
 
 /**
@@ -16,20 +18,15 @@ const POINT_LAYERS = ['nodes', 'areas', 'places'];
  *   TileFeatures
  */
 
-/** @returns {TileFeatures} */
-function groupFeaturesByLayer(features) {
+/** Decodes the results of `readChunk` for one extract and one tile. @returns {TileFeatures} */
+export function decodeFeatures(sections) {
   const layers = { ways: [], nodes: [], areas: [], places: [] };
-  for (const feature of features) layers[feature.layer].push(feature);
+  for (const section of sections) {
+    for (const feature of decodeRecords(section)) layers[feature.layer].push(feature);
+  }
   // A concatenation of overlapping extracts repeats ways, as do squares that share a member.
   return { ...layers, ways: [...new Map(layers.ways.map((way) => [way.id, way])).values()] };
 }
-
-/** Reads the `chunks` of each source into its `features`. */
-export const readTileSources = (sources) =>
-  sources.map((source) => ({
-    ...source,
-    features: groupFeaturesByLayer(readRecords(source.chunks)),
-  }));
 
 /** Finds a merged node, by the id that it had in its extract, in a way that is not merged yet. */
 const findPoint = ({ nodeIds, points }, mergedNodeId) =>
@@ -69,11 +66,10 @@ function findUniqueFeatures(newerFeatures, olderFeatures) {
   });
 }
 
-/** Gives the nodes of `older` the ids and positions that they have in `newerWays`, or unused ids. */
-function joinNodes(newerWays, older, idOffset) {
+function indexNodes(ways) {
   const nodesById = new Map();
   const nodesByPosition = new Map();
-  for (const { nodeIds, points } of newerWays) {
+  for (const { nodeIds, points } of ways) {
     points.forEach((point, index) => {
       if (!point) return;
       const node = { id: nodeIds[index], point };
@@ -81,9 +77,21 @@ function joinNodes(newerWays, older, idOffset) {
       nodesByPosition.set(point.join(), node);
     });
   }
+  return { nodesById, nodesByPosition };
+}
+
+const hasUnmovedNode = (ways, { nodesById }) =>
+  ways.some(({ nodeIds, points }) =>
+    nodeIds.some((id, index) =>
+      arePointsNear(points[index], nodesById.get(id)?.point, MAX_UNMOVED_DISTANCE_M),
+    ),
+  );
+
+/** Gives the nodes of `older` the ids and positions that they have in the newer ways, or unused ids. */
+function joinNodes(older, { nodesById, nodesByPosition }, { hasCommonIds, idOffset }) {
   function resolveNode(id, point) {
     const namesake = nodesById.get(id);
-    if (arePointsNear(point, namesake?.point, MAX_NODE_MOVE_M)) return namesake;
+    if (hasCommonIds && arePointsNear(point, namesake?.point, MAX_NODE_MOVE_M)) return namesake;
     return nodesByPosition.get(point?.join()) ?? { id: id + idOffset, point };
   }
 
@@ -128,14 +136,20 @@ export function mergeExtracts(sources) {
     for (const layer of POINT_LAYERS)
       unique[layer] = findUniqueFeatures(merged[layer], features[layer]);
 
+    const nodeIndex = indexNodes(merged.ways);
+    const hasCommonIds = hasUnmovedNode(features.ways, nodeIndex);
     const remaining = removeSupersededFeatures(unique, {
       newerWays: merged.ways,
       laterWayLists: sources
         .filter((source) => source.timestampS > timestampS)
         .map((source) => source.features.ways),
-      hasCommonWays: unique.ways.length < features.ways.length,
+      hasCommonIds,
+      copyCount: features.ways.length - unique.ways.length,
     });
-    const joined = joinNodes(merged.ways, remaining, index * NODE_ID_STRIDE);
+    const joined = joinNodes(remaining, nodeIndex, {
+      hasCommonIds,
+      idOffset: index * NODE_ID_STRIDE,
+    });
     for (const layer of Object.keys(merged)) merged[layer] = merged[layer].concat(joined[layer]);
   }
   return sortFeatures(merged);

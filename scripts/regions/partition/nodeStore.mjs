@@ -1,6 +1,6 @@
 // The position of every node of an extract, sorted by id, in memory that all threads share. At 16
 // bytes a node, it is the only part of the build whose memory grows with the extract.
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { sum } from 'd3-array';
 import { decodeCompiledFile, encodeCompiledFile } from '../../../functions/regions/compiledFile.js';
 import { concatArrays } from '../../../functions/regions/typedArrays.js';
@@ -57,7 +57,7 @@ function sortNodeStore(store, nodeFiles) {
   }
 }
 
-/** Reads and deletes `nodeFiles`. @returns {NodeStore} */
+/** @returns {NodeStore} */
 export function createNodeStore(nodeFiles) {
   const nodeCount = sum(nodeFiles, (nodeFile) => nodeFile.nodeCount);
   const createSharedArray = (ArrayType) =>
@@ -75,14 +75,27 @@ export function createNodeStore(nodeFiles) {
     offset += nodeFile.nodeCount;
   }
   if (!isAscending(store.ids)) sortNodeStore(store, nodeFiles);
-  for (const { filePath } of nodeFiles) rmSync(filePath);
   return store;
 }
 
 /** Returns `[lonE6, latE6]` for each of `nodeIds`, or null for a node that the extract lacks. */
 export function findNodePoints({ ids, latsE6, lonsE6 }, nodeIds) {
+  let index = 0;
   return nodeIds.map((id) => {
-    const index = findIdIndex(ids, id);
+    // Most ways were drawn in one edit, so their nodes have consecutive ids.
+    index = ids[index] < id && ids[index + 1] === id ? index + 1 : findIdIndex(ids, id);
     return ids[index] === id ? [lonsE6[index], latsE6[index]] : null;
   });
+}
+
+/** Maps each id in the set `nodeIds` that `nodeFiles` have to its point, one file at a time. */
+export function scanNodeFiles(nodeFiles, nodeIds) {
+  const pointsById = new Map();
+  for (const nodeFile of nodeIds.size > 0 ? nodeFiles : []) {
+    const { ids, latsE6, lonsE6 } = readNodeFile(nodeFile);
+    ids.forEach((id, index) => {
+      if (nodeIds.has(id)) pointsById.set(id, [lonsE6[index], latsE6[index]]);
+    });
+  }
+  return pointsById;
 }

@@ -1,6 +1,10 @@
 // An element that the boundary of an extract cuts is completed from the extract on the other side.
-import { group } from 'd3-array';
-import { arePointsEqual, isSegment } from './points.mjs';
+import { group, median } from 'd3-array';
+import { scanNodeFiles } from './nodeStore.mjs';
+import { arePointsEqual, getPointDistanceM, isSegment } from './points.mjs';
+
+/** Segments are mostly shorter than this, and unrelated nodes with equal ids much further apart. */
+const MAX_MEDIAN_SEGMENT_M = 300;
 
 const findFirstPoint = ({ parts }) => parts.flatMap(({ points }) => points).find(Boolean);
 
@@ -29,11 +33,8 @@ function completePart(part, otherPart) {
   return { ...part, points: part.points.map((point, index) => point ?? otherPart.points[index]) };
 }
 
-/**
- * Fills the gaps of each element, in place, with what the other extracts have of it.
- * @param {import('./tileFeatures.mjs').Element[]} elements The partial elements of all extracts.
- */
-export function completeElements(elements) {
+/** Fills the gaps of each element, in place, from its copies in other extracts. */
+function completeFromCopies(elements) {
   for (const namesakes of group(elements, ({ type, id }) => `${type}/${id}`).values()) {
     for (const element of namesakes) {
       for (const other of namesakes) {
@@ -41,5 +42,44 @@ export function completeElements(elements) {
         element.parts = element.parts.map((part, index) => completePart(part, other.parts[index]));
       }
     }
+  }
+}
+
+const listParts = ({ elements }) => elements.flatMap(({ parts }) => parts);
+
+const listMissingNodeIds = ({ nodeIds, points }) => nodeIds.filter((id, index) => !points[index]);
+
+/** Fills missing nodes, in place, if `pointsById` puts them beside their known neighbours. */
+function completeFromNodes(parts, pointsById) {
+  const segmentLengthsM = parts.flatMap(({ nodeIds, points }) =>
+    nodeIds.flatMap((id, index) => {
+      const neighbor = points[index - 1] ?? points[index + 1];
+      return !points[index] && neighbor && pointsById.has(id)
+        ? getPointDistanceM(neighbor, pointsById.get(id))
+        : [];
+    }),
+  );
+  if (segmentLengthsM.length === 0 || median(segmentLengthsM) > MAX_MEDIAN_SEGMENT_M) return;
+  for (const part of parts) {
+    part.points = part.points.map(
+      (point, index) => point ?? pointsById.get(part.nodeIds[index]) ?? null,
+    );
+  }
+}
+
+/**
+ * Completes the partial `elements` of each extract, in place, with what the others have.
+ * @param {{ elements: import('./tileFeatures.mjs').Element[], nodeFiles: object[] }[]} extracts
+ */
+export function completeElements(extracts) {
+  completeFromCopies(extracts.flatMap(({ elements }) => elements));
+  // `osmium extract --strategy simple` leaves a way on one side only, and its other nodes beyond.
+  for (const source of extracts) {
+    const partLists = extracts.filter((extract) => extract !== source).map(listParts);
+    const pointsById = scanNodeFiles(
+      source.nodeFiles,
+      new Set(partLists.flat().flatMap(listMissingNodeIds)),
+    );
+    for (const parts of partLists) completeFromNodes(parts, pointsById);
   }
 }

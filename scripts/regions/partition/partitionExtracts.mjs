@@ -32,8 +32,8 @@ function createMemberIndex(relationBatches) {
  * @param {{ filePath: string, fileName: string, dataBlobs: object[], timestampS: number }} extract
  * @param {import('../buildContext.mjs').BuildContext} context
  * @returns {Promise<{ chunksByTileId: Map<number, object[]>, partialChunks: object[],
- *   timestampS: number, maxNodeId: number }>} `timestampS` is the date in the extract's header,
- *   or else that of its latest edit, or else 0.
+ *   nodeFiles: object[], timestampS: number, maxNodeId: number }>} `timestampS` is the date in the
+ *   extract's header, or else that of its latest edit, or else 0.
  */
 async function partitionExtract(extract, { runTasks, workDirectory }) {
   const { filePath: extractPath, fileName, dataBlobs } = extract;
@@ -43,7 +43,8 @@ async function partitionExtract(extract, { runTasks, workDirectory }) {
     chunk(dataBlobs, NODE_BLOBS_PER_TASK).map((blobs) => ({ extractPath, blobs, workDirectory })),
   );
 
-  const nodeStore = createNodeStore(nodeResults.map(({ nodeFile }) => nodeFile));
+  const nodeFiles = nodeResults.map(({ nodeFile }) => nodeFile);
+  const nodeStore = createNodeStore(nodeFiles);
   const relationBatches = chunk(
     nodeResults.flatMap(({ relations }) => relations),
     RELATIONS_PER_TASK,
@@ -78,6 +79,7 @@ async function partitionExtract(extract, { runTasks, workDirectory }) {
     fileName,
     chunksByTileId,
     partialChunks,
+    nodeFiles,
     timestampS: extract.timestampS || (max(results, (result) => result.maxTimestampS) ?? 0),
     maxNodeId: nodeStore.ids.at(-1) ?? 0,
   };
@@ -107,8 +109,13 @@ export async function groupSourcesByTile(partitions, { runTask, workDirectory })
     ({ maxNodeId }) => -maxNodeId,
     ({ fileName }) => fileName,
   );
-  const chunkLists = sortedPartitions.map(({ partialChunks }) => partialChunks);
-  const spills = await runTask('partitionPartialElements', { chunkLists, workDirectory });
+  const spills = await runTask('partitionPartialElements', {
+    partitions: sortedPartitions.map(({ partialChunks, nodeFiles }) => ({
+      partialChunks,
+      nodeFiles,
+    })),
+    workDirectory,
+  });
 
   const sources = sortedPartitions.flatMap(({ fileName, timestampS, chunksByTileId }, index) => {
     const chunkMaps = [chunksByTileId, groupChunksByKey([spills[index]])];

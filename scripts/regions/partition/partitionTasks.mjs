@@ -115,10 +115,13 @@ export function partitionRelations({ relations, memberChunks, workDirectory }) {
 }
 
 /** Takes the chunks of each extract's partial elements, and returns one spill for each extract. */
-export function partitionPartialElements({ chunkLists, workDirectory }) {
-  const elementLists = chunkLists.map(readRecords);
-  completeElements(elementLists.flat());
-  return elementLists.map((elements) => {
+export function partitionPartialElements({ partitions, workDirectory }) {
+  const extracts = partitions.map(({ partialChunks, nodeFiles }) => ({
+    elements: readRecords(partialChunks),
+    nodeFiles,
+  }));
+  completeElements(extracts);
+  return extracts.map(({ elements }) => {
     const writer = new SpillWriter();
     for (const element of elements) addElementFeatures(writer, element);
     return writer.write(workDirectory);

@@ -1,6 +1,7 @@
 // Decides whether an object that only an older extract has was deleted since, or merely lies outside
 // the newer extract. Headers cannot tell: their boxes are optional, and larger than the data.
 import { least } from 'd3-array';
+import mapValues from 'lodash/mapValues.js';
 import { isWalkableWay } from '../footAccess.mjs';
 import { createProjection, getBoundingBox, getDistanceM, sampleLine } from '../planarGeometry.mjs';
 import { createBoxSearch, SegmentIndex } from '../spatialIndex.mjs';
@@ -16,13 +17,6 @@ const MAX_SURVEY_ERROR_M = 12;
 const DUPLICATE_SAMPLE_COUNT = 4;
 /** An older way that is cut off is attached to a newer node within this distance. */
 const MAX_JOIN_DISTANCE_M = 40;
-
-const NO_FEATURES = { ways: [], nodes: [], areas: [], places: [] };
-
-const projectLines = (ways, projectPoint) =>
-  ways.flatMap(({ points, tags }) =>
-    listLines(points).map((line) => ({ vertices: line.map(projectPoint), tags })),
-  );
 
 /**
  * Returns whether an extract certainly covers a vertex. Ways may run far beyond the boundary, but
@@ -47,19 +41,63 @@ function createEnclosureTest(lines) {
   };
 }
 
+/** Compares the points of an older extract with the ways that take precedence over it. */
+class NewerNetwork {
+  #projectPoint;
+  #index;
+  #enclosureTests;
+
+  constructor(newerWays, laterWayLists) {
+    const projection = createProjection(getPointBox(newerWays[0].points.filter(Boolean)));
+    this.#projectPoint = (point) => projection.createVertex(point[0], point[1]);
+    const projectWays = (ways) =>
+      ways.flatMap(({ points, tags }) =>
+        listLines(points).map((line) => ({ vertices: line.map(this.#projectPoint), tags })),
+      );
+    this.#index = new SegmentIndex(projectWays(newerWays));
+    this.#enclosureTests = laterWayLists.map((ways) => createEnclosureTest(projectWays(ways)));
+  }
+
+  enclosesPoint(point) {
+    return this.#enclosureTests.some((isEnclosed) => isEnclosed(this.#projectPoint(point)));
+  }
+
+  isInFringe(point) {
+    const { x, y } = this.#projectPoint(point);
+    return this.#index.hasSegmentWithin(x, y, FRINGE_WIDTH_M);
+  }
+
+  hasWayAlong(points) {
+    const { xs, ys } = sampleLine(points.map(this.#projectPoint), DUPLICATE_SAMPLE_COUNT);
+    return xs.every((x, index) => this.#index.hasSegmentWithin(x, ys[index], MAX_SURVEY_ERROR_M));
+  }
+
+  findJoinPoint(point) {
+    const vertex = this.#projectPoint(point);
+    const candidates = this.#index
+      .findLines(getBoundingBox([vertex], MAX_JOIN_DISTANCE_M))
+      .flatMap(({ vertices, tags }) => (isWalkableWay(tags) ? vertices : []))
+      .filter((candidate) => getDistanceM(vertex, candidate) <= MAX_JOIN_DISTANCE_M);
+    const nearest = least(candidates, (candidate) => getDistanceM(vertex, candidate));
+    return nearest && [nearest.lonE6, nearest.latE6];
+  }
+}
+
 /** Removes the segments that are superseded, and attaches what they connected to the newer ways. */
-function cutWays(ways, isSuperseded, findJoinPoint) {
+function cutWays(ways, network, isMatchedByDistance) {
   const cutPositions = new Set();
   function isRetained(from, to) {
     if (!isSegment(from, to)) return false;
-    if (!isSuperseded(from, to)) return true;
+    const isDuplicate = isMatchedByDistance && network.hasWayAlong([from, to]);
+    if (!isDuplicate && !network.enclosesPoint(from) && !network.enclosesPoint(to)) return true;
     cutPositions.add(from.join()).add(to.join());
     return false;
   }
   const parts = ways.flatMap((way) =>
     listLineRanges(way.points, isRetained).map((range) => ({ way, range })),
   );
-  const attachPoint = (point) => (cutPositions.has(point.join()) && findJoinPoint(point)) || point;
+  const attachPoint = (point) =>
+    (cutPositions.has(point.join()) && network.findJoinPoint(point)) || point;
   return parts.map(({ way, range }) => ({
     ...way,
     nodeIds: way.nodeIds.slice(...range),
@@ -72,46 +110,31 @@ function cutWays(ways, isSuperseded, findJoinPoint) {
  * @param {object} options
  * @param {object[]} options.newerWays The ways of every extract that takes precedence.
  * @param {object[][]} options.laterWayLists The ways of each of those that has a later date.
- * @param {boolean} options.hasCommonWays False if no way has a newer copy, as in an extract that
- *   was rebuilt from vector tiles. Its streets are then matched by distance.
+ * @param {boolean} options.hasCommonIds Whether the extracts number their objects alike.
+ * @param {number} options.copyCount How many of the older extract's ways have a newer copy.
  */
-export function removeSupersededFeatures(features, { newerWays, laterWayLists, hasCommonWays }) {
-  if (newerWays.length === 0 || (hasCommonWays && laterWayLists.length === 0)) return features;
+export function removeSupersededFeatures(
+  features,
+  { newerWays, laterWayLists, hasCommonIds, copyCount },
+) {
+  if (newerWays.length === 0) return features;
+  const network = new NewerNetwork(newerWays, laterWayLists);
+  // With other ids and from another year, most streets match only by running along each other.
+  const isNearCopy = ({ points }) => network.hasWayAlong(points.filter(Boolean));
+  const isMatchedByDistance = !hasCommonIds && features.ways.filter(isNearCopy).length > copyCount;
+  if (!isMatchedByDistance && laterWayLists.length === 0) return features;
 
-  const projection = createProjection(getPointBox(newerWays[0].points.filter(Boolean)));
-  const projectPoint = (point) => projection.createVertex(point[0], point[1]);
-  const newerIndex = new SegmentIndex(projectLines(newerWays, projectPoint));
-  const enclosureTests = laterWayLists.map((ways) =>
-    createEnclosureTest(projectLines(ways, projectPoint)),
-  );
-  const isEnclosed = (point) => enclosureTests.some((test) => test(projectPoint(point)));
-  function isDuplicate(from, to) {
-    const { xs, ys } = sampleLine([from, to].map(projectPoint), DUPLICATE_SAMPLE_COUNT);
-    return xs.every((x, index) => newerIndex.hasSegmentWithin(x, ys[index], MAX_SURVEY_ERROR_M));
-  }
-  const isSuperseded = (from, to) =>
-    (!hasCommonWays && isDuplicate(from, to)) || isEnclosed(from) || isEnclosed(to);
-  function findJoinPoint(point) {
-    const vertex = projectPoint(point);
-    const candidates = newerIndex
-      .findLines(getBoundingBox([vertex], MAX_JOIN_DISTANCE_M))
-      .flatMap(({ vertices, tags }) => (isWalkableWay(tags) ? vertices : []))
-      .filter((candidate) => getDistanceM(vertex, candidate) <= MAX_JOIN_DISTANCE_M);
-    const nearest = least(candidates, (candidate) => getDistanceM(vertex, candidate));
-    return nearest && [nearest.lonE6, nearest.latE6];
-  }
-  const remainingWays = cutWays(features.ways, isSuperseded, findJoinPoint);
-
+  const remainingWays = cutWays(features.ways, network, isMatchedByDistance);
   // Matching by distance leaves fragments throughout the overlap, so each is judged by itself.
-  const groups = hasCommonWays
-    ? [remainingWays]
-    : findComponents(remainingWays, ({ nodeIds }) => nodeIds);
-  const addsCoverage = ({ points }) =>
-    points.map(projectPoint).some(({ x, y }) => !newerIndex.hasSegmentWithin(x, y, FRINGE_WIDTH_M));
+  const groups = isMatchedByDistance
+    ? findComponents(remainingWays, ({ nodeIds }) => nodeIds)
+    : [remainingWays];
+  const addsCoverage = ({ points }) => points.some((point) => !network.isInFringe(point));
   const ways = groups.filter((group) => group.some(addsCoverage)).flat();
-  if (ways.length === 0) return NO_FEATURES;
+  if (ways.length === 0) return mapValues(features, () => []);
 
-  const removeEnclosed = (layer) => features[layer].filter(({ point }) => !isEnclosed(point));
+  const removeEnclosed = (layer) =>
+    features[layer].filter(({ point }) => !network.enclosesPoint(point));
   return {
     ways,
     nodes: removeEnclosed('nodes'),

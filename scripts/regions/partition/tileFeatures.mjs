@@ -110,8 +110,10 @@ export function addElementFeatures(writer, element) {
       tags: pickPlaceTags(tags),
     });
   if (isArea) {
-    // Some tools cut a closed way by removing its outside nodes, so an open way may be an area too.
-    const shape = assembleShape(parts, { isLinear: getGreenKind(tags) === 'waterLine' });
+    // Closing what an extract has of a large lake's shore could enclose a peninsula instead.
+    const kind = getGreenKind(tags);
+    const isLinear = kind === 'waterLine' || (kind === 'water' && feature.isPartial);
+    const shape = assembleShape(parts, { isLinear });
     for (const [tileId, tileShape] of splitShapeByTile(shape, TILE_MARGIN_M)) {
       writer.add([tileId], { layer: 'areas', ...feature, areaM2: shape.areaM2, ...tileShape });
     }
