@@ -105,6 +105,15 @@ describe('faults', () => {
     },
   );
 
+  test('losing the index does not evict another active place', async () => {
+    let app = await launchAppAtHome({ tier: 'plus' });
+    await app.savePlaces([WORK]);
+    app.storage.setUnreadableKeyPrefix('persist:cacheIndex');
+    app = await (await app.restart()).restartOffline();
+    await app.choosePlace(app.findPlace('Work'));
+    expect(app.getPlanView()).toMatchObject({ place: WORK, estAqi: 40 });
+  });
+
   test('an unreadable entry does not stop the plan from loading', async () => {
     let app = await launchAppAtHome();
     app.storage.setUnreadableKeyPrefix('cache:');

@@ -175,6 +175,17 @@ describe('failures', () => {
     expect((await app.restartOffline()).getPlanView().estAqi).toBe(40);
   });
 
+  test('a late failure does not mark the grid of a later request as cached', async () => {
+    const app = await launchAppAtHome();
+    const calls = app.api.deferCalls('getAqiGrid');
+    app.dispatch(refreshPlan());
+    app.api.restoreCalls('getAqiGrid');
+    await app.dispatch(changeRequest(createRequest(9000)));
+    calls[0].reject();
+    await flushPromises();
+    expect(getDataState(app)).toBe('forecast');
+  });
+
   test('offline with nothing stored, air data is unavailable', async () => {
     const app = await launchApp();
     app.network.setIsConnected(false);

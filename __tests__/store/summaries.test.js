@@ -160,6 +160,12 @@ describe('Refresh', () => {
     expect(app.select(selectLastRefreshedAt)).toBe(getIsoTime('06:10'));
   });
 
+  test('is not undone by the next automatic refresh', async () => {
+    await app.dispatch(refreshSummaries());
+    await setClockTime('07:00');
+    expect(getStoredSummary().refreshedAt).toBe(getIsoTime('07:00'));
+  });
+
   test.each([
     ['refreshFailed.offline', () => app.network.setIsConnected(false)],
     ['refreshFailed.server', () => app.api.failCalls('getAqiGrid')],
