@@ -111,6 +111,7 @@ function resolveStart({ start, isReplacement, planPlace, places, activePlaces, t
 /**
  * Decides every activation: which place `start` is, and whether the tier's limit allows it.
  *
+ * @param {object} options
  * @param {object} options.start A stored Place or a new one.
  * @param {boolean} options.isReplacement Starter's active place may be replaced.
  * @param {object} [options.planPlace] The place whose request a start at its destination reverses.

@@ -16,6 +16,7 @@ import { showErrorToast } from '../utils/toast';
  * Returns the function that closes the pickers and applies the picked Place or
  * `{ lat, lon, name? }`. It takes the pickers' navigation parameters.
  *
+ * @param {object} params
  * @param {'start' | 'replace' | 'save' | 'destination'} params.purpose
  * @param {object} [params.request] The edited request that a picked destination completes.
  */
