@@ -53,6 +53,12 @@ describe('at expiresAt', () => {
     await app.setTier('starter');
     expect(app.select(selectPlusEndedAt)).toBe(expiresAt);
   });
+
+  test('a renewal after a lapse clears the end of Plus', async () => {
+    await reachExpiry();
+    await app.setTier('plus');
+    expect(app.select(selectPlusEndedAt)).toBeNull();
+  });
 });
 
 describe('a purchase that awaits approval', () => {

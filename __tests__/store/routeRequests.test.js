@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { HOME, launchApp, launchAppAtHome, launchPlusApp, WORK } from './storeHarness';
 import { DEFAULT_REQUEST, setDestination } from '../../domain/routeRequest';
-import { selectRecentDestinations } from '../../store/places/slice';
+import { placeRenamed, selectRecentDestinations } from '../../store/places/slice';
 import {
   changeRequest,
   refreshPlan,
@@ -68,6 +68,17 @@ test('a request that failed gives way to the last plan at a restart', async () =
   expect(app.getPlanView().routes).toHaveLength(3);
 });
 
+test('a way back that a later request superseded is not reported', async () => {
+  app = await launchAppAtHome();
+  await planTo(WORK);
+  const calls = app.api.deferCalls('getRoutes');
+  const wayBack = app.choosePlace(WORK);
+  app.api.restoreCalls('getRoutes');
+  await app.dispatch(changeRequest(DEFAULT_REQUEST));
+  calls[0].resolve();
+  expect((await wayBack).notice).toBeUndefined();
+});
+
 describe('requestNextVariation', () => {
   beforeEach(async () => {
     app = await launchAppAtHome();
@@ -127,15 +138,29 @@ describe('a position without a name', () => {
     expect(app.getActiveNames()).toEqual(['First Street']);
   });
 
-  test('is named after the last street when it is a destination', async () => {
-    const streets = ['Oak', 'Elm'].map((name, pointIndex) => ({
-      name,
-      pointIndex,
-      wayType: 'street',
-    }));
-    app.api.setRoutes([createRoute({ streets })]);
-    await app.choosePlace(HOME);
-    await planTo({ ...WORK, name: '-34.860, -56.200' });
-    expect(app.getPlanView().place.lastRequest.destination.name).toBe('Elm');
+  test('keeps a name that the user gives it while its routes load', async () => {
+    app = await launchPlusApp();
+    const saving = app.savePlaces([createPosition()]);
+    app.dispatch(placeRenamed({ placeId: app.findPlace(LOCALITY.name).id, name: 'Flat' }));
+    await saving;
+    expect(app.getActiveNames()).toEqual(['Flat']);
   });
+
+  test.each([
+    ['last', false, 'Elm'],
+    ['first', true, 'Oak'],
+  ])(
+    'as a destination takes the %s street when isReversed is %s',
+    async (_, isReversed, expected) => {
+      const streets = ['Oak', 'Elm'].map((name, pointIndex) => ({
+        name,
+        pointIndex,
+        wayType: 'street',
+      }));
+      app.api.setRoutes([createRoute({ streets })]);
+      const request = setDestination(DEFAULT_REQUEST, { ...WORK, name: '-34.860, -56.200' });
+      await app.choosePlace(HOME, { request: { ...request, isReversed } });
+      expect(app.getPlanView().place.lastRequest.destination.name).toBe(expected);
+    },
+  );
 });

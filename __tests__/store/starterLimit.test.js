@@ -148,6 +148,11 @@ describe('with the day’s place active', () => {
     expect(app.select(selectPlaces)).toMatchObject([HOME]);
   });
 
+  test('a move that storage refuses is not reported as done', async () => {
+    jest.spyOn(app.storage, 'setItem').mockRejectedValue(new Error('The disk is full.'));
+    expect((await app.choosePlace(createPosition({ northM: 220 }))).error).toBe('writeFailed');
+  });
+
   test('a move that loads only after an upgrade is a place of its own', async () => {
     app.api.failCalls('getRoutes');
     await app.choosePlace({ name: 'Door', ...createPosition({ northM: 220 }) });
