@@ -72,8 +72,8 @@ function getLandOutline(shapes) {
  */
 export async function writeBasemapTile({ tileId, sources, hasAllNeighbors, outputDirectory }) {
   const { ways, areas, places } = mergeExtracts(
-    sources.map(({ timestampS, chunks }) => ({
-      timestampS,
+    sources.map(({ laterSourceCount, chunks }) => ({
+      laterSourceCount,
       features: decodeFeatures(chunks.map(readChunk)),
     })),
   );

@@ -24,11 +24,8 @@ import { summarizeRegionPart } from './regionSummaries.mjs';
 /** Of the extracts' dates only the order counts, so a new download keeps its unchanged tiles. */
 function* listInputParts(sources, elevationModels) {
   yield getFileFingerprint(elevationModels);
-  for (const { fileName, timestampS, sections } of sources) {
-    yield JSON.stringify([
-      fileName,
-      sources.filter((other) => other.timestampS > timestampS).length,
-    ]);
+  for (const { fileName, laterSourceCount, sections } of sources) {
+    yield JSON.stringify([fileName, laterSourceCount]);
     yield* sections.map(({ text }) => text);
     yield* sections.map(({ geometry }) => geometry);
   }
@@ -79,7 +76,7 @@ async function stageGazetteer({ tileId, worldGazetteerPath, workDirectory }, fea
  * The worker task that compiles one tile and stages its files.
  * @param {object} task
  * @param {number} task.tileId
- * @param {{ fileName: string, timestampS: number, chunks: object[] }[]} task.sources Newest first.
+ * @param {import('./partition/partitionExtracts.mjs').TileSource[]} task.sources Newest first.
  * @param {import('./extractFiles.mjs').InputFile[]} task.elevationModels
  * @param {string | null} task.worldGazetteerPath Null to compile no gazetteer.
  * @param {string} [task.previousInputDigest]

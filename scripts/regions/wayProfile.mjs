@@ -16,6 +16,7 @@ const PATH_HIGHWAYS = new Set(['footway', 'path', 'pedestrian', 'track', 'cyclew
 const MINOR_STREET_HIGHWAYS = new Set(['living_street', 'residential', 'unclassified', 'tertiary']);
 const PARKING_ACCESS_SERVICES = new Set(['driveway', 'parking_aisle', 'parking', 'drive-through']);
 const SIDEWALK_KINDS = new Set(['sidewalk', 'crossing', 'traffic_island']);
+const STRUCTURE_KEYS = ['bridge', 'tunnel', 'covered', 'embankment', 'cutting'];
 const UNLIT_VALUES = new Set(['no', 'disused']);
 
 /** What the tags of a way, and of the gates and grounds on it, say. */
@@ -78,7 +79,7 @@ export function getWayProfile(tags, lengthM) {
     isPublic: isThroughRoad(tags) || getFootAccess(tags) === 'allowed',
     isThroughRoad: isThroughRoad(tags),
     isTunnel: isTunnel(tags),
-    isStructure: [tags.bridge, tags.tunnel, tags.covered].some(isSet) || tags.man_made === 'pier',
+    isStructure: STRUCTURE_KEYS.some((key) => isSet(tags[key])) || tags.man_made === 'pier',
     isTowpath: tags.towpath === 'yes',
     isSidewalk,
     isMinorStreet: MINOR_STREET_HIGHWAYS.has(highwayClass) && flags === 0 && schedules.length === 0,

@@ -14,7 +14,21 @@ const CONTENTS = {
 const buffer = encodeCompiledFile(FORMAT, CONTENTS);
 
 test('decodeCompiledFile restores the metadata and arrays of any length', () => {
-  assert.deepEqual(decodeCompiledFile(FORMAT, buffer), CONTENTS);
+  const { metadata, arrays } = decodeCompiledFile(FORMAT, buffer);
+  assert.deepEqual({ metadata, arrays }, CONTENTS);
+});
+
+test('a deflated file decodes to the same contents and size in memory', () => {
+  const deflated = encodeCompiledFile({ ...FORMAT, isDeflated: true }, CONTENTS);
+  assert.deepEqual(decodeCompiledFile(FORMAT, deflated), decodeCompiledFile(FORMAT, buffer));
+});
+
+test('decodeCompiledFile refuses a truncated deflated file', () => {
+  const deflated = encodeCompiledFile({ ...FORMAT, isDeflated: true }, CONTENTS);
+  assert.throws(
+    () => decodeCompiledFile(FORMAT, deflated.subarray(0, 40), 'a.bin'),
+    /a\.bin is truncated or corrupt/,
+  );
 });
 
 test('decodeCompiledFile refuses another version by file name', () => {

@@ -6,26 +6,15 @@ import {
   createStreet,
   createWay,
   findRoutes,
-  listPoints,
 } from '../../functions/routing/testRegion.mjs';
-
-//  start ---- 0,0 ==== 150,0 ==== 300,0 ---- destination     ==== is the way under test
-//               \                  /
-//              0,-100 ------ 300,-100                        DETOUR, where a test adds it
-const APPROACHES = [createStreet('-1200,0 0,0'), createStreet('300,0 1500,0')];
-const DETOUR = createStreet('0,0 0,-100 300,-100 300,0');
-const LINK = '0,0 150,0 300,0';
-const REQUEST = { from: '-1200,0', to: '1500,0' };
-const NO_ROUTE = { code: 'not-found', details: { reason: 'no-route' } };
-
-const formatTags = (tags) => new URLSearchParams(tags).toString();
-const findRoutesAcross = (elements, parameters) =>
-  findRoutes([...APPROACHES, ...elements], { ...REQUEST, ...parameters });
-
-async function isLinkUsed(elements, parameters) {
-  const [bestRoute] = await findRoutesAcross(elements, parameters);
-  return listPoints(bestRoute).includes('150,0');
-}
+import {
+  DETOUR,
+  findRoutesAcross,
+  formatTags,
+  isLinkUsed,
+  LINK,
+  NO_ROUTE,
+} from './linkScenario.mjs';
 
 for (const tags of [
   { route: 'ferry', foot: 'yes' },
@@ -50,6 +39,18 @@ for (const tags of [
   { highway: 'trunk', 'sidewalk:both': 'no' },
   { highway: 'trunk', 'sidewalk:left': 'no', 'sidewalk:right': 'no' },
   { highway: 'path', sac_scale: 'mountain_hiking' },
+  { highway: 'path', sac_scale: 'hiking;alpine_hiking' },
+  { highway: 'path', via_ferrata_scale: '3' },
+  { highway: 'path', via_ferrata_scale: '0', foot: 'yes' },
+  { highway: 'via_ferrata' },
+  { highway: 'path', ladder: 'yes' },
+  { highway: 'path', safety_rope: 'yes' },
+  { highway: 'path', tidal: 'yes' },
+  { highway: 'path', hazard: 'falling_rocks;minefield' },
+  { highway: 'unclassified', ice_road: 'yes' },
+  { highway: 'track', winter_road: 'yes' },
+  { highway: 'footway', fee: 'yes' },
+  { highway: 'footway', opening_hours: 'closed' },
   { highway: 'path', sac_scale: 'difficult_alpine_hiking', foot: 'designated' },
 ]) {
   test(`a way with ${formatTags(tags)} is excluded`, async () => {
@@ -66,6 +67,8 @@ for (const tags of [
   { highway: 'cycleway', access: 'no', foot: 'designated' },
   { highway: 'track', access: 'private', foot: 'permissive' },
   { highway: 'track', access: 'forestry' },
+  { highway: 'track', ice_road: 'no' },
+  { highway: 'residential', toll: 'yes' },
 ]) {
   test(`a way with ${formatTags(tags)} is preferred to a detour`, async () => {
     assert.equal(await isLinkUsed([createWay(LINK, tags), DETOUR]), true);
@@ -100,6 +103,8 @@ for (const tags of [
   { barrier: 'sliding_gate', access: 'no' },
   { barrier: 'turnstile', foot: 'private' },
   { barrier: 'fence' },
+  { barrier: 'turnstile', fee: 'yes' },
+  { entrance: 'yes', access: 'private' },
 ]) {
   test(`a node with ${formatTags(tags)} blocks its way`, async () => {
     await assert.rejects(
@@ -112,6 +117,8 @@ for (const tags of [
 for (const tags of [
   { barrier: 'gate' },
   { barrier: 'bollard' },
+  { barrier: 'stile' },
+  { barrier: 'toll_booth', fee: 'yes' },
   { barrier: 'gate', access: 'private', foot: 'yes' },
 ]) {
   test(`a node with ${formatTags(tags)} lets walkers through`, async () => {

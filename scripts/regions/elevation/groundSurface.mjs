@@ -39,7 +39,7 @@ export function removeBuildings(grid) {
 }
 
 /** Interpolates between the known cells among the four around a position; NaN if there is none. */
-export function sampleElevationM(grid, { lat, lon }) {
+export function sampleElevationM(grid, [lon, lat]) {
   const { elevationsM, columnCount, rowCount } = grid;
   const x = (lon - grid.originLon) / grid.lonStepDeg;
   const y = (lat - grid.originLat) / grid.latStepDeg;

@@ -1,3 +1,5 @@
+import CheapRuler from 'cheap-ruler';
+import { greatest } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import { getTileBoxE6, toDegrees } from '../../../functions/regions/tileGrid.js';
 import { growBox } from '../partition/points.mjs';
@@ -8,12 +10,36 @@ import { removeBuildings, sampleElevationM } from './groundSurface.mjs';
 
 /** A wider hole in a model may hide a hill, so the ways in it get no elevation. */
 const MAX_GAP_DISTANCE_M = 600;
+/** Just over one cell of the worldwide models. */
+const MAX_APPROACH_STEP_M = 35;
 
 /** Whether the model shows something other than the way at this vertex, such as water or a hill. */
 const isOffGround = (vertex, edges, isBeyondMargin) =>
   edges.every(({ profile }) => profile.isStructure) &&
   // Beyond the margin a tile has only the structures, so there the end of one stands on the ground.
   !(edges.length === 1 && isBeyondMargin(vertex));
+
+const getLonLat = ({ lonE6, latE6 }) => [toDegrees(lonE6), toDegrees(latE6)];
+
+/**
+ * The cells at the end of a bridge or a tunnel already show part of the valley or the hill, so there
+ * the elevation is extrapolated from two positions on the approach.
+ */
+function sampleGroundM(grid, vertex, edges) {
+  const structure = edges.find(({ profile }) => profile.isStructure);
+  const approach = greatest(
+    edges.filter(({ profile }) => !profile.isStructure),
+    ({ lengthM }) => lengthM,
+  );
+  if (!structure || !approach) return sampleElevationM(grid, getLonLat(vertex));
+
+  const line = approach.vertices.map(getLonLat);
+  if (approach.vertices[0] !== vertex) line.reverse();
+  const ruler = new CheapRuler(line[0][1], 'meters');
+  const stepM = Math.min(MAX_APPROACH_STEP_M, approach.lengthM / 2, structure.lengthM / 3);
+  const sampleAt = (offsetM) => sampleElevationM(grid, ruler.along(line, offsetM));
+  return 2 * sampleAt(stepM) - sampleAt(2 * stepM);
+}
 
 /** Finds the nearest vertex with a known elevation, leaving `origin` by `firstEdge`. */
 function findNearestAnchor(origin, firstEdge, { edgesByVertex, groundElevations }) {
@@ -68,10 +94,7 @@ export async function findVertexElevations({ tileId, edges, elevationPaths, isBe
     for (const [vertex, vertexEdges] of edgesByVertex) {
       if (groundElevations.has(vertex) || isOffGround(vertex, vertexEdges, isBeyondMargin))
         continue;
-      const elevationM = sampleElevationM(grid, {
-        lat: toDegrees(vertex.latE6),
-        lon: toDegrees(vertex.lonE6),
-      });
+      const elevationM = sampleGroundM(grid, vertex, vertexEdges);
       if (!Number.isNaN(elevationM)) groundElevations.set(vertex, elevationM);
     }
   }

@@ -125,13 +125,13 @@ function sortFeatures({ ways, nodes, areas, places }) {
 }
 
 /**
- * @param {{ features: TileFeatures, timestampS: number }[]} sources Newest first.
+ * @param {{ features: TileFeatures, laterSourceCount: number }[]} sources Newest first.
  * @returns {TileFeatures}
  */
 export function mergeExtracts(sources) {
   const merged = { ...sources[0].features };
   for (let index = 1; index < sources.length; index++) {
-    const { features, timestampS } = sources[index];
+    const { features, laterSourceCount } = sources[index];
     const unique = { ways: findUniqueWays(merged.ways, features.ways) };
     for (const layer of POINT_LAYERS)
       unique[layer] = findUniqueFeatures(merged[layer], features[layer]);
@@ -140,9 +140,7 @@ export function mergeExtracts(sources) {
     const hasCommonIds = hasUnmovedNode(features.ways, nodeIndex);
     const remaining = removeSupersededFeatures(unique, {
       newerWays: merged.ways,
-      laterWayLists: sources
-        .filter((source) => source.timestampS > timestampS)
-        .map((source) => source.features.ways),
+      laterWayLists: sources.slice(0, laterSourceCount).map((source) => source.features.ways),
       hasCommonIds,
       copyCount: features.ways.length - unique.ways.length,
     });

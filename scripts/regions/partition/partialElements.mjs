@@ -72,7 +72,6 @@ function completeFromNodes(parts, pointsById) {
  * @param {{ elements: import('./tileFeatures.mjs').Element[], nodeFiles: object[] }[]} extracts
  */
 export function completeElements(extracts) {
-  completeFromCopies(extracts.flatMap(({ elements }) => elements));
   // `osmium extract --strategy simple` leaves a way on one side only, and its other nodes beyond.
   for (const source of extracts) {
     const partLists = extracts.filter((extract) => extract !== source).map(listParts);
@@ -82,4 +81,5 @@ export function completeElements(extracts) {
     );
     for (const parts of partLists) completeFromNodes(parts, pointsById);
   }
+  completeFromCopies(extracts.flatMap(({ elements }) => elements));
 }

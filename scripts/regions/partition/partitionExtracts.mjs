@@ -1,4 +1,4 @@
-import { group, max, sort, union } from 'd3-array';
+import { max, rollup, sort, union } from 'd3-array';
 import chunk from 'lodash/chunk.js';
 import pMap from 'p-map';
 import { readPbfLayout, withExtractPath } from '../pbf/blobs.mjs';
@@ -9,6 +9,13 @@ import { groupChunksByKey } from './spillFile.mjs';
 const NODE_BLOBS_PER_TASK = 4;
 const WAY_BLOBS_PER_TASK = 1;
 const RELATIONS_PER_TASK = 250;
+/** The latest edits of two parts of one download can be this far apart. */
+const LATEST_EDIT_ERROR_S = 14 * 24 * 3600;
+
+/**
+ * @typedef {{ fileName: string, chunks: object[], laterSourceCount: number }} TileSource What one
+ *   extract has of one tile, and how many of the tile's other sources are certainly newer.
+ */
 
 /** The spill key, in place of a tile id, of the elements whose geometry the extract has in part. */
 export const PARTIAL_ELEMENT_KEY = -1;
@@ -31,9 +38,8 @@ function createMemberIndex(relationBatches) {
  * Streams an extract into temporary files of features grouped by tile.
  * @param {{ filePath: string, fileName: string, dataBlobs: object[], timestampS: number }} extract
  * @param {import('../buildContext.mjs').BuildContext} context
- * @returns {Promise<{ chunksByTileId: Map<number, object[]>, partialChunks: object[],
- *   nodeFiles: object[], timestampS: number, maxNodeId: number }>} `timestampS` is the date in the
- *   extract's header, or else that of its latest edit, or else 0.
+ * @returns {Promise<object>} Its `timestampS` is the date in the extract's header, or else that of
+ *   its latest edit, or else 0.
  */
 async function partitionExtract(extract, { runTasks, workDirectory }) {
   const { filePath: extractPath, fileName, dataBlobs } = extract;
@@ -81,6 +87,7 @@ async function partitionExtract(extract, { runTasks, workDirectory }) {
     partialChunks,
     nodeFiles,
     timestampS: extract.timestampS || (max(results, (result) => result.maxTimestampS) ?? 0),
+    timestampErrorS: extract.timestampS ? 0 : LATEST_EDIT_ERROR_S,
     maxNodeId: nodeStore.ids.at(-1) ?? 0,
   };
 }
@@ -96,11 +103,13 @@ export async function partitionExtracts(extracts, context) {
   return pMap(checkedExtracts, (extract) => partitionExtract(extract, context), { concurrency: 1 });
 }
 
+const isLater = (partition, other) =>
+  partition.timestampS > other.timestampS + other.timestampErrorS;
+
 /**
  * Completes the partial elements of `partitions` from each other, and groups all features by tile.
- * @returns {Promise<Map<number, { fileName: string, timestampS: number, chunks: object[] }[]>>} By
- *   tile id, the extracts that have features for it, newest first. Among extracts with no date, the
- *   one with the highest node id counts as the newest.
+ * @returns {Promise<Map<number, TileSource[]>>} By tile id, newest first. Among extracts with no
+ *   date, the one with the highest node id counts as the newest.
  */
 export async function groupSourcesByTile(partitions, { runTask, workDirectory }) {
   const sortedPartitions = sort(
@@ -117,14 +126,19 @@ export async function groupSourcesByTile(partitions, { runTask, workDirectory })
     workDirectory,
   });
 
-  const sources = sortedPartitions.flatMap(({ fileName, timestampS, chunksByTileId }, index) => {
-    const chunkMaps = [chunksByTileId, groupChunksByKey([spills[index]])];
+  const entries = sortedPartitions.flatMap((partition, index) => {
+    const chunkMaps = [partition.chunksByTileId, groupChunksByKey([spills[index]])];
     return [...union(...chunkMaps.map((chunkMap) => chunkMap.keys()))].map((tileId) => ({
       tileId,
-      fileName,
-      timestampS,
+      partition,
       chunks: chunkMaps.flatMap((chunkMap) => chunkMap.get(tileId) ?? []),
     }));
   });
-  return group(sources, ({ tileId }) => tileId);
+  const createSources = (tileEntries) =>
+    tileEntries.map(({ partition, chunks }) => ({
+      fileName: partition.fileName,
+      chunks,
+      laterSourceCount: tileEntries.filter((other) => isLater(other.partition, partition)).length,
+    }));
+  return rollup(entries, createSources, ({ tileId }) => tileId);
 }

@@ -45,10 +45,12 @@ function createEnclosureTest(lines) {
 class NewerNetwork {
   #projectPoint;
   #index;
+  #box;
   #enclosureTests;
 
   constructor(newerWays, laterWayLists) {
-    const projection = createProjection(getPointBox(newerWays[0].points.filter(Boolean)));
+    this.#box = getPointBox(newerWays.flatMap(({ points }) => points).filter(Boolean));
+    const projection = createProjection(this.#box);
     this.#projectPoint = (point) => projection.createVertex(point[0], point[1]);
     const projectWays = (ways) =>
       ways.flatMap(({ points, tags }) =>
@@ -60,6 +62,11 @@ class NewerNetwork {
 
   enclosesPoint(point) {
     return this.#enclosureTests.some((isEnclosed) => isEnclosed(this.#projectPoint(point)));
+  }
+
+  isInExtent([lonE6, latE6]) {
+    const [west, south, east, north] = this.#box;
+    return lonE6 >= west && lonE6 <= east && latE6 >= south && latE6 <= north;
   }
 
   isInFringe(point) {
@@ -129,7 +136,9 @@ export function removeSupersededFeatures(
   const groups = isMatchedByDistance
     ? findComponents(remainingWays, ({ nodeIds }) => nodeIds)
     : [remainingWays];
-  const addsCoverage = ({ points }) => points.some((point) => !network.isInFringe(point));
+  const isCovered = (point) =>
+    network.isInFringe(point) && (isMatchedByDistance || network.isInExtent(point));
+  const addsCoverage = ({ points }) => !points.every(isCovered);
   const ways = groups.filter((group) => group.some(addsCoverage)).flat();
   if (ways.length === 0) return mapValues(features, () => []);
 
