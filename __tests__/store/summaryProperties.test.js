@@ -37,6 +37,8 @@ const ACTIONS = {
   foreground: (app) => app.dispatch(refreshOnForeground()),
   planShortRoute: (app) => requestDistance(app, 2000),
   planLongRoute: (app) => requestDistance(app, 12_000),
+  subscribe: (app) => app.setTier('plus'),
+  becomeSensitive: (app) => app.dispatch(settingsChanged({ isSensitiveGroup: true })),
   none: () => {},
 };
 

@@ -1,6 +1,7 @@
+import inRange from 'lodash/inRange';
 import pTimeout from 'p-timeout';
 
-import { SECOND_MS } from '../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { toIsoString } from '../../utils/time';
 import { deduplicateThunk } from '../deduplication';
 import { pruneCache, readCacheEntry, writeCacheEntry } from './cacheStorage';
@@ -19,7 +20,7 @@ import {
   resourcesEvicted,
   selectEntryByKey,
 } from './slice';
-import { selectIsOffline, syncClock } from '../device/slice';
+import { selectIsOffline, selectNowMs, syncClock } from '../device/slice';
 import { selectIsPlanningBlocked } from '../entitlement/selectors';
 import { cacheWriteSettled } from '../persistence/slice';
 
@@ -93,7 +94,8 @@ function fetchResource(type, { key, params }) {
     }
 
     const { data, failureCause } = await dispatch(callApi('fetchResource', fetchUsableData));
-    dispatch(syncClock());
+    // A tick recomputes every view, so ten places' replies must not cause one each.
+    if (!inRange(Date.now() - selectNowMs(getState()), MINUTE_MS)) dispatch(syncClock());
     if (failureCause) {
       await pTimeout(restoration, { milliseconds: CACHE_READ_TIMEOUT_MS, message: false });
       dispatch(resourceFailed({ type, key, sequenceNumber, failureCause }));

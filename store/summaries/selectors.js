@@ -1,4 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
 import min from 'lodash/min';
+import once from 'lodash/once';
 
 import { selectSummaries } from './slice';
 import {
@@ -9,11 +11,12 @@ import {
 } from '../../domain/summaries';
 import { findNextOccurrence } from '../../domain/windows';
 import { selectNowMs } from '../device/slice';
-import { selectIsPlanningBlocked } from '../entitlement/selectors';
+import { selectIsPlanningBlocked, selectTier } from '../entitlement/selectors';
 import { selectCurrentPlaces } from '../places/selectors';
 import { selectPlanView } from '../plan/viewSelectors';
 import { selectAqiGridEntry, selectRouteSetEntry } from '../resources/slice';
 import { selectWindowOccurrences } from '../settings/selectors';
+import { selectSettings } from '../settings/slice';
 
 const NO_PLACES = [];
 
@@ -32,17 +35,37 @@ export function selectSummaryPlaces(state) {
   return hasSummaries ? selectCurrentPlaces(state) : NO_PLACES;
 }
 
+/**
+ * Creates the function that lists a place's views, anew whenever an input of `selectPlanView`
+ * changes. Any other action then costs one lookup per place, not one per start.
+ */
+const selectPlanViewLister = createSelector(
+  [
+    selectWindowOccurrences,
+    (state, place) => place,
+    selectRouteSetEntry,
+    selectAqiGridEntry,
+    selectSettings,
+    selectTier,
+  ],
+  (occurrences, place) =>
+    once((state) =>
+      listRemainingStartTimes(selectNextOccurrence(state), selectNowMs(state)).map((startMs) =>
+        selectPlanView(state, { place, startMs, routeId: null }),
+      ),
+    ),
+);
+
 /** What Plan shows for one of `selectSummaryPlaces` at each start that is left in the next window. */
 export function selectWindowPlanViews(state, place) {
-  return listRemainingStartTimes(selectNextOccurrence(state), selectNowMs(state)).map((startMs) =>
-    selectPlanView(state, { place, startMs, routeId: null }),
-  );
+  return selectPlanViewLister(state, place)(state);
 }
 
 /** The one of `selectWindowPlanViews` that the place's summary shows. */
-export function selectSummaryPlanView(state, place) {
-  return chooseSummaryStart(selectWindowPlanViews(state, place), selectNextOccurrence(state));
-}
+export const selectSummaryPlanView = createSelector(
+  [selectWindowPlanViews, selectNextOccurrence],
+  chooseSummaryStart,
+);
 
 /** The place's `DailySummary` for the next window, or null before it is prepared. */
 export function selectStoredSummary(state, place) {
