@@ -28,6 +28,7 @@
  * @property {boolean} saved
  * @property {boolean} staysActive A saved place that is active every day, with Plus.
  * @property {string[]} activeDates Local dates, `YYYY-MM-DD`.
+ * @property {string | null} deactivatedDate The local date on which it was turned off.
  * @property {string} createdAt
  * @property {RouteRequest} lastRequest
  */
@@ -58,7 +59,8 @@
  * @property {number[]} [trafficLevels] One per 50 m. A route stored by version 1 has none.
  * @property {number[] | null} elevationsM One per 50 m. Without an elevation model it is null, as
  *   are `ascentM`, `descentM` and `maxGrade`.
- * @property {{ pointIndex, name, openingHours, openIntervalsByMonth }[]} accessRestrictions
+ * @property {{ pointIndex, endPointIndex, name, openingHours,
+ *   openIntervalsByMonth }[]} accessRestrictions
  * @property {{ pointIndex, turnDirection, streetName }[]} turnCues
  * @property {{ pointIndex, name, wayType }[]} streets
  * @property {string} fetchedAt When the device received it.

@@ -37,7 +37,8 @@ export function selectSummaryPlaces(state) {
 
 /**
  * Creates the function that lists a place's views, anew whenever an input of `selectPlanView`
- * changes. Any other action then costs one lookup per place, not one per start.
+ * changes. Any other action then costs one lookup per place, not one per start. The occurrences
+ * are a new array after each clock tick.
  */
 const selectPlanViewLister = createSelector(
   [
