@@ -132,6 +132,7 @@
  *
  * @typedef {Route} RouteCandidate
  * @property {object} aqiSeries [createCandidates] An `Estimate` for each hour of the grid.
+ * @property {object} path The result of `measurePolyline`.
  * @property {string} compassDirection
  * @property {number} mainRoadMinutes
  * @property {Estimate} estimate [rankCandidates] That of the selected start.
