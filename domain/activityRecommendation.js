@@ -9,6 +9,7 @@ import { HOUR_MS } from '../constants/time';
 import { getLocalDate } from '../utils/time';
 
 const DETERIORATION_LOOKAHEAD_MS = 24 * HOUR_MS;
+const MIN_URGENT_AQI = 151;
 
 /** True when `hour` may be offered as advice to someone who selected `activity`. */
 export function isRecommendedOver(hour, activity) {
@@ -57,13 +58,27 @@ function getOutlook(hours, { startMs }) {
     const isComplete = !firstChange && hours.at(-1).startMs >= endMs;
     return { code: isComplete ? 'stable' : 'incomplete' };
   }
-  const { peakCategory } = maxBy(restrictedHours, 'peakAqi');
+  // Unhealthy air that comes first matters more than a still worse category after it.
+  const { peakCategory } =
+    restrictedHours.find(({ peakAqi }) => peakAqi >= MIN_URGENT_AQI) ??
+    maxBy(restrictedHours, 'peakAqi');
   return {
     code: 'deteriorating',
     untilMs: firstChange.code === 'unknown' ? null : firstChange.startMs,
-    worstCategory: peakCategory,
-    worstMs: restrictedHours.find((hour) => hour.peakCategory === peakCategory).peakMs,
+    category: peakCategory,
+    categoryStartMs: restrictedHours.find((hour) => hour.peakCategory === peakCategory).peakMs,
   };
+}
+
+/** True when the advice for a later start must also warn about a start now. */
+function needsCurrentWarning(currentHour, activity) {
+  if (activity.isNow) return false;
+  if (currentHour.code === 'stayIndoors') return true;
+  return (
+    isAqiUnhealthy(currentHour.peakAqi) &&
+    currentHour.peakAqi > activity.peakAqi &&
+    currentHour.peakCategory !== activity.peakCategory
+  );
 }
 
 /** Finds what to offer instead of a start that is not `unrestricted`. */
@@ -99,11 +114,11 @@ function getSuggestedHour(alternative, activity) {
 /**
  * @typedef {import('./activity').ActivityEstimate} ActivityRecommendation With these fields too:
  * @property {boolean} isRecommendable The selected start itself may be called a good or best one.
- * @property {object | null} currentHour A start now, when it is unhealthy and in a worse category.
+ * @property {object | null} currentHour A start now, when a later selection would hide its bad air.
  * @property {object | null} cleanerHour The next cleaner hour that may be recommended.
  * @property {object | null} outlook Only if `unrestricted`: `{ code: 'stable' | 'incomplete' }` or
- *   `{ code: 'deteriorating', untilMs, worstCategory, worstMs }`. `untilMs` is the first start that
- *   is not `unrestricted`, or null when a gap in the data comes first.
+ *   `{ code: 'deteriorating', untilMs, category, categoryStartMs }`. `untilMs` is the first start
+ *   that is not `unrestricted`, or null when a gap in the data comes first.
  * @property {object | null} alternative Otherwise: `{ code: 'unrestricted' | 'lowestAqi' |
  *   'noneLower' | 'none', hour?, hasGaps? }`, or null when no eligible hour has data.
  * @property {object | null} suggestedHour The one hour that a control may offer to select.
@@ -130,11 +145,6 @@ export function getActivityRecommendation({
   const alternative = isUnrestricted
     ? null
     : findAlternative(tier === 'plus' ? hours : visibleHours, activity);
-  const [currentHour] = hours;
-  const isCurrentHourWorse =
-    isAqiUnhealthy(currentHour.peakAqi) &&
-    currentHour.peakAqi > activity.peakAqi &&
-    currentHour.peakCategory !== activity.peakCategory;
 
   return {
     ...activity,
@@ -142,7 +152,7 @@ export function getActivityRecommendation({
     isSensitiveGroup,
     lookaheadHourCount: tier === 'plus' ? FORECAST_HOUR_COUNT : VISIBLE_HOUR_COUNT,
     isRecommendable: activity.hasAcceptableAqi && Boolean(findHour(hours, startMs)?.isEligibleTime),
-    currentHour: isCurrentHourWorse ? currentHour : null,
+    currentHour: needsCurrentWarning(hours[0], activity) ? hours[0] : null,
     cleanerHour,
     outlook: isUnrestricted ? getOutlook(hours, activity) : null,
     alternative,

@@ -40,6 +40,7 @@ function compareAqi(route, otherRoutes) {
 }
 
 function compareLength(route, target) {
+  if (route.directComparison) return route.directComparison;
   const isLonger = getTargetDeviation(route, target) > 0;
   if (!target.targetDistanceM) {
     const durationS = Math.abs(route.durationS - target.targetDurationS);
@@ -94,7 +95,7 @@ function findRankReason(route, otherRoutes, target) {
 function getRankFactors(route, otherRoutes, target) {
   return {
     aqi: compareAqi(route, otherRoutes),
-    length: route.isOnTarget ? null : compareLength(route, target),
+    length: route.isOnTarget && !route.directComparison ? null : compareLength(route, target),
     timing: route.scoreTerms.timeFit < 1 ? compareTiming(route) : null,
   };
 }

@@ -4,7 +4,12 @@ import minBy from 'lodash/minBy';
 import { getAqiCategory, MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
 import { findLabelSide } from './routeLabels';
 import { averageSegmentAqi } from './segments';
-import { listStreetNames, listStreetRanges, mergeStreetRanges } from './streetRanges';
+import {
+  collapseReturn,
+  listStreetNames,
+  listStreetRanges,
+  mergeStreetRanges,
+} from './streetRanges';
 import { isMainRoadLevel, PROFILE_INTERVAL_M } from './traffic';
 import { toPosition } from '../utils/geo';
 import { getPointAtOffset, measurePolyline, slicePath } from '../utils/polyline';
@@ -87,7 +92,7 @@ export function analyzeRoute(route, segments) {
   return {
     path,
     segments,
-    streetRanges: mergeStreetRanges(streetRanges),
+    streetRanges: collapseReturn(mergeStreetRanges(streetRanges), path),
     mainRoadRanges: listMainRoadRanges(route, { streetRanges, path }),
     categoryRanges: listCategoryRanges(segments, path),
     extremeRanges: findExtremeRanges({ segments, streetRanges, path }),

@@ -59,8 +59,8 @@ export function rankCandidates({ candidates, request, directRoute, startMs, occu
   const routes = candidates.map((route) => {
     const estimate = getEstimate(route.aqiSeries, startMs);
     const { estAqi } = estimate;
-    const detour = directRoute ? compareWithDirectRoute(route, directRoute) : null;
-    return { ...route, estimate, estAqi, category: getAqiCategory(estAqi), detour };
+    const directComparison = directRoute ? compareWithDirectRoute(route, directRoute) : null;
+    return { ...route, estimate, estAqi, category: getAqiCategory(estAqi), directComparison };
   });
   const target = getTarget(routes, request);
   return explainRanking(rankRoutes({ routes, target, startMs, occurrences }), target);

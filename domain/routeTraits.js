@@ -18,11 +18,17 @@ export function isWaterfrontRoute({ waterfrontShare }) {
 
 /** Lists the traits of `route` as `{ code, ...values }`, the most informative first. */
 export function listTraits(route, otherRoutes) {
+  const waterfrontTrait = isWaterfrontRoute(route) && {
+    code: 'waterfront',
+    distanceM: route.waterfrontShare * route.distanceM,
+  };
+  if (route.directComparison) return [waterfrontTrait || route.directComparison];
+
   const isHighest = (getValue, minLead) =>
     otherRoutes.every((other) => getValue(route) - getValue(other) >= minLead - EPSILON);
   const isLowest = (getValue, minLead) => isHighest((other) => -getValue(other), minLead);
 
-  const { mainRoadMinutes, waterfrontShare } = route;
+  const { mainRoadMinutes } = route;
   const greenPercent = toPercent(route.greenShare);
   const turnCount = route.turnCues.length;
   const hasElevations = [route, ...otherRoutes].every((other) => other.ascentM !== null);
@@ -38,10 +44,7 @@ export function listTraits(route, otherRoutes) {
 
   return [
     hasLeastTraffic && { code: 'leastTraffic', count: mainRoadMinutes },
-    isWaterfrontRoute(route) && {
-      code: 'waterfront',
-      distanceM: waterfrontShare * route.distanceM,
-    },
+    waterfrontTrait,
     isGreenest && { code: 'greenest', greenPercent },
     isFlattest && { code: 'flattest' },
     quieterRoute && {

@@ -3,6 +3,8 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
+import { isRetraced } from '../utils/polyline';
+
 // A turn cue this close to the start of a street is the turn into that street.
 const MAX_CUE_GAP_M = 25;
 // A street that resumes within this distance, after a crossing or a square, counts as one range.
@@ -63,6 +65,18 @@ export function mergeStreetRanges(streetRanges) {
         : [...mergedRanges.slice(0, index), { ...mergedRanges[index], endM: range.endM }];
   }
   return mergedRanges;
+}
+
+/** Replaces the second half of a route that retraces its first with one range of type 'return'. */
+export function collapseReturn(streetRanges, { polyline, offsetsM, lengthM }) {
+  if (!isRetraced(polyline)) return streetRanges;
+  const turnM = offsetsM[Math.floor(polyline.length / 2)];
+  return [
+    ...streetRanges
+      .filter(({ startM }) => startM < turnM)
+      .map((range) => ({ ...range, endM: Math.min(range.endM, turnM) })),
+    { name: null, wayType: 'return', turnDirection: 'uTurn', startM: turnM, endM: lengthM },
+  ];
 }
 
 /** Returns the names of the streets between two offsets, the longest overlap first. */

@@ -28,9 +28,10 @@ export function getMainRoadMinutes({ trafficLevels, majorRoadShare, durationS })
   return share > 0 ? Math.max(1, Math.round((share * durationS) / 60)) : 0;
 }
 
-/** Returns the minutes that a route adds to the shortest way, and those it saves beside main roads. */
+/** Returns a reason with the minutes added to the shortest way, and those saved beside main roads. */
 export function compareWithDirectRoute(route, directRoute) {
   return {
+    code: 'directComparison',
     extraMinutes: Math.max(0, Math.round((route.durationS - directRoute.durationS) / 60)),
     savedMainRoadMinutes: Math.max(0, getMainRoadMinutes(directRoute) - getMainRoadMinutes(route)),
   };

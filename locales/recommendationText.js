@@ -33,9 +33,10 @@ function formatTitle(recommendation, { formatter, nowMs }) {
   return t('recommendation.titleUntil', { time });
 }
 
-function formatCurrentHour({ currentHour, isSensitiveGroup }) {
+function formatCurrentHour({ code, currentHour, isSensitiveGroup }) {
   if (!currentHour) return null;
-  const key = getWordingKey(currentHour, isSensitiveGroup);
+  const key =
+    code === 'stayIndoors' ? 'stayIndoorsToo' : getWordingKey(currentHour, isSensitiveGroup);
   return t(`recommendation.current.${key}`, getPeakValues(currentHour));
 }
 
@@ -47,13 +48,13 @@ function formatPeak(recommendation) {
 function listDeteriorationSentences({ outlook, isNow }, { formatter, nowMs }) {
   if (outlook.code !== 'deteriorating') return [];
   const formatTime = (timeMs) => formatter.formatTimeWithDay(timeMs, nowMs);
-  const { untilMs, worstCategory, worstMs } = outlook;
+  const { untilMs, category, categoryStartMs } = outlook;
   return [
     // For a start now, the title gives `untilMs`.
     !isNow && untilMs && t('recommendation.until', { time: formatTime(untilMs) }),
-    t('recommendation.worstBy', {
-      category: formatCategory(worstCategory),
-      time: formatTime(worstMs),
+    t('recommendation.categoryBy', {
+      category: formatCategory(category),
+      time: formatTime(categoryStartMs),
     }),
   ];
 }
@@ -100,8 +101,8 @@ function listRestrictedSentences(recommendation, context) {
     getWordingKey(recommendation, isSensitiveGroup) === 'moderate' &&
       t('recommendation.moderateAdvice'),
     limitedCause && t(`recommendation.limitedCause.${limitedCause}`),
-    ...listAlternativeSentences(recommendation, context),
     formatCurrentHour(recommendation),
+    ...listAlternativeSentences(recommendation, context),
   ];
 }
 

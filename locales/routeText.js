@@ -21,8 +21,14 @@ export function formatRouteSize({ distanceM, durationS, ascentM, hasStairs }, fo
   );
 }
 
+function formatDirectComparison({ extraMinutes, savedMainRoadMinutes }) {
+  const outcome = savedMainRoadMinutes > 0 ? 'saving' : 'noSaving';
+  return t(`route.detour.${outcome}`, { count: extraMinutes, savedMainRoadMinutes });
+}
+
 /** Words a reason from `explainRanking`. */
 export function formatReason({ code, distanceM, durationS, direction, ...values }, formatter) {
+  if (code === 'directComparison') return formatDirectComparison(values);
   return t(`reason.${code}`, {
     ...values,
     distance: distanceM && formatter.formatShortDistance(distanceM),
@@ -36,10 +42,10 @@ export function formatMainRoadTime({ mainRoadMinutes, reason }) {
   return reason.code === 'leastTraffic' ? null : t('route.mainRoads', { count: mainRoadMinutes });
 }
 
-/** Words the result of `compareWithDirectRoute`. */
-export function formatDetour({ extraMinutes, savedMainRoadMinutes }) {
-  const outcome = savedMainRoadMinutes > 0 ? 'saving' : 'noSaving';
-  return t(`route.detour.${outcome}`, { count: extraMinutes, savedMainRoadMinutes });
+/** Words a route's `directComparison`, or returns null without one or when that is its reason. */
+export function formatDetour({ directComparison, reason }) {
+  const isRedundant = reason.code === 'directComparison';
+  return directComparison && !isRedundant ? formatDirectComparison(directComparison) : null;
 }
 
 /** Lists the short warnings of a card as `{ icon, label }`, from `getRouteWarnings`. */
@@ -63,7 +69,7 @@ export function formatRouteLabel(route, formatter) {
     formatFreshness(route.freshness),
     formatReason(route.reason, formatter),
     formatMainRoadTime(route),
-    route.detour && formatDetour(route.detour),
+    formatDetour(route),
     ...listWarningTags(route.warnings, formatter).map(({ label }) => label),
   );
 }

@@ -13,8 +13,8 @@ import { useUserPosition } from '../hooks/useUserPosition';
 import { formatRouteTitle } from '../locales/routeText';
 import { getBoundingCorners } from '../utils/geo';
 
-const FOLLOW_RADIUS_M = 150;
-const MAX_ARROW_COUNT = 30;
+const FOLLOW_RADIUS_M = 250;
+const MAX_ARROW_COUNT = { wholeRoute: 10, following: 60 };
 
 /** The route on a full-screen map with the user's position. `query` is Route Detail's. */
 export function RouteMapScreen({ route: { params } }) {
@@ -25,10 +25,11 @@ export function RouteMapScreen({ route: { params } }) {
   // The position at which following began, or null while the whole route is framed.
   const [followStart, setFollowStart] = useState(null);
   const [locateUser, isLocating] = useCurrentLocation({ onPosition: setFollowStart });
+  const isFollowing = followStart !== null;
   const position = sample ?? followStart;
   const points = useMemo(
-    () => followStart && getBoundingCorners(position, FOLLOW_RADIUS_M),
-    [followStart, position],
+    () => (isFollowing ? getBoundingCorners(position, FOLLOW_RADIUS_M) : null),
+    [isFollowing, position],
   );
 
   return (
@@ -37,17 +38,19 @@ export function RouteMapScreen({ route: { params } }) {
         <RouteOverlayMap
           analysis={analysis}
           points={points}
-          maxArrowCount={MAX_ARROW_COUNT}
+          maxArrowCount={isFollowing ? MAX_ARROW_COUNT.following : MAX_ARROW_COUNT.wholeRoute}
+          scrollEnabled={!isFollowing}
+          zoomEnabled={!isFollowing}
           {...(position && { showsUserLocation: false })}
         >
           {position && <UserMarker position={position} courseDeg={sample?.courseDeg ?? null} />}
         </RouteOverlayMap>
         <View style={styles.button}>
           <Button
-            icon={followStart ? 'scan-outline' : 'locate'}
-            label={t(followStart ? 'detail.showWholeRoute' : 'detail.followUser')}
+            icon={isFollowing ? 'scan-outline' : 'locate'}
+            label={t(isFollowing ? 'detail.showWholeRoute' : 'detail.followUser')}
             isBusy={isLocating}
-            onPress={followStart ? () => setFollowStart(null) : locateUser}
+            onPress={isFollowing ? () => setFollowStart(null) : locateUser}
           />
         </View>
       </Column>

@@ -1,5 +1,6 @@
 // A polyline is an array of `[lat, lon]` points. An offset is a distance along it from its start.
 import clamp from 'lodash/clamp';
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
@@ -70,4 +71,9 @@ export function getCompassDirection(polyline) {
   const farthest = toPosition(findFarthestPoint(polyline));
   const bearingDeg = getBearingDeg(toPosition(polyline[0]), farthest);
   return COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
+}
+
+/** True when a polyline's second half retraces its first exactly. */
+export function isRetraced(polyline) {
+  return polyline.every((point, index) => isEqual(point, polyline.at(-1 - index)));
 }

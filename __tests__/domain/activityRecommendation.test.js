@@ -61,14 +61,23 @@ describe('code', () => {
 });
 
 describe('outlook', () => {
-  test('gives the first restricted start and the worst category that follows', () => {
-    const aqiByTime = { '13:00': 110, '18:00': 153, '19:00': 170 };
+  test('gives the first restricted start and the first Unhealthy hour', () => {
+    const aqiByTime = { '13:00': 110, '18:00': 153, '19:00': 210 };
     expect(getLocalRecommendation({ aqiByTime }).outlook).toEqual({
       code: 'deteriorating',
       untilMs: parseLocalTime('13:00'),
-      worstCategory: 'unhealthy',
-      worstMs: parseLocalTime('18:00'),
+      category: 'unhealthy',
+      categoryStartMs: parseLocalTime('18:00'),
     });
+  });
+
+  test('gives the worst category when the air stays below Unhealthy', () => {
+    const scenario = {
+      isSensitiveGroup: true,
+      defaultAqi: 40,
+      aqiByTime: { '13:00': 60, '18:00': 110 },
+    };
+    expect(getLocalRecommendation(scenario).outlook.category).toBe('unhealthyForSensitiveGroups');
   });
 
   test('has no untilMs when a gap comes before the bad air', () => {
@@ -176,6 +185,7 @@ test.each([
   [100, 40, undefined],
   [127, 110, undefined],
   [127, 160, undefined],
+  [210, 260, 210],
 ])(
   'with AQI %i now and %i at the start, currentHour has AQI %s',
   (currentAqi, defaultAqi, expected) => {

@@ -69,6 +69,12 @@ test.each([
     ],
   },
   {
+    title: 'the comparison with the direct way in place of a trait',
+    options: { hasDestination: true },
+    routes: Array(2).fill({ directComparison: { code: 'directComparison' } }),
+    expected: [{ code: 'directComparison' }, { code: 'directComparison' }],
+  },
+  {
     title: 'the time after the end of the window',
     options: { windowTimes: ['07:00', '07:30'] },
     routes: [{ distanceM: 3500 }, { distanceM: 2500, mainRoadMinutes: 3 }],

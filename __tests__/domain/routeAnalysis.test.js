@@ -25,6 +25,11 @@ test('streetRanges lists the streets in order, each with the turn into it', () =
   ]);
 });
 
+test('streetRanges gives the way back of an out-and-back as one row', () => {
+  const { streetRanges } = analyzeLoop([40, 40], { routeType: 'outAndBack' });
+  expect(streetRanges.map(({ wayType }) => wayType)).toEqual(['street', 'return']);
+});
+
 describe('mainRoadRanges', () => {
   /** Analyzes an 800 m loop that is at `level` between two offsets. */
   function listMainRoadRanges({ fromM, toM, level = 0.7 }) {

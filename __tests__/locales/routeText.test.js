@@ -1,11 +1,6 @@
 import { createFormatter } from '../../locales/formatter';
 import { initLocalization } from '../../locales/initLocalization';
-import {
-  formatDetour,
-  formatReason,
-  formatRouteLabel,
-  formatRouteTitle,
-} from '../../locales/routeText';
+import { formatReason, formatRouteLabel, formatRouteTitle } from '../../locales/routeText';
 import { createRoute } from '../support/builders';
 
 const formatter = createFormatter({ units: 'metric', uses24HourClock: true });
@@ -38,9 +33,11 @@ test.each([
   [3, 0, 'A 3 min detour that saves no time by main roads'],
   [0, 0, 'As quick as the direct way'],
 ])(
-  'formatDetour of %i extra and %i saved minutes is "%s"',
+  'a directComparison of %i extra and %i saved minutes is "%s"',
   (extraMinutes, savedMainRoadMinutes, expected) => {
-    expect(formatDetour({ extraMinutes, savedMainRoadMinutes })).toBe(expected);
+    expect(formatReason({ code: 'directComparison', extraMinutes, savedMainRoadMinutes })).toBe(
+      expected,
+    );
   },
 );
 

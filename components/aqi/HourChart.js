@@ -100,7 +100,7 @@ const createStyles = (colors) =>
     slot: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
     bar: { width: '100%', borderRadius: 2 },
     // Full height and hollow, so that a gap in the data does not look like clean air.
-    unknownBar: { height: '100%', borderWidth: 1, borderColor: colors.border },
+    unknownBar: { height: '100%', borderWidth: 1, borderColor: colors.inactive },
     selection: {
       position: 'absolute',
       inset: -2,

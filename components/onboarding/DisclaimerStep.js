@@ -35,6 +35,12 @@ export function DisclaimerStep({ onAccept }) {
     <ScreenFrame footer={footer}>
       <ScrollContent isCentered>
         <Hero graphic={logo} title={t('onboarding.title')} message={t('onboarding.tagline')} />
+        <ListGroup>
+          <SensitiveGroupRow
+            title={t('sensitiveGroup.question')}
+            subtitle={t('sensitiveGroup.optionalDetail')}
+          />
+        </ListGroup>
         <Card gap={16}>
           {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
             <Message
@@ -45,12 +51,6 @@ export function DisclaimerStep({ onAccept }) {
             />
           ))}
         </Card>
-        <ListGroup>
-          <SensitiveGroupRow
-            title={t('sensitiveGroup.question')}
-            subtitle={t('sensitiveGroup.optionalDetail')}
-          />
-        </ListGroup>
       </ScrollContent>
     </ScreenFrame>
   );

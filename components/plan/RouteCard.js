@@ -30,6 +30,7 @@ import { Touchable } from '../common/Touchable';
 function CardDetails({ route }) {
   const styles = useStyles(createStyles);
   const formatter = useFormatter();
+  const detour = formatDetour(route);
   const mainRoadTime = formatMainRoadTime(route);
   const warningTags = listWarningTags(route.warnings, formatter);
   return (
@@ -37,7 +38,7 @@ function CardDetails({ route }) {
       <AppText testID="reason" variant="caption">
         {formatReason(route.reason, formatter)}
       </AppText>
-      {route.detour && <AppText variant="caption">{formatDetour(route.detour)}</AppText>}
+      {detour && <AppText variant="caption">{detour}</AppText>}
       <Row canWrap style={styles.facts}>
         {mainRoadTime && <QuietFact label={mainRoadTime} />}
         <TargetFitTag targetFit={route.targetFit} isQuiet />

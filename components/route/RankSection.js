@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { LabeledText } from './LabeledText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatAqiDescription } from '../../locales/aqiText';
 import { joinFacts } from '../../locales/formatter';
-import { formatDetour, formatReason } from '../../locales/routeText';
+import { formatReason } from '../../locales/routeText';
 import { selectWindows } from '../../store/settings/selectors';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
-import { LabeledText } from './LabeledText';
 
 /** The route's reason, and how it does on each of the three things that the ranking weighs. */
 export function RankSection({ view: { selectedRoute, hasSimilarAqi } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const hasWindow = useSelector(selectWindows).length > 0;
-  const { rank, reason, rankFactors, detour, estAqi, category } = selectedRoute;
+  const { rank, reason, rankFactors, estAqi, category } = selectedRoute;
   const formatFactor = (name) => rankFactors[name] && formatReason(rankFactors[name], formatter);
   return (
     <Section title={t('detail.rankTitle', { rank })}>
@@ -29,7 +29,7 @@ export function RankSection({ view: { selectedRoute, hasSimilarAqi } }) {
           )}
         </LabeledText>
         <LabeledText label={t('detail.factor.length')}>
-          {detour ? formatDetour(detour) : (formatFactor('length') ?? t('detail.onTarget'))}
+          {formatFactor('length') ?? t('detail.onTarget')}
         </LabeledText>
         {hasWindow && (
           <LabeledText label={t('detail.factor.timing')}>

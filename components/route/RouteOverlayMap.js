@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ExtremeMarker } from './ExtremeMarker';
 import { getAqiColors } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { isRetraced } from '../../utils/polyline';
 import { FittedMap } from '../map/FittedMap';
 import { DirectionArrow, EndpointMarkers, RouteLine } from '../map/MapOverlays';
 
 const ARROW_SPACING_M = 400;
 const MIN_ARROW_COUNT = 3;
-// An arrow's position within its share of the route. It is off-centre so that the arrows of an
-// out-and-back's two halves alternate.
+// An arrow's position within its share of the route: early, so that the first shows how to set off.
 const ARROW_PHASE = 0.25;
 // Leaves room for an `ExtremeMarker` on any side.
 const EDGE_PADDING = { top: 42, right: 80, bottom: 42, left: 80 };
@@ -24,8 +24,10 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { path, categoryRanges, mainRoadRanges, extremeRanges } = analysis;
+  // Arrows in both directions along one line would contradict each other.
+  const arrowSpanM = path.lengthM / (isRetraced(path.polyline) ? 2 : 1);
   const arrowCount = clamp(
-    Math.round(path.lengthM / ARROW_SPACING_M),
+    Math.round(arrowSpanM / ARROW_SPACING_M),
     MIN_ARROW_COUNT,
     maxArrowCount,
   );
@@ -53,7 +55,7 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
         <DirectionArrow
           key={index}
           path={path}
-          offsetM={((index + ARROW_PHASE) / arrowCount) * path.lengthM}
+          offsetM={((index + ARROW_PHASE) / arrowCount) * arrowSpanM}
         />
       ))}
       {Object.entries(extremeRanges ?? {}).map(([extreme, { midpoint, estAqi, labelSide }]) => (
