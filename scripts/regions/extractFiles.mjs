@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url';
 export const DEFAULT_EXTRACT_DIRECTORY = fileURLToPath(new URL('../../regions', import.meta.url));
 
 const BYTES_PER_MB = 1_000_000;
-/** The largest extract that the build benchmark has measured. */
-export const MAX_EXTRACT_MB = 600;
+/** The largest extract that the build benchmark has measured, rounded up. */
+const MAX_EXTRACT_MB = 520;
 
 const EXTRACT_SUFFIX = /(\.osm)?\.pbf$/i;
 const ELEVATION_MODEL_SUFFIX = /\.(?:geo)?tiff?$/i;

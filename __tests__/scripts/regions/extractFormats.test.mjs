@@ -135,8 +135,8 @@ test('an extract above the size limit is refused without being read', async () =
     await createTemporaryDirectory({ 'big.osm.pbf': '' }),
     'big.osm.pbf',
   );
-  await truncate(extractPath, 600_000_001);
-  await assert.rejects(listInputFiles(extractPath), /is 601 MB, above the limit of 600 MB/);
+  await truncate(extractPath, 520_000_001);
+  await assert.rejects(listInputFiles(extractPath), /is 521 MB, above the limit of 520 MB/);
 });
 
 test('a directory with no extract is refused', async () => {

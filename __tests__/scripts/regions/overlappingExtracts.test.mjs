@@ -26,7 +26,14 @@ const createBlocks = (shiftM = 0) =>
     createStreet(`${x},${y} ${x},${y + 100}`, `North from ${x},${y}`),
   ]);
 const PARK = createMultipolygon(
-  { outer: ['-200,-220 -200,220', '-200,220 600,220', '600,220 600,-220', '600,-220 -200,-220'] },
+  {
+    outer: [
+      '-200,-220 -200,220',
+      '-200,220 600,220',
+      '600,220 600,-220',
+      '600,-220 300,-220 200,-220 -200,-220',
+    ],
+  },
   { leisure: 'park', name: 'Central Park' },
 );
 const CITY = createOsmData([
