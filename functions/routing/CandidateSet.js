@@ -9,11 +9,11 @@ export const MAX_ROUTE_COUNT = 4;
 /** Counted on shared edges. Within 20 m of each other, such routes overlap by at most 60 %. */
 const MAX_OVERLAP_SHARE = 0.52;
 /** About the cost of a quiet street, so that a route with a spur rarely outranks one without. */
-const SPUR_PENALTY = 1.5;
+const SPUR_PENALTY = 2.5;
 /** Up to this share, a trunk road is a link between two networks and not the route itself. */
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
 /** This fraction of a use moves later searches to the next quiet street, but not to a main road. */
-const CANDIDATE_USAGE_WEIGHT = 0.04;
+const CANDIDATE_USAGE_WEIGHT = 0.02;
 
 // The value of a selection, in units of score. The scales are far enough apart that any ordinary
 // route outweighs four last resorts, a loop four out-and-backs, and a route any score.
@@ -21,7 +21,7 @@ const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
 const LAST_RESORT_VALUE_FACTOR = 0.01;
 // The app ranks by air and greenery, so the best member in each matters more than the other three.
 const GREENEST_ROUTE_VALUE = 8;
-const QUIETEST_ROUTE_VALUE = 4;
+const QUIETEST_ROUTE_VALUE = 30;
 
 /**
  * @typedef {object} Candidate A route that may be offered.

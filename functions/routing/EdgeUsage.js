@@ -1,9 +1,9 @@
 import { FULL_SHARE, getEdge } from '../regions/StreetGraph.js';
 
 /** About the cost of a main road, so that a route repeats a street only to avoid one. */
-const RETRACE_COST_PER_M = 60;
+const RETRACE_COST_PER_M = 80;
 /** More than a lap of one block costs, so that no loop gains length by a lap or a figure of eight. */
-const CROSSING_COST = 1500;
+const CROSSING_COST = 3000;
 
 /** Allocates the arrays of an EdgeUsage on any graph of at most this size. */
 export const createUsageBuffers = (nodeCount, edgeCount) => ({

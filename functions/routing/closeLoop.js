@@ -18,7 +18,7 @@ const MAX_MEASURED_CLOSING_COUNT = 5;
 
 // Penalties, in cost per metre of the loop.
 /** An error of 1 % costs about a tenth of a quiet street, which keeps the median error below 1 %. */
-const LENGTH_ERROR_PENALTY = 35;
+const LENGTH_ERROR_PENALTY = 45;
 /** A loop out and back on adjacent streets costs about 40 % more than an open one. */
 const NARROW_LOOP_PENALTY = 2;
 /** That of a rectangle six times as long as it is wide. */

@@ -1,7 +1,7 @@
 /** 2¹² microdegrees are about 450 m: a route avoids a whole cell instead of zigzagging by block. */
 const CELL_SIZE_LOG2 = 12;
 /** Factors run from the inverse of this up to it. Smaller ones leave most routes in the same park. */
-const MAX_VARIATION_FACTOR = 4;
+const MAX_VARIATION_FACTOR = 8;
 /** 2³² divided by the golden ratio, the multiplier of Fibonacci hashing. */
 const HASH_MULTIPLIER = 0x9e3779b1;
 
