@@ -1,8 +1,6 @@
-import { FULL_SHARE } from '../regions/StreetGraph.js';
-import { EdgeUsage } from './EdgeUsage.js';
-import { getGreenShare, getLastResortShare, getTrafficLevel } from './edgeValues.js';
+import { FULL_SHARE, TRAFFIC_LEVEL_SCALE } from '../regions/StreetGraph.js';
 import { findMinimum } from './findMinimum.js';
-import { getPathMean, measurePath } from './paths.js';
+import { getPathIntegral, measurePath } from './paths.js';
 
 export const MAX_ROUTE_COUNT = 4;
 
@@ -43,10 +41,9 @@ const QUIETEST_ROUTE_VALUE = 30;
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
   const { graph } = context;
-  const { lengthM, cost, retracedM, hasSpur } = measurePath(context, path);
+  const { lengthM, cost, retracedM, lastResortM, hasSpur } = measurePath(context, path);
   const score = cost / lengthM + (hasSpur ? SPUR_PENALTY : 0) + getPenalty(lengthM);
-  const isLastResort =
-    getPathMean(graph, path, getLastResortShare) > MAX_ORDINARY_LAST_RESORT_SHARE;
+  const isLastResort = lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM;
   return {
     routeType,
     path,
@@ -56,8 +53,9 @@ export function createCandidate(context, routeType, path, getPenalty = () => 0) 
     isLastResort,
     hasSpur,
     retraceShare: retracedM / lengthM,
-    greenShare: getPathMean(graph, path, getGreenShare),
-    trafficLevel: getPathMean(graph, path, getTrafficLevel),
+    greenShare: getPathIntegral(graph, path, graph.edgeGreenShares) / FULL_SHARE / lengthM,
+    trafficLevel:
+      getPathIntegral(graph, path, graph.edgeTrafficLevels) / TRAFFIC_LEVEL_SCALE / lengthM,
   };
 }
 
@@ -80,7 +78,6 @@ const hasLoop = (candidates) => candidates.some(({ routeType }) => routeType ===
 /** The candidates found for one request, and the best choice of routes among them. */
 export class CandidateSet {
   #context;
-  #usage;
   /** Maps each candidate to those that can be offered together with it. */
   #compatibleCandidates = new Map();
   /** @type {Candidate[]} The most valuable set of mutually compatible candidates, best first. */
@@ -89,7 +86,6 @@ export class CandidateSet {
   /** @param {import('./searchContext.js').SearchContext} context */
   constructor(context) {
     this.#context = context;
-    this.#usage = new EdgeUsage(context.graph, context.buffers.candidateUsage);
   }
 
   get size() {
@@ -131,24 +127,24 @@ export class CandidateSet {
    * full use more from the selected ones. It is valid until the next call.
    */
   getUsage(selectionWeight = 0) {
-    this.#usage.clear();
+    const { graph, candidateUsage } = this.#context;
+    candidateUsage.reset(graph);
     for (const candidate of this.#compatibleCandidates.keys()) {
       const weight =
         CANDIDATE_USAGE_WEIGHT + (this.selection.includes(candidate) ? selectionWeight : 0);
-      for (const arc of candidate.path.arcs) this.#usage.addArc(arc, weight);
+      for (const arc of candidate.path.arcs) candidateUsage.addArc(arc, weight);
     }
-    return this.#usage;
+    return candidateUsage;
   }
 
   #register(candidate) {
     const { graph, scratchUsage } = this.#context;
-    scratchUsage.clear();
+    scratchUsage.reset(graph);
     for (const arc of candidate.path.arcs) scratchUsage.addArc(arc, 1);
-    const getUsedShare = (_, edge) => scratchUsage.shares[edge] / FULL_SHARE;
     const compatibleCandidates = [...this.#compatibleCandidates.keys()].filter(
       ({ path, lengthM, isLastResort }) =>
         isLastResort === candidate.isLastResort &&
-        lengthM * getPathMean(graph, path, getUsedShare) <=
+        getPathIntegral(graph, path, scratchUsage.shares) / FULL_SHARE <=
           MAX_OVERLAP_SHARE * Math.min(lengthM, candidate.lengthM),
     );
     for (const other of compatibleCandidates) this.#compatibleCandidates.get(other).push(candidate);

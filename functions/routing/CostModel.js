@@ -1,4 +1,4 @@
-import { getEdge, HEADING_COUNT } from '../regions/StreetGraph.js';
+import { ArcFlag, getEdge, HEADING_COUNT } from '../regions/StreetGraph.js';
 
 /** Streets bend this much at junctions that a walker takes as straight on. */
 const MAX_FREE_TURN_DEG = 30;
@@ -21,8 +21,9 @@ export class CostModel {
    * @param {object} options
    * @param {import('../regions/StreetGraph.js').StreetGraph} options.graph
    * @param {(edge: number) => number} options.computeEdgeCost
-   * @param {Float32Array} options.edgeCosts Memoizes `computeEdgeCost`; 0 means not computed.
+   * @param {Float32Array | null} options.edgeCosts Memoizes `computeEdgeCost`; 0 is not computed.
    * @param {number} options.turnCostPerDeg
+   * @param {number} options.costResolution Nodes closer in cost may be settled in either order.
    * @param {number} options.excludedArcFlags
    * @param {((arc: number) => number) | null} options.getLengthFactor See `getEffectiveLengthM`.
    */
@@ -31,17 +32,33 @@ export class CostModel {
     this.computeEdgeCost = options.computeEdgeCost;
     this.edgeCosts = options.edgeCosts;
     this.turnCostPerDeg = options.turnCostPerDeg;
+    this.costResolution = options.costResolution;
     this.excludedArcFlags = options.excludedArcFlags;
     this.getLengthFactor = options.getLengthFactor;
   }
 
-  /** Returns a copy in which `overrides` replace options of the constructor. */
-  derive(overrides) {
-    return new CostModel({ ...this, ...overrides });
+  withEdgeCost(computeEdgeCost) {
+    return new CostModel({ ...this, computeEdgeCost, edgeCosts: null });
+  }
+
+  withLengthAsCost() {
+    const { edgeLengthsM } = this.graph;
+    return new CostModel({
+      ...this,
+      computeEdgeCost: (edge) => edgeLengthsM[edge],
+      edgeCosts: edgeLengthsM,
+      turnCostPerDeg: 0,
+      costResolution: 1,
+    });
+  }
+
+  withoutDeadEnds() {
+    return new CostModel({ ...this, excludedArcFlags: this.excludedArcFlags | ArcFlag.DEAD_END });
   }
 
   getArcCost(arc) {
     const edge = getEdge(arc);
+    if (this.edgeCosts === null) return this.computeEdgeCost(edge);
     if (this.edgeCosts[edge] === 0) this.edgeCosts[edge] = this.computeEdgeCost(edge);
     return this.edgeCosts[edge];
   }

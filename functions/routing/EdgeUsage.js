@@ -5,14 +5,6 @@ const RETRACE_COST_PER_M = 80;
 /** More than a lap of one block costs, so that no loop gains length by a lap or a figure of eight. */
 const CROSSING_COST = 3000;
 
-/** Allocates the arrays of an EdgeUsage on any graph of at most this size. */
-export const createUsageBuffers = (nodeCount, edgeCount) => ({
-  shares: new Uint8Array(edgeCount),
-  usedEdges: new Int32Array(edgeCount),
-  isNodeVisited: new Uint8Array(nodeCount),
-  visitedNodes: new Int32Array(nodeCount),
-});
-
 /**
  * Records how much of each edge has been walked. Walking an edge also uses the edges beside it,
  * so the opposite sidewalk or carriageway does not count as a new street.
@@ -20,22 +12,24 @@ export const createUsageBuffers = (nodeCount, edgeCount) => ({
 export class EdgeUsage {
   #graph;
   #isNodeVisited;
-  // The indices that `clear` has to reset.
+  // The indices that `reset` has to clear.
   #usedEdges;
   #usedEdgeCount = 0;
   #visitedNodes;
   #visitedNodeCount = 0;
 
-  constructor(graph, buffers) {
-    this.#graph = graph;
-    this.#isNodeVisited = buffers.isNodeVisited.fill(0, 0, graph.nodeCount);
-    this.#usedEdges = buffers.usedEdges;
-    this.#visitedNodes = buffers.visitedNodes;
+  /** The counts are those of the largest graph that `reset` can take. */
+  constructor({ nodeCount, edgeCount }) {
+    this.#isNodeVisited = new Uint8Array(nodeCount);
+    this.#usedEdges = new Int32Array(edgeCount);
+    this.#visitedNodes = new Int32Array(nodeCount);
     /** By edge, from 0 to FULL_SHARE. */
-    this.shares = buffers.shares.fill(0, 0, graph.edgeCount);
+    this.shares = new Uint8Array(edgeCount);
   }
 
-  clear() {
+  /** Starts an empty record for the arcs of `graph`. */
+  reset(graph) {
+    this.#graph = graph;
     for (let i = 0; i < this.#usedEdgeCount; i++) this.shares[this.#usedEdges[i]] = 0;
     for (let i = 0; i < this.#visitedNodeCount; i++) this.#isNodeVisited[this.#visitedNodes[i]] = 0;
     this.#usedEdgeCount = 0;

@@ -3,7 +3,6 @@ import { createCandidate } from './CandidateSet.js';
 import { findMinimum } from './findMinimum.js';
 import { createPathBetween } from './paths.js';
 import { addScenicRoute } from './scenicRoutes.js';
-import { createCustomModel } from './searchContext.js';
 import { NO_NODE } from './SearchTree.js';
 import { createSnapSources } from './snapping.js';
 
@@ -28,9 +27,7 @@ function createAlternative(context, { startSnap, endSnap }, arcs, getPenalty) {
 /** Also leaves in `legTree` the length from the start of each node that an alternative can use. */
 function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
   const { graph, ruler, legTree } = context;
-  const costModel = createCustomModel(context, (edge) => graph.edgeLengthsM[edge]).derive({
-    turnCostPerDeg: 0,
-  });
+  const costModel = context.costModel.withLengthAsCost();
   const entrances = createSnapSources(graph, costModel, endSnap);
   const [goalNode, otherGoalNode] = entrances.map(({ arc }) => graph.arcHeadNodes[arc]);
   const getPathLengthM = ({ arc, lengthM }) => {

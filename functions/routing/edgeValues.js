@@ -13,4 +13,3 @@ export const getMajorRoadShare = (graph, edge) => graph.edgeMajorRoadShares[edge
 export const getWaterfrontShare = (graph, edge) => graph.edgeWaterfrontShares[edge] / FULL_SHARE;
 export const getLargeParkShare = createFlagGetter(EdgeFlag.LARGE_PARK);
 export const getUnlitShare = createFlagGetter(EdgeFlag.UNLIT);
-export const getLastResortShare = createFlagGetter(EdgeFlag.LAST_RESORT);

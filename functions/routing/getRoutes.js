@@ -5,7 +5,7 @@ import { findMinimum } from './findMinimum.js';
 import { PlanFailure, planRoutes } from './planRoutes.js';
 import { parseRouteRequest } from './routeRequest.js';
 import { listSearchBounds } from './searchBounds.js';
-import { createSearchBuffers } from './searchContext.js';
+import { SearchBuffers } from './SearchBuffers.js';
 
 const ATTRIBUTION = '© OpenStreetMap contributors';
 
@@ -35,16 +35,7 @@ function getAngleCosine(from, to) {
  * docs/callables.md.
  */
 export function createGetRoutes({ regionStore }) {
-  let buffers = createSearchBuffers({ nodeCount: 0, edgeCount: 0 });
-
-  function reserveBuffers(graph) {
-    const nodeCount = Math.max(graph.nodeCount, buffers.nodeCount);
-    const edgeCount = Math.max(graph.edgeCount, buffers.edgeCount);
-    if (nodeCount > buffers.nodeCount || edgeCount > buffers.edgeCount) {
-      buffers = createSearchBuffers({ nodeCount, edgeCount });
-    }
-    return buffers;
-  }
+  let buffers = new SearchBuffers({ nodeCount: 0, edgeCount: 0 });
 
   async function createSnapError(start) {
     if (await regionStore.isCovered(start)) return createNotFoundError(PlanFailure.NO_PATH_NEARBY);
@@ -58,7 +49,8 @@ export function createGetRoutes({ regionStore }) {
     for (const bounds of listSearchBounds(request)) {
       const graph = await regionStore.loadGraph(bounds.box);
       if (!graph) throw await createSnapError(request);
-      const plan = planRoutes(graph, request, { bounds, buffers: reserveBuffers(graph) });
+      buffers = buffers.growToFit(graph);
+      const plan = planRoutes(graph, request, { bounds, buffers });
       if (plan.failure === PlanFailure.NO_PATH_NEARBY) throw await createSnapError(request);
       if (!plan.failure) return { attribution: ATTRIBUTION, ...describePlan(graph, plan, request) };
     }

@@ -3,7 +3,6 @@ import { MAX_ROUTE_COUNT } from './CandidateSet.js';
 import { closeLoop } from './closeLoop.js';
 import { getGreenShare } from './edgeValues.js';
 import { extendPrefix } from './legs.js';
-import { createCustomModel, excludeDeadEnds } from './searchContext.js';
 import { createSnapSources } from './snapping.js';
 import { ViaSelector } from './ViaSelector.js';
 
@@ -22,7 +21,7 @@ import { ViaSelector } from './ViaSelector.js';
 /** Three parts of about a third each make a round loop, and a small tree is fast. */
 const NARROW_PASS = {
   radiusShare: 0.43,
-  maxCostRatio: 1.7,
+  maxCostRatio: 1.55,
   viaShares: [0.38, 0.38, 0.38, 0.38, 0.27, 0.38],
   greenViaShares: [0.38, 0.27],
   selectionWeight: 0,
@@ -44,7 +43,7 @@ const DIVERGENT_PASS = {
 };
 
 /** Judged against the best loop, because a start in a cul-de-sac makes every loop retrace. */
-const MAX_EXTRA_RETRACE_SHARE = 0.1;
+const MAX_EXTRA_RETRACE_SHARE = 0.15;
 /** Keeps the green loop inside a park where a street would close it in under half the length. */
 const NON_GREEN_COST_FACTOR = 2.5;
 
@@ -66,11 +65,11 @@ function searchRootTree({ graph, request, rootTree }, { snap, costModel, usage }
   });
 }
 
-function createGreenModel(context) {
-  return createCustomModel(context, (edge) => {
-    const greenShare = getGreenShare(context.graph, edge);
+function createGreenModel(costModel) {
+  return costModel.withEdgeCost((edge) => {
+    const greenShare = getGreenShare(costModel.graph, edge);
     const factor = greenShare + (1 - greenShare) * NON_GREEN_COST_FACTOR;
-    return context.costModel.getArcCost(getForwardArc(edge)) * factor;
+    return costModel.getArcCost(getForwardArc(edge)) * factor;
   });
 }
 
@@ -83,8 +82,8 @@ function hasEnoughGoodLoops(candidates) {
 /** @param {{ snap: object, pass: Pass }} options */
 function runPass(context, candidates, { snap, pass }) {
   const { targetM } = context.request;
-  const comfortModel = excludeDeadEnds(context.costModel);
-  const greenModel = excludeDeadEnds(createGreenModel(context));
+  const comfortModel = context.costModel.withoutDeadEnds();
+  const greenModel = createGreenModel(comfortModel);
   const getUsage = () => candidates.getUsage(pass.selectionWeight);
   const addLoop = (via, costModel, usage) => {
     if (via === undefined) return undefined;

@@ -1,4 +1,4 @@
-import { FULL_SHARE, getEdge, reverseArc } from '../regions/StreetGraph.js';
+import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from '../regions/StreetGraph.js';
 import { getSnapOffsetM } from './snapping.js';
 
 /**
@@ -53,6 +53,15 @@ export function getPathMean(graph, path, getEdgeValue) {
   return sum / lengthM;
 }
 
+/** Like `getPathMean` times the length, but faster: for values that are stored by edge. */
+export function getPathIntegral({ edgeLengthsM }, { arcs, startTrimM, endTrimM }, edgeValues) {
+  let sum = 0;
+  for (const arc of arcs) sum += edgeLengthsM[getEdge(arc)] * edgeValues[getEdge(arc)];
+  return (
+    sum - startTrimM * edgeValues[getEdge(arcs[0])] - endTrimM * edgeValues[getEdge(arcs.at(-1))]
+  );
+}
+
 function getPathLengthM(graph, { arcs, startTrimM, endTrimM }) {
   let lengthM = -startTrimM - endTrimM;
   for (const arc of arcs) lengthM += graph.getArcLengthM(arc);
@@ -60,7 +69,7 @@ function getPathLengthM(graph, { arcs, startTrimM, endTrimM }) {
 }
 
 /**
- * @returns {{ lengthM, cost, retracedM, hasSpur }} `cost` includes turns, retracing and
+ * @returns {{ lengthM, cost, retracedM, lastResortM, hasSpur }} `cost` includes turns, retracing and
  *   self-crossings. `hasSpur` is true if the path retraces or crosses itself before its return to
  *   the start, as in a hairpin onto the opposite sidewalk or a lap of one block.
  */
@@ -70,8 +79,9 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
   let offsetM = 0;
   let cost = 0;
   let retracedM = 0;
+  let lastResortM = 0;
   let hasSpur = false;
-  scratchUsage.clear();
+  scratchUsage.reset(graph);
   for (let i = 0; i < arcs.length; i++) {
     const arc = arcs[i];
     const arcLengthM = getTrimmedLengthM(graph, path, i);
@@ -81,6 +91,7 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
       cost += costModel.getTurnCost(graph.getArrivalHeading(arcs[i - 1]), graph.arcHeadings[arc]);
     }
     offsetM += arcLengthM;
+    if (graph.arcFlags[arc] & ArcFlag.LAST_RESORT) lastResortM += arcLengthM;
 
     // A loop that ends on its first arc covers only the part that was trimmed from its start.
     const completesFirstArc = i === arcs.length - 1 && arc === arcs[0];
@@ -92,7 +103,7 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
     }
     scratchUsage.addOwnArc(arc);
   }
-  return { lengthM, cost, retracedM, hasSpur };
+  return { lengthM, cost, retracedM, lastResortM, hasSpur };
 }
 
 /** Area that a closed path encloses, as a share of the area of a circle of the same length. */

@@ -94,7 +94,7 @@ function planToLength(context) {
  * @param {import('./routeRequest.js').RouteRequest} request
  * @param {object} options
  * @param {import('./searchBounds.js').SearchBounds} options.bounds
- * @param {object} options.buffers From `createSearchBuffers`, for at least this graph's size.
+ * @param {import('./SearchBuffers.js').SearchBuffers} options.buffers
  * @returns {Plan | { failure: string }} `failure` is a PlanFailure.
  */
 export function planRoutes(graph, request, { bounds, buffers }) {

@@ -2,7 +2,6 @@ import { createCandidate } from './CandidateSet.js';
 import { closeLoop } from './closeLoop.js';
 import { extendPrefix } from './legs.js';
 import { createOpenPath } from './paths.js';
-import { excludeDeadEnds } from './searchContext.js';
 import { NO_NODE } from './SearchTree.js';
 import { createSnapSources } from './snapping.js';
 
@@ -57,7 +56,7 @@ export function* findScenicCandidates(context, candidates, { snap, scenicModel, 
   const path = createOpenPath(context, legTree.getArcs(endNode), snap, excessM);
   const openCandidate = createCandidate(context, loop ? 'outAndBack' : 'oneWay', path);
   if (loop && followsFeature(openCandidate)) {
-    const costModel = excludeDeadEnds(context.costModel);
+    const costModel = context.costModel.withoutDeadEnds();
     const prefixes = DIRECT_LOOP_SHARES.map((share) =>
       findPrefix(context, endNode, share * targetM),
     );

@@ -3,7 +3,6 @@ import { getEdge, getForwardArc } from '../regions/StreetGraph.js';
 import { computeComfortCost } from './edgeCosts.js';
 import { getLargeParkShare, getUnlitShare, getWaterfrontShare } from './edgeValues.js';
 import { getPathMean } from './paths.js';
-import { createCustomModel } from './searchContext.js';
 import { getArcGrade } from './slopes.js';
 
 /** In order of preference: the ordinary cost already leads to parks, but not to a busy promenade. */
@@ -46,9 +45,8 @@ function getNearbyLengthM({ graph, request }, getShare, radiusM) {
 }
 
 /** Ignores traffic on the feature itself: the reply's `trafficLevels` disclose it. */
-function createScenicModel(context, getShare) {
-  const { graph, request, costModel } = context;
-  return createCustomModel(context, (edge) => {
+function createScenicModel({ graph, request, costModel }, getShare) {
+  return costModel.withEdgeCost((edge) => {
     const offShare = 1 - getShare(graph, edge);
     const cost =
       offShare === 1
