@@ -1,5 +1,5 @@
-// Compares the app's cards with NO2 that was measured street by street. The routes and the grid come
-// from the callables' handlers under uniform background air, and the order from the app's ranking.
+// Compares the app's cards with NO2 that was measured street by street. Routes and grids come from
+// the callables' handlers under uniform background air, and the order from the app's ranking.
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';

@@ -10,14 +10,15 @@ const MAX_OVERLAP_SHARE = 0.52;
 const SPUR_PENALTY = 2.5;
 /** Up to this share, a trunk road is a link between two networks and not the route itself. */
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
-/** This fraction of a use moves later searches to the next quiet street, but not to a main road. */
+/** This fraction of a use nearly doubles a quiet street's cost, so later searches take another. */
 const CANDIDATE_USAGE_WEIGHT = 0.02;
 
 // The value of a selection, in units of score. The scales are far enough apart that any ordinary
 // route outweighs four last resorts, a loop four out-and-backs, and a route any score.
 const ROUTE_VALUES = { loop: 1e6, oneWay: 1e6, outAndBack: 1e5 };
 const LAST_RESORT_VALUE_FACTOR = 0.01;
-// The app ranks by air and greenery, so the best member in each matters more than the other three.
+// The app's first card is the quietest or the greenest member, so those matter most: a green share
+// of 0.4, or a traffic level of 0.1, weighs as much as the whole score of one quiet route.
 const GREENEST_ROUTE_VALUE = 8;
 const QUIETEST_ROUTE_VALUE = 30;
 

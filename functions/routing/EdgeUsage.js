@@ -1,8 +1,8 @@
 import { FULL_SHARE, getEdge } from '../regions/StreetGraph.js';
 
-/** About the cost of a main road, so that a route repeats a street only to avoid one. */
+/** Four times the cost of a main road, so that a loop repeats only a way with no alternative. */
 const RETRACE_COST_PER_M = 80;
-/** More than a lap of one block costs, so that no loop gains length by a lap or a figure of eight. */
+/** As much as four turns, so that no loop gains length by a lap of one block. */
 const CROSSING_COST = 3000;
 
 /**

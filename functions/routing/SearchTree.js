@@ -44,8 +44,8 @@ export class SearchTree {
    * @param {SearchTree} [options.goalTree] Restricts the search to the nodes from which that tree's
    *   root is within `maxLengthM` in all. Its costs are the first estimate.
    * @param {number} [options.goalClearanceM] Nodes nearer than this to that root are not expanded.
-   * @param {number} [options.missingCostPerM] The second estimate, for a path that must reach a given
-   *   length: the cost of each metre that it lacks.
+   * @param {number} [options.missingCostPerM] The second estimate, for a path that must reach a
+   *   given length: the cost of each metre that it lacks.
    * @param {(node: number) => number} [options.estimateCost] The third estimate.
    * @param {(node: number) => boolean} [options.visitNode] Called for each settled node; true
    *   ends the search.

@@ -5,9 +5,9 @@ import { NO_NODE } from './SearchTree.js';
 // Bonuses and penalties, in cost per metre of the path to a via node.
 /** A direct first part leaves room for a round loop. */
 const DIRECTNESS_BONUS = 1;
-/** About the cost of a quiet street: another direction is preferred, unless it is a main road. */
+/** Below the cost of a quiet street: another direction wins only if it is about as quiet. */
 const PREVIOUS_VIA_PENALTY = 1.5;
-/** Doubles the cost of a quiet street, so that a park beyond a main road is still chosen. */
+/** Triples the cost of a quiet street, so that a park beyond a main road is still chosen. */
 const NON_GREEN_PENALTY = 5;
 /** Greenery at a via node is assumed to go on for this share of the path to it. */
 const GREEN_AHEAD_SHARE = 0.4;

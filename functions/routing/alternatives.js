@@ -1,4 +1,4 @@
-import { getForwardArc, reverseArc } from '../regions/StreetGraph.js';
+import { getEdge, getForwardArc, reverseArc } from '../regions/StreetGraph.js';
 import { createCandidate } from './CandidateSet.js';
 import { findMinimum } from './findMinimum.js';
 import { createPathBetween } from './paths.js';
@@ -8,14 +8,20 @@ import { createSnapSources } from './snapping.js';
 
 /** Just under 1.4, so that the limit also holds for rounded lengths and other earth models. */
 export const MAX_DETOUR_RATIO = 1.38;
+// A dense network has enough alternatives near the shortest path. Once the search by length has
+// settled this many nodes, it therefore ends at this ratio instead of MAX_DETOUR_RATIO.
+const DENSE_NODE_COUNT = 600;
+const DENSE_DETOUR_RATIO = 1.18;
 /** A score is per metre, so extra length is charged apart, at about a quiet street with turns. */
 const DETOUR_PENALTY = 3;
 /** Less than this is a destination that snaps to the start. */
 const MIN_ROUTE_LENGTH_M = 1;
-/** With the shortest path, this leaves one candidate more than the selection needs. */
-const MIN_SEARCH_COUNT = 4;
+/** Avoiding the selected paths more than the others makes most searches give a distinct one. */
+const SELECTION_WEIGHT = 0.06;
+/** Avoiding them adds about this share to the remaining cost. Expecting it narrows a search. */
+const EXPECTED_USAGE_COST_SHARE = 0.3;
 /** Where this many searches give no four distinct paths, the network has none. */
-const MAX_SEARCH_COUNT = 8;
+const MAX_SEARCH_COUNT = 6;
 
 /** @typedef {{ startSnap: object, endSnap: object }} SnapPair */
 
@@ -38,6 +44,7 @@ function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
   };
 
   let shortestLengthM = maxLengthM;
+  let settledCount = 0;
   legTree.search({
     sources: createSnapSources(graph, costModel, startSnap),
     costModel,
@@ -47,8 +54,10 @@ function findShortestArcs(context, { startSnap, endSnap }, maxLengthM) {
       if (node === goalNode || node === otherGoalNode) {
         shortestLengthM = Math.min(shortestLengthM, ...entrances.map(getPathLengthM));
       }
+      settledCount += 1;
+      const maxRatio = settledCount > DENSE_NODE_COUNT ? DENSE_DETOUR_RATIO : MAX_DETOUR_RATIO;
       const minRemainingM = ruler.getDistanceM(node, goalNode) - entrances[0].lengthM;
-      return legTree.lengthsM[node] + minRemainingM > shortestLengthM * MAX_DETOUR_RATIO;
+      return legTree.lengthsM[node] + minRemainingM > shortestLengthM * maxRatio;
     },
   });
   const entrance = findMinimum(entrances, getPathLengthM);
@@ -65,7 +74,16 @@ function findCheapestAlternative(context, snapPair, { costModel, usage, shortest
     rootTree.isWithinLength(node, maxLengthM - legTree.lengthsM[node]) &&
     rootTree.parentArcs[node] !== legTree.parentArcs[node];
   const sources = createSnapSources(graph, costModel, snapPair.startSnap);
-  legTree.search({ sources, costModel, usage, maxLengthM, goalTree: rootTree, visitNode: isGoal });
+  const estimateCost = (node) => (usage ? EXPECTED_USAGE_COST_SHARE * rootTree.costs[node] : 0);
+  legTree.search({
+    sources,
+    costModel,
+    usage,
+    maxLengthM,
+    goalTree: rootTree,
+    estimateCost,
+    visitNode: isGoal,
+  });
 
   const lastNode = legTree.nodes.at(-1);
   if (!isGoal(lastNode)) return undefined;
@@ -83,8 +101,10 @@ function addDetours(context, snapPair, shortest, candidates) {
   const sources = createSnapSources(graph, costModel, snapPair.endSnap);
   rootTree.search({ sources, costModel, maxLengthM, goalTree: legTree });
 
+  candidates.add(shortest);
   for (let searchCount = 1; searchCount <= MAX_SEARCH_COUNT; searchCount++) {
-    const usage = candidates.getUsage();
+    // The first search finds the cheapest path, however much it shares with the shortest.
+    const usage = searchCount === 1 ? undefined : candidates.getUsage(SELECTION_WEIGHT);
     const candidate = findCheapestAlternative(context, snapPair, {
       costModel,
       usage,
@@ -92,10 +112,10 @@ function addDetours(context, snapPair, shortest, candidates) {
     });
     if (!candidate) break;
     candidates.add(candidate);
-    if (searchCount >= MIN_SEARCH_COUNT && candidates.isComplete()) break;
+    if (candidates.isComplete()) break;
   }
-  candidates.add(shortest);
   addScenicRoute(context, candidates, {
+    nearbyEdges: rootTree.nodes.map((node) => getEdge(rootTree.parentArcs[node])),
     routeLengthM: shortestLengthM,
     findCandidates: (scenicModel) => [
       findCheapestAlternative(context, snapPair, { costModel: scenicModel, shortestLengthM }),

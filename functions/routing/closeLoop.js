@@ -6,21 +6,18 @@ import { createPathBetween, getRoundness } from './paths.js';
 import { NO_NODE } from './SearchTree.js';
 import { getLengthToleranceM, meetsTarget } from './targets.js';
 
-/** The middle part keeps this share of the via node's distance from the start, so the loop is open. */
+/** The middle part stays this share of the via node's distance from the start: no figure of 8. */
 const START_CLEARANCE_SHARE = 0.25;
-/**
- * The search ends once it has used up this share of the penalties of its best closing node. At 1
- * it would be exact, and take twice as long for the same quality figures.
- */
+/** The search goes on for this share of its best closing's penalties. More improves no figure. */
 const SEARCH_MARGIN_SHARE = 0.4;
 /** Closings are built and measured until one has no spur. Later ones tend to share that spur. */
 const MAX_MEASURED_CLOSING_COUNT = 5;
 
 // Penalties, in cost per metre of the loop.
-/** An error of 1 % costs about a tenth of a quiet street, which keeps the median error below 1 %. */
+/** An error of 1 % costs a tenth of a quiet loop, which keeps the median error below 1 %. */
 const LENGTH_ERROR_PENALTY = 45;
-/** A loop out and back on adjacent streets costs about 40 % more than an open one. */
-const NARROW_LOOP_PENALTY = 2;
+/** A loop out and back on adjacent streets costs about twice as much as an open one. */
+const NARROW_LOOP_PENALTY = 10;
 /** That of a rectangle six times as long as it is wide. */
 const MIN_UNPENALIZED_ROUNDNESS = 0.4;
 

@@ -3,8 +3,8 @@ import { getGreenShare, getMajorRoadShare, getTrafficLevel, getUnlitShare } from
 import { getArcGrade } from './slopes.js';
 import { getVariationFactor } from './variation.js';
 
-// A cost of 1 is one metre of park path far from traffic; a quiet street costs about 1.7 a metre.
-// A factor of n means that a route goes up to n times as far to avoid such a way.
+// A cost of 1 is one metre of park path far from traffic. A metre of quiet street costs about 2,
+// and one of a main road about 20.
 
 /** For the width of the footway and the vehicles met on it. Exhaust is TRAFFIC_COST_PER_LEVEL. */
 const COST_FACTORS_BY_HIGHWAY = {
@@ -44,15 +44,15 @@ const FLAG_PENALTIES = [
 ];
 const PENALIZED_FLAGS = FLAG_PENALTIES.reduce((flags, { flag }) => flags | flag, 0);
 
-/** Steps slow a walker and stop a jogger. */
+/** A walker takes one flight to save a turn; a jogger, who has to stop, goes around it. */
 const STEPS_COST_FACTORS = { walk: 8, jog: 30 };
-/** A way through a park may be about half as long again as the street beside it. */
+/** A way through a park may be twice as long as the street beside it. */
 const NON_GREEN_COST = 1;
-/** Calibrated on measured NO2: see docs/routing.md. A higher value adds turns and saves no more. */
+/** Tuned on measured NO2 (docs/routing.md): a higher value adds turns and saves little more. */
 const TRAFFIC_COST_PER_LEVEL = 6;
-/** Noise carries further from a major road than its traffic level does. */
+/** For noise and crossings, which reach further from a major road than its traffic level does. */
 const MAJOR_ROAD_COST = 10;
-/** A right angle costs as much as about 60 m of quiet street, which keeps routes easy to follow. */
+/** A right angle costs as much as 35 m of main road, so no route zigzags to save a few metres. */
 export const TURN_COST_PER_DEG = 12;
 /** The bends of a park path need less attention than street corners. */
 const GREEN_BEND_DISCOUNT = 0.5;
@@ -81,19 +81,19 @@ const getTrafficCost = (graph, edge) =>
 
 /**
  * Returns the cost of walking an edge in either direction: low for quiet, green and straight ways.
- * @param {import('./routeRequest.js').RouteRequest} request
+ * @param {{ mode, avoidHills, preferLit, variationIndex }} options Those of the request.
  * @param {number} trafficWeight From 0, which ignores traffic, to 1.
  */
-export function computeComfortCost(graph, edge, request, trafficWeight = 1) {
+export function computeComfortCost(graph, edge, options, trafficWeight = 1) {
   const greenShare = getGreenShare(graph, edge);
   // A variation leaves the cost of traffic as it is, so that it moves routes among quiet ways only.
   const quietCost =
     (1 + NON_GREEN_COST * (1 - greenShare)) *
-    getVariationFactor(graph, edge, request.variationIndex);
+    getVariationFactor(graph, edge, options.variationIndex);
   const trafficCost = trafficWeight * getTrafficCost(graph, edge);
-  let costPerM = (quietCost + trafficCost) * getWayFactor(graph, edge, request.mode);
-  if (request.avoidHills) costPerM *= getHillFactor(graph, edge);
-  if (request.preferLit) costPerM += UNLIT_COST_PER_M * getUnlitShare(graph, edge);
+  let costPerM = (quietCost + trafficCost) * getWayFactor(graph, edge, options.mode);
+  if (options.avoidHills) costPerM *= getHillFactor(graph, edge);
+  if (options.preferLit) costPerM += UNLIT_COST_PER_M * getUnlitShare(graph, edge);
   const bendAngleDeg = graph.edgeCornerAnglesDeg[edge] * (1 - GREEN_BEND_DISCOUNT * greenShare);
   return graph.edgeLengthsM[edge] * costPerM + TURN_COST_PER_DEG * bendAngleDeg;
 }

@@ -6,7 +6,7 @@ import { createOpenPath, measurePath } from './paths.js';
 import { createSnapSources } from './snapping.js';
 import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGraph.js';
 
-/** Two more than the selection needs, which is as many distinct branches as one tree tends to have. */
+/** Two more than the selection needs, and as many distinct branches as one tree tends to have. */
 const MIN_CANDIDATE_COUNT = 6;
 /** Each candidate beyond the minimum costs a whole tree, so this bounds the time. */
 const MAX_CANDIDATE_COUNT = 10;

@@ -69,9 +69,9 @@ function getPathLengthM(graph, { arcs, startTrimM, endTrimM }) {
 }
 
 /**
- * @returns {{ lengthM, cost, retracedM, lastResortM, hasSpur }} `cost` includes turns, retracing and
- *   self-crossings. `hasSpur` is true if the path retraces or crosses itself before its return to
- *   the start, as in a hairpin onto the opposite sidewalk or a lap of one block.
+ * @returns {{ lengthM, cost, retracedM, lastResortM, hasSpur }} `cost` includes turns, retracing
+ *   and self-crossings. `hasSpur` is true if the path retraces or crosses itself before its return
+ *   to the start, as in a hairpin onto the opposite sidewalk or a lap of one block.
  */
 export function measurePath({ graph, costModel, scratchUsage }, path) {
   const { arcs } = path;

@@ -4,7 +4,7 @@ import { findMinimum } from './findMinimum.js';
 import { addLoops } from './loops.js';
 import { addOpenPaths } from './openPaths.js';
 import { findScenicCandidates } from './scenicPaths.js';
-import { addScenicRoute } from './scenicRoutes.js';
+import { addScenicRoute, listNearbyEdges } from './scenicRoutes.js';
 import { createSearchContext } from './searchContext.js';
 import { findSnaps } from './snapping.js';
 import { meetsTarget } from './targets.js';
@@ -69,6 +69,7 @@ function planFromSnap(context, snap) {
     addOpenPaths(context, candidates, { snap, lengthM: targetM, routeType: 'oneWay' });
   }
   addScenicRoute(context, candidates, {
+    nearbyEdges: listNearbyEdges(context),
     routeLengthM: targetM,
     findCandidates: (scenicModel, followsFeature) =>
       findScenicCandidates(context, candidates, { snap, scenicModel, followsFeature }),

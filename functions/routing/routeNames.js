@@ -4,8 +4,9 @@ import { getTrimmedLengthM } from './paths.js';
 const OUTDOOR_PLACE_WEIGHT = 3;
 /** Beside a smaller share of the route it loses weight in proportion: the route only passes it. */
 const MIN_FULL_WEIGHT_OUTDOOR_PLACE_SHARE = 0.25;
+/** A street with less of the route than this does not describe it. */
 const MIN_NAME_WEIGHT = 0.05;
-/** How much of a name's weight in another route is held against it. */
+/** Above half, so that a name that every route has loses to one of half its weight. */
 const SHARED_NAME_DISCOUNT = 0.6;
 /** Longer names lose weight in proportion, since they do not fit on a route card. */
 const MAX_FULL_WEIGHT_NAME_LENGTH = 26;

@@ -32,7 +32,7 @@ const MAX_VARIATION_INDEX = 2 ** 31 - 1;
  * @property {number} variationIndex
  * @property {{ lat: number, lon: number } | null} destination
  * @property {number | null} targetM Null with a destination.
- * @property {boolean} hasDurationTarget If true, `targetM` is that duration's length on level ground.
+ * @property {boolean} hasDurationTarget If true, `targetM` is its length on level ground.
  */
 
 const getSpeedMps = ({ mode, speedMps }) => speedMps ?? DEFAULT_SPEEDS_MPS[mode];

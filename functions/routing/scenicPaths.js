@@ -10,7 +10,7 @@ import { createSnapSources } from './snapping.js';
  * a separate way back: a parallel street at first, and a wider detour if there is none.
  */
 const DIRECT_LOOP_SHARES = [0.88, 0.7];
-/** Between the costs on and off a feature, so that the search follows the first one that it finds. */
+/** Between the costs on and off a feature, so that the search follows the first that it finds. */
 const SCENIC_COST_PER_M = 15;
 
 /** Searches `legTree` and returns the end of its cheapest path of `lengthM`, or undefined. */
@@ -28,7 +28,7 @@ function findCheapestEnd({ graph, legTree }, { snap, lengthM, costModel }) {
   return isEnd(lastNode) ? lastNode : undefined;
 }
 
-/** Returns the longest part of `legTree`'s path to `endNode` that `rootTree` can close within a length. */
+/** Returns the longest part of `legTree`'s path to `endNode` that `rootTree` can close. */
 function findPrefix({ rootTree, legTree }, endNode, maxLoopLengthM) {
   for (let node = endNode; node !== NO_NODE; node = legTree.parentNodes[node]) {
     if (rootTree.isWithinLength(node, maxLoopLengthM - legTree.lengthsM[node])) {

@@ -1,25 +1,26 @@
 import CheapRuler from 'cheap-ruler';
-import { getEdge, getForwardArc } from '../regions/StreetGraph.js';
+import { getForwardArc } from '../regions/StreetGraph.js';
 import { computeComfortCost } from './edgeCosts.js';
 import { getLargeParkShare, getUnlitShare, getWaterfrontShare } from './edgeValues.js';
 import { getPathMean } from './paths.js';
 import { getArcGrade } from './slopes.js';
 
-/** In order of preference: the ordinary cost already leads to parks, but not to a busy promenade. */
+/** In order of preference: the ordinary cost leads to parks, but never to a busy promenade. */
 const FEATURE_SHARE_GETTERS = [getWaterfrontShare, getLargeParkShare];
-/** A route follows a feature if this share of it does. A loop that returns inland has under half. */
+/** A route follows a feature if this share of it does. An inland return leaves under half. */
 const MIN_FOLLOWED_SHARE = 0.25;
-/** How far a feature may be, as a share of the route. By street, and both ways, it is about a third. */
+/** A feature's greatest distance, as a share of the route. There and back takes over a third. */
 const MAX_APPROACH_SHARE = 0.15;
 /** A feature with less than this share of the route's length within reach is only touched. */
 const MIN_NEARBY_SHARE = 0.05;
-/** Keeps a path on a shore even where a chord inland is a fifth as long. */
+/** As much as a main road, so that a path stays on a winding shore instead of cutting inland. */
 const OFF_FEATURE_COST_PER_M = 20;
 /** The steepest grade of an accessible walkway. */
 const MAX_FLAT_GRADE = 0.05;
 
 /** Wraps `getFeatureShare` so that it is 0 on the ways that the request asks to avoid. */
 function excludeAvoidedWays(getFeatureShare, { avoidHills, preferLit }) {
+  if (!avoidHills && !preferLit) return getFeatureShare;
   return (graph, edge) => {
     if (preferLit && getUnlitShare(graph, edge) > 0) return 0;
     if (avoidHills && Math.abs(getArcGrade(graph, getForwardArc(edge))) > MAX_FLAT_GRADE) return 0;
@@ -27,20 +28,15 @@ function excludeAvoidedWays(getFeatureShare, { avoidHills, preferLit }) {
   };
 }
 
-/** The length of the feature in a square around the start, or around both ends of a trip. */
-function getNearbyLengthM({ graph, request }, getShare, radiusM) {
-  const { lat, lon } = request;
-  const end = request.destination ?? request;
-  const box = [
-    Math.min(lon, end.lon),
-    Math.min(lat, end.lat),
-    Math.max(lon, end.lon),
-    Math.max(lat, end.lat),
-  ];
+/** Lists the edges in the square around the start that a route of the target length can join. */
+export function listNearbyEdges({ graph, request: { lat, lon, targetM } }) {
+  const ruler = new CheapRuler(lat, 'meters');
+  return graph.findEdges(ruler.bufferPoint([lon, lat], MAX_APPROACH_SHARE * targetM));
+}
+
+function getFeatureLengthM(graph, edges, getShare) {
   let lengthM = 0;
-  for (const edge of graph.findEdges(new CheapRuler(lat, 'meters').bufferBBox(box, radiusM))) {
-    lengthM += graph.edgeLengthsM[edge] * getShare(graph, edge);
-  }
+  for (const edge of edges) lengthM += graph.edgeLengthsM[edge] * getShare(graph, edge);
   return lengthM;
 }
 
@@ -62,24 +58,22 @@ function createScenicModel({ graph, request, costModel }, getShare) {
  * @param {import('./searchContext.js').SearchContext} context
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  * @param {object} options
+ * @param {Iterable<number>} options.nearbyEdges The edges within reach.
  * @param {number} options.routeLengthM
- * @param {(scenicModel, followsFeature) => Iterable<object | undefined>} options.findCandidates Returns the routes
- *   that are cheapest under a cost model, the preferred one first.
+ * @param {Function} options.findCandidates Takes a cost model that prefers the feature, and
+ *   `followsFeature(candidate)`. Returns an iterable of candidates or undefined, the best first.
  */
-export function addScenicRoute(context, candidates, { routeLengthM, findCandidates }) {
+export function addScenicRoute(context, candidates, { nearbyEdges, routeLengthM, findCandidates }) {
   const { graph, request } = context;
   for (const getFeatureShare of FEATURE_SHARE_GETTERS) {
     const getShare = excludeAvoidedWays(getFeatureShare, request);
-    const followsFeature = ({ path }) => getPathMean(graph, path, getShare) >= MIN_FOLLOWED_SHARE;
-    const selectIfScenic = (candidate) =>
-      followsFeature(candidate) && candidates.forceSelect(candidate);
-    if (candidates.selection.some(followsFeature) || candidates.listAll().some(selectIfScenic))
-      return;
+    if (getFeatureLengthM(graph, nearbyEdges, getShare) < MIN_NEARBY_SHARE * routeLengthM) continue;
 
-    const nearbyLengthM = getNearbyLengthM(context, getShare, MAX_APPROACH_SHARE * routeLengthM);
-    if (nearbyLengthM < MIN_NEARBY_SHARE * routeLengthM) continue;
+    const followsFeature = ({ path }) => getPathMean(graph, path, getShare) >= MIN_FOLLOWED_SHARE;
+    const trySelect = (candidate) => followsFeature(candidate) && candidates.forceSelect(candidate);
+    if (candidates.selection.some(followsFeature) || candidates.listAll().some(trySelect)) return;
     for (const candidate of findCandidates(createScenicModel(context, getShare), followsFeature)) {
-      if (candidate && selectIfScenic(candidate)) return;
+      if (candidate && trySelect(candidate)) return;
     }
   }
 }

@@ -21,7 +21,7 @@ const createBox = (point, radiusM) =>
  * @typedef {object} SearchBounds
  * @property {number[]} box `[west, south, east, north]`. It holds every way that the search can
  *   use, so the reply does not depend on which other tiles are loaded.
- * @property {number} [maxDirectLengthM] With a destination, the longest shortest path that it holds.
+ * @property {number} [maxDirectLengthM] With a destination, the limit of the shortest path.
  * @property {boolean} isWidest
  */
 

@@ -19,7 +19,7 @@ const getGradeDurationFactor = (grade) =>
 /** The time that `arc` takes, as a multiple of the time for its length on level ground. */
 export const getDurationFactor = (graph, arc) => getGradeDurationFactor(getArcGrade(graph, arc));
 
-/** The mean `getDurationFactor` of both directions, for routes that descend as much as they rise. */
+/** The mean `getDurationFactor` of both directions, for a route that returns to its start. */
 export function getRoundTripDurationFactor(graph, arc) {
   const grade = getArcGrade(graph, arc);
   return (getGradeDurationFactor(grade) + getGradeDurationFactor(-grade)) / 2;

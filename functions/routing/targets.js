@@ -5,7 +5,7 @@ import { getDurationFactor, getRoundTripDurationFactor } from './slopes.js';
 const LENGTH_TOLERANCE_SHARE = 0.045;
 /** About a minute's walk. A short loop has too few combinations of blocks for a closer fit. */
 const MIN_LENGTH_TOLERANCE_M = 75;
-/** Just under 10 %. It is wider because the search does not know in which direction a loop rises. */
+/** Just under 10 %. The search only estimates a loop's duration, so it needs more margin. */
 const DURATION_TOLERANCE_SHARE = 0.095;
 
 /** The most by which a loop's effective length may differ from the request's `targetM`. */

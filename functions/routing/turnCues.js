@@ -9,9 +9,9 @@ const MIN_SHARP_TURN_DEG = 130;
 const OBVIOUS_MARGIN_DEG = 25;
 /** Nodes this close together, such as the kerbs and the island of a crossing, can share a cue. */
 const MAX_JUNCTION_LENGTH_M = 20;
-/** About the width of a street: a way that continues this far to one side is still straight ahead. */
+/** About the width of a street: a way that continues this far aside is still straight ahead. */
 const MAX_STAGGER_M = 12;
-/** About the width of a sidewalk: a step this far to one side does not contradict a cue to the other. */
+/** About the width of a sidewalk: a move this far aside does not contradict the opposite cue. */
 const MAX_OPPOSITE_OFFSET_M = 4;
 
 function getTurnDirection(angleDeg, alternativeAngleDeg) {
@@ -82,7 +82,7 @@ function hidesSidestep(angleDeg, rightOffsetM) {
   return Math.abs(angleDeg) >= MIN_SLIGHT_TURN_DEG && oppositeOffsetM > MAX_OPPOSITE_OFFSET_M;
 }
 
-/** Returns the index of the last span of a junction that one cue at `spans[entryIndex]` leads to. */
+/** Returns the index of the last span that one cue at `spans[entryIndex]` can lead to. */
 function findCueExitIndex(graph, spans, entryIndex) {
   const getAngleDeg = (index) =>
     getArcTurnAngleDeg(graph, spans[entryIndex - 1].arc, spans[index].arc);

@@ -1,6 +1,6 @@
-/** 2¹² microdegrees are about 450 m: a route avoids a whole cell instead of zigzagging by block. */
+/** 2¹² microdegrees are about 450 m, so a route avoids a district and does not zigzag by block. */
 const CELL_SIZE_LOG2 = 12;
-/** Factors run from the inverse of this up to it. Smaller ones leave most routes in the same park. */
+/** Factors run from the inverse of this up to it. With less, the same park wins every time. */
 const MAX_VARIATION_FACTOR = 8;
 /** 2³² divided by the golden ratio, the multiplier of Fibonacci hashing. */
 const HASH_MULTIPLIER = 0x9e3779b1;
