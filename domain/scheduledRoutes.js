@@ -13,6 +13,12 @@ export function getStartMs(scheduledRoute) {
   return Date.parse(scheduledRoute.startAt);
 }
 
+/** Returns the `selectPlanView` query of a scheduled route that has its `route`. */
+export function createPlanQuery(scheduledRoute) {
+  const { place, routeId, route } = scheduledRoute;
+  return { place, routeId, storedRoute: route, startMs: getStartMs(scheduledRoute) };
+}
+
 export function isPending(scheduledRoute) {
   return scheduledRoute.status === 'scheduled';
 }

@@ -2,7 +2,6 @@
 import minBy from 'lodash/minBy';
 
 import { getRemainingM, isFinishAhead } from './walkProgress';
-import { getBearingDeg, toPosition } from '../utils/geo';
 import { getCompassDirection, getEdgeIndex, getPointAtOffset, slicePath } from '../utils/polyline';
 
 const CUE_PASSED_MARGIN_M = 10;
@@ -22,18 +21,6 @@ const MIRRORED_TURN_DIRECTIONS = {
 
 function getStreetName({ streets }, edgeIndex) {
   return streets.findLast(({ pointIndex }) => pointIndex <= edgeIndex)?.name ?? null;
-}
-
-function getOffsetAheadM({ offsetM, isReversed }, distanceM) {
-  return isReversed ? offsetM - distanceM : offsetM + distanceM;
-}
-
-/** Returns `{ position, bearingDeg }` of the route just ahead of the user. */
-export function getHeading(progress, { path }) {
-  const [from, to] = [0, HEADING_LOOKAHEAD_M].map((distanceM) =>
-    toPosition(getPointAtOffset(path, getOffsetAheadM(progress, distanceM))),
-  );
-  return { position: to, bearingDeg: getBearingDeg(from, to) };
 }
 
 /** Returns the polyline from the user's position to the end ahead, in walking order. */
@@ -64,7 +51,7 @@ function findNextTurn(progress, route) {
 }
 
 function createDepartureInstruction(progress, route) {
-  const aheadM = getOffsetAheadM(progress, HEADING_LOOKAHEAD_M);
+  const aheadM = progress.offsetM + (progress.isReversed ? -1 : 1) * HEADING_LOOKAHEAD_M;
   const points = [progress.offsetM, aheadM].map((offsetM) => getPointAtOffset(route.path, offsetM));
   const turn = findNextTurn(progress, route);
   return {

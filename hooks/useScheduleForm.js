@@ -51,8 +51,10 @@ export function useScheduleForm({ query, scheduledRouteId }) {
       hasReminder: isReminderOn && permissions.notifications !== 'denied',
       hasCalendarEvent: isCalendarOn && permissions.calendar !== 'denied',
     };
-    if (!(await runAction(() => scheduleRoute(options)))) return;
-    showSuccessToast(t('schedule.scheduled', { time: formatter.formatTimePhrase(startMs, nowMs) }));
+    const result = await runAction(() => scheduleRoute(options));
+    if (!result) return;
+    const time = formatter.formatTimePhrase(startMs, nowMs);
+    if (!result.notice) showSuccessToast(t('schedule.scheduled', { time }));
     if (navigation.isFocused()) navigation.goBack();
   });
 

@@ -73,7 +73,7 @@ test('acceptance 6: offline with a 3 h old cache, routes show as cached after a 
 
   expect(listRouteTitles()).toEqual(['Park loop', 'Harbour loop', 'Market loop']);
   for (const card of listRouteCards()) {
-    expect(within(card).getByText('Cached · 3 h')).toBeOnTheScreen();
+    expect(within(card).getByText('Cached · 3 h old')).toBeOnTheScreen();
   }
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('acceptance 7: offline with a 30 h old cache, the ranking has the limited w
   expect(getAlert(/^Limited data.*more than a day old/)).toBeOnTheScreen();
   expect(listRouteTitles()).toEqual(['Park loop', 'Harbour loop', 'Market loop']);
   for (const card of listRouteCards()) {
-    expect(within(card).getByText('Limited · 30 h')).toBeOnTheScreen();
+    expect(within(card).getByText('Limited · 30 h old')).toBeOnTheScreen();
   }
 });
 

@@ -49,6 +49,11 @@ test('a walk that begins halfway says which way the route runs there', () => {
   });
 });
 
+test('joining the route from afar says which way it runs there', () => {
+  const options = { origin: { northM: 300, eastM: -200 } };
+  expect(listInstructionTypes(LOOP, 'E200', options).slice(0, 2)).toEqual(['goToStart', 'depart']);
+});
+
 test('the departure includes a turn within 60 m', () => {
   const { earlyTurn } = getInstruction(LOOP, 'P5', { origin: { northM: 450 } });
   expect(earlyTurn).toMatchObject({ turnDirection: 'right', streetName: 'Second Street' });

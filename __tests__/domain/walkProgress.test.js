@@ -83,6 +83,11 @@ describe.each([1, 2, 3])('with GPS noise of seed %i', (seed) => {
     expect(Math.abs(walkedM - 2000)).toBeLessThan(200);
   });
 
+  test('standing still at ±10 m does not change the hypotheses', () => {
+    const states = replayWalk(LOOP, 'P500', { origin: { northM: 300 }, noiseM: 10, seed });
+    expect(states.at(-1).match).toBe(states[0].match);
+  });
+
   test('standing still at ±10 m adds no distance', () => {
     expect(getFinalState(LOOP, 'P1500', { noiseM: 10, seed }).walkedM).toBe(0);
   });

@@ -42,5 +42,5 @@ test('deleting the route succeeds after the user deleted its event', async () =>
 
 test('deleting the route without the permission reports the remaining event', async () => {
   calendarControls.revokePermission();
-  expect(await deleteItem()).toMatchObject({ error: 'eventNotRemoved' });
+  expect(await deleteItem()).toMatchObject({ notice: { code: 'eventNotRemoved' } });
 });

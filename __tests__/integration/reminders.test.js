@@ -72,6 +72,24 @@ test('a reminder that was tapped and then moved opens the route again', async ()
   expect(onOpen).toHaveBeenCalledTimes(2);
 });
 
+test('a tap after a change of time zone is replayed at the next launch only', async () => {
+  const onOpen = jest.fn();
+  app.dispatch(subscribeToReminderTaps(jest.fn()));
+  await advanceTimeTo('09:00');
+  app.device.setHasTimeZoneChanged(true);
+  tapNotification();
+  app.device.setHasTimeZoneChanged(false);
+
+  for (const clockTime of ['09:01', '09:02']) {
+    await killProcess(app);
+    app = await relaunchPhone(app);
+    app.dispatch(subscribeToReminderTaps(onOpen));
+    await advanceTimeTo(clockTime);
+  }
+
+  expect(onOpen).toHaveBeenCalledTimes(1);
+});
+
 test('a launch after the reminder fired schedules nothing in the past', async () => {
   await killProcess(app);
   await advanceTimeTo('09:05');

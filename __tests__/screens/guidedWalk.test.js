@@ -108,7 +108,7 @@ test('the recap keeps the AQI of the start after the air has changed', async () 
 
   await endWalk();
 
-  expect(screen.getByLabelText(/Estimated AQI 38, Good$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/when you set off, Estimated AQI 38, Good/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Time, 1:10:00')).toBeOnTheScreen();
 });
 

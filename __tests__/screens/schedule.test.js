@@ -86,7 +86,7 @@ describe('a route scheduled for 06:05', () => {
     await simulateServiceEvent(() => tapReminder(notifications));
 
     expect(getHeading('Harbour loop')).toBeOnTheScreen();
-    expect(getButton('Air data: Forecast · <1 min')).toBeOnTheScreen();
+    expect(getButton('Air data: Forecast · just updated')).toBeOnTheScreen();
   });
 
   test('opens above the tabs when its reminder cold-starts the app', async () => {
@@ -138,6 +138,27 @@ describe('a route scheduled for 06:05', () => {
     expect(getButton(/06:05, Pocitos · No reminder · In calendar$/)).toBeOnTheScreen();
   });
 
+  test('says that its event remains after a change with calendar access off', async () => {
+    const { calendar } = await renderScheduledRoute();
+    calendar.setPermission('denied');
+    await suspendApp();
+
+    await pressButton('Change schedule');
+    await pressButton('Save changes');
+
+    expect(getAlert(/old calendar event couldn’t be removed/)).toBeOnTheScreen();
+  });
+
+  test('warns in its row once the air turns bad', async () => {
+    const { api } = await renderScheduledRoute();
+    await openToday();
+
+    api.setAqi(246);
+    await suspendApp();
+
+    expect(getButton(/^Harbour loop, Scheduled.*, Stay in at 06:05$/)).toBeOnTheScreen();
+  });
+
   test('says that notifications are off once they are', async () => {
     const { notifications } = await renderScheduledRoute();
     await openToday();
@@ -166,7 +187,7 @@ describe('a route scheduled for 06:05', () => {
 
       await simulateServiceEvent(() => network.setIsConnected(true));
 
-      expect(getButton('Air data: Forecast · <1 min')).toBeOnTheScreen();
+      expect(getButton('Air data: Forecast · just updated')).toBeOnTheScreen();
     });
 
     test('refreshes on foreground', async () => {
@@ -174,7 +195,7 @@ describe('a route scheduled for 06:05', () => {
 
       await suspendApp(3 * MINUTE_MS);
 
-      expect(getButton('Air data: Forecast · <1 min')).toBeOnTheScreen();
+      expect(getButton('Air data: Forecast · just updated')).toBeOnTheScreen();
     });
   });
 });

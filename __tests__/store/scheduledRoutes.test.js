@@ -205,7 +205,7 @@ describe('a route scheduled for 09:00', () => {
   test('is deleted with calendar access off, and the user is told that its event remains', async () => {
     app.calendar.setPermission('denied');
     expect(await app.dispatch(deleteScheduledRoute(id))).toMatchObject({
-      error: 'eventNotRemoved',
+      notice: { code: 'eventNotRemoved' },
     });
     expect(getCounts()).toEqual({ itemCount: 0, reminderCount: 0, eventCount: 1 });
   });

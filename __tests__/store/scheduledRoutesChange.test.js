@@ -74,9 +74,18 @@ test('a move with calendar access off says that the old event remains', async ()
   await addSchedule();
   app.calendar.setPermission('denied');
   const result = await changeSchedule({ startMs: NEW_START_MS, hasCalendarEvent: false });
-  expect(result).toMatchObject({ error: 'eventNotRemoved' });
+  expect(result).toMatchObject({ notice: { code: 'eventNotRemoved' } });
   expect(getStartTimes()).toEqual({
     ...createStartTimes(NEW_START_MS),
     events: [ORIGINAL_START_MS],
   });
+});
+
+test('an event that could not be moved is replaced by the next change', async () => {
+  await addSchedule();
+  app.calendar.setPermission('denied');
+  await changeSchedule({ startMs: NEW_START_MS, hasCalendarEvent: false });
+  app.calendar.setPermission('granted');
+  await changeSchedule({ startMs: NEW_START_MS });
+  expect(getStartTimes()).toEqual(createStartTimes(NEW_START_MS));
 });

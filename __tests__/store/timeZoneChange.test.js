@@ -1,5 +1,7 @@
 import { AT_LIMIT, HOME, launchAppAtHome, WORK } from './storeHarness';
 import { MINUTE_MS } from '../../constants/time';
+import { restartIfTimeZoneChanged } from '../../store/device/timeZone';
+import { purchaseSubscription } from '../../store/entitlement/thunks';
 import { setTimeZoneBeforeEach } from '../support/timeZone';
 
 setTimeZoneBeforeEach('Europe/London');
@@ -39,4 +41,12 @@ test('a choice on the previous date does not give two places when the date retur
   await app.choosePlace(WORK);
   expect(await app.choosePlace(HOME)).toEqual(AT_LIMIT);
   expect(app.getPlaceStatuses()).toEqual([['Work', 'active']]);
+});
+
+test('the app does not restart during a purchase', async () => {
+  app.billing.setNextOutcome('slow');
+  app.dispatch(purchaseSubscription('plus.monthly'));
+  app.device.setHasTimeZoneChanged(true);
+  await app.dispatch(restartIfTimeZoneChanged());
+  expect(app.device.getRestartCount()).toBe(0);
 });

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { formatCleanerHourDetail, formatHourLabel, formatHourName } from '../../locales/adviceText';
 import { AqiBadge } from '../aqi/AqiBadge';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { ListGroup, ListRow } from '../common/List';
 import { Section } from '../common/Section';
 
@@ -15,27 +13,22 @@ export function CleanerLaterSuggestions({ view, onSelect }) {
   const { t } = useTranslation();
   const context = { formatter: useFormatter(), nowMs: view.nowMs };
   const hours = view.cleanerLaterHours.slice(0, SUGGESTION_COUNT);
+  if (hours.length === 0) return null;
   return (
     <Section title={t('schedule.suggestions')}>
-      {hours.length === 0 ? (
-        <Card>
-          <AppText tone="textSecondary">{t('schedule.noSuggestions')}</AppText>
-        </Card>
-      ) : (
-        <ListGroup>
-          {hours.map((hour) => (
-            <ListRow
-              key={hour.startMs}
-              icon="star-outline"
-              title={formatHourName(hour, context)}
-              subtitle={formatCleanerHourDetail(hour, context)}
-              label={formatHourLabel(hour, context)}
-              accessory={<AqiBadge estAqi={hour.estAqi} />}
-              onPress={() => onSelect(hour.startMs)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      <ListGroup>
+        {hours.map((hour) => (
+          <ListRow
+            key={hour.startMs}
+            icon="star-outline"
+            title={formatHourName(hour, context)}
+            subtitle={formatCleanerHourDetail(hour, context)}
+            label={formatHourLabel(hour, context)}
+            accessory={<AqiBadge estAqi={hour.estAqi} />}
+            onPress={() => onSelect(hour.startMs)}
+          />
+        ))}
+      </ListGroup>
     </Section>
   );
 }

@@ -3,10 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { getStartMs, hasUpcomingReminder, isPending } from '../../domain/scheduledRoutes';
+import {
+  createPlanQuery,
+  getStartMs,
+  hasUpcomingReminder,
+  isPending,
+} from '../../domain/scheduledRoutes';
 import { joinFacts, joinLabel } from '../../locales/formatter';
+import { formatActivityRecommendation } from '../../locales/recommendationText';
 import { selectNowMs, selectPermissions } from '../../store/device/slice';
+import { selectPlanView } from '../../store/plan/viewSelectors';
 import { openScheduledRoute } from '../../store/scheduledRoutes/openThunks';
+import { AqiBadge } from '../aqi/AqiBadge';
 import { IconButton } from '../common/Button';
 import { ListRow } from '../common/List';
 
@@ -30,6 +38,15 @@ function getEventFact(item) {
   return isPending(item) ? 'noEvent' : null;
 }
 
+/** A pending item's activity recommendation if that is a warning, else null. */
+function selectWarning(state, item) {
+  if (!isPending(item) || !item.route) return null;
+  const { activityRecommendation } = selectPlanView(state, createPlanQuery(item));
+  return ['reduceEffort', 'stayIndoors'].includes(activityRecommendation.code)
+    ? activityRecommendation
+    : null;
+}
+
 export function ScheduledRouteRow({ item, onOpenOptions }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -37,6 +54,7 @@ export function ScheduledRouteRow({ item, onOpenOptions }) {
   const formatter = useFormatter();
   const nowMs = useSelector(selectNowMs);
   const permissions = useSelector(selectPermissions);
+  const warning = useSelector((state) => selectWarning(state, item));
   const factKeys = [getReminderFact(item, { nowMs, permissions }), getEventFact(item)];
   const lines = [
     joinFacts(
@@ -44,7 +62,8 @@ export function ScheduledRouteRow({ item, onOpenOptions }) {
       formatter.formatDayAndTime(getStartMs(item), nowMs),
     ),
     joinFacts(item.place.name, ...factKeys.map((key) => key && t(`schedule.facts.${key}`))),
-  ];
+    warning && formatActivityRecommendation(warning, formatter).title,
+  ].filter(Boolean);
 
   function openRoute() {
     navigation.navigate('RouteDetail', { query: dispatch(openScheduledRoute(item.id)) });
@@ -56,6 +75,7 @@ export function ScheduledRouteRow({ item, onOpenOptions }) {
       title={item.title}
       subtitle={lines.join('\n')}
       label={joinLabel(item.title, ...lines)}
+      accessory={warning && <AqiBadge estAqi={warning.peakAqi} />}
       onPress={item.route && openRoute}
       control={
         onOpenOptions && (

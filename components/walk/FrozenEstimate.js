@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import { isAqiUnhealthy } from '../../domain/aqi';
+import { formatFreshness } from '../../locales/aqiText';
 import { AqiHeadline } from '../aqi/AqiHeadline';
-import { FreshnessChip } from '../aqi/FreshnessChip';
-import { LimitedWarning } from '../aqi/LimitedWarning';
-import { Column } from '../common/Stack';
 
 /** The planned route's AQI and data state at the start of the walk. */
 export function FrozenEstimate({ walk: { frozenAqi, frozenFreshness } }) {
   const { t } = useTranslation();
+  const isLimited = frozenFreshness.dataState === 'limited';
+  const freshness = formatFreshness(frozenFreshness);
   return (
-    <Column gap={10}>
-      <AqiHeadline estAqi={frozenAqi} overline={t('walk.frozenAqi')} />
-      <Column align="flex-start">
-        <FreshnessChip freshness={frozenFreshness} />
-      </Column>
-      <LimitedWarning freshness={frozenFreshness} />
-    </Column>
+    <AqiHeadline
+      estAqi={frozenAqi}
+      isUncertain={isLimited && !isAqiUnhealthy(frozenAqi)}
+      overline={t('walk.frozenAqi')}
+      detail={isLimited ? t('walk.limitedData', { freshness }) : freshness}
+    />
   );
 }

@@ -12,7 +12,6 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Hero } from '../common/Hero';
 import { ScrollContent, StackScreen } from '../common/Screen';
 
 export function WalkRecap({ walk }) {
@@ -28,7 +27,7 @@ export function WalkRecap({ walk }) {
       footer={<Button label={t('walk.done')} onPress={navigation.goBack} />}
     >
       <ScrollContent style={{ gap: 14 }}>
-        <Hero icon="flag" title={t('walk.recapHeadline')} message={walk.title} />
+        <AppText variant="title">{walk.title}</AppText>
         <WalkStats walk={walk} />
         <Card>
           <FrozenEstimate walk={walk} />

@@ -1,5 +1,5 @@
 import { selectScheduledRouteById } from './selectors';
-import { getStartMs } from '../../domain/scheduledRoutes';
+import { createPlanQuery } from '../../domain/scheduledRoutes';
 import { syncClock } from '../device/slice';
 import { loadPlanResources } from '../resources/thunks';
 
@@ -15,9 +15,8 @@ export function openScheduledRoute(scheduledRouteId) {
     dispatch(syncClock());
     const item = selectScheduledRouteById(getState(), scheduledRouteId);
     if (!item?.route) return null;
-    const { place, routeId, route } = item;
-    dispatch(loadPlanResources(place));
-    return { place, routeId, storedRoute: route, startMs: getStartMs(item) };
+    dispatch(loadPlanResources(item.place));
+    return createPlanQuery(item);
   };
 }
 

@@ -3,16 +3,14 @@ import isMatch from 'lodash/isMatch';
 
 import { serializeThunk } from './serialization';
 import { selectScheduledRoutes } from './slice';
-import { getStartMs, hasUpcomingReminder } from '../../domain/scheduledRoutes';
+import { createPlanQuery, getStartMs, hasUpcomingReminder } from '../../domain/scheduledRoutes';
 import { formatReminder } from '../../locales/reminderText';
 import { selectPlanView } from '../plan/viewSelectors';
 import { selectFormatter } from '../settings/selectors';
 
 /** The text is read at the start, so the data's age is judged as of then. */
 function selectReminderText(state, item) {
-  const { place, routeId, route: storedRoute } = item;
-  const startMs = getStartMs(item);
-  const view = selectPlanView(state, { place, routeId, storedRoute, startMs, nowMs: startMs });
+  const view = selectPlanView(state, { ...createPlanQuery(item), nowMs: getStartMs(item) });
   return formatReminder(view, selectFormatter(state));
 }
 

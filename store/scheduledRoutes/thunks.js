@@ -22,7 +22,7 @@ import { requestPermission } from '../device/thunks';
 import { selectIsPlus } from '../entitlement/selectors';
 import { flushUserData } from '../persistence/thunks';
 import { toStoredRoute } from '../resources/cacheSchemas';
-import { createFailure, createPlusRequirement, SUCCESS } from '../results';
+import { createFailure, createNotice, createPlusRequirement, SUCCESS } from '../results';
 
 /** The item that the options of `scheduleRoute` change, or undefined when they add one. */
 function selectReplacedItem(state, { scheduledRouteId, route, startMs }) {
@@ -65,9 +65,7 @@ function createItem(id, { place, route, startMs }) {
 function finishChange({ isEventRemoved }) {
   return async (dispatch) => {
     const result = await dispatch(flushUserData());
-    return isEventRemoved || result.status !== 'success'
-      ? result
-      : createFailure('eventNotRemoved');
+    return isEventRemoved || result.status !== 'success' ? result : createNotice('eventNotRemoved');
   };
 }
 
