@@ -39,6 +39,7 @@ function getCode({ peakAqi, limitedCause }, maxPeakAqi) {
  *   `peakCategory`. It begins at `peakMs`.
  * @property {boolean} isWorsening The peak is noticeably above the start hour's AQI.
  * @property {string | null} limitedCause That of the activity's first `limited` hour.
+ * @property {boolean} isStartKnown `estAqi` is not `limited`, or is a known value above 100.
  * @property {boolean} hasAcceptableAqi No hour is `limited`, and the peak is low enough to recommend.
  */
 
@@ -67,6 +68,7 @@ export function estimateActivity({ aqiSeries, startMs, nowMs, isSensitiveGroup }
     peakMs,
     isWorsening: peakCategory !== category || peakAqi - estAqi >= MIN_SIGNIFICANT_AQI_DIFFERENCE,
     limitedCause,
+    isStartKnown: samples[0].limitedCause === null || isAqiUnhealthy(estAqi),
     hasAcceptableAqi: limitedCause === null && peakAqi <= maxPeakAqi.recommendable,
   };
 }

@@ -71,10 +71,10 @@ function explainLeader(leader, otherRoutes, target) {
   const aqiReason = compareAqi(leader, otherRoutes);
   if (aqiReason?.code === 'cleanest') return aqiReason;
   // A lower-ranked route that looks healthier needs an explanation.
-  const rival =
+  const healthierRoute =
     otherRoutes.find((other) => isCleanerThan(other, leader)) ??
     otherRoutes.find((other) => other.mainRoadMinutes < leader.mainRoadMinutes);
-  return rival ? explainFitLead(leader, rival, target) : null;
+  return healthierRoute ? explainFitLead(leader, healthierRoute, target) : null;
 }
 
 function explainFollower(route, otherRoutes, target) {

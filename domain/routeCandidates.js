@@ -82,11 +82,11 @@ export function assessRoutes({
   const { destination } = getEndpoints(place);
   const assessedRoutes = routes.map((route) => {
     const activity = estimateActivity({ ...activityInputs, aqiSeries: route.aqiSeries });
-    const { estAqi, code, startMs } = activity;
+    const { estAqi, isStartKnown, startMs } = activity;
     return {
       ...route,
       activity,
-      targetFit: code === 'unknown' ? null : getTargetFit({ estAqi, targetAqi }),
+      targetFit: isStartKnown ? getTargetFit({ estAqi, targetAqi }) : null,
       warnings: getRouteWarnings({ route, destination, grid, startMs }),
     };
   });

@@ -9,10 +9,13 @@ export function usePlanView(query) {
   return useSelector((state) => selectPlanView(state, query));
 }
 
-/** Returns `analyzeRoute` for a plan view's selected route and start time. */
+/** Returns `analyzeRoute`, and `isUncertain`, for a plan view's selected route and start time. */
 export function useRouteAnalysis({ selectedRoute: route, startMs }) {
   return useMemo(
-    () => analyzeRoute(route, getSegmentEstimates(route.aqiSeries, startMs)),
+    () => ({
+      ...analyzeRoute(route, getSegmentEstimates(route.aqiSeries, startMs)),
+      isUncertain: !route.activity.isStartKnown,
+    }),
     [route, startMs],
   );
 }

@@ -61,7 +61,7 @@ describe('every control has a role and an accessible name', () => {
   test('on the Starter tabs, the sheets of Plan and the Paywall', async () => {
     await renderApp({ getAqi: getAqiCleanerAtNine });
 
-    await auditScreens('Activity: Walk. Change', 'Close', 'One more route to compare', 'Close');
+    await auditScreens(/^Route options/, 'Close', 'One more route to compare', 'Close');
     for (const tabName of ['Today', 'Places', 'Settings']) {
       await openTab(tabName);
       await auditScreens();
@@ -87,7 +87,7 @@ describe('every control has a role and an accessible name', () => {
 
     await auditScreens(/^Air data: /, 'Close', 'Schedule', 'Schedule route');
     await setSwitch('Watch paired', true);
-    await auditScreens('Start guided walk', 'End walk', 'Done', 'Back');
+    await auditScreens('Start guided walk', 'End walk', 'End it now', 'Done', 'Back');
     await openTab('Today');
     await auditScreens('Options for Park loop');
   });

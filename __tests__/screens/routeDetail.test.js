@@ -93,6 +93,16 @@ test('the header turns limited after a day offline', async () => {
   expect(getAlert(/more than a day old/)).toBeOnTheScreen();
 });
 
+test('day-old clean air is not drawn in the colour of Good', async () => {
+  const { network } = await openParkLoop();
+  await simulateServiceEvent(() => network.setIsConnected(false));
+
+  await suspendApp(25 * HOUR_MS);
+
+  expect(screen.UNSAFE_queryAllByProps({ strokeColor: '#52D078' })).toHaveLength(0);
+  expect(screen.UNSAFE_queryAllByProps({ fill: '#52D078' })).toHaveLength(0);
+});
+
 test('the hour chosen here survives Back', async () => {
   await openParkLoop();
   await pressButton(/^Today, 11:00, /);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFreshnessSheet } from './FreshnessSheet';
-import { QuietFact } from './QuietFact';
+import { PlainTag } from './PlainTag';
 import { formatFreshness } from '../../locales/aqiText';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
@@ -13,13 +13,13 @@ const ICON_BY_DATA_STATE = {
   limited: 'warning',
 };
 
-/** Shows the data state and its age, and explains them when pressed. `limited` is never quiet. */
-export function FreshnessChip({ freshness, isQuiet }) {
+/** Shows the data state and its age, and explains them when pressed. `limited` is never plain. */
+export function FreshnessChip({ freshness, isPlain }) {
   const { t } = useTranslation();
   const explainFreshness = useFreshnessSheet();
   const text = formatFreshness(freshness);
   const isLimited = freshness.dataState === 'limited';
-  const Label = isQuiet && !isLimited ? QuietFact : Tag;
+  const Label = isPlain && !isLimited ? PlainTag : Tag;
   return (
     <Touchable
       aria-label={t('freshness.chipLabel', { text })}

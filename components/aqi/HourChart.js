@@ -20,13 +20,13 @@ const HourBar = memo(function HourBar({ hour, axisMaxAqi, plotHeight, isSelected
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const { estAqi, category, code, hourStartMs, isNow } = hour;
+  const { estAqi, category, isStartKnown, hourStartMs, isNow } = hour;
   const height = Math.max(MIN_BAR_HEIGHT, (estAqi / axisMaxAqi) * plotHeight);
   const valueStyle = { height, backgroundColor: getAqiColors(category, colors).fill };
   const hasTick = !isNow && new Date(hourStartMs).getHours() % TICK_INTERVAL_HOURS === 0;
   return (
     <View style={[styles.slot, { height: plotHeight }]}>
-      <View style={[styles.bar, code === 'unknown' ? styles.unknownBar : valueStyle]} />
+      <View style={[styles.bar, isStartKnown ? valueStyle : styles.unknownBar]} />
       {isSelected && <View style={styles.selection} />}
       {hasTick && (
         <AppText
@@ -51,7 +51,7 @@ export function HourChart({ hours, selectedHour, plotHeight = 56, onSelect }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const widthRef = useRef(0);
-  const aqiValues = hours.filter(({ code }) => code !== 'unknown').map(({ estAqi }) => estAqi);
+  const aqiValues = hours.filter(({ isStartKnown }) => isStartKnown).map(({ estAqi }) => estAqi);
   const maxAqi = max(aqiValues);
   const label =
     maxAqi === undefined

@@ -22,7 +22,7 @@ export function HourStrip({ view, onSelect }) {
           startMs={hour.startMs}
           estAqi={hour.estAqi}
           hasHeading
-          isUncertain={hour.code === 'unknown'}
+          isUncertain={!hour.isStartKnown}
           isHighlighted={hour.isCleaner}
           isRecommendable={hour.isRecommendable}
           isNow={hour.isNow}

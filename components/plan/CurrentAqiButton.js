@@ -21,7 +21,7 @@ export function CurrentAqiButton({ view }) {
   const { changeStartTime } = usePlanActions();
   if (view.aqiStatus !== 'ready') return null;
   const [hour] = view.visibleHours;
-  const { estAqi, category } = hour.code === 'unknown' ? NO_ESTIMATE : hour;
+  const { estAqi, category } = hour.isStartKnown ? hour : NO_ESTIMATE;
   const textProps = { variant: 'tag', maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
   return (
     <Touchable

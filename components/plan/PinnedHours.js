@@ -38,7 +38,7 @@ export function PinnedHours({ view, accessory }) {
             </AppText>
             {/* With routes, each card shows the data state. */}
             {!selectedRoute && view.aqiStatus === 'ready' && (
-              <FreshnessChip freshness={view.freshness} isQuiet />
+              <FreshnessChip freshness={view.freshness} isPlain />
             )}
           </Row>
           <TimeZoneNote placeTime={view.placeTime} />

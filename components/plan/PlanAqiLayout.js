@@ -27,7 +27,7 @@ function CurrentAqiCard({ view: { place, nowMs } }) {
     <Card>
       <AqiHeadline
         estAqi={estimate.estAqi}
-        isUncertain={activityRecommendation.code === 'unknown'}
+        isUncertain={!activityRecommendation.isStartKnown}
         overline={t('plan.currentAqi')}
         detail={formatPollutant(estimate)}
       />

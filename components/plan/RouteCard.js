@@ -19,7 +19,7 @@ import {
 import { AqiBadge } from '../aqi/AqiBadge';
 import { FreshnessChip } from '../aqi/FreshnessChip';
 import { useFreshnessSheet } from '../aqi/FreshnessSheet';
-import { QuietFact } from '../aqi/QuietFact';
+import { PlainTag } from '../aqi/PlainTag';
 import { TargetFitTag } from '../aqi/TargetFitTag';
 import { AppText } from '../common/AppText';
 import { createCardStyle } from '../common/Card';
@@ -40,9 +40,9 @@ function CardDetails({ route }) {
       </AppText>
       {detour && <AppText variant="caption">{detour}</AppText>}
       <Row canWrap style={styles.facts}>
-        {mainRoadTime && <QuietFact label={mainRoadTime} />}
-        <TargetFitTag targetFit={route.targetFit} isQuiet />
-        <FreshnessChip freshness={route.freshness} isQuiet />
+        {mainRoadTime && <PlainTag label={mainRoadTime} />}
+        <TargetFitTag targetFit={route.targetFit} isPlain />
+        <FreshnessChip freshness={route.freshness} isPlain />
       </Row>
       {warningTags.length > 0 && (
         <Row gap={4} canWrap style={styles.warnings}>
@@ -104,7 +104,7 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
             </AppText>
             <AqiBadge
               estAqi={route.estAqi}
-              isUncertain={route.activity.code === 'unknown'}
+              isUncertain={!route.activity.isStartKnown}
               size="medium"
               caption={t('aqi.unit')}
             />

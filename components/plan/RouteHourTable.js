@@ -107,7 +107,7 @@ export function RouteHourTable({ view }) {
                     routeId={route.id}
                     startMs={cell.startMs}
                     estAqi={cell.estAqi}
-                    isUncertain={cell.code === 'unknown'}
+                    isUncertain={!cell.isStartKnown}
                     isHighlighted={cell === bestCell}
                     isRecommendable={cell.isRecommendable}
                     isSelected={route === selectedRoute && cell.hour === selectedHour}

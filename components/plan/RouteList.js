@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RouteCard } from './RouteCard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlanActions } from '../../hooks/usePlanActions';
-import { QuietFact } from '../aqi/QuietFact';
+import { PlainTag } from '../aqi/PlainTag';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
 
@@ -27,9 +27,9 @@ export function RouteListHeader({ view: { routes, place, hasSimilarAqi } }) {
       )}
       {(hasSimilarAqi || startOffsetM > 0) && (
         <Row justify="center" canWrap style={{ columnGap: 12, marginTop: -5 }}>
-          {hasSimilarAqi && <QuietFact label={t('plan.similarAqi')} />}
+          {hasSimilarAqi && <PlainTag label={t('plan.similarAqi')} />}
           {startOffsetM > 0 && (
-            <QuietFact
+            <PlainTag
               icon="footsteps"
               label={t('plan.startOffset', {
                 distance: formatter.formatShortDistance(startOffsetM),

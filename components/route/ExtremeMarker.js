@@ -12,10 +12,10 @@ const FLEX_DIRECTION_BY_SIDE = {
 };
 
 /**
- * An AQI label on one `side` of `position`, joined to it by a stem. The marker is twice the label's
+ * An `AqiBadge` on one `side` of `position`, joined to it by a stem. The marker is twice the label's
  * size and half empty, because only a centred anchor behaves alike on Apple Maps and Google Maps.
  */
-export function ExtremeMarker({ position, side, estAqi, caption }) {
+export function ExtremeMarker({ position, side, ...badgeProps }) {
   const styles = useStyles(createStyles);
   const isVertical = side === 'north' || side === 'south';
   return (
@@ -24,7 +24,7 @@ export function ExtremeMarker({ position, side, estAqi, caption }) {
         <View style={styles.emptyHalf} />
         <View style={[styles.stem, isVertical ? styles.verticalStem : styles.horizontalStem]} />
         <View style={styles.label}>
-          <AqiBadge estAqi={estAqi} caption={caption} />
+          <AqiBadge {...badgeProps} />
         </View>
       </View>
     </CenteredMarker>

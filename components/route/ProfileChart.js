@@ -41,7 +41,7 @@ function AxisLabels({ labels, ...columnProps }) {
   );
 }
 
-function AqiBars({ segments, axisMaxAqi, getX }) {
+function AqiBars({ segments, isUncertain, axisMaxAqi, getX }) {
   const { colors } = useTheme();
   const gap = segments.length <= MAX_SEPARATED_BAR_COUNT ? 1.5 : 0;
   return segments.map(({ startM, endM, estAqi }) => {
@@ -55,7 +55,11 @@ function AqiBars({ segments, axisMaxAqi, getX }) {
         width={Math.max(0, getX(endM - startM) - gap)}
         height={height}
         rx={gap}
-        fill={getAqiColors(getAqiCategory(estAqi), colors).fill}
+        fill={
+          isUncertain && estAqi !== null
+            ? colors.inactive
+            : getAqiColors(getAqiCategory(estAqi), colors).fill
+        }
       />
     );
   });
@@ -81,7 +85,7 @@ function ElevationLine({ elevationsM, lengthM }) {
  * AQI as one bar per segment, height as a line, and main roads as marks along the distance axis.
  * The AQI axis starts at 0, so that a small difference looks small.
  */
-export function ProfileChart({ analysis: { segments, mainRoadRanges }, elevationsM }) {
+export function ProfileChart({ analysis: { segments, mainRoadRanges, isUncertain }, elevationsM }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { formatHeight, formatCompactDistance } = useFormatter();
@@ -118,7 +122,12 @@ export function ProfileChart({ analysis: { segments, mainRoadRanges }, elevation
           viewBox={`0 0 ${PLOT.width} ${svgHeight}`}
           preserveAspectRatio="none"
         >
-          <AqiBars segments={segments} axisMaxAqi={axisMaxAqi} getX={getX} />
+          <AqiBars
+            segments={segments}
+            isUncertain={isUncertain}
+            axisMaxAqi={axisMaxAqi}
+            getX={getX}
+          />
           {elevationsM && <ElevationLine elevationsM={elevationsM} lengthM={lengthM} />}
           {mainRoadRanges.map(({ startM, endM }) => (
             <Rect

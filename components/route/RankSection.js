@@ -16,7 +16,7 @@ export function RankSection({ view: { selectedRoute, hasSimilarAqi } }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const hasWindow = useSelector(selectWindows).length > 0;
-  const { rank, reason, rankFactors, estAqi, category } = selectedRoute;
+  const { rank, reason, rankFactors, estAqi, category, activity } = selectedRoute;
   const formatFactor = (name) => rankFactors[name] && formatReason(rankFactors[name], formatter);
   return (
     <Section title={t('detail.rankTitle', { rank })}>
@@ -25,6 +25,7 @@ export function RankSection({ view: { selectedRoute, hasSimilarAqi } }) {
         <LabeledText label={t('detail.factor.aqi')}>
           {joinFacts(
             formatAqiDescription(estAqi, category),
+            activity.limitedCause && t('hours.limited'),
             hasSimilarAqi ? t('detail.similarAqi') : formatFactor('aqi'),
           )}
         </LabeledText>

@@ -18,12 +18,12 @@ export function RouteHeader({ view, onSelectHour }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { selectedRoute: route, activityRecommendation } = view;
-  const { code, isWorsening, peakAqi, peakMs } = activityRecommendation;
+  const { isStartKnown, isWorsening, peakAqi, peakMs } = activityRecommendation;
   return (
     <Column gap={10}>
       <AqiHeadline
         estAqi={route.estAqi}
-        isUncertain={code === 'unknown'}
+        isUncertain={!isStartKnown}
         overline={formatDeparture(view, formatter)}
         detail={formatPollutant(route.estimate)}
       />

@@ -23,7 +23,7 @@ const EDGE_PADDING = { top: 42, right: 80, bottom: 42, left: 80 };
 export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...mapProps }) {
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { path, categoryRanges, mainRoadRanges, extremeRanges } = analysis;
+  const { path, categoryRanges, mainRoadRanges, extremeRanges, isUncertain } = analysis;
   // Arrows in both directions along one line would contradict each other.
   const arrowSpanM = path.lengthM / (isRetraced(path.polyline) ? 2 : 1);
   const arrowCount = clamp(
@@ -46,7 +46,7 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
         <RouteLine
           key={startM}
           polyline={polyline}
-          color={getAqiColors(category, colors).fill}
+          color={getAqiColors(isUncertain ? null : category, colors).fill}
           width={5}
           zIndex={3}
         />
@@ -64,6 +64,7 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
           position={midpoint}
           side={labelSide}
           estAqi={estAqi}
+          isUncertain={isUncertain}
           caption={t(`detail.${extreme}Marker`)}
         />
       ))}

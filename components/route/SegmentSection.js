@@ -5,7 +5,7 @@ import { LabeledText } from './LabeledText';
 import { ProfileChart } from './ProfileChart';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import { QuietFact } from '../aqi/QuietFact';
+import { PlainTag } from '../aqi/PlainTag';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
@@ -16,7 +16,7 @@ function LegendItem({ label, tone, height }) {
   return (
     <Row gap={4}>
       <View style={{ width: 14, height, backgroundColor: colors[tone] }} />
-      <QuietFact label={label} />
+      <PlainTag label={label} />
     </Row>
   );
 }
@@ -53,7 +53,7 @@ export function SegmentSection({ analysis, elevationsM }) {
       <Card>
         <ProfileChart analysis={analysis} elevationsM={elevationsM} />
         <Row aria-hidden justify="center" canWrap style={{ columnGap: 14 }}>
-          <QuietFact icon="stats-chart" label={t('aqi.unit')} />
+          <PlainTag icon="stats-chart" label={t('aqi.unit')} />
           {elevationsM && <LegendItem label={t('detail.elevation')} tone="accent" height={2} />}
           {analysis.mainRoadRanges.length > 0 && (
             <LegendItem label={t('detail.mainRoad')} tone="text" height={5} />
