@@ -1,7 +1,7 @@
 import { greatest, least } from 'd3-array';
 import { Area, AreaIndex } from './AreaIndex.mjs';
 import { getGreenKind, isWaterfrontArea } from './greenTags.mjs';
-import { getShareAtMost } from './planarGeometry.mjs';
+import { getShareAtMost, sampleLine } from './planarGeometry.mjs';
 
 const GREEN_DISTANCE_M = 30;
 const MIN_AREA_M2 = 5000;
@@ -10,6 +10,7 @@ const MIN_LARGE_PARK_AREA_M2 = 150_000;
 const WATERFRONT_DISTANCE_M = 60;
 /** A promenade stays one where a lawn or a harbour comes between it and the water. */
 const PROMENADE_DISTANCE_M = 300;
+const BEACH_SAMPLE_COUNT = 16;
 const PROMENADE_NAME_PATTERN =
   /\b(?:rambla|promenade|esplanade|towpath|boardwalk|seawall|embarcadero|malec[oó]n|costanera|lungomare|mar[ií]tim|leinpfad)/i;
 
@@ -61,6 +62,7 @@ function findDominantName(samples, measurements) {
 export class Greenery {
   #excludedIndex;
   #greenIndex;
+  #isCoastUnmapped;
 
   constructor(areaFeatures, projection) {
     const excludedAreas = [];
@@ -72,7 +74,15 @@ export class Greenery {
       else if (kind && (areaM2 >= MIN_AREA_M2 || lines.length > 0)) {
         const name = tags.natural === 'coastline' ? undefined : tags.name;
         const isWaterfront = isWaterfrontArea({ ...feature, kind });
-        greenAreas.push(new Area(feature, projection, { kind, name, areaM2, isWaterfront }));
+        greenAreas.push(
+          new Area(feature, projection, {
+            kind,
+            name,
+            areaM2,
+            isWaterfront,
+            isBeach: tags.natural === 'beach',
+          }),
+        );
       }
     }
 
@@ -81,6 +91,15 @@ export class Greenery {
     const isExcluded = ({ outlines }) =>
       outlines.every((points) => points.every((point) => this.#excludedIndex.containsPoint(point)));
     this.#greenIndex = new AreaIndex(greenAreas.filter((area) => !isExcluded(area)));
+    this.#isCoastUnmapped = greenAreas.some(
+      (area) => area.properties.isBeach && !this.#isBesideWater(area),
+    );
+  }
+
+  #isBesideWater({ outlines }) {
+    return this.#greenIndex
+      .measureAreas(sampleLine(outlines[0], BEACH_SAMPLE_COUNT), PROMENADE_DISTANCE_M)
+      .some(({ properties }) => properties.kind !== 'park');
   }
 
   #findGreenSamples(samples, measurements) {
@@ -102,7 +121,9 @@ export class Greenery {
     const isPromenade = PROMENADE_NAME_PATTERN.test(name ?? '');
     const waterDistanceM = isPromenade ? PROMENADE_DISTANCE_M : WATERFRONT_DISTANCE_M;
     const measurements = isTunnel ? [] : this.#greenIndex.measureAreas(samples, waterDistanceM);
-    if (measurements.length === 0 && !isTowpath) return NO_GREENERY;
+    // A beach with no water shows that the extract lacks its coast, so there the name must suffice.
+    const isKnownWaterfront = !isTunnel && (isTowpath || (isPromenade && this.#isCoastUnmapped));
+    if (measurements.length === 0 && !isKnownWaterfront) return NO_GREENERY;
 
     const waters = measurements.filter(({ properties }) => properties.isWaterfront);
     const enclosingParks = measurements
@@ -114,7 +135,7 @@ export class Greenery {
     const enclosingParkName = least(namedParks, ({ areaM2 }) => areaM2)?.name ?? null;
     return {
       greenSamples: this.#findGreenSamples(samples, measurements),
-      waterfrontShare: isTowpath ? 1 : getShareWithin(samples, waters, waterDistanceM),
+      waterfrontShare: isKnownWaterfront ? 1 : getShareWithin(samples, waters, waterDistanceM),
       isInLargePark: enclosingParks.some(({ areaM2 }) => areaM2 >= MIN_LARGE_PARK_AREA_M2),
       enclosingParkName,
       outdoorPlaceName: enclosingParkName ?? findDominantName(samples, measurements),

@@ -84,6 +84,7 @@ test('a tunnel under a park is not green', async () => {
 });
 
 const COASTLINE = { natural: 'coastline' };
+const DISTANT_BEACH = createRectangle(900, 950, { natural: 'beach' });
 const RAMBLA = { highway: 'primary', name: 'Rambla Sur' };
 for (const [description, wayTags, elements, expectedShare] of [
   [
@@ -99,6 +100,13 @@ for (const [description, wayTags, elements, expectedShare] of [
   ['a street beside a 3 ha pond', RESIDENTIAL, [createRectangle(20, 70, { natural: 'water' })], 0],
   ['a promenade 200 m from the coastline', RAMBLA, [createParallel(200, COASTLINE)], 1],
   ['an inland street that is named as a promenade', RAMBLA, [], 0],
+  ['a promenade in an extract with a beach but no coastline', RAMBLA, [DISTANT_BEACH], 1],
+  [
+    'a promenade 900 m from a mapped coast',
+    RAMBLA,
+    [DISTANT_BEACH, createParallel(950, COASTLINE)],
+    0,
+  ],
   ['a towpath', { highway: 'path', towpath: 'yes' }, [], 1],
 ]) {
   test(`${description} has a waterfront share of ${expectedShare}`, async () => {
