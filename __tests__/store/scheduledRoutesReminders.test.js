@@ -92,6 +92,20 @@ describe('syncReminders', () => {
     expect(getReminder().fireAtMs).toBe(getLocalTimeMs('09:00'));
   });
 
+  test('updates the other reminders when one cannot be scheduled', async () => {
+    await setReminder(getLocalTimeMs('10:00'));
+    jest
+      .spyOn(app.notifications, 'scheduleReminder')
+      .mockRejectedValueOnce(new Error('Native failure.'));
+    await refreshWithAqi(246);
+    expect(app.notifications.getPendingReminders()).toContainEqual(
+      expect.objectContaining({
+        fireAtMs: getLocalTimeMs('10:00'),
+        title: 'Stay in · Your scheduled walk',
+      }),
+    );
+  });
+
   test('cancels a reminder that belongs to no item', async () => {
     await app.notifications.scheduleReminder({ ...getReminder(), id: 'orphan' });
     await app.dispatch(syncReminders());

@@ -32,26 +32,27 @@ export function cancelReminder(reminderId) {
   };
 }
 
+/** Schedules an item's reminder again if `reminders`, the system's, lacks its current text. */
+function updateReminder(item, reminders) {
+  return async (dispatch, getState) => {
+    if (!item.route || !hasUpcomingReminder(item, Date.now())) return;
+    const reminder = reminders.find(({ id }) => id === item.reminderId);
+    const isCurrent = isMatch(reminder, selectReminderText(getState(), item));
+    if (!isCurrent) await dispatch(scheduleReminder(item));
+  };
+}
+
 /**
  * Makes the system's pending reminders match the scheduled routes and their latest activity
  * recommendations. It must run only after the stored items were read.
  */
 export function syncReminders() {
   return serializeThunk(async (dispatch, getState, { notifications, log }) => {
-    try {
-      const reminders = await notifications.listReminders();
-      const items = selectScheduledRoutes(getState());
-      for (const { id } of reminders) {
-        if (!items.some(({ reminderId }) => reminderId === id)) await dispatch(cancelReminder(id));
-      }
-      for (const item of items) {
-        if (!item.route || !hasUpcomingReminder(item, Date.now())) continue;
-        const reminder = reminders.find(({ id }) => id === item.reminderId);
-        if (!isMatch(reminder, selectReminderText(getState(), item)))
-          await dispatch(scheduleReminder(item));
-      }
-    } catch (error) {
-      log.reportError('syncReminders', error);
-    }
+    const reportError = (error) => log.reportError('syncReminders', error);
+    const reminders = (await notifications.listReminders().catch(reportError)) ?? [];
+    const items = selectScheduledRoutes(getState());
+    const orphans = reminders.filter(({ id }) => !items.some((item) => item.reminderId === id));
+    for (const { id } of orphans) await dispatch(cancelReminder(id)).catch(reportError);
+    for (const item of items) await dispatch(updateReminder(item, reminders)).catch(reportError);
   });
 }

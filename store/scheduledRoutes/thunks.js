@@ -12,8 +12,8 @@ import {
 } from './slice';
 import {
   findByRouteAndStart,
-  getScheduleError,
   findFulfilledByStart,
+  getScheduleError,
 } from '../../domain/scheduledRoutes';
 import { formatRouteTitle } from '../../locales/routeText';
 import { toIsoString } from '../../utils/time';
