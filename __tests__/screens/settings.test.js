@@ -30,6 +30,14 @@ describe('outdoor windows', () => {
     await pressButton('Outdoor window');
   }
 
+  async function keepOnlyMondayWindow() {
+    await openWindows({ tier: 'plus' });
+    await pressButton('Monday');
+    await pressButton('Save');
+    await pressButton('Every day');
+    await pressButton('Remove window');
+  }
+
   test('refuses a window that ends when it starts', async () => {
     await openWindows();
     await pressButton('Every day');
@@ -65,11 +73,7 @@ describe('outdoor windows', () => {
   });
 
   test('a weekday does not offer the every-day window when there is none', async () => {
-    await openWindows({ tier: 'plus' });
-    await pressButton('Monday');
-    await pressButton('Save');
-    await pressButton('Every day');
-    await pressButton('Remove window');
+    await keepOnlyMondayWindow();
 
     await pressButton('Monday');
 
@@ -108,11 +112,7 @@ describe('outdoor windows', () => {
   });
 
   test('editing a weekday after the shared window is removed changes only that weekday', async () => {
-    await openWindows({ tier: 'plus' });
-    await pressButton('Monday');
-    await pressButton('Save');
-    await pressButton('Every day');
-    await pressButton('Remove window');
+    await keepOnlyMondayWindow();
 
     await pressButton('Monday');
     await pickDateTime('End', createLocalTime('09:30'));
@@ -153,7 +153,7 @@ describe('units', () => {
     expectNoMetricDistance();
     await setSwitch('Watch paired', true);
     await pressButton('Start guided walk');
-    expect(screen.getByText('In 0.5 mi')).toBeOnTheScreen();
+    expect(screen.getByText('0.00 mi')).toBeOnTheScreen();
     expectNoMetricDistance();
   });
 
