@@ -14,7 +14,7 @@ export function formatTarget({ targetDistanceM, targetDurationS }, units) {
   return t(`units.distance.${units}`, { value });
 }
 
-/** "No stairs · Lit streets", or an empty string. */
+/** "No stairs · Fewer hills", or an empty string. */
 export function formatPreferences(request) {
   return joinFacts(
     ...PREFERENCE_NAMES.map((name) => request[name] && t(`request.preference.${name}.summary`)),

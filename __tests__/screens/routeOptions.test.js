@@ -45,7 +45,7 @@ test('Show routes plans the chosen activity and duration', async () => {
 test.each([
   ['Avoid stairs', 'avoidStairs', 'No stairs'],
   ['Avoid hills', 'avoidHills', 'Fewer hills'],
-  ['Prefer lit streets', 'preferLit', 'Lit streets'],
+  ['Prefer lit streets', 'preferLit', 'Lit'],
 ])('"%s" under More options sets %s', async (label, paramName, summary) => {
   await openRouteOptions();
   await pressButton(/^More options/);
