@@ -5,6 +5,8 @@ import { StreetGraph } from './StreetGraph.js';
 const BYTES_PER_EDGE = 300;
 /** The objects of a tile's 30 typed arrays, which outweigh the edges of an almost empty tile. */
 const BYTES_PER_TILE = 20_000;
+/** A large city. With no limit a graph would grow over a country, and be slow to extend. */
+const MAX_COMBINED_TILE_COUNT = 36;
 
 const estimateByteLength = (tiles) =>
   tiles.reduce((sum, { edgeCount }) => sum + BYTES_PER_TILE + edgeCount * BYTES_PER_EDGE, 0);
@@ -32,11 +34,19 @@ export function createGraphCache({ readTile, maxBytes }) {
     const requestedTiles = await Promise.all(
       tileIds.map((tileId) => cachedTiles.get(tileId) ?? readTile(tileId)),
     );
-    const allTiles = [...new Set([...requestedTiles, ...cachedTiles.values()])];
-    const tiles = estimateByteLength(allTiles) <= maxBytes ? allTiles : requestedTiles;
+    let tiles = requestedTiles;
+    for (const other of overlappingEntries) {
+      const combinedTiles = [...new Set([...tiles, ...other.tilesById.values()])];
+      if (
+        combinedTiles.length > MAX_COMBINED_TILE_COUNT ||
+        estimateByteLength(combinedTiles) > maxBytes
+      )
+        continue;
+      tiles = combinedTiles;
+      entries.delete(other);
+    }
     tiles.sort((a, b) => a.tileId - b.tileId);
 
-    for (const entry of overlappingEntries) entries.delete(entry);
     const entry = {
       tilesById: new Map(tiles.map((tile) => [tile.tileId, tile])),
       graph: new StreetGraph(tiles),

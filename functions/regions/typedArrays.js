@@ -1,7 +1,8 @@
 /** For lists of `lengths` laid end to end, list `i` runs from offset `i` up to offset `i + 1`. */
 export function getListOffsets(lengths) {
   const offsets = new Uint32Array(lengths.length + 1);
-  for (let i = 0; i < lengths.length; i++) offsets[i + 1] = offsets[i] + lengths[i];
+  offsets.set(lengths, 1);
+  for (let i = 1; i < offsets.length; i++) offsets[i] += offsets[i - 1];
   return offsets;
 }
 
@@ -25,14 +26,18 @@ export function gatherValues(values, indices) {
   return result;
 }
 
-/** Concatenates one or more typed arrays of one type, adding `increments[i]` to those of array `i`. */
+function addToEach(values, increment) {
+  for (let i = 0; i < values.length; i++) values[i] += increment;
+}
+
+/** Concatenates typed arrays of one type, adding `increments[i]` to the values of array `i`. */
 export function concatArrays(arrays, increments = []) {
   const offsets = getListOffsets(arrays.map(({ length }) => length));
   const result = new arrays[0].constructor(offsets.at(-1));
   arrays.forEach((array, index) => {
     result.set(array, offsets[index]);
-    const increment = increments[index];
-    if (increment) for (let i = offsets[index]; i < offsets[index + 1]; i++) result[i] += increment;
+    if (increments[index])
+      addToEach(result.subarray(offsets[index], offsets[index + 1]), increments[index]);
   });
   return result;
 }

@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { mkdtemp } from 'node:fs/promises';
 import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
+import { sum } from 'd3-array';
 import pMap from 'p-map';
 import { Piscina } from 'piscina';
 
@@ -26,7 +27,7 @@ const PROGRESS_INTERVAL_MS = 3000;
  * @property {string} workDirectory For temporary files.
  * @property {(taskName: string, input: object) => Promise<any>} runTask
  * @property {(label: string, taskName: string, inputs: object[]) => Promise<any[]>} runTasks Runs
- *   one task for each input in parallel, and logs their progress.
+ *   one task for each input in parallel, and logs their progress, by `byteLength` if they have one.
  */
 
 /** @returns {TaskPool} */
@@ -41,15 +42,15 @@ export const createWorkerPool = (moduleUrl) =>
     workerData: {},
   });
 
-function createProgressLogger(label, totalCount, log) {
-  let doneCount = 0;
+function createProgressLogger(label, totalSize, log) {
+  let doneSize = 0;
   let loggedAtMs = Date.now();
-  if (totalCount > 0) log(label);
-  return function countTask() {
-    doneCount++;
+  if (totalSize > 0) log(label);
+  return function addProgress(size) {
+    doneSize += size;
     if (Date.now() - loggedAtMs < PROGRESS_INTERVAL_MS) return;
     loggedAtMs = Date.now();
-    log(`${label}: ${Math.floor((100 * doneCount) / totalCount)} %`);
+    log(`${label}: ${Math.floor((100 * doneSize) / totalSize)} %`);
   };
 }
 
@@ -65,11 +66,16 @@ export async function withBuildContext({ pool, log }, build) {
 
   const runTask = (name, input) => pool.run(input, { name });
   function runTasks(label, name, inputs) {
-    const countTask = createProgressLogger(label, inputs.length, log);
+    const getSize = (input) => input.byteLength ?? 1;
+    const addProgress = createProgressLogger(label, sum(inputs, getSize), log);
     // One waiting task for each worker keeps it busy, and the rest never start after a failure.
-    return pMap(inputs, (input) => runTask(name, input).finally(countTask), {
-      concurrency: 2 * WORKER_COUNT,
-    });
+    return pMap(
+      inputs,
+      (input) => runTask(name, input).finally(() => addProgress(getSize(input))),
+      {
+        concurrency: 2 * WORKER_COUNT,
+      },
+    );
   }
   try {
     return await build({ workDirectory, runTask, runTasks });

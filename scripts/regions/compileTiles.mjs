@@ -70,21 +70,20 @@ export async function compileTiles(input, { runTasks, workDirectory }) {
   const tasks = [...sourcesByTileId].map(([tileId, sources]) => ({
     tileId,
     sources,
+    byteLength: sum(
+      sources.flatMap(({ chunks }) => chunks),
+      ({ length }) => length,
+    ),
     elevationModels: listModelsOver(elevationModels, [tileId]),
     worldGazetteerPath,
     previousInputDigest: previousTilesById.get(tileId)?.inputDigest,
     workDirectory,
   }));
   // The largest tiles start first, so that no worker is left alone with a city at the end.
-  const getByteLength = ({ sources }) =>
-    sum(
-      sources.flatMap(({ chunks }) => chunks),
-      ({ length }) => length,
-    );
   const results = await runTasks(
     'Compiling tiles',
     'compileTile',
-    sort(tasks, (task) => -getByteLength(task)),
+    sort(tasks, (task) => -task.byteLength),
   );
   const compiledTilesById = index(results.filter(Boolean), ({ id }) => id);
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
+import { pairs, range } from 'd3-array';
 import { encodeCompiledFile } from '../../../functions/regions/compiledFile.js';
 import { createRegionStore } from '../../../functions/regions/regionStore.js';
 import { getTileId } from '../../../functions/regions/tileGrid.js';
@@ -115,6 +116,17 @@ test('a graph stops growing at maxGraphCacheBytes', async () => {
   const store = createRegionStore({ directory, maxGraphCacheBytes: 1 });
   await loadGraphAt(store, '2000,1000', '10000,1000');
   assert.equal((await loadGraphAt(store, '10000,1000', '18000,1000')).tiles.length, 2);
+});
+
+test('a graph stops growing at the size of a large city', async () => {
+  const points = range(1000, 330_000, 8000).map((x) => `${x},1000`);
+  const store = createRegionStore({
+    directory: await compileTestRegions({ road: [createStreet(points.join(' '))] }),
+  });
+  const tileCounts = [];
+  for (const [from, to] of pairs(points))
+    tileCounts.push((await loadGraphAt(store, from, to)).tiles.length);
+  assert.equal(Math.max(...tileCounts), 36);
 });
 
 test('a file larger than the whole cache still loads', async () => {
