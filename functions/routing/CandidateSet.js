@@ -1,6 +1,7 @@
 import { FULL_SHARE, TRAFFIC_LEVEL_SCALE } from '../regions/StreetGraph.js';
+import { getUnlitShare } from './edgeValues.js';
 import { findMinimum } from './findMinimum.js';
-import { getPathIntegral, measurePath } from './paths.js';
+import { getPathIntegral, getPathMean, measurePath } from './paths.js';
 
 export const MAX_ROUTE_COUNT = 4;
 
@@ -8,8 +9,10 @@ export const MAX_ROUTE_COUNT = 4;
 const MAX_OVERLAP_SHARE = 0.52;
 /** About the cost of a quiet street, so that a route with a spur rarely outranks one without. */
 const SPUR_PENALTY = 2.5;
-/** Up to this share, a trunk road is a link between two networks and not the route itself. */
+/** Up to this share, a trunk road or a golf course is a link and not the route itself. */
 const MAX_ORDINARY_LAST_RESORT_SHARE = 0.1;
+/** With `preferLit`. It allows for the way out of a park in which the route starts, and back. */
+const MAX_ORDINARY_UNLIT_SHARE = 0.3;
 /** This fraction of a use nearly doubles a quiet street's cost, so later searches take another. */
 const CANDIDATE_USAGE_WEIGHT = 0.02;
 
@@ -41,10 +44,12 @@ const QUIETEST_ROUTE_VALUE = 30;
  * @returns {Candidate}
  */
 export function createCandidate(context, routeType, path, getPenalty = () => 0) {
-  const { graph } = context;
+  const { graph, request } = context;
   const { lengthM, cost, retracedM, lastResortM, hasSpur } = measurePath(context, path);
   const score = cost / lengthM + (hasSpur ? SPUR_PENALTY : 0) + getPenalty(lengthM);
-  const isLastResort = lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM;
+  const isLastResort =
+    lastResortM > MAX_ORDINARY_LAST_RESORT_SHARE * lengthM ||
+    (request.preferLit && getPathMean(graph, path, getUnlitShare) > MAX_ORDINARY_UNLIT_SHARE);
   return {
     routeType,
     path,

@@ -1,4 +1,4 @@
-import { ArcFlag, FULL_SHARE, getEdge, reverseArc } from '../regions/StreetGraph.js';
+import { EdgeFlag, FULL_SHARE, getEdge, reverseArc } from '../regions/StreetGraph.js';
 import { getSnapOffsetM } from './snapping.js';
 
 /**
@@ -6,6 +6,7 @@ import { getSnapOffsetM } from './snapping.js';
  *   the first `startTrimM` of the first and the last `endTrimM` of the last.
  */
 
+const LAST_RESORT_FLAGS = EdgeFlag.LAST_RESORT | EdgeFlag.GOLF_COURSE;
 /** From this share of its length on, a loop may have to use the ways by which it left its start. */
 const RETURN_START_SHARE = 0.8;
 /** Less than this is the overlap of two ways at a junction. */
@@ -91,7 +92,7 @@ export function measurePath({ graph, costModel, scratchUsage }, path) {
       cost += costModel.getTurnCost(graph.getArrivalHeading(arcs[i - 1]), graph.arcHeadings[arc]);
     }
     offsetM += arcLengthM;
-    if (graph.arcFlags[arc] & ArcFlag.LAST_RESORT) lastResortM += arcLengthM;
+    if (graph.edgeFlags[getEdge(arc)] & LAST_RESORT_FLAGS) lastResortM += arcLengthM;
 
     // A loop that ends on its first arc covers only the part that was trimmed from its start.
     const completesFirstArc = i === arcs.length - 1 && arc === arcs[0];

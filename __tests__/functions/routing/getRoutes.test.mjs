@@ -48,6 +48,42 @@ test('a reply does not depend on the requests before it', async () => {
   assert.deepEqual(await getRoutes(POCITOS_REQUEST), firstReply);
 });
 
+test('a reply does not depend on the cost options of the request before it', async () => {
+  const firstReply = await getRoutes(POCITOS_REQUEST);
+  const otherGetRoutes = createGetRoutes({ regionStore });
+  await otherGetRoutes({ ...POCITOS_REQUEST, variationIndex: 1 });
+  assert.deepEqual(await otherGetRoutes(POCITOS_REQUEST), firstReply);
+});
+
+test('one jog from Pocitos beach follows the Rambla', async () => {
+  const request = { ...POCITOS_REQUEST, lat: -34.9115, mode: 'jog', targetDistanceM: 5000 };
+  const { routes } = await getRoutes(request);
+  assert.equal(routes.filter(({ waterfrontShare }) => waterfrontShare >= 0.25).length, 1);
+});
+
+test('directRoute is null without a destination', async () => {
+  assert.equal((await getRoutes(POCITOS_REQUEST)).directRoute, null);
+});
+
+// Both ends are on Avenida Italia, a main road.
+const AVENUE_REQUEST = {
+  lat: -34.8915,
+  lon: -56.1555,
+  mode: 'walk',
+  loop: false,
+  destination: { lat: -34.8866, lon: -56.1215 },
+};
+
+test('no route to a destination is shorter than directRoute', async () => {
+  const { routes, directRoute } = await getRoutes(AVENUE_REQUEST);
+  assert.ok(routes.every(({ distanceM }) => distanceM >= directRoute.distanceM));
+});
+
+test('the best route along an avenue has under half the traffic of directRoute', async () => {
+  const { routes, directRoute } = await getRoutes(AVENUE_REQUEST);
+  assert.ok(mean(routes[0].trafficLevels) < mean(directRoute.trafficLevels) / 2);
+});
+
 test("the region's central point is routable", async () => {
   const [{ lat, lon }] = await regionStore.listRegions();
   assert.equal((await getRoutes({ ...POCITOS_REQUEST, lat, lon })).routes.length, 4);
@@ -82,9 +118,13 @@ for (const [description, lat, lon] of [
   });
 }
 
-function assertWellFormed({ polyline, streets, turnCues, routeType, greenShare, majorRoadShare }) {
+function assertWellFormed(route) {
+  const { polyline, streets, turnCues, routeType, distanceM, trafficLevels } = route;
+  assert.equal(trafficLevels.filter((level) => level >= 0).length, Math.ceil(distanceM / 50));
   for (const degrees of polyline.flat()) assert.equal(degrees, Number(degrees.toFixed(6)));
-  for (const share of [greenShare, majorRoadShare]) assert.ok(share >= 0 && share <= 1);
+  for (const key of ['greenShare', 'waterfrontShare', 'majorRoadShare', 'unlitShare']) {
+    assert.ok(route[key] >= 0 && route[key] <= 1);
+  }
   if (routeType !== 'oneWay') assert.deepEqual(polyline.at(-1), polyline[0]);
   assert.equal(streets[0].pointIndex, 0);
   for (const entries of [streets, turnCues]) {
@@ -102,7 +142,13 @@ test('every valid request gets well-formed routes or a not-found error', async (
     lat: createDegrees(-349_300, -348_600),
     lon: createDegrees(-562_100, -561_000),
   };
-  const common = { ...position, mode: fc.constantFrom('walk', 'jog'), avoidStairs: fc.boolean() };
+  const common = {
+    ...position,
+    mode: fc.constantFrom('walk', 'jog'),
+    avoidStairs: fc.boolean(),
+    preferLit: fc.boolean(),
+    variationIndex: fc.nat(3),
+  };
   const requests = fc.oneof(
     fc.record({
       ...common,

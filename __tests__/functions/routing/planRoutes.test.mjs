@@ -172,3 +172,42 @@ test('a destination at the start gives no-route', async () => {
     details: { reason: 'no-route' },
   });
 });
+
+const listTypes = (routes) => routes.map(({ routeType }) => routeType);
+const PATH_RING_AND_STREET = [
+  createWay('0,0 500,0 500,500 0,500 0,0', { highway: 'path', lit: 'no' }),
+  createStreet('0,0 -1500,0'),
+];
+
+test('an unlit loop comes before an out-and-back on a street', async () => {
+  const routes = await findRoutes(PATH_RING_AND_STREET, { targetDistanceM: 2000 });
+  assert.deepEqual(listTypes(routes), ['loop', 'outAndBack']);
+});
+
+test('preferLit leaves out an unlit loop where there is a lit out-and-back', async () => {
+  const routes = await findRoutes(PATH_RING_AND_STREET, { targetDistanceM: 2000, preferLit: true });
+  assert.deepEqual(listTypes(routes), ['outAndBack']);
+});
+
+test('preferLit offers an unlit loop where there is nothing else', async () => {
+  const [ring] = PATH_RING_AND_STREET;
+  const routes = await findRoutes([ring], { targetDistanceM: 2000, preferLit: true });
+  assert.deepEqual(listTypes(routes), ['loop']);
+});
+
+test('a loop inside a golf course is left out where there is another route', async () => {
+  const course = createWay('-9,-9 600,-9 600,600 -9,600 -9,-9', { leisure: 'golf_course' });
+  const routes = await findRoutes([...PATH_RING_AND_STREET, course], { targetDistanceM: 2000 });
+  assert.deepEqual(listTypes(routes), ['outAndBack']);
+});
+
+test('a destination 600 m away is reached over a bridge that is 12 km upstream', async () => {
+  const routes = await findRoutes([createStreet('0,0 0,12000 600,12000 600,0')], { to: '600,0' });
+  assert.deepEqual(summarizeRoutes(routes), ['oneWay 24600']);
+});
+
+test('a destination on an island moves to the nearest connected way', async () => {
+  const streets = [createStreet('0,0 2000,0'), createStreet('900,200 2100,200')];
+  const [route] = await findRoutes(streets, { to: '1000,200' });
+  assert.equal(listPoints(route).at(-1), '1000,0');
+});
