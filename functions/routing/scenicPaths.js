@@ -10,6 +10,10 @@ import { createSnapSources } from './snapping.js';
  * a separate way back: a parallel street at first, and a wider detour if there is none.
  */
 const DIRECT_LOOP_SHARES = [0.88, 0.7];
+/** The cost of a quiet street. A higher estimate would narrow the return tree to one street. */
+const RETURN_COST_PER_M = 2;
+/** The return tree includes ways that cost this multiple of the cheapest, such as a busy shore. */
+const MAX_RETURN_COST_RATIO = 1.2;
 /** Between the costs on and off a feature, so that the search follows the first that it finds. */
 const SCENIC_COST_PER_M = 15;
 
@@ -28,6 +32,25 @@ function findCheapestEnd({ graph, legTree }, { snap, lengthM, costModel }) {
   return isEnd(lastNode) ? lastNode : undefined;
 }
 
+/** Searches `rootTree` in an ellipse around the start and `endNode`. */
+function searchReturnTree({ graph, request, ruler, rootTree }, { snap, costModel, endNode }) {
+  const estimateCost = (node) => RETURN_COST_PER_M * ruler.getDistanceM(node, endNode);
+  let maxCost = Infinity;
+  rootTree.search({
+    sources: createSnapSources(graph, costModel, snap),
+    costModel,
+    maxLengthM: request.targetM / 2,
+    estimateCost,
+    visitNode(node) {
+      const cost = rootTree.costs[node] + estimateCost(node);
+      if (node === endNode || rootTree.lengthsM[node] >= request.targetM / 2) {
+        maxCost = Math.min(maxCost, cost * MAX_RETURN_COST_RATIO);
+      }
+      return cost > maxCost;
+    },
+  });
+}
+
 /** Returns the longest part of `legTree`'s path to `endNode` that `rootTree` can close. */
 function findPrefix({ rootTree, legTree }, endNode, maxLoopLengthM) {
   for (let node = endNode; node !== NO_NODE; node = legTree.parentNodes[node]) {
@@ -41,7 +64,6 @@ function findPrefix({ rootTree, legTree }, endNode, maxLoopLengthM) {
 /**
  * Yields routes of the target length from `snap` that follow the cheapest path of `scenicModel`: a
  * one-way route, or else loops, undefined where one does not close, and last an out-and-back.
- * Loops return along the `rootTree` that `addLoops` left.
  * @param {import('./searchContext.js').SearchContext} context
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  */
@@ -57,6 +79,7 @@ export function* findScenicCandidates(context, candidates, { snap, scenicModel, 
   const openCandidate = createCandidate(context, loop ? 'outAndBack' : 'oneWay', path);
   if (loop && followsFeature(openCandidate)) {
     const costModel = context.costModel.withoutDeadEnds();
+    searchReturnTree(context, { snap, costModel, endNode });
     const prefixes = DIRECT_LOOP_SHARES.map((share) =>
       findPrefix(context, endNode, share * targetM),
     );
