@@ -10,6 +10,8 @@ import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGr
 const MIN_CANDIDATE_COUNT = 6;
 /** Each candidate beyond the minimum costs a whole tree, so this bounds the time. */
 const MAX_CANDIDATE_COUNT = 10;
+/** Triples a quiet street's cost on the selected paths, enough to leave a valley's one road. */
+const SELECTION_WEIGHT = 0.05;
 /** A network that ends too soon offers its longest path, if that has this share of the length. */
 const MIN_LENGTH_SHARE = 0.5;
 
@@ -47,7 +49,7 @@ function searchLeg(context, prefix, lengthM, usage) {
 /** Searches legs until one reaches `lengthM`, and leaves the one that got farthest in `legTree`. */
 function searchToLength(context, { snap, lengthM }, candidates) {
   const { graph, costModel, legTree } = context;
-  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.getUsage());
+  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.getUsage(SELECTION_WEIGHT));
   const isThroughNode = (node) => !(graph.arcFlags[legTree.parentArcs[node]] & ArcFlag.DEAD_END);
 
   let leg = searchFrom({ arcs: [], sources: createSnapSources(graph, costModel, snap) });
@@ -84,7 +86,7 @@ export function addOpenPaths(context, candidates, { snap, lengthM, routeType }) 
   let search;
   let endNodes;
   for (let candidateCount = 1; candidateCount <= MAX_CANDIDATE_COUNT; candidateCount++) {
-    const usage = candidates.getUsage();
+    const usage = candidates.getUsage(SELECTION_WEIGHT);
     // One tree serves the first candidates. If they are too alike, each further one gets a tree
     // that avoids the others.
     if (candidateCount === 1 || candidateCount > MIN_CANDIDATE_COUNT) {
