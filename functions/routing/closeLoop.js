@@ -7,11 +7,11 @@ import { NO_NODE } from './SearchTree.js';
 import { getLengthToleranceM, meetsTarget } from './targets.js';
 
 /** The middle part stays this share of the via node's distance from the start: no figure of 8. */
-const START_CLEARANCE_SHARE = 0.25;
+const START_CLEARANCE_SHARE = 0.15;
 /** The search goes on for this share of its best closing's penalties. More improves no figure. */
 const SEARCH_MARGIN_SHARE = 0.4;
 /** Closings are built and measured until one has no spur. Later ones tend to share that spur. */
-const MAX_MEASURED_CLOSING_COUNT = 5;
+const MAX_MEASURED_CLOSING_COUNT = 3;
 
 // Penalties, in cost per metre of the loop.
 /** An error of 1 % costs a tenth of a quiet loop, which keeps the median error below 1 %. */

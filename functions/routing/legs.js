@@ -8,7 +8,7 @@ export const MAX_LEG_COUNT = 10;
 /** A loop or a one-way route that repeats more of itself than this is in effect an out-and-back. */
 export const MAX_RETRACE_SHARE = 0.2;
 /** A leg stops short of its far point, which is often at the edge of the map with no way on. */
-const LEG_END_SHARE = 0.85;
+const LEG_END_SHARE = 0.7;
 
 /**
  * @typedef {{ arcs: number[], sources: object[] }} Prefix The fixed beginning of a path: the

@@ -37,7 +37,7 @@ export const WIDE_PASS = {
 /** For valleys and hillsides, where all the cheapest paths share one corridor. */
 const DIVERGENT_PASS = {
   ...WIDE_PASS,
-  viaShares: [0.35, 0.25, 0.43, 0.15],
+  viaShares: [0.35, 0.25, 0.43, 0.15, 0.3, 0.2, 0.4, 0.1],
   greenViaShares: [],
   selectionWeight: 0.2,
 };

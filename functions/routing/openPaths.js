@@ -10,8 +10,8 @@ import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGr
 const MIN_CANDIDATE_COUNT = 6;
 /** Each candidate beyond the minimum costs a whole tree, so this bounds the time. */
 const MAX_CANDIDATE_COUNT = 10;
-/** Triples a quiet street's cost on the selected paths, enough to leave a valley's one road. */
-const SELECTION_WEIGHT = 0.05;
+/** Makes a selected path over half as costly as a main road, enough to leave a valley. */
+const SELECTION_WEIGHT = 0.15;
 /** A network that ends too soon offers its longest path, if that has this share of the length. */
 const MIN_LENGTH_SHARE = 0.5;
 
