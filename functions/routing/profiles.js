@@ -109,10 +109,10 @@ export function describeElevation(graph, spans, distanceM) {
   if (missingShare > MAX_MISSING_ELEVATION_SHARE) return NO_ELEVATION;
 
   const elevationsM = fillGaps(samplesM).map((elevationM) => roundTo(elevationM, 1));
-  const ascentM = sumAscentM(elevationsM);
+  const ascentM = roundTo(sumAscentM(elevationsM), 0);
   return {
-    ascentM: roundTo(ascentM, 0),
-    descentM: roundTo(ascentM - (elevationsM.at(-1) - elevationsM[0]), 0),
+    ascentM,
+    descentM: Math.max(ascentM - Math.round(elevationsM.at(-1) - elevationsM[0]), 0),
     maxGrade: roundTo(findMaxGrade(offsetsM, elevationsM), 3),
     elevationsM: elevationsM.slice(1, -1),
   };

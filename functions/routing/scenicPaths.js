@@ -12,8 +12,8 @@ import { createSnapSources } from './snapping.js';
 const DIRECT_LOOP_SHARES = [0.88, 0.7];
 /** The cost of a quiet street. A higher estimate would narrow the return tree to one street. */
 const RETURN_COST_PER_M = 2;
-/** The return tree includes ways that cost this multiple of the cheapest, such as a busy shore. */
-const MAX_RETURN_COST_RATIO = 1.2;
+/** The return tree holds ways that cost this much above the cheapest: a main road and two turns. */
+const MAX_EXTRA_RETURN_COST = 2500;
 /** Between the costs on and off a feature, so that the search follows the first that it finds. */
 const SCENIC_COST_PER_M = 15;
 
@@ -44,7 +44,7 @@ function searchReturnTree({ graph, request, ruler, rootTree }, { snap, costModel
     visitNode(node) {
       const cost = rootTree.costs[node] + estimateCost(node);
       if (node === endNode || rootTree.lengthsM[node] >= request.targetM / 2) {
-        maxCost = Math.min(maxCost, cost * MAX_RETURN_COST_RATIO);
+        maxCost = Math.min(maxCost, cost + MAX_EXTRA_RETURN_COST);
       }
       return cost > maxCost;
     },
