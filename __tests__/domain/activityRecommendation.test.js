@@ -60,6 +60,19 @@ describe('code', () => {
   });
 });
 
+test('a gap after the start hour leaves the start known', () => {
+  const scenario = { aqiByTime: { '11:00': null }, durationS: 5400 };
+  expect(getLocalRecommendation(scenario).isStartKnown).toBe(true);
+});
+
+test.each([
+  [72, false],
+  [73, true],
+])('a rise from 70 to %i before the finish is worsening: %s', (aqi, expected) => {
+  const scenario = { aqiByTime: { '11:00': aqi }, durationS: 5400 };
+  expect(getLocalRecommendation(scenario).isWorsening).toBe(expected);
+});
+
 describe('outlook', () => {
   test('gives the first restricted start and the first Unhealthy hour', () => {
     const aqiByTime = { '13:00': 110, '18:00': 153, '19:00': 210 };
@@ -137,6 +150,14 @@ describe('alternative', () => {
     expect(getAlternative({ defaultAqi: 246, aqiByTime: { '15:00': 166 } }).code).toBe('none');
   });
 
+  test('gives no start that is only 2 lower', () => {
+    expect(getAlternative({ aqiByTime: { '15:00': 127 } }).code).toBe('noneLower');
+  });
+
+  test('gives no stayIndoors start beside unknown', () => {
+    expect(getAlternative({ defaultAqi: 246, aqiByTime: { '10:00': null } }).code).toBe('none');
+  });
+
   test('says when an eligible hour has no data', () => {
     expect(getAlternative({ aqiByTime: { '15:00': null } }).hasGaps).toBe(true);
   });
@@ -172,6 +193,12 @@ describe('suggestedHour', () => {
   test('is not a cleaner hour of the window that is dirtier than the selected start', () => {
     const aqiByTime = { '12:00': 30, '2027-01-08T09:00': 55 };
     expect(getLocalRecommendation({ now: '12:00', aqiByTime }).suggestedHour).toBeNull();
+  });
+
+  test('is not an hour with a lower peak whose figure is higher than the selected one', () => {
+    const aqiByTime = { '06:00': 40, '09:00': 55, '10:00': 55 };
+    const scenario = { now: '06:00', aqiByTime, durationS: 5400 };
+    expect(getLocalRecommendation(scenario).suggestedHour).toBeNull();
   });
 
   test('is not a cleaner hour whose activity runs into dirtier air', () => {

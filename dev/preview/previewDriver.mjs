@@ -22,16 +22,14 @@ export function launchBrowser() {
   return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGS });
 }
 
-/** Adds `offsetMs` to each grid's `fetchedAt`, so that a page clock that is ahead adds no data age. */
-function shiftForecastTime(page, offsetMs) {
-  return page.route('**/getAqiGrid', async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    if (json.result) {
-      json.result.fetchedAt = new Date(Date.parse(json.result.fetchedAt) + offsetMs).toISOString();
-    }
-    await route.fulfill({ response, json });
-  });
+/** Adds `offsetMs` to a grid's `fetchedAt`, so that a page clock that is ahead adds no data age. */
+async function shiftForecastTime(route, offsetMs) {
+  const response = await route.fetch();
+  const json = await response.json();
+  if (json.result) {
+    json.result.fetchedAt = new Date(Date.parse(json.result.fetchedAt) + offsetMs).toISOString();
+  }
+  await route.fulfill({ response, json });
 }
 
 /**
@@ -56,7 +54,11 @@ export async function openPreview(browser, url, contextOptions) {
   const dayIndex = Math.ceil((Date.now() - START_TIME_OF_DAY_MS) / DAY_MS);
   const startMs = dayIndex * DAY_MS + START_TIME_OF_DAY_MS;
   await page.clock.setSystemTime(startMs);
-  await shiftForecastTime(page, startMs - Date.now());
+  const offsetMs = startMs - Date.now();
+  // A request that is pending when the browser closes rejects, and must not end the process.
+  await page.route('**/getAqiGrid', (route) =>
+    shiftForecastTime(route, offsetMs).catch((error) => errors.push(error.stack)),
+  );
   // Without Metro's sockets, a file that is saved during a run does not reload the page.
   await page.routeWebSocket(/./, () => {});
   await page.goto(url);
