@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 
 import { getAqiCategory, MIN_SIGNIFICANT_AQI_DIFFERENCE } from './aqi';
-import { findLabelSide } from './routeLabels';
+import { findLabelSides } from './routeLabels';
 import { averageSegmentAqi } from './segments';
 import {
   collapseReturn,
@@ -59,14 +59,12 @@ function expandToSegmentRange(extremeSegment, { segments, streetRanges, path }) 
 
   const { startM } = segments[firstIndex];
   const { endM } = segments[lastIndex];
-  const midpoint = toPosition(getPointAtOffset(path, (startM + endM) / 2));
   return {
     startM,
     endM,
     estAqi: averageSegmentAqi(segments.slice(firstIndex, lastIndex + 1)).estAqi,
     streetName: listStreetNames(streetRanges, { startM, endM })[0] ?? null,
-    midpoint,
-    labelSide: findLabelSide(path, midpoint),
+    midpoint: toPosition(getPointAtOffset(path, (startM + endM) / 2)),
   };
 }
 
@@ -75,9 +73,12 @@ function findExtremeRanges(context) {
   const lowestSegment = minBy(context.segments, 'estAqi');
   if (!highestSegment) return null;
   if (highestSegment.estAqi - lowestSegment.estAqi < MIN_SIGNIFICANT_AQI_DIFFERENCE) return null;
+  const highest = expandToSegmentRange(highestSegment, context);
+  const lowest = expandToSegmentRange(lowestSegment, context);
+  const sides = findLabelSides(context.path, [highest.midpoint, lowest.midpoint]);
   return {
-    highest: expandToSegmentRange(highestSegment, context),
-    lowest: expandToSegmentRange(lowestSegment, context),
+    highest: { ...highest, labelSide: sides[0] },
+    lowest: { ...lowest, labelSide: sides[1] },
   };
 }
 

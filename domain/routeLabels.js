@@ -27,16 +27,28 @@ function getClearanceM(ruler, point, otherPoints) {
   return min(otherPoints.map((other) => ruler.distance(point, other))) ?? 0;
 }
 
-/** Returns the side of a `{ lat, lon }` position on which a label is farthest from `path`. */
-export function findLabelSide(path, { lat, lon }) {
-  const ruler = createRuler(lat);
-  const samples = samplePath(path, CLEARANCE_SAMPLE_SHARES);
-  return maxBy(Object.keys(LABEL_OFFSET_BY_SIDE), (side) => {
-    const [east, north] = LABEL_OFFSET_BY_SIDE[side];
-    const labelPoints = [east - LABEL_HALF_WIDTH, east, east + LABEL_HALF_WIDTH].map((eastShare) =>
-      ruler.offset([lon, lat], eastShare * path.lengthM, north * path.lengthM),
+/** Returns the `[lon, lat]` ends and centre of a label on one side of a position. */
+function listLabelPoints({ lat, lon }, side, { lengthM }) {
+  const [east, north] = LABEL_OFFSET_BY_SIDE[side];
+  return [east - LABEL_HALF_WIDTH, east, east + LABEL_HALF_WIDTH].map((eastShare) =>
+    createRuler(lat).offset([lon, lat], eastShare * lengthM, north * lengthM),
+  );
+}
+
+/** Returns, per position, the side on which a label is farthest from `path` and earlier labels. */
+export function findLabelSides(path, positions) {
+  const ruler = createRuler(positions[0].lat);
+  const occupiedPoints = samplePath(path, CLEARANCE_SAMPLE_SHARES);
+  return positions.map((position) => {
+    const bestSide = maxBy(Object.keys(LABEL_OFFSET_BY_SIDE), (side) =>
+      min(
+        listLabelPoints(position, side, path).map((point) =>
+          getClearanceM(ruler, point, occupiedPoints),
+        ),
+      ),
     );
-    return min(labelPoints.map((point) => getClearanceM(ruler, point, samples)));
+    occupiedPoints.push(...listLabelPoints(position, bestSide, path));
+    return bestSide;
   });
 }
 

@@ -1,4 +1,6 @@
 // A trait is a fact other than the air that distinguishes a route from the others shown.
+import round from 'lodash/round';
+
 import { EPSILON } from './ranking';
 import { getMeanTrafficLevel } from './traffic';
 
@@ -20,7 +22,7 @@ export function isWaterfrontRoute({ waterfrontShare }) {
 export function listTraits(route, otherRoutes) {
   const waterfrontTrait = isWaterfrontRoute(route) && {
     code: 'waterfront',
-    distanceM: route.waterfrontShare * route.distanceM,
+    distanceM: round(route.waterfrontShare * route.distanceM, -2),
   };
   if (route.directComparison) return [waterfrontTrait || route.directComparison];
 
@@ -36,10 +38,14 @@ export function listTraits(route, otherRoutes) {
     (other) => other.rank < route.rank && other.mainRoadMinutes < mainRoadMinutes,
   );
 
-  const hasLeastTraffic = isLowest((other) => other.mainRoadMinutes, 1);
+  const hasLowestLevel = isLowest(getMeanTrafficLevel, 0);
+  const hasLeastTraffic = hasLowestLevel && isLowest((other) => other.mainRoadMinutes, 1);
   const isGreenest = isHighest((other) => other.greenShare, MIN_SHARE_LEAD);
   const isFlattest = hasElevations && isLowest((other) => other.ascentM, MIN_ASCENT_LEAD_M);
   const hasQuietestStreets = isLowest(getMeanTrafficLevel, MIN_TRAFFIC_LEVEL_LEAD);
+  const hasNarrowLead =
+    route.rank === 1 &&
+    otherRoutes.every((other) => getMeanTrafficLevel(route) < getMeanTrafficLevel(other));
   const hasFewestTurns = isLowest((other) => other.turnCues.length, MIN_TURN_COUNT_LEAD);
 
   return [
@@ -53,6 +59,7 @@ export function listTraits(route, otherRoutes) {
       rank: quieterRoute.rank,
     },
     hasQuietestStreets && { code: 'quietestStreets' },
+    hasNarrowLead && { code: 'slightlyQuieter' },
     hasFewestTurns && { code: 'fewestTurns', turnCount },
     greenPercent >= toPercent(MIN_SHARE_LEAD) && { code: 'green', greenPercent },
     { code: 'direction', direction: route.compassDirection },

@@ -32,7 +32,7 @@ function evaluateClaims({ route, otherRoutes, targetDistanceM }) {
       values.minutes > 0 &&
       route.mainRoadMinutes === referenceRoute.mainRoadMinutes + values.minutes,
     quietestStreets: isLowest((other) => other.trafficLevels[0]),
-    waterfront: distanceM === route.waterfrontShare * route.distanceM,
+    waterfront: Math.abs(distanceM - route.waterfrontShare * route.distanceM) <= 50.001,
     greenest: isOwnGreenShare && isLowest((other) => -other.greenShare),
     green: isOwnGreenShare && route.greenShare > 0,
     flattest: isLowest((other) => other.ascentM ?? NaN),

@@ -31,6 +31,11 @@ test.each([
     ],
   },
   {
+    title: 'a narrow lead on traffic, and call no other route the least busy',
+    routes: [{ trafficLevels: [0.1], mainRoadMinutes: 1 }, { trafficLevels: [0.11] }],
+    expected: [{ code: 'slightlyQuieter' }, { code: 'direction' }],
+  },
+  {
     title: 'water and climb',
     routes: [{ waterfrontShare: 0.5, ascentM: 40 }, { ascentM: 25 }],
     expected: [{ code: 'waterfront', distanceM: 1500 }, { code: 'flattest' }],

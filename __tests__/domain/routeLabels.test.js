@@ -1,4 +1,4 @@
-import { findLabelPositions, findLabelSide } from '../../domain/routeLabels';
+import { findLabelPositions, findLabelSides } from '../../domain/routeLabels';
 import { measurePolyline } from '../../utils/polyline';
 import { createPosition, createRoute } from '../support/builders';
 
@@ -24,10 +24,16 @@ test.each([
   [{ northM: 375, eastM: 0 }, /west|east/],
   [{ northM: 750, eastM: 375 }, /north|south/],
 ])(
-  'findLabelSide puts the label at %j of a square across the line, not along it',
+  'findLabelSides puts the label at %j of a square across the line, not along it',
   (offset, expected) => {
     const path = measurePolyline(createRoute().polyline);
     const position = createPosition(offset);
-    expect(findLabelSide(path, position)).toMatch(expected);
+    expect(findLabelSides(path, [position])[0]).toMatch(expected);
   },
 );
+
+test('findLabelSides puts the labels of two close positions on different sides', () => {
+  const path = measurePolyline(createRoute().polyline);
+  const positions = [360, 390].map((northM) => createPosition({ northM }));
+  expect(findLabelSides(path, positions).sort()).toEqual(['east', 'west']);
+});

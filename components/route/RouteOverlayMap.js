@@ -46,7 +46,9 @@ export function RouteOverlayMap({ analysis, points, maxArrowCount, children, ...
         <RouteLine
           key={startM}
           polyline={polyline}
-          color={getAqiColors(isUncertain ? null : category, colors).fill}
+          color={
+            isUncertain || !category ? colors.textSecondary : getAqiColors(category, colors).fill
+          }
           width={5}
           zIndex={3}
         />
