@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { StreetGraph } from './StreetGraph.js';
 
-/** Measured: an edge in its tile and in the joined graph, with the router's costs and buffers. */
-const BYTES_PER_EDGE = 300;
+/** Measured in Montevideo: an edge in its tile, in the spatial index and in the joined graph. */
+const BYTES_PER_EDGE = 250;
 /** The objects of a tile's 30 typed arrays, which outweigh the edges of an almost empty tile. */
 const BYTES_PER_TILE = 20_000;
 /** A large city. With no limit a graph would grow over a country, and be slow to extend. */

@@ -44,7 +44,9 @@ export function getGroundsKind(tags) {
   if (!isGrounds(tags)) return null;
   if (isAlwaysClosed(tags))
     return tags.landuse === 'residential' ? 'closed' : 'closedExceptStreets';
-  return tags.fee === 'yes' || tags.access === 'customers' ? 'closedExceptStreets' : null;
+  // A marina's fee is for a berth, and its quays are often the town's promenade.
+  const hasEntryFee = tags.fee === 'yes' && tags.leisure !== 'marina';
+  return hasEntryFee || tags.access === 'customers' ? 'closedExceptStreets' : null;
 }
 
 export const isRestrictedArea = (tags) =>

@@ -60,8 +60,8 @@ function getOpenIntervals({ isOpenByDefault, rules }, monday, position) {
   for (const { isOpen, condition } of rules) {
     const hours = new OpeningHours(replaceSunEvents(condition, monday, position), HOLIDAY_LOCATION);
     for (const [start, end, isUnknown] of hours.getOpenIntervals(monday, addWeeks(monday, 1))) {
-      // Hours such as "by appointment" are not open to someone who walks by.
-      openMinutes.fill(isOpen && !isUnknown, getMinuteOfWeek(start), getMinuteOfWeek(end));
+      if (isUnknown) throw new Error(`"${condition}" leaves it unknown whether the place is open.`);
+      openMinutes.fill(isOpen, getMinuteOfWeek(start), getMinuteOfWeek(end));
     }
   }
   return listRuns(openMinutes);

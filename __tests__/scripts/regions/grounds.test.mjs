@@ -42,6 +42,7 @@ for (const [areaTags, wayTags] of [
   [{ landuse: 'military' }, { highway: 'tertiary' }],
   [{ tourism: 'zoo', fee: 'no' }, FOOTWAY],
   [{ leisure: 'nature_reserve', fee: 'yes' }, { highway: 'residential' }],
+  [{ leisure: 'marina', fee: 'yes' }, FOOTWAY],
   [{ amenity: 'parking', fee: 'yes' }, FOOTWAY],
   [{ tourism: 'museum', building: 'yes', fee: 'yes' }, FOOTWAY],
   [{ tourism: 'zoo' }, { highway: 'footway', footway: 'sidewalk', foot: 'designated' }],

@@ -70,11 +70,11 @@ test('a public holiday closes no weekday for a whole month', () => {
   );
 });
 
-test('hours that cannot be read are listed with no intervals', () => {
-  assert.deepEqual(listRestrictions({ opening_hours: 'ask the keeper' }), [
-    { name: null, openingHours: 'ask the keeper', openIntervalsByMonth: null },
-  ]);
-});
+for (const openingHours of ['ask the keeper', '08:00-17:00 "by appointment"']) {
+  test(`the hours ${openingHours} are listed with no intervals`, () => {
+    assert.deepEqual(listRestrictions({ opening_hours: openingHours }), [{ name: null, openingHours, openIntervalsByMonth: null }]);
+  });
+}
 
 for (const tags of [
   { opening_hours: '24/7' },
