@@ -34,7 +34,9 @@ function hasOverlap(first, second) {
 
 const fetchJson = async (fileName) => (await fetch(`/basemap/${fileName}`)).json();
 
-/** Loads the index that buildBasemap.mjs writes, once per page. Tiles load as they come into view. */
+/**
+ * Loads the index that buildBasemap.mjs writes, once per page. Tiles load as they come into view.
+ */
 export const loadBasemap = once(() => fetchJson('index.json'));
 
 const loadTile = memoize(async (fileName) => {

@@ -69,8 +69,8 @@ function inflateFile(fileBuffer, createError) {
 }
 
 /**
- * Reverses `encodeCompiledFile`. Throws an error that names `fileName` if the buffer is truncated or
- * has another magic number, kind or version.
+ * Reverses `encodeCompiledFile`. Throws an error that names `fileName` if the buffer is truncated
+ * or has another magic number, kind or version.
  * @param {FileFormat} format
  * @param {Buffer} fileBuffer
  * @returns {FileContents & { byteLength: number }} `byteLength` is the size in memory.

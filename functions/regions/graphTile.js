@@ -27,7 +27,8 @@ const COLUMN_NAMES = [
  * @property {number} latE6
  * @property {number} lonE6
  * @property {number} elevationM NaN where no model covers the node.
- * @property {string | null} boundaryKey Equal in every tile that has this node; null if no other has.
+ * @property {string | null} boundaryKey Equal in every tile that has this node; null if no other
+ *   has.
  *
  * @typedef {object} EdgeAttributes Shares and traffic levels are the integers of edgeFacts.js.
  * @property {string} highwayClass
@@ -51,8 +52,8 @@ const COLUMN_NAMES = [
  * @property {number} component An index into the tile's component labels in the region index.
  * @property {number} stepFreeComponent Likewise, for the network without WHEEL_UNFIT edges.
  * @property {EdgeAttributes} attributes
- * @property {{ edge: number, share: number }[]} parallels The tile's edges that run beside this one,
- *   each with the share of this edge's length over which it does.
+ * @property {{ edge: number, share: number }[]} parallels The tile's edges that run beside this
+ *   one, each with the share of this edge's length over which it does.
  * @property {{ segmentKey: string, share: number }[]} externalParallels Likewise, in other tiles.
  * @property {string[]} segmentKeys By which the `externalParallels` of other tiles find this edge.
  */

@@ -123,7 +123,9 @@ export function createRegionStore({
       return loadFile((await loadIndex()).getSharedFilePath(name), format, createValue);
     },
 
-    /** Resolves to `[{ id, name, lat, lon }]`, one for each extract, with a routable central point. */
+    /**
+     * Resolves to `[{ id, name, lat, lon }]`, one for each extract, with a routable central point.
+     */
     async listRegions() {
       return (await loadIndex()).regions.map(({ bounds, ...region }) => region);
     },

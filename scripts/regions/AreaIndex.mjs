@@ -73,9 +73,9 @@ export class AreaIndex {
 
   /**
    * Measures the areas around `samples`, which should lie close together.
-   * @returns {{ properties: object, distancesM: number[] }[]} For each area that has a sample inside
-   *   it or within `maxDistanceM`, each sample's distance from its outline. It is negative inside,
-   *   and exact up to `maxDistanceM`.
+   * @returns {{ properties: object, distancesM: number[] }[]} For each area that has a sample
+   *   inside it or within `maxDistanceM`, each sample's distance from its outline. It is negative
+   *   inside, and exact up to `maxDistanceM`.
    */
   measureAreas(samples, maxDistanceM) {
     const box = getBoundingBox(samples.vertices, maxDistanceM);

@@ -51,8 +51,8 @@ const getShareWithin = (samples, measurements, maxDistanceM) =>
 function findDominantName(samples, measurements) {
   const names = measurements.map(({ properties }) => properties.name).filter(Boolean);
   const getShare = (name) => {
-    const namesakes = measurements.filter(({ properties }) => properties.name === name);
-    return getShareWithin(samples, namesakes, GREEN_DISTANCE_M);
+    const sameNameAreas = measurements.filter(({ properties }) => properties.name === name);
+    return getShareWithin(samples, sameNameAreas, GREEN_DISTANCE_M);
   };
   const name = greatest(names, getShare);
   return name && getShare(name) >= 0.5 ? name : null;

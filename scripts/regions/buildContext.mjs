@@ -7,12 +7,13 @@ import pMap from 'p-map';
 import { Piscina } from 'piscina';
 
 /**
- * V8 compiles and collects for each worker on threads of its own, which use about one more core. The
- * maximum keeps a machine with many cores within the stated memory.
+ * V8 compiles and collects for each worker on threads of its own, which use about one more core.
+ * The maximum keeps a machine with many cores within the stated memory.
  */
 const WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 3);
 const RESOURCE_LIMITS = {
-  // With a limit of 2 GB or more, V8 lets a heap grow to four times its live size before it collects.
+  // With a limit of 2 GB or more, V8 lets a heap grow to four times its live size before it
+  // collects.
   maxOldGenerationSizeMb: 1536,
   // Above the default, so that the objects of most tiles are never copied to the old generation.
   maxYoungGenerationSizeMb: 192,

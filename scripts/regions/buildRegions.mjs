@@ -2,8 +2,8 @@ import { createWorkerPool, withBuildContext } from './buildContext.mjs';
 import { compileRegions } from './compileRegions.mjs';
 
 /**
- * Compiles the extract, or the directory of extracts, at `inputPath` in worker threads. It keeps the
- * tiles in `outputDirectory` whose input is unchanged, and changes nothing there if it fails.
+ * Compiles the extract, or the directory of extracts, at `inputPath` in worker threads. It keeps
+ * the tiles in `outputDirectory` whose input is unchanged, and changes nothing there if it fails.
  * @param {{ inputPath: string, outputDirectory: string, hasGazetteer?: boolean,
  *   log?: (line: string) => void }} options Without a gazetteer, the output serves only routes.
  */

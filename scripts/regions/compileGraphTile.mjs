@@ -29,7 +29,9 @@ const SORT_BAND_HEIGHT_M = 500;
 /** Enough of a node's id to tell apart two nodes at one position, as on and under a bridge. */
 const NODE_ID_MODULUS = 256;
 
-/** Returns whether a vertex is beyond the tile's margin, where it may have ways that the tile lacks. */
+/**
+ * Returns whether a vertex is beyond the tile's margin, where it may have ways that the tile lacks.
+ */
 function createMarginTest(tileId) {
   const [west, south, east, north] = growBox(getTileBoxE6(tileId), TILE_MARGIN_M);
   return ({ lonE6, latE6 }) => lonE6 <= west || lonE6 >= east || latE6 <= south || latE6 >= north;

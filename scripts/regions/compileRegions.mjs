@@ -10,12 +10,11 @@ import { readModelBox } from './elevation/elevationModel.mjs';
 import { listInputFiles } from './extractFiles.mjs';
 import { createRegion } from './regionSummaries.mjs';
 
-/** Resolves to its content hash. The lists of cities are large, so they get a short-lived worker. */
-async function stageWorldGazetteer({ workDirectory }, previousManifest) {
+/** Resolves to the content hash of the world's cities, which depend on no extract. */
+async function stageWorldGazetteer({ pool, workDirectory, previousManifest }) {
   const previousHash = previousManifest?.sharedFileHashes[WORLD_GAZETTEER_NAME];
   if (previousHash) return previousHash;
-  const pool = createWorkerPool(new URL('../gazetteer/worldGazetteer.mjs', import.meta.url));
-  const bytes = await pool.run({}, { name: 'compileWorldGazetteer' }).finally(() => pool.destroy());
+  const bytes = await pool.run({}, { name: 'compileWorldGazetteer' });
   return stageDataFile(workDirectory, WORLD_GAZETTEER_NAME, bytes);
 }
 
@@ -48,10 +47,12 @@ export async function compileRegions({ inputPath, outputDirectory, hasGazetteer 
     previousManifest: await readManifest(outputDirectory),
   };
 
+  // The lists of cities are large, so they are loaded in a worker that ends early.
+  const pool = createWorkerPool(new URL('../gazetteer/worldGazetteer.mjs', import.meta.url));
   const [changes, worldHash] = await Promise.all([
     partitionChangedExtracts(input, context),
-    hasGazetteer ? stageWorldGazetteer(directories, input.previousManifest) : null,
-  ]);
+    hasGazetteer ? stageWorldGazetteer({ ...input, pool, workDirectory }) : null,
+  ]).finally(() => pool.destroy());
   const worldGazetteerPath =
     worldHash && locateDataFile(directories, WORLD_GAZETTEER_NAME, worldHash);
   const { compiledTileCount, ...records } = await compileTiles(

@@ -1,5 +1,5 @@
-// Connected components. Each tile finds its own, and the build joins them across tile boundaries, so
-// that whether two places are connected never depends on the tiles that a request has read.
+// Connected components. Each tile finds its own, and the build joins them across tile boundaries,
+// so that whether two places are connected never depends on the tiles that a request has read.
 import { sum } from 'd3-array';
 import { EdgeFlag, NO_COMPONENT } from '../../functions/regions/edgeFacts.js';
 import { collectEndVertices, findComponents } from './topology.mjs';

@@ -11,7 +11,9 @@ const MAX_EXTRACT_MB = 520;
 const EXTRACT_SUFFIX = /(\.osm)?\.pbf$/i;
 const ELEVATION_MODEL_SUFFIX = /\.(?:geo)?tiff?$/i;
 
-/** Files that people download for the same purpose, which the build must not pass over in silence. */
+/**
+ * Files that people download for the same purpose, which the build must not pass over in silence.
+ */
 const UNSUPPORTED_FORMATS = [
   {
     suffix: /\.(?:os[mhc]|o5[mc]|opl|(?:osm\.)?xml)(?:\.(?:bz2|gz|xz|zip))?$/i,

@@ -26,7 +26,9 @@ const getTypicalMonday = memoize((month) => {
     .find((monday) => holidays.getOpenIntervals(monday, addWeeks(monday, 1)).length === 0);
 });
 
-/** The parser would give the sun's times in the time zone of the build, not in that of the place. */
+/**
+ * The parser would give the sun's times in the time zone of the build, not in that of the place.
+ */
 function replaceSunEvents(condition, date, { lat, lon }) {
   return condition.replace(SUN_EVENT_PATTERN, (match, offsetEvent, sign, hours, minutes, event) => {
     const eventTime = getSunTimes(date, lat, lon)[(event ?? offsetEvent).toLowerCase()];

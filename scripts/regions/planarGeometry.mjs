@@ -4,8 +4,8 @@ import { toDegrees } from '../../functions/regions/tileGrid.js';
 /** @typedef {{ xs: number[], ys: number[], vertices: Vertex[] }} Samples Along `vertices`. */
 
 /**
- * A position in microdegrees, and in metres east (`x`) and north (`y`) of a tile's centre. Ways that
- * share a node share the vertex object.
+ * A position in microdegrees, and in metres east (`x`) and north (`y`) of a tile's centre. Ways
+ * that share a node share the vertex object.
  */
 export class Vertex {
   constructor(x, y, lonE6, latE6, nodeId) {
@@ -16,7 +16,9 @@ export class Vertex {
     this.nodeId = nodeId;
   }
 
-  /** A copy made by spreading would have its own hidden class in V8, and slow every geometry loop. */
+  /**
+   * A copy made by spreading would have its own hidden class in V8, and slow every geometry loop.
+   */
   clone() {
     return new Vertex(this.x, this.y, this.lonE6, this.latE6, this.nodeId);
   }

@@ -28,8 +28,8 @@ const getReachM = ({ weight, decayM }) =>
   KERB_DISTANCE_M + decayM * Math.log(weight / MIN_TRAFFIC_LEVEL);
 
 /**
- * Returns `measureTraffic(samples, profile)`, which gives the `levels` and the `majorRoadDistancesM`
- * of an edge's samples.
+ * Returns `measureTraffic(samples, profile)`, which gives the `levels` and the
+ * `majorRoadDistancesM` of an edge's samples.
  * @param {import('./wayLines.mjs').WayLine[]} wayLines
  */
 export function createTrafficModel(wayLines) {

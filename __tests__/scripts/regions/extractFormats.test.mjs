@@ -27,7 +27,9 @@ function compressLz4(bytes) {
   );
 }
 
-/** A zstd frame with one uncompressed block: the magic number, a 128 KB window, the block header. */
+/**
+ * A zstd frame with one uncompressed block: the magic number, a 128 KB window, the block header.
+ */
 function wrapInZstdFrame(bytes) {
   const header = Buffer.from([0x28, 0xb5, 0x2f, 0xfd, 0x00, 0x38, 0, 0, 0]);
   header.writeUIntLE((bytes.length << 3) | 1, 6, 3);

@@ -34,7 +34,9 @@ async function buildCountry(otherFiles = {}) {
 const writeInput = ({ inputPath }, fileName, bytes) =>
   writeFile(path.join(inputPath, fileName), bytes);
 
-/** File names contain a hash of the contents, so the names and the index describe the whole output. */
+/**
+ * File names contain a hash of the contents, so the names and the index describe the whole output.
+ */
 const readOutput = async ({ outputDirectory }) => ({
   filePaths: (await readdir(outputDirectory, { recursive: true })).sort(),
   index: await readFile(path.join(outputDirectory, 'regions.bin')),

@@ -72,7 +72,9 @@ test('a public holiday closes no weekday for a whole month', () => {
 
 for (const openingHours of ['ask the keeper', '08:00-17:00 "by appointment"']) {
   test(`the hours ${openingHours} are listed with no intervals`, () => {
-    assert.deepEqual(listRestrictions({ opening_hours: openingHours }), [{ name: null, openingHours, openIntervalsByMonth: null }]);
+    assert.deepEqual(listRestrictions({ opening_hours: openingHours }), [
+      { name: null, openingHours, openIntervalsByMonth: null },
+    ]);
   });
 }
 

@@ -5,13 +5,16 @@ import { encodeDataBlob, encodeHeaderBlob } from '../../../dev/benchmarks/build/
 import { toMicrodegrees } from '../../../functions/regions/tileGrid.js';
 
 // Tests draw their maps in metres east and north of ORIGIN, as "x,y x,y …". Ways that have a point
-// in common share a node there, and "?" is a node that the extract lacks. Four tiles meet at ORIGIN,
-// so most maps also cross tile boundaries.
+// in common share a node there, and "?" is a node that the extract lacks. Four tiles meet at
+// ORIGIN, so most maps also cross tile boundaries.
 
 const ORIGIN = [10, 45];
 const ruler = new CheapRuler(ORIGIN[1], 'meters');
 
-/** A model of 1 arc-second cells that reaches 3.9 km east and west of ORIGIN, and further north and south. */
+/**
+ * A model of 1 arc-second cells that reaches 3.9 km east and west of ORIGIN, and further north and
+ * south.
+ */
 const MODEL_CELL_SIZE_DEG = 1 / 3600;
 const MODEL_CELLS_PER_SIDE = 360;
 
@@ -79,7 +82,9 @@ export function createOsmData(elements) {
   return { nodes: [...nodesByPoint.values()], ways, relations };
 }
 
-/** Returns a PBF file of the result of `createOsmData`. `options` are those of `encodeHeaderBlob`. */
+/**
+ * Returns a PBF file of the result of `createOsmData`. `options` are those of `encodeHeaderBlob`.
+ */
 export const encodeExtract = (osmData, options = {}) =>
   Buffer.concat([encodeHeaderBlob(options), encodeDataBlob(osmData, options.codec)]);
 

@@ -22,8 +22,8 @@ const isOffGround = (vertex, edges, isBeyondMargin) =>
 const getLonLat = ({ lonE6, latE6 }) => [toDegrees(lonE6), toDegrees(latE6)];
 
 /**
- * The cells at the end of a bridge or a tunnel already show part of the valley or the hill, so there
- * the elevation is extrapolated from two positions on the approach.
+ * The cells at the end of a bridge or a tunnel already show part of the valley or the hill, so
+ * there the elevation is extrapolated from two positions on the approach.
  */
 function sampleGroundM(grid, vertex, edges) {
   const structure = edges.find(({ profile }) => profile.isStructure);
@@ -63,7 +63,9 @@ function findNearestAnchor(origin, firstEdge, { edgesByVertex, groundElevations 
   return null;
 }
 
-/** Weights the nearest anchor in each direction by inverse distance, which is linear along a chain. */
+/**
+ * Weights the nearest anchor in each direction by inverse distance, which is linear along a chain.
+ */
 function interpolateElevationM(vertex, network) {
   let weightedSum = 0;
   let totalWeight = 0;

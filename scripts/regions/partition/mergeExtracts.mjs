@@ -87,11 +87,13 @@ const hasUnmovedNode = (ways, { nodesById }) =>
     ),
   );
 
-/** Gives the nodes of `older` the ids and positions that they have in the newer ways, or unused ids. */
+/**
+ * Gives the nodes of `older` the ids and positions that they have in the newer ways, or unused ids.
+ */
 function joinNodes(older, { nodesById, nodesByPosition }, { hasCommonIds, idOffset }) {
   function resolveNode(id, point) {
-    const namesake = nodesById.get(id);
-    if (hasCommonIds && arePointsNear(point, namesake?.point, MAX_NODE_MOVE_M)) return namesake;
+    const sameIdNode = nodesById.get(id);
+    if (hasCommonIds && arePointsNear(point, sameIdNode?.point, MAX_NODE_MOVE_M)) return sameIdNode;
     return nodesByPosition.get(point?.join()) ?? { id: id + idOffset, point };
   }
 

@@ -10,7 +10,9 @@ const findFirstPoint = ({ parts }) => parts.flatMap(({ points }) => points).find
 
 const hasSameNodes = (a, b) => a.nodeIds.join() === b.nodeIds.join();
 
-/** Renumbered extracts reuse ids, so the tags must agree too, and the positions must not disagree. */
+/**
+ * Renumbered extracts reuse ids, so the tags must agree too, and the positions must not disagree.
+ */
 function isSameElement(a, b) {
   const hasConflict = (part, otherPart) =>
     hasSameNodes(part, otherPart) &&
@@ -35,9 +37,9 @@ function completePart(part, otherPart) {
 
 /** Fills the gaps of each element, in place, from its copies in other extracts. */
 function completeFromCopies(elements) {
-  for (const namesakes of group(elements, ({ type, id }) => `${type}/${id}`).values()) {
-    for (const element of namesakes) {
-      for (const other of namesakes) {
+  for (const sameIdElements of group(elements, ({ type, id }) => `${type}/${id}`).values()) {
+    for (const element of sameIdElements) {
+      for (const other of sameIdElements) {
         if (other === element || !isSameElement(element, other)) continue;
         element.parts = element.parts.map((part, index) => completePart(part, other.parts[index]));
       }

@@ -1,4 +1,5 @@
-// The worker tasks of partitionExtracts.mjs. Each reads a small batch and spills its features by tile.
+// The worker tasks of partitionExtracts.mjs. Each reads a small batch and spills its features by
+// tile.
 import { bisectLeft } from 'd3-array';
 import { toMicrodegrees } from '../../../functions/regions/tileGrid.js';
 import { readBlocks } from '../pbf/blobs.mjs';

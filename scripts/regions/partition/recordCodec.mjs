@@ -63,7 +63,9 @@ export class RecordEncoder {
   }
 }
 
-/** Splits the result of `RecordEncoder.finish`. Neither section depends on how records are batched. */
+/**
+ * Splits the result of `RecordEncoder.finish`. Neither section depends on how records are batched.
+ */
 export function splitSections(buffer) {
   const textEnd = LENGTH_PREFIX_BYTES + buffer.readUInt32LE();
   return {

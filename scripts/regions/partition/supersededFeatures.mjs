@@ -1,5 +1,6 @@
-// Decides whether an object that only an older extract has was deleted since, or merely lies outside
-// the newer extract. Headers cannot tell: their boxes are optional, and larger than the data.
+// Decides whether an object that only an older extract has was deleted since, or merely lies
+// outside the newer extract. Headers cannot tell: their boxes are optional, and larger than the
+// data.
 import { least } from 'd3-array';
 import mapValues from 'lodash/mapValues.js';
 import { isWalkableWay } from '../footAccess.mjs';

@@ -28,7 +28,8 @@ const AREA_RELATION_TYPES = new Set(['multipolygon', 'boundary']);
  * @property {object} tags
  * @property {number[]} [nodeIds] In `ways`, which are the ways with a `highway` tag.
  * @property {(number[] | null)[]} [points] In `ways`.
- * @property {number[]} [point] In the other layers: the position, or the centre of the whole element.
+ * @property {number[]} [point] In the other layers: the position, or the centre of the whole
+ *   element.
  * @property {number} [sizeM] In `places` and `areas`: the diagonal of the bounding box.
  * @property {boolean} [isPartial] In `places` and `areas`: the extract lacks part of the geometry.
  *   An area also has the fields of `assembleShape`.

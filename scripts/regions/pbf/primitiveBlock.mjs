@@ -141,7 +141,10 @@ export class PrimitiveBlock {
     return taggedNodes;
   }
 
-  /** @returns {{ ids: number[], latsE6: number[], lonsE6: number[], taggedNodes: { index, tags }[] }[]} */
+  /**
+   * @returns {{ ids: number[], latsE6: number[], lonsE6: number[], taggedNodes: { index, tags }[]
+   *   }[]}
+   */
   readNodeGroups() {
     const createGroup = (message, taggedNodes) => {
       assertSingleVersions(message.ids);
@@ -156,8 +159,8 @@ export class PrimitiveBlock {
   }
 
   /**
-   * @returns {{ id: number, tags: object, nodeIds: number[], latsE6: number[], lonsE6: number[] }[]}
-   *   The positions are empty unless the file has locations on its ways.
+   * @returns {{ id: number, tags: object, nodeIds: number[], latsE6: number[], lonsE6: number[]
+   *   }[]} The positions are empty unless the file has locations on its ways.
    */
   readWays() {
     const ways = this.#block.ways.map((bytes) => {
