@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { compileTestFiles } from '../../functions/routing/testRegion.mjs';
+import { compileTestFiles, compileTestRegions } from '../../functions/routing/testRegion.mjs';
 import { findNearestSnap, loadWholeGraph } from './graphQueries.mjs';
 import {
   createOsmData,
@@ -139,3 +139,18 @@ for (const [description, bytes, expectedProblem] of [
     );
   });
 }
+
+test('a long bridge across a tile boundary takes its height from its distant ends', async () => {
+  const spans = ['-2000,0 -1000,0', '-1000,0 1000,0', '1000,0 2000,0'];
+  const elements = [
+    createStreet('-2500,0 -2000,0'),
+    ...spans.map((points) => createWay(points, { highway: 'footway', bridge: 'yes' })),
+    createStreet('2000,0 2500,0'),
+  ];
+  const getElevationM = (x) => (Math.abs(x) < 1800 ? 0 : 60);
+  const graph = await loadWholeGraph(
+    await compileTestRegions({ bay: elements }, { getElevationM }),
+  );
+  const { edge, offsetM } = findNearestSnap(graph, '100,0');
+  assert.equal(graph.getElevationM(edge, offsetM), 60);
+});

@@ -199,3 +199,51 @@ test('two renumbered extracts are connected where their nodes have the same posi
   });
   assert.equal(await measureShortestM(directory, '100,100', '1300,100'), 1200);
 });
+
+test('unrelated nodes with equal ids are not joined although they are 40 m apart', async () => {
+  const directory = await compileTestRegions({
+    west: [createStreet('2000,100 800,100')],
+    east: [createStreet('2040,100 3240,100')],
+  });
+  await assert.rejects(requestRoutes(directory, { from: '800,100', to: '3240,100' }), {
+    details: { reason: 'no-route' },
+  });
+});
+
+test('a missing node is not taken from an unrelated extract that has its id', async () => {
+  const data = createOsmData([createStreet('100,100 1300,100 1400,100')]);
+  const directory = await compileExtracts(
+    encodeExtract({ ...data, nodes: data.nodes.slice(0, 2) }),
+    encodeExtract(createOsmData([createStreet('100,2100 700,2100 1300,2100')])),
+  );
+  await assert.rejects(requestRoutes(directory, { from: '100,100', to: '100,2100' }), {
+    details: { reason: 'no-route' },
+  });
+});
+
+const setEditTimes = (data, timestampS) => ({
+  ...data,
+  ways: data.ways.map((way) => ({ ...way, timestampS })),
+});
+
+test('with no date in the headers, the extract with the latest edit is the newer', async () => {
+  const directory = await compileExtracts(
+    encodeExtract(setEditTimes(CITY, OLD.timestampS)),
+    encodeExtract(setEditTimes(deleteStreet(cutData(CITY, isCentral)), NEW.timestampS)),
+  );
+  assert.equal(await measureShortestM(directory), 300);
+});
+
+test('extracts whose latest edits are a day apart count as parts of one download', async () => {
+  const directory = await compileExtracts(
+    encodeExtract(setEditTimes(CITY, NEW.timestampS - 86_400)),
+    encodeExtract(setEditTimes(deleteStreet(CITY), NEW.timestampS)),
+  );
+  assert.equal(await measureShortestM(directory), 100);
+});
+
+test('a park that a newer extract has in part keeps its whole outline', async () => {
+  const isNorthEast = ([x, y]) => x > 450 && y > 150;
+  const extracts = [encodeExtract(CITY, OLD), encodeExtract(cutData(CITY, isNorthEast), NEW)];
+  assert.deepEqual(await planSampleRoutes(...extracts), wholeCityRoutes);
+});

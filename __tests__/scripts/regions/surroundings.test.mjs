@@ -98,3 +98,8 @@ for (const [description, element, expectedShare] of [
     assert.equal(await measureMajorRoadShare(element), expectedShare);
   });
 }
+
+test('greenShare is 0 on a peninsula in a lake that the extract has only in part', async () => {
+  const outer = ['? -200,-200 1400,-200 1400,200 -200,200 ?'];
+  assert.equal(await measureGreenShare(createMultipolygon({ outer }, { natural: 'water' })), 0);
+});

@@ -1,6 +1,7 @@
 // Merges what several extracts hold of one tile. Of two copies of an object, the newer is kept. An
 // object that only the older extract has is kept too, unless the newer one covers its position.
 // Extracts may be renumbered, so an id counts only together with a position.
+import isEqual from 'lodash/isEqual.js';
 import { arePointsNear } from './points.mjs';
 import { decodeRecords } from './recordCodec.mjs';
 import { removeSupersededFeatures } from './supersededFeatures.mjs';
@@ -38,11 +39,11 @@ const hasCommonNode = (way, mergedWay) =>
   );
 
 /** Returns the older ways that have no newer copy. A copy that lacks nodes gets them, in place. */
-function findUniqueWays(newerWays, olderWays) {
+function findUniqueWays(newerWays, olderWays, hasCommonIds) {
   const newerWaysById = new Map(newerWays.map((way) => [way.id, way]));
   const newerGeometries = new Set(newerWays.map(({ points }) => points.join()));
   return olderWays.filter((way) => {
-    const copy = newerWaysById.get(way.id);
+    const copy = hasCommonIds && newerWaysById.get(way.id);
     if (!copy || !hasCommonNode(way, copy)) return !newerGeometries.has(way.points.join());
     copy.points = copy.points.map((point, index) => point ?? findPoint(way, copy.nodeIds[index]));
     return false;
@@ -50,7 +51,7 @@ function findUniqueWays(newerWays, olderWays) {
 }
 
 /** Like `findUniqueWays`, for the other layers. A partial copy gets the older, whole geometry. */
-function findUniqueFeatures(newerFeatures, olderFeatures) {
+function findUniqueFeatures(newerFeatures, olderFeatures, hasCommonIds) {
   const getIdKey = ({ type, id }) => `${type}/${id}`;
   const getContentKey = ({ point, tags }) => JSON.stringify([point, tags]);
   const newerFeaturesById = new Map(newerFeatures.map((feature) => [getIdKey(feature), feature]));
@@ -58,7 +59,8 @@ function findUniqueFeatures(newerFeatures, olderFeatures) {
   return olderFeatures.filter((feature) => {
     const copy = newerFeaturesById.get(getIdKey(feature));
     const toleranceM = Math.max(MAX_NODE_MOVE_M, feature.sizeM ?? 0, copy?.sizeM ?? 0);
-    if (!arePointsNear(feature.point, copy?.point, toleranceM)) {
+    const isRelated = hasCommonIds || isEqual(feature.tags, copy?.tags);
+    if (!isRelated || !arePointsNear(feature.point, copy?.point, toleranceM)) {
       return !newerContentKeys.has(getContentKey(feature));
     }
     if (copy.isPartial && !feature.isPartial) Object.assign(copy, feature, { tags: copy.tags });
@@ -134,12 +136,13 @@ export function mergeExtracts(sources) {
   const merged = { ...sources[0].features };
   for (let index = 1; index < sources.length; index++) {
     const { features, laterSourceCount } = sources[index];
-    const unique = { ways: findUniqueWays(merged.ways, features.ways) };
-    for (const layer of POINT_LAYERS)
-      unique[layer] = findUniqueFeatures(merged[layer], features[layer]);
-
     const nodeIndex = indexNodes(merged.ways);
     const hasCommonIds = hasUnmovedNode(features.ways, nodeIndex);
+    const unique = { ways: findUniqueWays(merged.ways, features.ways, hasCommonIds) };
+    for (const layer of POINT_LAYERS) {
+      unique[layer] = findUniqueFeatures(merged[layer], features[layer], hasCommonIds);
+    }
+
     const remaining = removeSupersededFeatures(unique, {
       newerWays: merged.ways,
       laterWayLists: sources.slice(0, laterSourceCount).map((source) => source.features.ways),

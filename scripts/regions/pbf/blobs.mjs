@@ -11,7 +11,7 @@ const MAX_BLOB_HEADER_BYTES = 64 * 1024;
 const SUPPORTED_FEATURES = new Set(['OsmSchema-V0.6', 'DenseNodes', 'LocationsOnWays']);
 
 /** A fault of an input file. Its message continues a sentence that starts with the file's path. */
-export class ExtractError extends Error {}
+class ExtractError extends Error {}
 
 export const createHistoryError = () =>
   new ExtractError(
