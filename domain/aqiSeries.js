@@ -1,5 +1,8 @@
 // An AQI series holds the estimates of one route, or one position, for every hour of a grid.
+import groupBy from 'lodash/groupBy';
 import meanBy from 'lodash/meanBy';
+import sumBy from 'lodash/sumBy';
+import { weakMapMemoize } from 'reselect';
 
 import { averageSegmentAqi, splitIntoSegments } from './segments';
 import { getMeanTrafficLevel } from './traffic';
@@ -36,27 +39,53 @@ function getSegmentAqi({ cellIndex, trafficLevel }, { aqiValues, roadsideAqiValu
   return backgroundAqi + trafficLevel * Math.max(0, roadsideAqi - backgroundAqi);
 }
 
+/**
+ * Merges the segments of each grid cell into one. Segment AQI is linear in `trafficLevel`, so the
+ * route's mean is unchanged, and an hour costs one step per cell.
+ */
+function mergeSegmentsByCell(segments) {
+  const getLengthM = ({ startM, endM }) => endM - startM;
+  return Object.values(groupBy(segments, 'cellIndex')).map((cellSegments) => {
+    const lengthM = sumBy(cellSegments, getLengthM);
+    return {
+      cellIndex: cellSegments[0].cellIndex,
+      startM: 0,
+      endM: lengthM,
+      segmentCount: cellSegments.length,
+      trafficLevel:
+        sumBy(cellSegments, (segment) => segment.trafficLevel * getLengthM(segment)) / lengthM,
+    };
+  });
+}
+
 function createAqiSeries({ unmappedSegments, durationS, grid }) {
   const segments = unmappedSegments.map((segment) => ({
     ...segment,
     cellIndex: grid ? getCellIndex(grid, segment.midpoint) : null,
   }));
+  const mergedSegments = mergeSegmentsByCell(segments);
   const hours = new Map();
   for (const hourlyGrid of grid?.hourlyGrids ?? []) {
     const { time, source, observedAt, dominantPollutant, isMonitorAdjusted = false } = hourlyGrid;
-    const average = averageSegmentAqi(segments, (segment) => getSegmentAqi(segment, hourlyGrid));
+    const average = averageSegmentAqi(mergedSegments, (segment) =>
+      getSegmentAqi(segment, hourlyGrid),
+    );
     const estimate = { ...average, source, observedAt, dominantPollutant, isMonitorAdjusted };
     hours.set(getEpochHour(Date.parse(time)), { hourlyGrid, estimate });
   }
   return { segments, hours, durationS, fetchedAt: grid?.fetchedAt ?? null };
 }
 
-/** Maps a route's segments to grid cells once. `grid` is a `getAqiGrid` reply, or null. */
-export function createRouteAqiSeries(route, grid) {
-  const unmappedSegments = splitIntoSegments(route.polyline).map((segment) => ({
+const listTrafficSegments = weakMapMemoize((route) =>
+  splitIntoSegments(route.polyline).map((segment) => ({
     ...segment,
     trafficLevel: getMeanTrafficLevel(route, segment.startM, segment.endM),
-  }));
+  })),
+);
+
+/** Maps a route's segments to grid cells once. `grid` is a `getAqiGrid` reply, or null. */
+export function createRouteAqiSeries(route, grid) {
+  const unmappedSegments = listTrafficSegments(route);
   return createAqiSeries({ unmappedSegments, durationS: route.durationS, grid });
 }
 

@@ -26,16 +26,20 @@ export function splitIntoSegments(polyline) {
 
 /**
  * Averages segment AQI by length, leaving out segments for which `getAqi` returns null.
- * `meanAqi` is unrounded and `estAqi` rounded; both are null when no segment has a value.
+ * `meanAqi` is unrounded and `estAqi` rounded; both are null when no segment has a value. A merged
+ * segment counts `segmentCount` times towards `missingShare`.
  */
 export function averageSegmentAqi(segments, getAqi = (segment) => segment.estAqi) {
   let weightedSum = 0;
   let coveredLengthM = 0;
   let missingCount = 0;
+  let totalCount = 0;
   for (const segment of segments) {
+    const { segmentCount = 1 } = segment;
     const aqi = getAqi(segment);
+    totalCount += segmentCount;
     if (aqi === null) {
-      missingCount += 1;
+      missingCount += segmentCount;
     } else {
       weightedSum += aqi * (segment.endM - segment.startM);
       coveredLengthM += segment.endM - segment.startM;
@@ -45,6 +49,6 @@ export function averageSegmentAqi(segments, getAqi = (segment) => segment.estAqi
   return {
     meanAqi,
     estAqi: meanAqi === null ? null : Math.round(meanAqi),
-    missingShare: missingCount / segments.length,
+    missingShare: missingCount / totalCount,
   };
 }

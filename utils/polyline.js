@@ -1,8 +1,10 @@
 // A polyline is an array of `[lat, lon]` points. An offset is a distance along it from its start.
+// Polylines are never mutated, so results are memoized by their identity.
 import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import sortedLastIndex from 'lodash/sortedLastIndex';
+import { weakMapMemoize } from 'reselect';
 
 import { createRuler, getBearingDeg, toPosition } from './geo';
 
@@ -18,7 +20,7 @@ const COMPASS_DIRECTIONS = [
 ];
 
 /** Returns `{ polyline, offsetsM, lengthM }`, where `offsetsM[i]` is the offset of point `i`. */
-export function measurePolyline(polyline) {
+export const measurePolyline = weakMapMemoize((polyline) => {
   const ruler = createRuler(polyline[0][0]);
   const offsetsM = [0];
   for (let index = 1; index < polyline.length; index += 1) {
@@ -27,7 +29,7 @@ export function measurePolyline(polyline) {
     offsetsM.push(offsetsM[index - 1] + ruler.distance([fromLon, fromLat], [toLon, toLat]));
   }
   return { polyline, offsetsM, lengthM: offsetsM.at(-1) };
-}
+});
 
 /** Returns the index of the first point of the edge that contains `offsetM`. */
 export function getEdgeIndex({ offsetsM }, offsetM) {
@@ -67,11 +69,11 @@ export function findFarthestPoint(polyline) {
 }
 
 /** Returns one of eight compass directions, from the first point to the farthest point. */
-export function getCompassDirection(polyline) {
+export const getCompassDirection = weakMapMemoize((polyline) => {
   const farthest = toPosition(findFarthestPoint(polyline));
   const bearingDeg = getBearingDeg(toPosition(polyline[0]), farthest);
   return COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
-}
+});
 
 /** True when a polyline's second half retraces its first exactly. */
 export function isRetraced(polyline) {

@@ -10,7 +10,7 @@ import {
 import { testPreview } from './testPreview.mjs';
 
 const CARD_PATTERNS = [
-  / loop$/m,
+  / (loop|out and back)$/m,
   /^AQI\n\d+$/m,
   /^(Good|Moderate)$/m,
   /^(2\.9|3\.0|3\.1) km · 3[4-8] min/m,
@@ -53,12 +53,15 @@ testPreview('a new user plans a first walk in Pocitos', async (page, context) =>
     assert.deepEqual(ranks, ['Route 1', 'Route 2', 'Route 3']);
   });
 
-  await context.test('each card is a 3 km loop with AQI, category, fit and freshness', async () => {
-    for (const index of [0, 1, 2]) {
-      const text = await cards.nth(index).innerText();
-      for (const pattern of CARD_PATTERNS) assert.match(text, pattern);
-    }
-  });
+  await context.test(
+    'each card is a 3 km route with AQI, category, fit and freshness',
+    async () => {
+      for (const index of [0, 1, 2]) {
+        const text = await cards.nth(index).innerText();
+        for (const pattern of CARD_PATTERNS) assert.match(text, pattern);
+      }
+    },
+  );
 
   await context.test('each card has a reason of its own', async () => {
     assert.equal(new Set(await cards.getByTestId('reason').allInnerTexts()).size, 3);
@@ -94,7 +97,7 @@ testPreview('a new user plans a first walk in Pocitos', async (page, context) =>
   await context.test('a card opens Route Detail with a polyline in AQI colours', async () => {
     await cards
       .first()
-      .getByText(/ loop$/)
+      .getByText(/ (loop|out and back)$/)
       .click();
     // The wider polylines are outlines beneath the coloured ones.
     const polylines = page

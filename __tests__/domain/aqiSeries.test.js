@@ -52,6 +52,12 @@ describe('createRouteAqiSeries', () => {
     expect(estimate).toMatchObject({ estAqi: 40, missingShare: 0.25 });
   });
 
+  test('counts every segment of a cell towards missingShare', () => {
+    const getAqi = ({ northM }) => (northM > 0 ? null : 40);
+    const grid = createAqiGrid({ nowMs, radiusM: 1200, sideCount: 3, getAqi });
+    expect(getEstimate(createRouteAqiSeries(northwardRoute, grid), nowMs).missingShare).toBe(0.25);
+  });
+
   test('has no values without a grid', () => {
     const aqiSeries = createRouteAqiSeries(northwardRoute, null);
     expect(getEstimate(aqiSeries, nowMs)).toMatchObject({ estAqi: null, missingShare: 1 });

@@ -36,6 +36,10 @@ describe('on opening', () => {
     expect(getBoldQuadrant()).toBe('NE');
   });
 
+  test('the table is not mounted', () => {
+    expect(screen.queryAllByLabelText(/ loop, Now, AQI/)).toEqual([]);
+  });
+
   test('the strip has 24 hours', () => {
     expect(screen.getAllByLabelText(/^(Now|Today|Tomorrow), /)).toHaveLength(24);
   });
@@ -61,6 +65,8 @@ describe('choosing 09:00', () => {
   });
 
   test('keeps the rows of the table in card order', async () => {
+    await pressButton('Compare');
+
     await chooseNine();
 
     const cells = screen.getAllByLabelText(/ loop, Now, AQI/);
@@ -100,6 +106,7 @@ test('a route on the map selects its card and its hours', async () => {
 
 test('a table cell selects both the route and the hour', async () => {
   await renderMorningPlan();
+  await pressButton('Compare');
 
   await pressButton('Harbour loop, Today, 09:00, AQI 45, Best route and hour');
 

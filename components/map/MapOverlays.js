@@ -43,7 +43,7 @@ export function CenteredMarker({ position, zIndex, onPress, children }) {
   );
 }
 
-export function IconMarker({ position, icon, rotationDeg = 0 }) {
+function IconMarker({ position, icon, rotationDeg = 0 }) {
   const styles = useStyles(createStyles);
   const transform = [{ rotate: `${rotationDeg}deg` }];
   return (

@@ -19,7 +19,7 @@ const VISIBLE_CARD_COUNT = 3;
  * `onSectionLayout` receives a section's name ('summary', 'cards' or 'table') and its height.
  * 'cards' includes 'summary', and 'table' the fourth card.
  */
-export function PlanResults({ view, onSectionLayout }) {
+export function PlanResults({ view, isTableVisible = true, onSectionLayout }) {
   const { t } = useTranslation();
   const { selectedRoute, routeStatus, aqiStatus } = view;
   // Waiting for the air data too keeps the cards from reordering just after they appear.
@@ -49,7 +49,7 @@ export function PlanResults({ view, onSectionLayout }) {
       {routes.length > 0 && (
         <Column {...getSectionProps('table')}>
           <RouteList routes={routes.slice(VISIBLE_CARD_COUNT)} selectedRoute={selectedRoute} />
-          {view.hasTable && <RouteHourTable view={view} />}
+          {view.hasTable && isTableVisible && <RouteHourTable view={view} />}
         </Column>
       )}
       {view.hasLockedRoute && <LockedRow label={t('plan.lockedRoute')} feature="fourthRoute" />}

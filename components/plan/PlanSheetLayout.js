@@ -59,7 +59,8 @@ export function PlanSheetLayout({ view }) {
   const [pullToRefresh, isRefreshing] = usePendingAction(refreshPlan);
   const sheetRef = useRef(null);
   const scrollViewRef = useRef(null);
-  const shouldRevealTableRef = useRef(false);
+  // The table's many cells mount only when they are in view, or about to be.
+  const [isTableRequested, setIsTableRequested] = useState(false);
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [sectionHeights, setSectionHeights] = useState(INITIAL_SECTION_HEIGHTS);
   const [snapIndex, animatedIndex] = useSnapIndex(SNAP_INDEX.cards);
@@ -77,20 +78,21 @@ export function PlanSheetLayout({ view }) {
   };
 
   function toggleTable() {
-    shouldRevealTableRef.current = !isExpanded;
+    setIsTableRequested(!isExpanded);
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table);
   }
 
   // The sheet's content cannot scroll until the sheet is fully open.
   function handleSnap(index) {
-    if (shouldRevealTableRef.current) {
+    if (index !== SNAP_INDEX.table) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+      setIsTableRequested(false);
+    } else if (isTableRequested) {
       const viewportHeight =
         snapPoints[SNAP_INDEX.table] - HANDLE_HEIGHT - sectionHeights.header - GUTTER;
       const tableBottom = sectionHeights.cards + SECTION_MARGIN + sectionHeights.table;
       scrollViewRef.current.scrollTo({ y: Math.max(0, tableBottom - viewportHeight) });
     }
-    if (index !== SNAP_INDEX.table) scrollViewRef.current.scrollTo({ y: 0, animated: false });
-    shouldRevealTableRef.current = false;
   }
 
   function updateSectionHeight(name, sectionHeight) {
@@ -147,7 +149,11 @@ export function PlanSheetLayout({ view }) {
               }
             >
               <View style={[styles.column, styles.results]}>
-                <PlanResults view={view} onSectionLayout={updateSectionHeight} />
+                <PlanResults
+                  view={view}
+                  isTableVisible={isExpanded || isTableRequested}
+                  onSectionLayout={updateSectionHeight}
+                />
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
