@@ -12,9 +12,8 @@ import { Piscina } from 'piscina';
  */
 const WORKER_COUNT = Math.min(Math.ceil(availableParallelism() / 2), 3);
 const RESOURCE_LIMITS = {
-  // With a limit of 2 GB or more, V8 lets a heap grow to four times its live size before it
-  // collects.
-  maxOldGenerationSizeMb: 1536,
+  // The higher the limit, the more garbage V8 lets a heap hold before it collects.
+  maxOldGenerationSizeMb: 1024,
   // Above the default, so that the objects of most tiles are never copied to the old generation.
   maxYoungGenerationSizeMb: 192,
 };
