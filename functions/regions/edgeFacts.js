@@ -55,6 +55,5 @@ export const ArcFlag = {
   STEPS: 1 << 0,
   /** The only way back from this arc is along its own edge. */
   DEAD_END: 1 << 1,
-  LAST_RESORT: 1 << 2,
-  WHEEL_UNFIT: 1 << 3,
+  WHEEL_UNFIT: 1 << 2,
 };

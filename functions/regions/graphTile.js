@@ -152,7 +152,6 @@ function decodeArcFlags({ arcDeadEnds, flags, wayTypes }) {
     arcFlags[arc] =
       (arcDeadEnds[arc] ? ArcFlag.DEAD_END : 0) |
       (WAY_TYPES[wayTypes[edge]] === 'steps' ? ArcFlag.STEPS : 0) |
-      (flags[edge] & EdgeFlag.LAST_RESORT ? ArcFlag.LAST_RESORT : 0) |
       (flags[edge] & EdgeFlag.WHEEL_UNFIT ? ArcFlag.WHEEL_UNFIT : 0);
   }
   return arcFlags;

@@ -31,13 +31,13 @@ const PROGRESS_INTERVAL_MS = 3000;
  */
 
 /** @returns {TaskPool} */
-export const createWorkerPool = (moduleUrl) =>
+export const createWorkerPool = (moduleUrl, resourceLimits = RESOURCE_LIMITS) =>
   new Piscina({
     filename: moduleUrl.href,
     minThreads: 0,
     maxThreads: WORKER_COUNT,
     idleTimeout: Infinity,
-    resourceLimits: RESOURCE_LIMITS,
+    resourceLimits,
     // geotiff imports web-worker, which throws in a thread that has no workerData.
     workerData: {},
   });

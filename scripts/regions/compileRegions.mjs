@@ -10,6 +10,9 @@ import { readModelBox } from './elevation/elevationModel.mjs';
 import { listInputFiles } from './extractFiles.mjs';
 import { createRegion } from './regionSummaries.mjs';
 
+/** This worker runs beside the others, so its heap sets the build's peak memory. */
+const WORLD_GAZETTEER_LIMITS = { maxOldGenerationSizeMb: 512 };
+
 /** Resolves to the content hash of the world's cities, which depend on no extract. */
 async function stageWorldGazetteer({ pool, workDirectory, previousManifest }) {
   const previousHash = previousManifest?.sharedFileHashes[WORLD_GAZETTEER_NAME];
@@ -48,7 +51,10 @@ export async function compileRegions({ inputPath, outputDirectory, hasGazetteer 
   };
 
   // The lists of cities are large, so they are loaded in a worker that ends early.
-  const pool = createWorkerPool(new URL('../gazetteer/worldGazetteer.mjs', import.meta.url));
+  const pool = createWorkerPool(
+    new URL('../gazetteer/worldGazetteer.mjs', import.meta.url),
+    WORLD_GAZETTEER_LIMITS,
+  );
   const [changes, worldHash] = await Promise.all([
     partitionChangedExtracts(input, context),
     hasGazetteer ? stageWorldGazetteer({ ...input, pool, workDirectory }) : null,

@@ -91,13 +91,15 @@ export class SegmentIndex {
 
   /**
    * Maps each `line.group` with a segment in `box` to every sample's distance from those segments.
+   * `ignoredGroup` is left out.
    * @param {import('./planarGeometry.mjs').Samples} samples
    * @returns {Map<any, number[]>}
    */
-  measureDistancesM({ xs, ys }, box) {
+  measureDistancesM({ xs, ys }, box, ignoredGroup) {
     const distancesByGroup = new Map();
     for (const segment of this.#findSegments(box)) {
       const { group } = this.#lines[segment];
+      if (group === ignoredGroup) continue;
       if (!distancesByGroup.has(group))
         distancesByGroup.set(
           group,

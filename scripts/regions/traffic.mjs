@@ -43,10 +43,16 @@ export function createTrafficModel(wayLines) {
 
   return function measureTraffic(samples, { highwayClass }) {
     // A road in a tunnel reaches no other way, but it does reach whoever walks along it.
-    const ownLevel = ROAD_CLASSES.get(highwayClass)?.weight ?? 0;
-    const levels = samples.xs.map(() => ownLevel);
+    const ownClass = ROAD_CLASSES.get(highwayClass);
+    const levels = samples.xs.map(() => ownClass?.weight ?? 0);
     const majorRoadDistancesM = samples.xs.map(() => Infinity);
-    const distancesByClass = roadIndex.measureDistancesM(samples, getBoundingBox(samples.vertices));
+    // On a minor road, other roads of its class can change neither result.
+    const ignoredClass = ownClass?.isMajor ? null : ownClass;
+    const distancesByClass = roadIndex.measureDistancesM(
+      samples,
+      getBoundingBox(samples.vertices),
+      ignoredClass,
+    );
     for (const [{ weight, decayM, isMajor }, distancesM] of distancesByClass) {
       for (let i = 0; i < levels.length; i++) {
         if (isMajor) majorRoadDistancesM[i] = Math.min(majorRoadDistancesM[i], distancesM[i]);
