@@ -68,14 +68,10 @@ export async function withBuildContext({ pool, log }, build) {
   function runTasks(label, name, inputs) {
     const getSize = (input) => input.byteLength ?? 1;
     const addProgress = createProgressLogger(label, sum(inputs, getSize), log);
+    const runCountedTask = (input) =>
+      runTask(name, input).finally(() => addProgress(getSize(input)));
     // One waiting task for each worker keeps it busy, and the rest never start after a failure.
-    return pMap(
-      inputs,
-      (input) => runTask(name, input).finally(() => addProgress(getSize(input))),
-      {
-        concurrency: 2 * WORKER_COUNT,
-      },
-    );
+    return pMap(inputs, runCountedTask, { concurrency: 2 * WORKER_COUNT });
   }
   try {
     return await build({ workDirectory, runTask, runTasks });

@@ -22,8 +22,8 @@ import { summarizeRegionPart } from './regionSummaries.mjs';
  */
 
 /** Of the extracts' dates only the order counts, so a new download keeps its unchanged tiles. */
-function* listInputParts(sources, elevationModels) {
-  yield getFileFingerprint(elevationModels);
+function* listInputParts(sources, { elevationModels, worldGazetteerPath }) {
+  yield JSON.stringify([getFileFingerprint(elevationModels), Boolean(worldGazetteerPath)]);
   for (const { fileName, laterSourceCount, sections } of sources) {
     yield JSON.stringify([fileName, laterSourceCount]);
     yield* sections.map(({ text }) => text);
@@ -88,7 +88,7 @@ export async function compileTile(task) {
     ...source,
     sections: source.chunks.map(readChunk),
   }));
-  const inputDigest = getDigest(listInputParts(encodedSources, task.elevationModels));
+  const inputDigest = getDigest(listInputParts(encodedSources, task));
   if (inputDigest === task.previousInputDigest) return null;
 
   const sources = encodedSources.map((source) => ({
