@@ -123,3 +123,12 @@ test('a gate that closes at night is one restriction', async () => {
   });
   assert.equal(restrictions.length, 1);
 });
+
+test('a gate with its own hours inside a park is a second restriction', async () => {
+  const gate = createNode('1400,0', { barrier: 'gate', opening_hours: '10:00-12:00' });
+  const restrictions = await listRestrictions([...PARK_CROSSING, gate], { to: '3000,0' });
+  assert.deepEqual(restrictions.map(({ openingHours }) => openingHours).sort(), [
+    '09:00-17:00',
+    '10:00-12:00',
+  ]);
+});

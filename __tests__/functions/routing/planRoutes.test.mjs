@@ -211,3 +211,15 @@ test('a destination on an island moves to the nearest connected way', async () =
   const [route] = await findRoutes(streets, { to: '1000,200' });
   assert.equal(listPoints(route).at(-1), '1000,0');
 });
+
+// Two tiles meet at y = 0.
+for (const [loop, targetDistanceM, expectedRoute] of [
+  [false, 4000, 'oneWay 4000'],
+  [true, 8000, 'outAndBack 8000'],
+]) {
+  test(`${expectedRoute} continues into a tile 3.5 km from the start`, async () => {
+    const request = { from: '0,-3500', loop, targetDistanceM };
+    const routes = await findRoutes([createStreet('0,-3500 0,5000')], request);
+    assert.deepEqual(summarizeRoutes(routes), [expectedRoute]);
+  });
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createStreetGrid, createWay, findRoutes } from './testRegion.mjs';
+import { createStreet, createStreetGrid, createWay, findRoutes } from './testRegion.mjs';
 
 // A street grid whose southern row, at y = -1000, lies between a primary road and a river.
 const RIVERSIDE_TOWN = [
@@ -73,4 +73,23 @@ test('a large park with a single path is offered as an out-and-back', async () =
   ];
   const routes = await findRoutes(elements, { from: '800,0', targetDistanceM: 2400 });
   assert.deepEqual([routes.at(-1).routeType, routes.at(-1).name], ['outAndBack', 'Oak Park']);
+});
+
+test('a waterfront on a trunk road with no sidewalk is not offered in place of a street', async () => {
+  const elements = [
+    createStreet('0,0 0,-200 1000,-200 1000,0'),
+    createWay('0,0 1000,0', { highway: 'trunk' }),
+    createWay('100,15 900,15', { waterway: 'river' }),
+  ];
+  assert.deepEqual(await findWaterfrontRoutes(elements, {}), []);
+});
+
+// The towpath leaves the ring after 600 m, so its out-and-back overlaps the ring too much.
+test('a waterfront out-and-back does not replace the only loop', async () => {
+  const elements = [
+    createStreet('0,0 500,0 500,100 500,500 0,500 0,0'),
+    createWay('500,100 70,100', { highway: 'path' }),
+    createWay('430,115 80,115', { waterway: 'canal' }),
+  ];
+  assert.deepEqual(listTypes(await findRoutes(elements, { targetDistanceM: 2000 })), ['loop']);
 });
