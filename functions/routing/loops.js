@@ -1,5 +1,4 @@
 import { getForwardArc } from '../regions/StreetGraph.js';
-import { MAX_ROUTE_COUNT } from './CandidateSet.js';
 import { closeLoop } from './closeLoop.js';
 import { getGreenShare } from './edgeValues.js';
 import { extendPrefix } from './legs.js';
@@ -14,7 +13,7 @@ import { ViaSelector } from './ViaSelector.js';
  * @property {number} radiusShare The tree's radius, as a share of the target length.
  * @property {number} maxCostRatio The tree stops at this multiple of its cheapest full branch.
  * @property {number[]} viaShares Each via node's distance along the tree, as a share of the target.
- * @property {number[]} greenViaShares The same, tried until one gives a green loop with no spur.
+ * @property {number[]} greenViaShares The same, tried until one gives a green loop.
  * @property {number} selectionWeight How strongly the tree and the legs avoid the selected routes.
  */
 
@@ -74,7 +73,7 @@ function createGreenModel(costModel) {
 }
 
 function hasEnoughGoodLoops(candidates) {
-  if (candidates.size <= MAX_ROUTE_COUNT || !candidates.isComplete()) return false;
+  if (!candidates.isComplete()) return false;
   const shares = candidates.selection.map(({ retraceShare }) => retraceShare);
   return Math.max(...shares) - Math.min(...shares) <= MAX_EXTRA_RETRACE_SHARE;
 }
@@ -99,7 +98,7 @@ function runPass(context, candidates, { snap, pass }) {
 
   for (const viaShare of pass.greenViaShares) {
     const loop = addLoop(viaSelector.chooseGreenVia(viaShare * targetM), greenModel, getUsage());
-    if (loop && !loop.hasSpur) break;
+    if (loop) break;
   }
 
   for (const viaShare of pass.viaShares) {

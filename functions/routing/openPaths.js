@@ -49,7 +49,8 @@ function searchLeg(context, prefix, lengthM, usage) {
 /** Searches legs until one reaches `lengthM`, and leaves the one that got farthest in `legTree`. */
 function searchToLength(context, { snap, lengthM }, candidates) {
   const { graph, costModel, legTree } = context;
-  const searchFrom = (prefix) => searchLeg(context, prefix, lengthM, candidates.getUsage(SELECTION_WEIGHT));
+  const searchFrom = (prefix) =>
+    searchLeg(context, prefix, lengthM, candidates.getUsage(SELECTION_WEIGHT));
   const isThroughNode = (node) => !(graph.arcFlags[legTree.parentArcs[node]] & ArcFlag.DEAD_END);
 
   let leg = searchFrom({ arcs: [], sources: createSnapSources(graph, costModel, snap) });
