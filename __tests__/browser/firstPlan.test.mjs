@@ -114,8 +114,20 @@ testPreview('a new user plans a first walk in Pocitos', async (page, context) =>
     );
   });
 
-  await context.test('Places shows Pocitos as the one active place', async () => {
+  await context.test('Compare scrolls the whole table into view', async () => {
     await clickControl(page, 'Back');
+    await clickControl(page, 'Compare');
+    const lastRow = await page.getByRole('button', { name: /Best in the daytime/ }).elementHandle();
+    const { y: panelTop } = await page.getByText(/^Leaving now/).boundingBox();
+    await page.waitForFunction(
+      ([element, maxBottom]) => element.getBoundingClientRect().bottom < maxBottom,
+      [lastRow, panelTop],
+    );
+    await lastRow.waitForElementState('stable');
+    assert.equal(await isFullyVisible(lastRow), true);
+  });
+
+  await context.test('Places shows Pocitos as the one active place', async () => {
     await clickControl(page, 'Places', 'tab');
     assert.equal(await page.getByText(/^\d+ of \d+ active/).innerText(), '1 of 1 active today');
     const place = page.getByText('Active today', { exact: true }).locator('..');

@@ -1,5 +1,13 @@
 import BottomSheet, { BottomSheetHandle, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -64,6 +72,7 @@ export function PlanSheetLayout({ view }) {
   const [height, setHeight] = useState(useWindowDimensions().height);
   const [sectionHeights, setSectionHeights] = useState(INITIAL_SECTION_HEIGHTS);
   const [snapIndex, animatedIndex] = useSnapIndex(SNAP_INDEX.cards);
+  const [settledIndex, setSettledIndex] = useState(SNAP_INDEX.cards);
   const availableHeight = height - insets.top;
   const snapPoints = useMemo(
     () => getSnapPoints(availableHeight, sectionHeights),
@@ -82,17 +91,23 @@ export function PlanSheetLayout({ view }) {
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEX.cards : SNAP_INDEX.table);
   }
 
-  // The sheet's content cannot scroll until the sheet is fully open.
-  function handleSnap(index) {
-    if (index !== SNAP_INDEX.table) {
-      scrollViewRef.current.scrollTo({ y: 0, animated: false });
-      setIsTableRequested(false);
+  const scrollForSnap = useEffectEvent(() => {
+    if (settledIndex !== SNAP_INDEX.table) {
+      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     } else if (isTableRequested) {
-      const viewportHeight =
-        snapPoints[SNAP_INDEX.table] - HANDLE_HEIGHT - sectionHeights.header - GUTTER;
+      const viewportHeight = availableHeight - HANDLE_HEIGHT - sectionHeights.header - GUTTER;
       const tableBottom = sectionHeights.cards + SECTION_MARGIN + sectionHeights.table;
       scrollViewRef.current.scrollTo({ y: Math.max(0, tableBottom - viewportHeight) });
     }
+  });
+
+  // The content cannot scroll until the sheet has settled. This is an effect because the sheet calls
+  // the `onChange` that it had when its animation began, before the table was measured.
+  useEffect(() => scrollForSnap(), [settledIndex]);
+
+  function handleSnap(index) {
+    setSettledIndex(index);
+    if (index !== SNAP_INDEX.table) setIsTableRequested(false);
   }
 
   function updateSectionHeight(name, sectionHeight) {
