@@ -1,5 +1,5 @@
 import { AreaForecast } from '../../functions/aqi/AreaForecast.js';
-import { getLatticeCell, listLatticePoints } from '../../functions/aqi/forecastLattice.js';
+import { getLatticeCell, listAreaCells } from '../../functions/aqi/forecastLattice.js';
 import { createGrid } from '../../functions/aqi/gridGeometry.js';
 import { buildHourlyGrids } from '../../functions/aqi/hourlyGrids.js';
 import { createNetworks } from '../../functions/aqi/MonitorNetwork.js';
@@ -15,10 +15,11 @@ function createUniformForecast(position, forecastUgm3) {
   const hourly = { time: TIMES_MS.map((timeMs) => timeMs / 1000) };
   for (const name of FORECAST_VARIABLE_NAMES)
     hourly[name] = TIMES_MS.map(() => forecastUgm3[name] ?? 0);
-  const latticeCell = getLatticeCell(position);
-  const locations = listLatticePoints(latticeCell).map(() => ({ hourly }));
+  const centerCell = getLatticeCell(position);
+  const cells = listAreaCells(centerCell, []);
+  const locations = cells.map(() => ({ hourly }));
   const points = parseForecast(JSON.stringify(locations), locations.length);
-  return new AreaForecast({ latticeCell, points, timesMs: TIMES_MS });
+  return new AreaForecast({ centerCell, cells, points, timesMs: TIMES_MS });
 }
 
 /**

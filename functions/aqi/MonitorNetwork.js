@@ -3,18 +3,21 @@ import { mapPollutants } from './pollutants.js';
 
 const NEIGHBOR_COUNT = 5;
 const MAX_NEIGHBOR_DISTANCE_M = 60_000;
+const MAX_CLOSE_NEIGHBOR_DISTANCE_M = 25_000;
 
 /**
  * @typedef {{ observedAtMs: number, concentration: number }} Reading `observedAtMs` is the end of
  *   the averaging hour.
- * @typedef {{ lat: number, lon: number, readings: Reading[] }} Monitor Readings are newest first.
+ * @typedef {{ siteId: string, lat: number, lon: number, readings: Reading[] }} Monitor Readings
+ *   are newest first.
  */
 
 function groupBySite(readings) {
   const monitorsBySiteId = new Map();
   for (const reading of readings.toSorted((a, b) => b.observedAtMs - a.observedAtMs)) {
     const { siteId, lat, lon } = reading;
-    if (!monitorsBySiteId.has(siteId)) monitorsBySiteId.set(siteId, { lat, lon, readings: [] });
+    if (!monitorsBySiteId.has(siteId))
+      monitorsBySiteId.set(siteId, { siteId, lat, lon, readings: [] });
     monitorsBySiteId.get(siteId).readings.push(reading);
   }
   return [...monitorsBySiteId.values()];
@@ -40,7 +43,7 @@ class MonitorNetwork {
     );
   }
 
-  /** @returns {Monitor[]} The 5 other monitors nearest to `monitor`, within 60 km. */
+  /** @returns {Monitor[]} Up to 5 other monitors within 60 km of `monitor`, nearest first. */
   findNeighbors(monitor) {
     if (!this.#neighborsByMonitor.has(monitor)) {
       const measureDistanceM = createDistanceMeasurer(monitor);
@@ -50,6 +53,14 @@ class MonitorNetwork {
       this.#neighborsByMonitor.set(monitor, neighbors.slice(0, NEIGHBOR_COUNT));
     }
     return this.#neighborsByMonitor.get(monitor);
+  }
+
+  /** @returns {Monitor[]} The neighbors within 25 km, which smoke reaches in about an hour. */
+  findCloseNeighbors(monitor) {
+    const measureDistanceM = createDistanceMeasurer(monitor);
+    return this.findNeighbors(monitor).filter(
+      (neighbor) => measureDistanceM(neighbor) <= MAX_CLOSE_NEIGHBOR_DISTANCE_M,
+    );
   }
 }
 

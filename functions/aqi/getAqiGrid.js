@@ -72,10 +72,10 @@ export function createGetAqiGrid({
       logger.error(configurationError);
       throw new HttpsError('failed-precondition', configurationError);
     }
-    const [forecast, networks] = await Promise.all([
-      forecastSource.getForecast({ lat, lon }).catch(rethrowAsUnavailable),
-      observationSource.getNetworks(),
-    ]);
+    const networks = await observationSource.getNetworks();
+    const forecast = await forecastSource
+      .getForecast({ lat, lon }, networks)
+      .catch(rethrowAsUnavailable);
 
     const grid = createGrid({ lat, lon, radiusM });
     const timeRange = { nowMs: Date.now(), pastHourCount, futureHourCount: hours };

@@ -1,15 +1,5 @@
 import { createDistanceMeasurer } from './distance.js';
 
-/**
- * @typedef {object} Observation One monitor's latest valid reading.
- * @property {number} lat
- * @property {number} lon
- * @property {number} observedAtMs
- * @property {number} concentration
- * @property {number} residual `concentration` minus the forecast for that position and hour.
- * @property {boolean} isIsolatedExcess Such a residual says nothing about the wider area.
- */
-
 export const MAX_MONITOR_DISTANCE_M = 60_000;
 
 // A monitor's influence falls linearly from 1 to 0 over these distances, so that no estimate jumps
@@ -69,8 +59,9 @@ export function interpolateObservations(observations, position) {
   const entries = weighObservations(observations, position);
   if (entries.length === 0) return null;
   const localResidual = computeLocalMean(entries, ({ residual }) => residual);
+  // An isolated excess persists only as far as it reaches the position.
   const areaResidual = computeAreaMean(entries, ({ residual, isIsolatedExcess }) =>
-    isIsolatedExcess ? 0 : residual,
+    isIsolatedExcess ? Math.min(residual, localResidual) : residual,
   );
   const influence = combineInfluences(entries, localResidual);
   return {

@@ -58,7 +58,7 @@ export function createObservationSource(baseUrl) {
   });
   const cache = createUpstreamCache({
     upstreamName: 'Observation',
-    maxEntryCount: MAX_READING_AGE_HOURS + 1,
+    maxSize: MAX_READING_AGE_HOURS + 1,
     maxAgeMs: MAX_READING_AGE_HOURS * HOUR_MS,
   });
   let snapshot = { files: [], networks: createNetworks([]) };

@@ -1,16 +1,19 @@
 // Tells an instrument fault from a real local difference. A doubtful high reading is kept, and a
 // doubtful low one is dropped.
-import { computeSubIndex } from './subIndex.js';
+import { computeSubIndex, computeSubIndices } from './subIndex.js';
+
+/** @typedef {{ pollutant, network, getForecastValue(monitor, reading) }} MonitorContext */
 
 // Real plumes have reached 3 times, and 110 AQI points above, every comparable reading.
-const MIN_SPIKE_RATIO = 4;
-const MIN_SPIKE_AQI_EXCESS = 150;
+const MIN_EXCESS_RATIO = 4;
+const MIN_SPIKE_AQI_DIFFERENCE = 150;
+// Particle monitors report a failure as their full-scale value, about 1,000 µg/m³.
+const MIN_EXTREME_AQI = 900;
 
-// In smoke, about 1 real reading in 500 is below a fifth of the median of its neighbors.
-const MIN_SHARE_OF_MEDIAN = 0.2;
-// A single neighbor or the forecast is weaker evidence than a median.
-const MIN_SHARE_OF_SINGLE_VALUE = 0.1;
-const MAX_GOOD_AQI = 50;
+const DROPOUT_NEIGHBOR_COUNT = 3;
+const MIN_DROPOUT_AQI_DIFFERENCE = 50;
+// The weaker the evidence of a fault, the higher a reference must be, as a multiple of the AQI.
+const MIN_DROPOUT_AQI_RATIOS = { constantReadings: 1.5, twoReferences: 2.3, oneReference: 4.5 };
 
 /** Returns the reading of `monitor` that is nearest in time to `reading`. */
 function findConcurrentReading(monitor, reading) {
@@ -18,60 +21,89 @@ function findConcurrentReading(monitor, reading) {
   return monitor.readings.reduce((a, b) => (getGapMs(b) < getGapMs(a) ? b : a));
 }
 
-function isFarAbove(pollutant, { concentration }, referenceValue) {
-  return (
-    concentration > MIN_SPIKE_RATIO * referenceValue &&
-    computeSubIndex(pollutant, concentration) - computeSubIndex(pollutant, referenceValue) >
-      MIN_SPIKE_AQI_EXCESS
-  );
+function listConcurrentValues({ network }, monitor, reading) {
+  return network
+    .findNeighbors(monitor)
+    .map((neighbor) => findConcurrentReading(neighbor, reading).concentration);
 }
 
-/** Returns whether `reading` is far above each neighboring monitor and the forecast. */
-export function isIsolatedExcess({ pollutant, network, getForecastValue }, monitor, reading) {
-  const neighbors = network.findNeighbors(monitor);
-  return (
-    neighbors.length > 0 &&
-    neighbors.every((neighbor) =>
-      isFarAbove(pollutant, reading, findConcurrentReading(neighbor, reading).concentration),
-    ) &&
-    isFarAbove(pollutant, reading, getForecastValue(monitor, reading))
-  );
+/** Returns whether `reading` is over 4 times each neighboring monitor and the forecast. */
+export function isIsolatedExcess(context, monitor, reading) {
+  const neighborValues = listConcurrentValues(context, monitor, reading);
+  const referenceValue = Math.max(...neighborValues, context.getForecastValue(monitor, reading));
+  return neighborValues.length > 0 && reading.concentration > MIN_EXCESS_RATIO * referenceValue;
 }
 
-/** A spike is an isolated excess that none of the monitor's other hours confirms. */
+/** Lists the measured concentrations that can confirm or contradict a high `reading`. */
+function listSpikeReferenceValues(context, monitor, reading) {
+  const neighborValues = listConcurrentValues(context, monitor, reading);
+  const ownValues = monitor.readings
+    .filter(({ observedAtMs }) => observedAtMs !== reading.observedAtMs)
+    .map(({ concentration }) => concentration);
+  const isExtreme = computeSubIndex(context.pollutant, reading.concentration) >= MIN_EXTREME_AQI;
+  const hasCloseReading = context.network
+    .findCloseNeighbors(monitor)
+    .some(({ readings }) => readings[0].observedAtMs >= reading.observedAtMs);
+
+  // Clean air far away, or an hour earlier, does not contradict smoke that has just arrived.
+  if (!hasCloseReading) return isExtreme ? [...neighborValues, ...ownValues] : [];
+  // An extreme value that repeats exactly is a stuck instrument, not a confirmation.
+  const isStuckValue = (value) => isExtreme && value === reading.concentration;
+  return [...neighborValues, ...ownValues.filter((value) => !isStuckValue(value))];
+}
+
+/** A spike is far above the neighbors, the monitor's other hours and the forecast. */
 function isSpike(context, monitor, reading) {
+  const aqi = computeSubIndex(context.pollutant, reading.concentration);
+  if (aqi <= MIN_SPIKE_AQI_DIFFERENCE) return false;
+  const values = listSpikeReferenceValues(context, monitor, reading);
+  const isFarBelow = (value) =>
+    reading.concentration > MIN_EXCESS_RATIO * value &&
+    aqi - computeSubIndex(context.pollutant, value) > MIN_SPIKE_AQI_DIFFERENCE;
   return (
-    monitor.readings.every(
-      (other) => other === reading || isFarAbove(context.pollutant, reading, other.concentration),
-    ) && isIsolatedExcess(context, monitor, reading)
+    values.length > 0 &&
+    values.every(isFarBelow) &&
+    isFarBelow(context.getForecastValue(monitor, reading))
   );
 }
 
-function listNeighborValues(context, monitor, reading) {
-  const values = [];
-  for (const neighbor of context.network.findNeighbors(monitor)) {
-    const neighborReading = findConcurrentReading(neighbor, reading);
-    if (!isSpike(context, neighbor, neighborReading)) values.push(neighborReading.concentration);
-  }
-  return values.sort((a, b) => a - b);
+/** Lists the latest concentration of each neighbor, nearest first and without spikes. */
+function listLatestNeighborValues(context, monitor) {
+  return context.network
+    .findNeighbors(monitor)
+    .filter((neighbor) => !isSpike(context, neighbor, neighbor.readings[0]))
+    .map((neighbor) => neighbor.readings[0].concentration);
 }
 
-/** A dropout is far below neighbors that are not Good or, with no neighbor, such a forecast. */
+function hasConstantReadings({ readings }) {
+  const [latest, ...earlier] = readings.map(({ concentration }) => concentration);
+  return earlier.length > 0 && earlier.every((value) => value === latest);
+}
+
+/**
+ * A dropout is far below two of its references: the three nearest neighbors and the forecast. With
+ * fewer than two neighbors, the first reference is sufficient.
+ */
 function isDropout(context, monitor, reading) {
-  const values = listNeighborValues(context, monitor, reading);
-  const lowerMedian = values[Math.floor((values.length - 1) / 2)];
-  const referenceValue = lowerMedian ?? context.getForecastValue(monitor, reading);
-  const minShare = values.length > 1 ? MIN_SHARE_OF_MEDIAN : MIN_SHARE_OF_SINGLE_VALUE;
-  return (
-    reading.concentration < minShare * referenceValue &&
-    computeSubIndex(context.pollutant, referenceValue) > MAX_GOOD_AQI
-  );
+  const aqi = computeSubIndex(context.pollutant, reading.concentration);
+  const neighborValues = listLatestNeighborValues(context, monitor);
+  const referenceAqis = computeSubIndices(context.pollutant, [
+    ...neighborValues.slice(0, DROPOUT_NEIGHBOR_COUNT),
+    context.getForecastValue(monitor, reading),
+  ]);
+  const isFarAbove = (referenceAqi, minRatio) =>
+    referenceAqi > minRatio * aqi && referenceAqi - aqi > MIN_DROPOUT_AQI_DIFFERENCE;
+
+  const { constantReadings, twoReferences, oneReference } = MIN_DROPOUT_AQI_RATIOS;
+  if (neighborValues.length < 2 && isFarAbove(referenceAqis[0], oneReference)) return true;
+  const minRatio = hasConstantReadings(monitor) ? constantReadings : twoReferences;
+  return referenceAqis.filter((referenceAqi) => isFarAbove(referenceAqi, minRatio)).length >= 2;
 }
 
 /**
  * Returns the latest reading of `monitor` that is not an outlier, or undefined.
  *
- * @param context `{ pollutant, network, getForecastValue(monitor, reading) }`
+ * @param {MonitorContext} context
  */
 export function findLatestValidReading(context, monitor) {
   return monitor.readings.find(

@@ -5,6 +5,7 @@ import { ThrottledError, UpstreamError } from './upstreamError.js';
 
 const MIN_RETRY_DELAY_MS = MINUTE_MS / 2;
 const MAX_RETRY_DELAY_MS = 4 * MINUTE_MS;
+const MAX_FAILED_KEY_COUNT = 6000;
 
 function getRetryDelayMs(error, previousDelayMs = 0) {
   // A throttled load cost no fetch, and the client decides when the next may start.
@@ -13,23 +14,24 @@ function getRetryDelayMs(error, previousDelayMs = 0) {
 }
 
 /**
- * Creates a bounded cache that serves stale values on error.
+ * Creates a cache that serves stale values on error. `maxSize` bounds the sum of `getSize(value)`.
  *
  * `getOrLoad(key, load)` calls `load(previousValue)` when the key is absent or due, and concurrent
  * callers share that call. `load` resolves to `{ value, refreshIntervalMs }`. If it rejects with
  * UpstreamError, the error is logged and the key is retried with exponential backoff. Until then
  * callers get the value that was loaded within `maxAgeMs`, or else the error.
  */
-export function createUpstreamCache({ upstreamName, maxEntryCount, maxAgeMs }) {
+export function createUpstreamCache({ upstreamName, maxSize, getSize = () => 1, maxAgeMs }) {
   // Entries age by the wall clock, as the timestamps inside them do.
   const entries = new LRUCache({
-    max: maxEntryCount,
+    maxSize,
+    sizeCalculation: ({ value }) => getSize(value),
     ttl: maxAgeMs,
     perf: { now: () => Date.now() },
     ttlResolution: 0,
   });
   // Failures and pending loads are stored apart, so that they never evict an entry.
-  const failures = new LRUCache({ max: maxEntryCount });
+  const failures = new LRUCache({ max: MAX_FAILED_KEY_COUNT });
   const pendingLoads = new Map();
 
   async function loadEntry(key, load) {

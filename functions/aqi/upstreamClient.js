@@ -2,9 +2,9 @@ import { HOUR_MS } from './time.js';
 import { ThrottledError, UpstreamError } from './upstreamError.js';
 
 const TIMEOUT_MS = 4000;
-const MAX_RETRY_AFTER_MS = 24 * HOUR_MS;
+const MAX_RETRY_AFTER_MS = HOUR_MS;
 
-// A circuit breaker: an outage spends at most 360 fetches of the hourly limit.
+// A circuit breaker: an upstream that is down gets at most 360 requests an hour.
 const OUTAGE_FAILURE_COUNT = 20;
 const OUTAGE_FETCH_INTERVAL_MS = 10_000;
 
@@ -43,10 +43,12 @@ function convertToUpstreamError(error) {
 /**
  * Creates the HTTP client of one upstream. `fetchValue(url, parseBody)` resolves to
  * `parseBody(text)`, and every expected failure is an UpstreamError. It sends nothing during a
- * Retry-After delay or beyond `maxFetchesPerHour` in any 60 minutes.
+ * Retry-After delay or beyond `maxFetchesPerHour` in any 60 minutes. A failed fetch does not count
+ * toward that limit, so an outage leaves all of it for the recovery.
  */
 export function createUpstreamClient({ maxFetchesPerHour, maxBodyBytes }) {
-  let fetchTimesMs = [];
+  let reservations = [];
+  let lastFetchAtMs = 0;
   let retryAtMs = 0;
   let consecutiveFailureCount = 0;
 
@@ -56,14 +58,17 @@ export function createUpstreamClient({ maxFetchesPerHour, maxBodyBytes }) {
       throw new ThrottledError(`Retry-After ends in ${Math.ceil((retryAtMs - nowMs) / 1000)} s`);
     }
     const isOutage = consecutiveFailureCount >= OUTAGE_FAILURE_COUNT;
-    if (isOutage && nowMs - fetchTimesMs.at(-1) < OUTAGE_FETCH_INTERVAL_MS) {
+    if (isOutage && nowMs - lastFetchAtMs < OUTAGE_FETCH_INTERVAL_MS) {
       throw new ThrottledError(`the last ${consecutiveFailureCount} fetches failed`);
     }
-    fetchTimesMs = fetchTimesMs.filter((timeMs) => nowMs - timeMs < HOUR_MS);
-    if (fetchTimesMs.length >= maxFetchesPerHour) {
+    reservations = reservations.filter(({ timeMs }) => nowMs - timeMs < HOUR_MS);
+    if (reservations.length >= maxFetchesPerHour) {
       throw new ThrottledError(`limit of ${maxFetchesPerHour} fetches per hour reached`);
     }
-    fetchTimesMs.push(nowMs);
+    const reservation = { timeMs: nowMs };
+    reservations.push(reservation);
+    lastFetchAtMs = nowMs;
+    return reservation;
   }
 
   async function fetchText(url) {
@@ -80,12 +85,13 @@ export function createUpstreamClient({ maxFetchesPerHour, maxBodyBytes }) {
   }
 
   async function fetchValue(url, parseBody) {
-    reserveFetch();
+    const reservation = reserveFetch();
     try {
       const value = parseBody(await fetchText(url));
       consecutiveFailureCount = 0;
       return value;
     } catch (error) {
+      reservations = reservations.filter((other) => other !== reservation);
       if (error.httpStatus !== 404) consecutiveFailureCount++;
       throw error;
     }

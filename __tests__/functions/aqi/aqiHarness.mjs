@@ -45,6 +45,14 @@ export function getLatNorthOfCenter(distanceKm) {
   return CENTER.lat + distanceKm / 111.14;
 }
 
+/** A monitor `distanceKm` north of CENTER, with a PM2.5 value for each hour, newest first. */
+export function createSiteHistory(distanceKm, pm25Values) {
+  const lat = getLatNorthOfCenter(distanceKm);
+  return pm25Values.map((pm25, index) =>
+    createSite({ siteId: `${distanceKm} km`, lat, pm25, hourOffset: -1 - index }),
+  );
+}
+
 /** One monitor for each PM2.5 value: the first at CENTER, and each next one 4 km farther north. */
 export function createSites(pm25Values, hourOffset = -1) {
   return pm25Values.map((pm25, siteId) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   createSite,
+  createSiteHistory,
   createSites,
   getCenterAqi,
   getLatNorthOfCenter,
@@ -14,13 +15,13 @@ for (const { title, expectedAqiByHour, ...options } of [
     title: 'smoke that the forecast misses is still above AQI 100 after 24 h',
     getValues: () => ({ pm2_5: 2.5 }),
     sites: createSites([65, 65, 65, 65, 65]),
-    expectedAqiByHour: { 0: 158, 12: 154, 24: 149 },
+    expectedAqiByHour: { 0: 158, 12: 155, 24: 151 },
   },
   {
-    title: 'steady smoke that the forecast misses does not drop by 10 within 3 h',
+    title: 'steady smoke that the forecast misses does not drop within 3 h',
     getValues: () => ({ pm2_5: 2.5 }),
     sites: createSites([50, 50, 50, 50, 50]),
-    expectedAqiByHour: { 0: 137, 3: 134 },
+    expectedAqiByHour: { 0: 137, 3: 137 },
   },
   {
     title: 'late readings that agree with their own hour leave a rising forecast unchanged',
@@ -38,7 +39,67 @@ for (const { title, expectedAqiByHour, ...options } of [
     title: 'an ozone excess does not last until the next morning',
     getValues: () => ({ ozone: 40 * 1.96 }),
     sites: [createSite({ o3: 80 })],
-    expectedAqiByHour: { 0: 133, 18: 42 },
+    expectedAqiByHour: { 0: 133, 18: 44 },
+  },
+  {
+    title: 'an ozone excess does not drop within 3 h',
+    getValues: () => ({ ozone: 40 * 1.96 }),
+    sites: [createSite({ o3: 95 })],
+    expectedAqiByHour: { 0: 174, 3: 174 },
+  },
+  {
+    title: 'dust that the forecast misses is still Unhealthy after 24 h',
+    sites: [createSite({ pm10: 400 })],
+    expectedAqiByHour: { 0: 266, 24: 195 },
+  },
+  {
+    title: 'smoke at one monitor lasts although the only other, 55 km away, is clean',
+    sites: [...createSiteHistory(0, [180, 170]), ...createSiteHistory(55, [5, 5])],
+    expectedAqiByHour: { 0: 255, 24: 231 },
+  },
+  {
+    title: "low morning ozone does not lower the afternoon's forecast peak",
+    getValues: ({ hourOffset }) => ({ ozone: (hourOffset === 3 ? 85 : 40) * 1.96 }),
+    sites: [createSite({ o3: 8 })],
+    expectedAqiByHour: { 0: 28, 3: 150 },
+  },
+  {
+    title: 'a steady overestimate does not make the current hour cleaner than a past one',
+    getValues: () => ({ pm2_5: 45 }),
+    sites: createSites([5, 5, 5]),
+    expectedAqiByHour: { '-6': 28, 0: 28 },
+  },
+  {
+    title: 'clean monitors outside a forecast plume do not lower it',
+    getValues: ({ lat }) => ({ pm2_5: lat < 45.7 ? 150 : 5 }),
+    sites: [...createSiteHistory(23, [5]), ...createSiteHistory(25, [5])],
+    expectedAqiByHour: { 0: 225, 12: 225 },
+  },
+  {
+    title: 'monitors inside a forecast plume do not spread it',
+    getValues: ({ lat }) => ({ pm2_5: lat < 45.9 ? 5 : 150 }),
+    sites: [...createSiteHistory(50, [150]), ...createSiteHistory(55, [150])],
+    expectedAqiByHour: { 0: 28, 12: 28 },
+  },
+  {
+    title: 'a monitor that publishes late gains the rise of its neighbors',
+    sites: [...createSites([null, 60, 60]), ...createSites([30, 30, 30], -2)],
+    expectedAqiByHour: { 0: 154 },
+  },
+  {
+    title: 'a monitor that publishes late keeps its smoke when its neighbors fall',
+    sites: [...createSites([null, 30, 30]), ...createSites([60, 60, 60], -2)],
+    expectedAqiByHour: { 0: 154 },
+  },
+  {
+    title: "a neighbor that rises to a late monitor's level does not raise it",
+    sites: [...createSites([null, 80]), ...createSites([80, 1], -2), ...createSites([80], -3)],
+    expectedAqiByHour: { 0: 168 },
+  },
+  {
+    title: "a neighbor's spike does not raise a monitor that publishes late",
+    sites: [...createSites([null, 985]), ...createSites([5, 5], -2)],
+    expectedAqiByHour: { 0: 28 },
   },
   {
     title: 'a large overestimate is corrected for hours, not days',
@@ -82,3 +143,15 @@ for (const distanceKm of [10, 25, 40, 60]) {
     assert.ok(Math.abs(getCenterAqi(nearReply) - getCenterAqi(farReply)) <= 2);
   });
 }
+
+test('crossing the border of a lattice cell 17 km from a monitor in smoke keeps the AQI', async (context) => {
+  const { getAqiGrid } = await startHarness(context, {
+    getValues: ({ lat }) => ({ pm2_5: lat < 45.7 ? 5 : 150 }),
+    sites: createSiteHistory(23, [150]),
+  });
+  const replies = [await getAqiGrid({ lat: 45.5995 }), await getAqiGrid({ lat: 45.6005 })];
+  assert.deepEqual(
+    replies.map((reply) => getCenterAqi(reply)),
+    [28, 28],
+  );
+});

@@ -61,7 +61,7 @@ for (const { title, expectedAqis, ...options } of [
     title: 'observed smoke carries into later hours when the current forecast hour is null',
     getValues: ({ hourOffset }) => ({ pm2_5: hourOffset === 0 ? null : 5 }),
     sites: [createSite({ pm25: 45 })],
-    expectedAqis: [124, 124, 123],
+    expectedAqis: [124, 124, 124],
   },
   {
     title: 'a distant monitor does not fill a gap in the current hour',

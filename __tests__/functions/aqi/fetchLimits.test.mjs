@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../../functions/aqi/time.js';
-import { getCenterAqi, sendStatus503, startHarness } from './aqiHarness.mjs';
+import { createSite, getCenterAqi, sendStatus503, startHarness } from './aqiHarness.mjs';
 
 /** Requests each of `areaCount` areas every 15 s, and ignores the failures. */
 async function pollAreas(context, harness, { areaCount, durationMinutes }) {
@@ -39,6 +39,31 @@ test('fetching resumes an hour after the limit was reached', async (context) => 
   assert.equal(getCenterAqi(await getAqiGrid({ lat: 10 })), 28);
 });
 
+test('failed fetches do not count toward the limit', async (context) => {
+  const harness = await startHarness(context, { maxFetchesPerHour: '2' });
+  context.mock.method(harness, 'sendForecast', sendStatus503);
+  await pollAreas(context, harness, { areaCount: 2, durationMinutes: 1 });
+  harness.sendForecast.mock.restore();
+  assert.equal(getCenterAqi(await harness.getAqiGrid()), 28);
+});
+
+test('concurrent calls for new areas do not exceed the limit', async (context) => {
+  const { getAqiGrid, forecastUrls } = await startHarness(context, { maxFetchesPerHour: '2' });
+  await Promise.allSettled([1, 2, 3, 4].map((lat) => getAqiGrid({ lat })));
+  assert.equal(forecastUrls.length, 2);
+});
+
+test('a fetch covers the 3 × 3 cells and at most 40 monitor sites', async (context) => {
+  const sites = [45.15, 45.25, 45.35, 45.75, 45.85, 45.95].flatMap((lat) =>
+    [-122.95, -122.85, -122.75, -122.65, -122.55, -122.45, -122.35].map((lon) =>
+      createSite({ siteId: `${lat} ${lon}`, lat, lon, pm25: 5, o3: 5 }),
+    ),
+  );
+  const { getAqiGrid, forecastUrls } = await startHarness(context, { sites });
+  await getAqiGrid();
+  assert.equal(forecastUrls[0].searchParams.get('latitude').split(',').length, 49);
+});
+
 for (const maxFetchesPerHour of ['0', '2,000', 'many']) {
   test(`AQI_MAX_FETCHES_PER_HOUR=${maxFetchesPerHour} is refused by name`, async (context) => {
     const { getAqiGrid } = await startHarness(context, { maxFetchesPerHour });
@@ -68,7 +93,7 @@ test("one area's failure does not delay another area", async (context) => {
   assert.equal(getCenterAqi(await harness.getAqiGrid({ lat: 10 })), 28);
 });
 
-test('a 6 min outage with 60 active areas spends at most 56 fetches', async (context) => {
+test('a 6 min outage with 60 active areas gets at most 56 requests', async (context) => {
   const harness = await startHarness(context);
   harness.sendForecast = sendStatus503;
   await pollAreas(context, harness, { areaCount: 60, durationMinutes: 6 });
@@ -86,7 +111,7 @@ test('an area that was never fetched during an outage is served as soon as it en
 for (const [retryAfter, expectedDelayS] of [
   ['120', 120],
   ['Tue, 10 Mar 2026 12:25:00 GMT', 300],
-  ['999999999', 86_400],
+  ['999999999', 3600],
 ]) {
   test(`Retry-After: ${retryAfter} stops fetches for every area for ${expectedDelayS} s`, async (context) => {
     const harness = await startHarness(context);

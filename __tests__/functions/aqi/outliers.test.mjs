@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatObservationFile } from '../../../dev/aqiUpstream/observationFormat.mjs';
 import {
   createSite,
+  createSiteHistory,
   createSites,
   getCenterAqi,
   getHourlyGrid,
@@ -14,11 +16,72 @@ for (const [title, forecastPm25, sites, expectedAqi] of [
   ['a monitor at 0 among others at 80 is ignored', 80, createSites([0, 80, 80, 80, 80]), 168],
   ['a monitor at 4 in smoke that the forecast misses is ignored', 4, createSites([4, 80, 80]), 168],
   ['two monitors at 2 among three at 80 are ignored', 80, createSites([2, 2, 80, 80, 80]), 168],
+  ['a monitor at 20 among others at 80 is ignored', 5, createSites([20, 80, 80]), 168],
+  [
+    'a monitor at 17 is ignored when one neighbor and the forecast give 80',
+    80,
+    createSites([17, 80]),
+    168,
+  ],
+  [
+    'a monitor stuck at 33 among others at 80 is ignored',
+    5,
+    [...createSites([33, 80, 80]), ...createSites([33], -2)],
+    168,
+  ],
+  [
+    'a monitor that moves from 32 to 33 among others at 80 counts',
+    5,
+    [...createSites([33, 80, 80]), ...createSites([32], -2)],
+    96,
+  ],
+  ['a monitor at 1 among others at 9 counts', 5, createSites([1, 9, 9]), 6],
+  [
+    'distant clean monitors do not confirm a monitor at 1 beside two at 80',
+    5,
+    [
+      ...createSites([1, 80, 80]),
+      ...[57, 58, 59].flatMap((distanceKm) => createSiteHistory(distanceKm, [5])),
+    ],
+    168,
+  ],
+  [
+    'a clean reading is ignored once its neighbors publish smoke',
+    5,
+    [...createSites([null, 150, 150]), ...createSites([5], -2)],
+    225,
+  ],
   ['the only monitor at 3 under a forecast of 150 is ignored', 150, createSites([3]), 225],
   ['monitors that all report 0 under a forecast of 150 are ignored', 150, createSites([0, 0]), 225],
   ['two monitors that agree on 5 overrule a forecast of 150', 150, createSites([5, 5]), 28],
   ['a monitor at 5 beside a single local excess counts', 5, createSites([5, 45]), 28],
   ['one reading of 985 among others at 5 is ignored', 5, createSites([985, 5, 5]), 28],
+  ['one reading of 200 among others at 5 is ignored', 5, createSites([200, 5, 5]), 28],
+  ['a jump from 5 to 985 at the only monitor is ignored', 5, createSiteHistory(0, [985, 5]), 28],
+  [
+    'a monitor stuck at 985 beside one at 5 is ignored',
+    5,
+    [...createSites([985, 5]), ...createSites([985, 5], -2)],
+    28,
+  ],
+  [
+    'two hours at 985 count when the nearest clean monitor is 50 km away',
+    5,
+    [...createSiteHistory(0, [985, 985]), ...createSiteHistory(50, [5, 5])],
+    1814,
+  ],
+  [
+    'a clean monitor 45 km away does not hide arriving smoke',
+    5,
+    [...createSiteHistory(0, [180, 5]), ...createSiteHistory(45, [5, 5])],
+    255,
+  ],
+  [
+    'smoke shows at the first monitor that publishes its hour',
+    5,
+    [...createSites([180]), ...createSites([5, 5, 5], -2)],
+    255,
+  ],
   ['one reading of 985 in smoke of 80 is ignored', 5, createSites([985, 80, 80]), 168],
   [
     "a spike is replaced by the monitor's previous reading",
@@ -55,10 +118,24 @@ for (const [title, forecastPm25, sites, expectedAqi] of [
   });
 }
 
-test("a monitor stuck at 985 does not raise the next day at another monitor's position", async (context) => {
-  const sites = [...createSites([5, 5, 5, 985]), ...createSites([5, 5, 5, 985], -2)];
-  const { getAqiGrid } = await startHarness(context, { sites });
+test("an isolated excess does not raise the next day at another monitor's position", async (context) => {
+  const { getAqiGrid } = await startHarness(context, { sites: createSites([5, 5, 5, 90]) });
   assert.equal(getCenterAqi(await getAqiGrid(), 24), 28);
+});
+
+test('the only ozone monitor at 20 under a forecast of 95 is ignored', async (context) => {
+  const { getAqiGrid } = await startHarness(context, {
+    getValues: () => ({ ozone: 95 * 1.96 }),
+    sites: [createSite({ o3: 20 })],
+  });
+  assert.equal(getCenterAqi(await getAqiGrid()), 174);
+});
+
+test('a file that is served under several names does not confirm its own spike', async (context) => {
+  const harness = await startHarness(context);
+  const text = formatObservationFile(createSites([200, 5]), Date.parse('2026-03-10T11:00Z'));
+  harness.sendObservations = (url, response) => response.end(text);
+  assert.equal(getCenterAqi(await harness.getAqiGrid()), 28);
 });
 
 for (const pm25 of [-15, 0]) {

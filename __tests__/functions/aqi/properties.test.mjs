@@ -4,7 +4,11 @@ import CheapRuler from 'cheap-ruler';
 import * as fc from 'fast-check';
 import { AreaForecast } from '../../../functions/aqi/AreaForecast.js';
 import { createSeriesCorrector } from '../../../functions/aqi/correction.js';
-import { getLatticeCell, listLatticePoints } from '../../../functions/aqi/forecastLattice.js';
+import {
+  getCellCenter,
+  getLatticeCell,
+  listAreaCells,
+} from '../../../functions/aqi/forecastLattice.js';
 import { createGrid } from '../../../functions/aqi/gridGeometry.js';
 import { buildHourlyGrids } from '../../../functions/aqi/hourlyGrids.js';
 import { createNetworks } from '../../../functions/aqi/MonitorNetwork.js';
@@ -55,10 +59,12 @@ function computeAqis(position, getConcentration) {
         ),
     ),
   );
+  const centerCell = getLatticeCell(position);
   return buildHourlyGrids({
     grid,
     forecast: new AreaForecast({
-      latticeCell: getLatticeCell(position),
+      centerCell,
+      cells: listAreaCells(centerCell, []),
       points,
       timesMs: TIMES_MS,
     }),
@@ -163,7 +169,9 @@ test('a downward correction never shrinks a rise in the forecast', () => {
 
 test('lattice points are valid coordinates with two decimals anywhere on Earth', () => {
   assertProperty(positionArbitrary, (position) => {
-    for (const { lat, lon } of listLatticePoints(getLatticeCell(position))) {
+    for (const { lat, lon } of listAreaCells(getLatticeCell(position), [position]).map(
+      getCellCenter,
+    )) {
       assert.ok(Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
       assert.match(`${lat} ${lon}`, /^-?\d+(\.\d5)? -?\d+\.\d5$/);
     }

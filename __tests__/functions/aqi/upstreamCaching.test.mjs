@@ -77,8 +77,8 @@ for (const [description, buildBody] of Object.entries({
   'ends early': (url) => buildForecastBody(url, undefined, Date.parse('2026-03-08T12:20Z')),
 })) {
   for (const [elapsedMinutes, expectedAqi] of [
-    [29, null],
-    [30, 28],
+    [59, null],
+    [60, 28],
   ]) {
     test(`${elapsedMinutes} min after a forecast that ${description}, hour 48 is ${expectedAqi}`, async (context) => {
       const harness = await startHarness(context);
@@ -144,8 +144,8 @@ test('failed observations are fetched again after a minute', async (context) => 
   assert.equal(getCenterAqi(await harness.getAqiGrid()), 50);
 });
 
-test('the cache evicts the least recently used entry beyond maxEntryCount', async () => {
-  const cache = createUpstreamCache({ maxEntryCount: 2, maxAgeMs: HOUR_MS });
+test('the cache evicts the least recently used entry beyond maxSize', async () => {
+  const cache = createUpstreamCache({ maxSize: 20, getSize: () => 9, maxAgeMs: HOUR_MS });
   const loadedKeys = [];
   for (const key of ['a', 'b', 'a', 'c', 'a', 'b']) {
     await cache.getOrLoad(key, async () => ({
