@@ -40,16 +40,18 @@ function listSpikeReferenceValues(context, monitor, reading) {
   const ownValues = monitor.readings
     .filter(({ observedAtMs }) => observedAtMs !== reading.observedAtMs)
     .map(({ concentration }) => concentration);
-  const isExtreme = computeSubIndex(context.pollutant, reading.concentration) >= MIN_EXTREME_AQI;
-  const hasCloseReading = context.network
-    .findCloseNeighbors(monitor)
-    .some(({ readings }) => readings[0].observedAtMs >= reading.observedAtMs);
+  const closeNeighbors = context.network.findCloseNeighbors(monitor);
 
+  if (computeSubIndex(context.pollutant, reading.concentration) >= MIN_EXTREME_AQI) {
+    // Beside a close neighbor, an exact repeat is a stuck instrument and not a confirmation.
+    const isStuckValue = (value) => closeNeighbors.length > 0 && value === reading.concentration;
+    return [...neighborValues, ...ownValues.filter((value) => !isStuckValue(value))];
+  }
   // Clean air far away, or an hour earlier, does not contradict smoke that has just arrived.
-  if (!hasCloseReading) return isExtreme ? [...neighborValues, ...ownValues] : [];
-  // An extreme value that repeats exactly is a stuck instrument, not a confirmation.
-  const isStuckValue = (value) => isExtreme && value === reading.concentration;
-  return [...neighborValues, ...ownValues.filter((value) => !isStuckValue(value))];
+  const hasCloseReading = closeNeighbors.some(
+    ({ readings }) => readings[0].observedAtMs >= reading.observedAtMs,
+  );
+  return hasCloseReading ? [...neighborValues, ...ownValues] : [];
 }
 
 /** A spike is far above the neighbors, the monitor's other hours and the forecast. */

@@ -82,6 +82,12 @@ for (const [title, forecastPm25, sites, expectedAqi] of [
     [...createSites([180]), ...createSites([5, 5, 5], -2)],
     255,
   ],
+  [
+    'a monitor stuck at 985 is ignored when it publishes first',
+    5,
+    [...createSites([985]), ...createSites([985, 5], -2)],
+    28,
+  ],
   ['one reading of 985 in smoke of 80 is ignored', 5, createSites([985, 80, 80]), 168],
   [
     "a spike is replaced by the monitor's previous reading",
