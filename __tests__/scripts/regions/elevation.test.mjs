@@ -140,6 +140,14 @@ for (const [description, bytes, expectedProblem] of [
   });
 }
 
+async function readMiddleElevationM(elements, getElevationM) {
+  const graph = await loadWholeGraph(
+    await compileTestRegions({ bay: elements }, { getElevationM }),
+  );
+  const { edge, offsetM } = findNearestSnap(graph, '100,0');
+  return graph.getElevationM(edge, offsetM);
+}
+
 test('a long bridge across a tile boundary takes its height from its distant ends', async () => {
   const spans = ['-2000,0 -1000,0', '-1000,0 1000,0', '1000,0 2000,0'];
   const elements = [
@@ -147,10 +155,31 @@ test('a long bridge across a tile boundary takes its height from its distant end
     ...spans.map((points) => createWay(points, { highway: 'footway', bridge: 'yes' })),
     createStreet('2000,0 2500,0'),
   ];
-  const getElevationM = (x) => (Math.abs(x) < 1800 ? 0 : 60);
-  const graph = await loadWholeGraph(
-    await compileTestRegions({ bay: elements }, { getElevationM }),
-  );
-  const { edge, offsetM } = findNearestSnap(graph, '100,0');
-  assert.equal(graph.getElevationM(edge, offsetM), 60);
+  assert.equal(await readMiddleElevationM(elements, (x) => (Math.abs(x) < 1800 ? 0 : 60)), 60);
 });
+
+const BRIDGE = { highway: 'footway', bridge: 'yes' };
+const APPROACHES = [createStreet('-800,0 -400,0'), createStreet('400,0 800,0')];
+
+for (const [description, elements] of [
+  [
+    'a bridge with steps down from its middle',
+    [
+      ...APPROACHES,
+      createWay('-400,0 0,0 400,0', BRIDGE),
+      createWay('0,0 0,50', { highway: 'steps' }),
+    ],
+  ],
+  [
+    'a bridge of two branches',
+    [...APPROACHES, createWay('-400,0 400,0', BRIDGE), createWay('-400,0 0,30 400,0', BRIDGE)],
+  ],
+  [
+    'a pier that is joined from its side',
+    [createStreet('400,0 400,900'), createWay('-100,0 400,0 450,0', BRIDGE)],
+  ],
+]) {
+  test(`${description} stays at the height of the shore`, async () => {
+    assert.equal(await readMiddleElevationM(elements, (x) => (Math.abs(x) < 250 ? 0 : 60)), 60);
+  });
+}

@@ -1,40 +1,46 @@
-// The free worldwide models show roofs and treetops. A morphological opening removes whatever rises
-// from the ground over less than its window, and leaves slopes and valleys as they are.
+// The free worldwide models show roofs and treetops, from which the ground must be estimated. The
+// constants were chosen against San Francisco's lidar survey.
+import { applyMeanFilter, applyOpening } from './gridFilters.mjs';
 
-const METERS_PER_DEGREE = 111_200;
-/** Removes a block of towers 120 m wide. A larger window would cut the tops off real hills. */
-const OPENING_RADIUS_M = 60;
+/** Removes a building up to 120 m wide. A larger window would cut the tops off real hills. */
+const BUILDING_RADIUS_M = 60;
+/** A cell is rough if it differs by ROUGH_CELL_M from the mean within this radius. */
+const NEIGHBOR_RADIUS_M = 30;
+const ROUGH_CELL_M = 2;
+/** Among towers no cell shows the street, so the ground is the mean over a few blocks. */
+const DISTRICT_RADIUS_M = 170;
+/** The share of rough cells at which that mean starts to count, and at which it counts alone. */
+const ROUGH_SHARE_RANGE = [0.25, 0.45];
+/** Mountains are rough too, but differ from that mean by more than this on average. */
+const MOUNTAIN_RELIEF_RANGE_M = [8, 14];
 
-/** Replaces each cell by `combine` over the known cells within `radius` along one axis. */
-function filterAxis(values, { stride, count, radius }, combine) {
-  const result = values.slice();
-  for (let index = 0; index < values.length; index++) {
-    const position = Math.floor(index / stride) % count;
-    const end = index + Math.min(radius, count - 1 - position) * stride;
-    for (let i = index - Math.min(radius, position) * stride; i <= end; i += stride) {
-      if (!Number.isNaN(values[i])) result[index] = combine(result[index], values[i]);
-    }
-  }
-  return result;
-}
+/** Rises from 0 at `start` to 1 at `end`. */
+const getRampValue = (value, [start, end]) =>
+  Math.min(Math.max((value - start) / (end - start), 0), 1);
+
+const getDifferences = (values, otherValues) =>
+  values.map((value, index) => Math.abs(value - otherValues[index]));
 
 /** @param {import('./elevationModel.mjs').ElevationGrid} grid */
 export function removeBuildings(grid) {
-  const { columnCount, rowCount, originLat, lonStepDeg, latStepDeg } = grid;
-  const getRadius = (stepDeg) =>
-    Math.round(OPENING_RADIUS_M / Math.abs(stepDeg * METERS_PER_DEGREE));
-  const axes = [
-    {
-      stride: 1,
-      count: columnCount,
-      radius: getRadius(lonStepDeg * Math.cos((originLat * Math.PI) / 180)),
-    },
-    { stride: columnCount, count: rowCount, radius: getRadius(latStepDeg) },
-  ];
-  let { elevationsM } = grid;
-  for (const combine of [Math.min, Math.max]) {
-    for (const axis of axes) elevationsM = filterAxis(elevationsM, axis, combine);
-  }
+  const district = { grid, radiusM: DISTRICT_RADIUS_M };
+  const openedM = applyOpening(grid.elevationsM, { grid, radiusM: BUILDING_RADIUS_M });
+  const neighborMeansM = applyMeanFilter(grid.elevationsM, { grid, radiusM: NEIGHBOR_RADIUS_M });
+  const roughCells = getDifferences(grid.elevationsM, neighborMeansM).map((differenceM) =>
+    Number(differenceM > ROUGH_CELL_M),
+  );
+  const roughShares = applyMeanFilter(roughCells, district);
+  if (roughShares.every((share) => share <= ROUGH_SHARE_RANGE[0]))
+    return { ...grid, elevationsM: openedM };
+
+  const districtMeansM = applyMeanFilter(openedM, district);
+  const reliefsM = applyMeanFilter(getDifferences(openedM, districtMeansM), district);
+  const elevationsM = openedM.map((elevationM, index) => {
+    const weight =
+      getRampValue(roughShares[index], ROUGH_SHARE_RANGE) *
+      (1 - getRampValue(reliefsM[index], MOUNTAIN_RELIEF_RANGE_M));
+    return elevationM + weight * (districtMeansM[index] - elevationM);
+  });
   return { ...grid, elevationsM };
 }
 

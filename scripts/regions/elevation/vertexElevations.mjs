@@ -13,11 +13,23 @@ const MAX_GAP_DISTANCE_M = 600;
 /** Just over one cell of the worldwide models. */
 const MAX_APPROACH_STEP_M = 35;
 
+const isStructure = ({ profile }) => profile.isStructure;
+
+/** Whether a structure passes through `vertex`, as opposed to starting there with two branches. */
+function isMidSpan(vertex, edges) {
+  const directions = edges.filter(isStructure).map(({ vertices }) => {
+    const next = vertices[0] === vertex ? vertices[1] : vertices.at(-2);
+    return { dx: next.x - vertex.x, dy: next.y - vertex.y };
+  });
+  return directions.some((a) => directions.some((b) => a.dx * b.dx + a.dy * b.dy < 0));
+}
+
 /** Whether the model shows something other than the way at this vertex, such as water or a hill. */
-const isOffGround = (vertex, edges, isBeyondMargin) =>
-  edges.every(({ profile }) => profile.isStructure) &&
+function isOffGround(vertex, edges, isBeyondMargin) {
   // Beyond the margin a tile has only the structures, so there the end of one stands on the ground.
-  !(edges.length === 1 && isBeyondMargin(vertex));
+  if (edges.length === 1 && isBeyondMargin(vertex)) return false;
+  return edges.every(isStructure) || isMidSpan(vertex, edges);
+}
 
 const getLonLat = ({ lonE6, latE6 }) => [toDegrees(lonE6), toDegrees(latE6)];
 
@@ -26,9 +38,9 @@ const getLonLat = ({ lonE6, latE6 }) => [toDegrees(lonE6), toDegrees(latE6)];
  * there the elevation is extrapolated from two positions on the approach.
  */
 function sampleGroundM(grid, vertex, edges) {
-  const structure = edges.find(({ profile }) => profile.isStructure);
+  const structure = edges.find(isStructure);
   const approach = greatest(
-    edges.filter(({ profile }) => !profile.isStructure),
+    edges.filter((edge) => !isStructure(edge)),
     ({ lengthM }) => lengthM,
   );
   if (!structure || !approach) return sampleElevationM(grid, getLonLat(vertex));
@@ -101,8 +113,24 @@ export async function findVertexElevations({ tileId, edges, elevationPaths, isBe
     }
   }
 
-  const getElevationM = (vertex) =>
-    groundElevations.get(vertex) ??
-    interpolateElevationM(vertex, { edgesByVertex, groundElevations });
+  // Steps from the middle of a bridge lead to the ground below, which says nothing of its height.
+  const spanEdgesByVertex = new Map();
+  for (const [vertex, vertexEdges] of edgesByVertex) {
+    spanEdgesByVertex.set(
+      vertex,
+      isMidSpan(vertex, vertexEdges) ? vertexEdges.filter(isStructure) : vertexEdges,
+    );
+  }
+  function getElevationM(vertex) {
+    if (groundElevations.has(vertex)) return groundElevations.get(vertex);
+    const elevationM = interpolateElevationM(vertex, {
+      edgesByVertex: spanEdgesByVertex,
+      groundElevations,
+    });
+    // A pier that is joined only from its side has no end on the ground.
+    return Number.isNaN(elevationM)
+      ? interpolateElevationM(vertex, { edgesByVertex, groundElevations })
+      : elevationM;
+  }
   return new Map([...edgesByVertex.keys()].map((vertex) => [vertex, getElevationM(vertex)]));
 }
