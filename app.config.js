@@ -55,14 +55,14 @@ module.exports = {
       { article: articles.privacy, contact: PRIVACY_CONTACT },
     ],
     [
-      './config/plugins/withRequiredVariables',
-      { platform: 'ios', variableNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID'] },
+      './config/plugins/withVariableCheck',
+      { platform: 'ios', requiredNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID'] },
     ],
     [
-      './config/plugins/withRequiredVariables',
+      './config/plugins/withVariableCheck',
       {
         platform: 'android',
-        variableNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'GOOGLE_MAPS_ANDROID_API_KEY'],
+        requiredNames: ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'GOOGLE_MAPS_ANDROID_API_KEY'],
       },
     ],
     [

@@ -85,7 +85,7 @@ function withPolicyStrings(config, { article: { title, sections }, contact }) {
   const policyText = sections
     .map(({ heading, text }) => `${heading}\n${text}`)
     .join('\n\n')
-    .replace('{{contact}}', contact);
+    .replace('{{contact}}', () => contact);
   return withStringsXml(config, (modConfig) => {
     modConfig.modResults = AndroidConfig.Strings.setStringItem(
       [
