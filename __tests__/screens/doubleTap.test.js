@@ -20,14 +20,14 @@ async function renderAndTap(content, label, nativeEvent = { pageX: 100, pageY: 7
   fireEvent.press(getButton(label), { nativeEvent });
 }
 
-test('a press covers the 64 pt around its position', async () => {
+test('a press covers the 44 pt around its position', async () => {
   await renderAndTap(button, 'Next');
-  expect(listGuards()[0]).toHaveStyle({ left: 68, top: 668, width: 64, height: 64 });
+  expect(listGuards()[0]).toHaveStyle({ left: 78, top: 678, width: 44, height: 44 });
 });
 
 test.each([
-  [499, 1],
-  [500, 0],
+  [349, 1],
+  [350, 0],
 ])('%i ms after a press, %i guards cover it', async (elapsedMs, expectedCount) => {
   await renderAndTap(button, 'Next');
   await advanceTime(elapsedMs);
@@ -45,7 +45,18 @@ test('a press on a stepper is not covered', async () => {
   expect(listGuards()).toHaveLength(0);
 });
 
-test('a press from a screen reader is not covered', async () => {
+test('a press from TalkBack or a keyboard is not covered', async () => {
   await renderAndTap(button, 'Next', {});
   expect(listGuards()).toHaveLength(0);
+});
+
+test.each([
+  [false, 2],
+  [true, 0],
+])('with isDisabled %s, two VoiceOver activations press %i times', (isDisabled, expectedCount) => {
+  const handlePress = jest.fn();
+  render(<Button label="Next" isDisabled={isDisabled} onPress={handlePress} />);
+  fireEvent(getButton('Next'), 'accessibilityTap');
+  fireEvent(getButton('Next'), 'accessibilityTap');
+  expect(handlePress).toHaveBeenCalledTimes(expectedCount);
 });

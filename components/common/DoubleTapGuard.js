@@ -3,8 +3,12 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const GUARD_DURATION_MS = 500;
-const GUARD_SIZE = 64;
+import { MIN_TARGET_SIZE } from '../../constants/layout';
+
+// Just over Android's double-tap timeout of 300 ms. A later tap is a press of its own.
+const GUARD_DURATION_MS = 350;
+// Even from the edge of a control, the guard does not reach the centre of an adjacent one.
+const GUARD_SIZE = MIN_TARGET_SIZE;
 
 // Two contexts, so that a press does not render every Touchable again.
 const PressPositionContext = createContext(null);

@@ -19,6 +19,8 @@ export function Touchable({ isRepeatable, onPress, style, ...props }) {
       role="button"
       {...props}
       onPress={handlePress}
+      // Without this handler VoiceOver sends a touch, which a guard could block.
+      onAccessibilityTap={props.disabled ? undefined : onPress}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
     />
   );
