@@ -43,7 +43,7 @@ export async function requestPermission() {
 }
 
 /** Writes the session to Health Connect, with its route unless the user withheld that permission. */
-export async function writeWalk({ route, start, end }) {
+export async function writeWalk({ route, start, end, recordId, recordVersion }) {
   const canWriteRoute = await hasPermission(ROUTE_PERMISSION);
   await HealthConnect.insertRecords([
     {
@@ -53,6 +53,8 @@ export async function writeWalk({ route, start, end }) {
       endTime: end.toISOString(),
       exerciseRoute: { route: canWriteRoute ? route.map(createRouteLocation) : [] },
       metadata: {
+        clientRecordId: recordId,
+        clientRecordVersion: recordVersion,
         recordingMethod: HealthConnect.RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
         device: { type: HealthConnect.DeviceType.TYPE_PHONE },
       },

@@ -40,10 +40,15 @@ export async function requestPermission() {
 }
 
 /** Writes the workout to HealthKit, with its route unless the user withheld that permission. */
-export async function writeWalk({ route, start, end, distanceM }) {
-  const workout = await saveWorkoutSample(WorkoutActivityType.walking, [], start, end, {
-    distance: distanceM,
-  });
+export async function writeWalk({ route, start, end, distanceM, recordId, recordVersion }) {
+  const workout = await saveWorkoutSample(
+    WorkoutActivityType.walking,
+    [],
+    start,
+    end,
+    { distance: distanceM },
+    { HKSyncIdentifier: recordId, HKSyncVersion: recordVersion },
+  );
   const canWriteRoute =
     authorizationStatusFor(WorkoutRouteTypeIdentifier) === AuthorizationStatus.sharingAuthorized;
   if (canWriteRoute && route.length > 0) {

@@ -7,6 +7,7 @@ import { healthKitControls } from './libraries/healthKit';
 import { MINUTE_MS } from '../../constants/time';
 import { selectGuidedWalk } from '../../store/guidedWalk/slice';
 import { endGuidedWalk } from '../../store/guidedWalk/thunks';
+import { createWalk } from '../services/walkFixtures';
 import { createPosition } from '../support/builders';
 
 const healthControls = Platform.select({ ios: healthKitControls, android: healthConnectControls });
@@ -48,4 +49,15 @@ test('without the workout permission nothing is saved', async () => {
   healthControls.refuseWorkouts();
   expect(await completeWalk()).toBe('denied');
   expect(healthControls.listWorkouts()).toEqual([]);
+});
+
+test.each([
+  ['the same start replaces the first', '2027-01-08T10:00:00Z', 1],
+  ['another start is added', '2027-01-08T10:10:00Z', 2],
+])('a second saved walk with %s', async (_, startAt, expectedCount) => {
+  const { health } = await launchPhone();
+  await health.requestPermission();
+  await health.saveWalk(createWalk());
+  await health.saveWalk({ ...createWalk(), start: new Date(startAt) });
+  expect(healthControls.listWorkouts()).toHaveLength(expectedCount);
 });

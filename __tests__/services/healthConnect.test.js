@@ -74,7 +74,12 @@ test('saveWalk inserts a walking session (79) with its route', async () => {
           },
         ],
       },
-      metadata: { recordingMethod: 1, device: { type: 2 } },
+      metadata: {
+        clientRecordId: 'walk-1799402400000',
+        clientRecordVersion: expect.any(Number),
+        recordingMethod: 1,
+        device: { type: 2 },
+      },
     },
   ]);
 });

@@ -58,6 +58,7 @@ test('saveWalk saves a walking workout (52) with distanceM', async () => {
     new Date('2027-01-08T10:00:00Z'),
     new Date('2027-01-08T10:30:00Z'),
     { distance: 111 },
+    { HKSyncIdentifier: 'walk-1799402400000', HKSyncVersion: expect.any(Number) },
   );
 });
 

@@ -10,13 +10,13 @@ const REQUIRED_LENGTH_FIELDS = ['altitude', 'horizontalAccuracy', 'verticalAccur
 let isInitialized;
 let grantedPermissions;
 let refusedRecordTypes;
-let workouts;
+let workoutsById;
 
 beforeEach(() => {
   isInitialized = false;
   grantedPermissions = [];
   refusedRecordTypes = [];
-  workouts = [];
+  workoutsById = new Map();
 });
 
 export const getSdkStatus = async () => SdkAvailabilityStatus.SDK_AVAILABLE;
@@ -60,7 +60,8 @@ export async function insertRecords(records) {
   for (const record of records) {
     assertGranted(record.recordType);
     assertValidRoute(record);
-    workouts.push({
+    // Health Connect replaces a record that has the same clientRecordId.
+    workoutsById.set(record.metadata.clientRecordId ?? workoutsById.size, {
       isWalking: record.exerciseType === ExerciseType.WALKING,
       durationMs: Date.parse(record.endTime) - Date.parse(record.startTime),
       pointCount: record.exerciseRoute.route.length,
@@ -69,7 +70,7 @@ export async function insertRecords(records) {
 }
 
 export const healthConnectControls = {
-  listWorkouts: () => workouts,
+  listWorkouts: () => [...workoutsById.values()],
   refuseWorkouts: () => refusedRecordTypes.push('ExerciseSession'),
   refuseRoutes: () => refusedRecordTypes.push('ExerciseRoute'),
 };

@@ -18,12 +18,12 @@ const REQUIRED_LOCATION_FIELDS = [
 
 let statusByType;
 let refusedTypes;
-let workouts;
+let workoutsById;
 
 beforeEach(() => {
   statusByType = {};
   refusedTypes = [];
-  workouts = [];
+  workoutsById = new Map();
 });
 
 export const isHealthDataAvailable = () => true;
@@ -45,7 +45,7 @@ function assertAuthorized(type) {
   }
 }
 
-export async function saveWorkoutSample(activityType, quantities, start, end) {
+export async function saveWorkoutSample(activityType, quantities, start, end, totals, metadata) {
   assertAuthorized(WorkoutTypeIdentifier);
   if (start > end) throw new Error('endDate must not be less than startDate');
   const workout = {
@@ -53,7 +53,8 @@ export async function saveWorkoutSample(activityType, quantities, start, end) {
     durationMs: end - start,
     pointCount: 0,
   };
-  workouts.push(workout);
+  // HealthKit replaces a sample that has the same sync identifier.
+  workoutsById.set(metadata?.HKSyncIdentifier ?? workoutsById.size, workout);
   return {
     async saveWorkoutRoute(locations) {
       assertAuthorized(WorkoutRouteTypeIdentifier);
@@ -68,7 +69,7 @@ export async function saveWorkoutSample(activityType, quantities, start, end) {
 }
 
 export const healthKitControls = {
-  listWorkouts: () => workouts,
+  listWorkouts: () => [...workoutsById.values()],
   refuseWorkouts: () => refusedTypes.push(WorkoutTypeIdentifier),
   refuseRoutes: () => refusedTypes.push(WorkoutRouteTypeIdentifier),
 };
