@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy';
 
+import { getEndpoints } from './routeRequest';
 import { HOUR_MS, MINUTE_MS } from '../constants/time';
 
 export const MAX_PENDING_COUNT = 50;
@@ -11,6 +12,11 @@ const MAX_LEAD_MS_BY_START_TYPE = { directions: 10 * MINUTE_MS, guidedWalk: HOUR
 
 export function getStartMs(scheduledRoute) {
   return Date.parse(scheduledRoute.startAt);
+}
+
+/** The name of where the route begins, which for a reversed request is the destination. */
+export function getStartName(scheduledRoute) {
+  return getEndpoints(scheduledRoute.place).start.name;
 }
 
 /** Returns the `selectPlanView` query of a scheduled route that has its `route`. */

@@ -1,4 +1,4 @@
-import { getLocalTimeMs, launchAppAtHome } from './storeHarness';
+import { getLocalTimeMs, launchAppAtHome, WORK } from './storeHarness';
 import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
 import { scheduleRoute } from '../../store/scheduledRoutes/thunks';
 
@@ -88,4 +88,12 @@ test('an event that could not be moved is replaced by the next change', async ()
   app.calendar.setPermission('granted');
   await changeSchedule({ startMs: NEW_START_MS });
   expect(getStartTimes()).toEqual(createStartTimes(NEW_START_MS));
+});
+
+test('the event of a way back is located at the destination, where the route begins', async () => {
+  const lastRequest = { ...options.place.lastRequest, destination: WORK, isReversed: true };
+  await addSchedule({ place: { ...options.place, lastRequest } });
+  expect(app.calendar.getEvents()).toMatchObject([
+    { location: 'Work', notes: expect.stringContaining('from Work.') },
+  ]);
 });

@@ -6,6 +6,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import {
   createPlanQuery,
   getStartMs,
+  getStartName,
   hasUpcomingReminder,
   isPending,
 } from '../../domain/scheduledRoutes';
@@ -61,7 +62,7 @@ export function ScheduledRouteRow({ item, onOpenOptions }) {
       t(`schedule.status.${item.status}`),
       formatter.formatDayAndTime(getStartMs(item), nowMs),
     ),
-    joinFacts(item.place.name, ...factKeys.map((key) => key && t(`schedule.facts.${key}`))),
+    joinFacts(getStartName(item), ...factKeys.map((key) => key && t(`schedule.facts.${key}`))),
     warning && formatActivityRecommendation(warning, formatter).title,
   ].filter(Boolean);
 

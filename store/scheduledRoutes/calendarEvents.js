@@ -1,19 +1,19 @@
 import { t } from 'i18next';
 
 import { SECOND_MS } from '../../constants/time';
-import { getStartMs } from '../../domain/scheduledRoutes';
+import { getStartMs, getStartName } from '../../domain/scheduledRoutes';
 import { formatRouteSize } from '../../locales/routeText';
 import { selectFormatter } from '../settings/selectors';
 
 /** Resolves to the id of a new event for a scheduled route. */
 export function createCalendarEvent(item) {
   return (dispatch, getState, { calendar }) => {
-    const { title, place, route } = item;
+    const { title, route } = item;
     const size = formatRouteSize(route, selectFormatter(getState()));
     return calendar.createEvent({
       title: t(`schedule.eventTitle.${route.mode}`, { route: title }),
-      notes: t('schedule.eventNotes', { size, place: place.name }),
-      location: place.name,
+      notes: t('schedule.eventNotes', { size, place: getStartName(item) }),
+      location: getStartName(item),
       startMs: getStartMs(item),
       endMs: getStartMs(item) + route.durationS * SECOND_MS,
     });
