@@ -6,7 +6,7 @@ import { PlusOffer } from '../components/paywall/PlusOffer';
 import { usePaywall } from '../contexts/PaywallContext';
 import { selectIsPlus } from '../store/entitlement/selectors';
 
-/** Opened only by `usePlusAction`. The `feature` parameter names what the user tried. */
+/** Opened only by `openPaywall`. The `feature` parameter names what the user tried. */
 export function PaywallScreen({ navigation, route: { params } }) {
   const { settlePaywall } = usePaywall();
   const isPlus = useSelector(selectIsPlus);

@@ -5,6 +5,8 @@ import { useTheme } from '../../hooks/useTheme';
 
 // Android's largest setting. iOS reaches 3.6, at which a pinned footer is taller than the screen.
 export const FONT_SCALE_LIMIT = 2;
+// Large type grows less, as in both systems' own text styles, so that a word still fits on a line.
+const FONT_SCALE_LIMIT_BY_VARIANT = { display: 1.4, title: 1.5, heading: 1.8 };
 
 /** `variant` is a key of `styles` below, and `tone` a key of the theme's colours. */
 export function AppText({ variant = 'body', tone = 'text', isCentered, style, ...props }) {
@@ -12,7 +14,7 @@ export function AppText({ variant = 'body', tone = 'text', isCentered, style, ..
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT_BY_VARIANT[variant] ?? FONT_SCALE_LIMIT}
       {...props}
       style={[styles[variant], { color: colors[tone], textAlign }, style]}
     />

@@ -77,6 +77,7 @@ const createStyles = (colors) =>
       justifyContent: 'center',
       gap: 8,
       paddingHorizontal: 18,
+      paddingVertical: 4,
       borderRadius: 25,
     },
     iconButton: {

@@ -38,7 +38,7 @@ export function DateTimeRow({ title, mode, timeMs, minTimeMs, onChange }) {
   );
 
   // The picker is an inline control on iOS. On Android it opens a dialog as soon as it mounts.
-  if (Platform.OS !== 'android') return <ListRow title={title} control={picker} />;
+  if (Platform.OS !== 'android') return <ListRow title={title} accessory={picker} />;
   const value = mode === 'date' ? formatFullDate(timeMs) : formatter.formatTime(timeMs);
   return (
     <>

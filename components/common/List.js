@@ -10,6 +10,7 @@ import { PlusTag } from './Tag';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 import { GUTTER, ROW_HEIGHT } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useTheme';
 import { joinLabel } from '../../locales/formatter';
 
@@ -29,7 +30,8 @@ export function ListGroup({ children }) {
 
 /**
  * A row, which is a button when it has `onPress`. `accessory` is shown inside that button, and
- * `control` beside it as a separate target. `isPlus` marks a Plus feature.
+ * `control` beside it as a separate target. `hasPlusTag` marks a Plus feature. Under large text the
+ * icon is omitted, and `value` and `accessory` move below the title.
  */
 export function ListRow({
   icon,
@@ -38,16 +40,28 @@ export function ListRow({
   value,
   accessory,
   control,
-  isPlus,
+  hasPlusTag,
   isDisabled,
   onPress,
   label,
 }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const details = (
+    <>
+      {value !== undefined && (
+        <AppText tone="textSecondary" style={!isLargeText && styles.value}>
+          {value}
+        </AppText>
+      )}
+      {accessory}
+      {hasPlusTag && <PlusTag />}
+    </>
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} tone={isDisabled ? 'textSecondary' : 'accent'} />}
+      {icon && !isLargeText && <Icon name={icon} tone={isDisabled ? 'textSecondary' : 'accent'} />}
       <Column gap={1} isFlexible>
         <AppText tone={isDisabled ? 'textSecondary' : 'text'}>{title}</AppText>
         {Boolean(subtitle) && (
@@ -55,14 +69,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && (
+          <Row gap={8} canWrap>
+            {details}
+          </Row>
+        )}
       </Column>
-      {value !== undefined && (
-        <AppText tone="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {accessory}
-      {isPlus && <PlusTag />}
+      {!isLargeText && details}
       {onPress && !control && !isDisabled && <Icon name="chevron-forward" size={16} />}
     </>
   );
@@ -70,7 +83,7 @@ export function ListRow({
     <Row>
       {onPress ? (
         <Touchable
-          aria-label={label ?? joinLabel(title, subtitle, value, isPlus && t('common.plus'))}
+          aria-label={label ?? joinLabel(title, subtitle, value, hasPlusTag && t('common.plus'))}
           disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.row}
@@ -105,7 +118,6 @@ const createStyles = (colors) =>
       paddingHorizontal: GUTTER,
       paddingVertical: 9,
     },
-    // Leaves width for the title under large system text.
     value: { maxWidth: '60%', textAlign: 'right' },
     control: { marginRight: GUTTER },
   });

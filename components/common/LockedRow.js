@@ -10,7 +10,7 @@ import { usePlusAction } from '../../hooks/usePlusAction';
 import { useStyles } from '../../hooks/useTheme';
 import { joinLabel } from '../../locales/formatter';
 
-/** Stands in for a Plus `feature` on Starter, and opens the Paywall for it. */
+/** Replaces a Plus `feature` on Starter, and opens the Paywall for it. */
 export function LockedRow({ label, feature, onUnlock }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();

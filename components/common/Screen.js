@@ -6,7 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Stack';
-import { GUTTER, MAX_CONTENT_WIDTH, MIN_TARGET_SIZE } from '../../constants/layout';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  GUTTER,
+  MAX_CONTENT_WIDTH,
+  MIN_TARGET_SIZE,
+} from '../../constants/layout';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { useStyles, useTheme } from '../../hooks/useTheme';
@@ -93,7 +98,14 @@ export function StackScreen({ title, isModal, canGoBack = true, footer, children
             />
           )}
         </View>
-        <AppText role="heading" variant="heading" numberOfLines={2} isCentered style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          isCentered
+          style={styles.title}
+        >
           {title}
         </AppText>
         <View style={styles.titleBarSlot} />

@@ -4,32 +4,28 @@ import { useSelector } from 'react-redux';
 
 import { RequestSheet } from './RequestSheet';
 import { getTargetDurationS } from '../../domain/routeRequest';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { joinFacts } from '../../locales/formatter';
 import { formatPreferences, formatRequest } from '../../locales/requestText';
 import { selectPlanPlace } from '../../store/plan/selectors';
 import { selectRouteSetEntry } from '../../store/resources/slice';
 import { selectSettings } from '../../store/settings/slice';
-import { Button } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { Row } from '../common/Stack';
 
-/** "Way back" for a trip to a destination, else "Other routes". */
+/** "Way back" for a trip to a destination, else "Other routes". Large text leaves only its icon. */
 function RequestAction({ request }) {
   const { t } = useTranslation();
   const { requestNextVariation, reverseRequest } = usePlanActions();
-  if (request.destination) {
-    const label = t(request.isReversed ? 'request.wayThere' : 'request.wayBack');
-    return <Button variant="plain" icon="swap-vertical" label={label} onPress={reverseRequest} />;
-  }
-  return (
-    <Button
-      variant="plain"
-      icon="shuffle"
-      label={t('request.otherRoutes')}
-      onPress={requestNextVariation}
-    />
-  );
+  const isLargeText = useIsLargeText();
+  const reverseLabel = t(request.isReversed ? 'request.wayThere' : 'request.wayBack');
+  const props = request.destination
+    ? { icon: 'swap-vertical', label: reverseLabel, onPress: reverseRequest }
+    : { icon: 'shuffle', label: t('request.otherRoutes'), onPress: requestNextVariation };
+  if (isLargeText) return <IconButton variant="secondary" {...props} />;
+  return <Button variant="plain" {...props} />;
 }
 
 function selectIsPlanRoutable(state) {

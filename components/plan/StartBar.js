@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TARGET_SIZE } from '../../constants/layout';
+import { COMPACT_FONT_SCALE_LIMIT, MIN_TARGET_SIZE } from '../../constants/layout';
 import { getEndpoints } from '../../domain/routeRequest';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { usePlanActions } from '../../hooks/usePlanActions';
@@ -29,7 +29,12 @@ export function StartBar({ place, style, children }) {
         style={styles.start}
       >
         <Icon name="location" size={18} tone="accent" />
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          style={styles.name}
+        >
           {name}
         </AppText>
         <Icon name="chevron-down" size={16} />

@@ -54,14 +54,14 @@ export function RouteActions({ view, query }) {
           icon="create-outline"
           title={t('schedule.change')}
           subtitle={formatter.formatDayAndTime(getStartMs(pendingItem), nowMs)}
-          isPlus
+          hasPlusTag={!isPlus}
           onPress={() => runWithPlus('manageSchedule', () => openSchedule(pendingItem.id))}
         />
       )}
       <ListRow
         icon="calendar-outline"
         title={t(pendingItem ? 'schedule.addAnother' : 'schedule.add')}
-        isPlus
+        hasPlusTag={!isPlus}
         onPress={() => runWithPlus('schedule', openSchedule)}
       />
       {!pendingItem && (
@@ -69,7 +69,7 @@ export function RouteActions({ view, query }) {
           icon="notifications-outline"
           title={t('schedule.remindMe')}
           subtitle={isNow ? null : formatter.formatDayAndTime(startMs, nowMs)}
-          isPlus
+          hasPlusTag={!isPlus}
           onPress={() => runWithPlus('reminder', isNow ? openSchedule : setReminder)}
         />
       )}

@@ -29,7 +29,7 @@ export function PermissionToggleRow({ settingName }) {
       icon={icon}
       title={t(`settings.${settingName}.title`)}
       subtitle={t(`settings.${settingName}.detail`)}
-      isPlus={!isPlus}
+      hasPlusTag={!isPlus}
       isOn={isPlus && isEnabled && isGranted}
       onChange={(isOn) =>
         runWithPlus(feature, () => runAction(() => setPermissionSetting(settingName, isOn)))

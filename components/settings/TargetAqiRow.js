@@ -37,7 +37,7 @@ export function TargetAqiRow() {
       <ListRow
         {...rowProps}
         value={String(targetAqi)}
-        isPlus
+        hasPlusTag
         onPress={() => runWithPlus('targetAqi')}
       />
     );

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { WALK_DISTANCE_LIMIT_M } from '../../domain/walkEligibility';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlusAction } from '../../hooks/usePlusAction';
+import { selectIsPlus } from '../../store/entitlement/selectors';
 import { selectIneligibilityReason } from '../../store/guidedWalk/selectors';
 import { selectGuidedWalk } from '../../store/guidedWalk/slice';
 import {
@@ -51,6 +52,7 @@ export function StartWalkRow({ view: { place, selectedRoute: route }, query }) {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { runAction } = usePlusAction();
+  const isPlus = useSelector(selectIsPlus);
   const { isWatchPaired } = useSelector(selectSettings);
   const hasOpenWalk = useSelector((state) => Boolean(selectGuidedWalk(state)?.startedAt));
   const ineligibilityReason = useSelector((state) =>
@@ -88,7 +90,7 @@ export function StartWalkRow({ view: { place, selectedRoute: route }, query }) {
         icon="walk-outline"
         title={t('walk.start')}
         subtitle={getSubtitle()}
-        isPlus
+        hasPlusTag={!isPlus}
         isDisabled={ineligibilityReason !== null}
         onPress={handlePress}
       />
