@@ -30,7 +30,7 @@ export function CurrentAqiButton({ view }) {
       style={styles.button}
     >
       <AqiBadge estAqi={estAqi} />
-      <Column>
+      <Column style={styles.text}>
         <AppText {...textProps} tone="textSecondary">
           {t('plan.currentAqi')}
         </AppText>
@@ -42,6 +42,8 @@ export function CurrentAqiButton({ view }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    // Leaves width for the start's name beside it.
+    text: { maxWidth: 84 },
     button: {
       ...createFloatingStyle(colors),
       minHeight: MIN_TARGET_SIZE,

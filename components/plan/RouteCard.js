@@ -99,7 +99,7 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
         </Touchable>
         <Column gap={1} isFlexible>
           <Row gap={6}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <AqiBadge
@@ -126,7 +126,8 @@ const createStyles = (colors) =>
   StyleSheet.create({
     card: { ...createCardStyle(colors), paddingHorizontal: 10, paddingTop: 8, paddingBottom: 6 },
     selected: { borderColor: colors.accent, boxShadow: `0 0 0 0.5px ${colors.accent}` },
-    badge: { position: 'absolute', top: -8, left: 62, paddingVertical: 1 },
+    // It straddles the card's top edge, and pushes the title down when its text is larger.
+    badge: { alignSelf: 'flex-start', marginTop: -16, marginLeft: 52, paddingVertical: 1 },
     rank: { position: 'absolute', top: -4, left: -5 },
     summary: { marginBottom: 2 },
     title: { flex: 1 },
