@@ -42,8 +42,8 @@ export function CurrentAqiButton({ view }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    // Leaves width for the start's name beside it.
-    text: { maxWidth: 84 },
+    // Under large text, this leaves width for the start's name.
+    text: { maxWidth: 110 },
     button: {
       ...createFloatingStyle(colors),
       minHeight: MIN_TARGET_SIZE,
