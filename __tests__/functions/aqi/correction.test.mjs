@@ -102,6 +102,33 @@ for (const { title, expectedAqiByHour, ...options } of [
     expectedAqiByHour: { 0: 28 },
   },
   {
+    title: "one neighbor's rise among three does not raise a monitor that publishes late",
+    sites: [...createSites([null, 12, 12, 30]), ...createSites([12, 12, 12, 12], -2)],
+    expectedAqiByHour: { 0: 56 },
+  },
+  {
+    title: 'a rise 50 km away does not raise a monitor that publishes late',
+    sites: [...createSiteHistory(0, [null, 12]), ...createSiteHistory(50, [30, 12])],
+    expectedAqiByHour: { 0: 56 },
+  },
+  {
+    title: 'a past hour is not lowered below the measured concentration',
+    getValues: ({ hourOffset }) => ({ pm2_5: hourOffset < -3 ? 12 : 60 }),
+    sites: createSites([10, 10, 10]),
+    expectedAqiByHour: { '-6': 53 },
+  },
+  {
+    title: "an afternoon's ozone excess does not count in full for the morning",
+    getValues: () => ({ ozone: 40 * 1.96 }),
+    sites: [createSite({ o3: 80 })],
+    expectedAqiByHour: { '-6': 93, 0: 133 },
+  },
+  {
+    title: 'an NO2 excess does not last until the next day',
+    sites: [createSite({ no2: 100 })],
+    expectedAqiByHour: { 0: 100, 24: 28 },
+  },
+  {
     title: 'a large overestimate is corrected for hours, not days',
     getValues: () => ({ pm2_5: 45 }),
     sites: createSites([5, 5, 5]),
@@ -154,4 +181,12 @@ test('crossing the border of a lattice cell 17 km from a monitor in smoke keeps 
     replies.map((reply) => getCenterAqi(reply)),
     [28, 28],
   );
+});
+
+test("a monitor that is in range of only a cell's edge has its own forecast", async (context) => {
+  const { getAqiGrid } = await startHarness(context, {
+    getValues: ({ lat }) => ({ pm2_5: lat < 45.9 ? 5 : 150 }),
+    sites: createSiteHistory(61, [150]),
+  });
+  assert.equal(getCenterAqi(await getAqiGrid({ lat: 45.599 })), 28);
 });

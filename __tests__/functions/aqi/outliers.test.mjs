@@ -88,6 +88,15 @@ for (const [title, forecastPm25, sites, expectedAqi] of [
     [...createSites([985]), ...createSites([985, 5], -2)],
     28,
   ],
+  ['a monitor at 1 is ignored beside its only neighbor at 80', 5, createSites([1, 80]), 168],
+  ['a monitor at 5 counts when only its nearest neighbor reads 80', 5, createSites([5, 80, 5]), 28],
+  [
+    'four monitors at 5 count although two farther ones read 80',
+    5,
+    createSites([5, 5, 5, 5, 80, 80]),
+    28,
+  ],
+  ['a single reading of 33 among others at 80 counts', 5, createSites([33, 80, 80]), 96],
   ['one reading of 985 in smoke of 80 is ignored', 5, createSites([985, 80, 80]), 168],
   [
     "a spike is replaced by the monitor's previous reading",
