@@ -2,9 +2,14 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 /** Captures the sign, degrees, minutes and seconds. */
 const ANGLE = `([+-]?)(${NUMBER})(?: ?°(?: ?(${NUMBER})(?: ?'(?: ?(${NUMBER})(?: ?")?)?)?)?)?`;
 const SEPARATOR = '(?: ?[,;/] ?| |(?<=[NSEW])|(?=[NSEW]))';
-const PAIR_PATTERNS = [`${ANGLE}(?: ?[NSEW])?`, `[NSEW] ?${ANGLE}`].map(
-  (component) => new RegExp(`^(?<first>${component})${SEPARATOR}(?<second>${component})$`),
-);
+const createPairPattern = (component) =>
+  new RegExp(`^(?<first>${component})${SEPARATOR}(?<second>${component})$`);
+const PAIR_PATTERNS = [
+  createPairPattern(`${ANGLE}(?: ?[NSEW])?`),
+  createPairPattern(`[NSEW] ?${ANGLE}`),
+  // No address has numbers with four decimals, so such a pair counts inside other text too.
+  /(?<first>-?\d+\.\d{4,}), ?(?<second>-?\d+\.\d{4,})(?![\d °]*[NSEW]\b)/,
+];
 const ANGLE_PATTERN = new RegExp(ANGLE);
 const DECIMAL_COMMA = /(\d+),(\d+)/g;
 const SUBDIVISION_COUNT = 60;

@@ -4,8 +4,8 @@ import { parseCoordinates } from './parseCoordinates.js';
 
 /** A URL or a `geo:` URI, alone or inside other text. A typed pair can have a space in it. */
 const LINK_PATTERN =
-  /(?<![\w.-])(?:geo:|[a-z-]+:\/\/|(?:\w+\.)?(?:google|apple|openstreetmap|osm|bing|waze)\.[a-z.]+[/?#])(?:, (?=-?\d)|\S)+/i;
-const TRAILING_PUNCTUATION = /[.,;)>"]{1,3}$/;
+  /\b(?:geo:|[a-z-]+:\/\/|(?:\w+\.)?(?:google|apple|openstreetmap|osm|bing|waze)\.[a-z.]+[/?#])(?:, (?=-?\d)|\S)+/i;
+const TRAILING_PUNCTUATION = /[.,;!)>"]{1,3}$/;
 
 const LAT = String.raw`(?<lat>-?\d+(?:\.\d+)?)`;
 const LON = String.raw`(?<lon>-?\d+(?:\.\d+)?)`;
@@ -15,20 +15,32 @@ const GOOGLE_WAYPOINT_PATTERN = new RegExp(`^.*!2m2!1d${LON}!2d${LAT}`);
 const GOOGLE_PATH_PATTERN = /\/maps\/(?:place|search|dir(?:\/[^/@]*)*)\/(?!data=)([^/@?]+)/;
 const GOOGLE_VIEW_PATTERN = new RegExp(`/@${LAT},${LON}`);
 const OSM_VIEW_PATTERN = new RegExp(String.raw`#(?:map=)?[\d.]+/${LAT}/${LON}`);
-const OSM_SHORT_LINK_PATTERN = /(?:osm|openstreetmap)\.org\/go\/([\w~]{1,10})/;
-const OSM_SHORT_LINK_DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_~';
+/** Unlike the `ll` of other services, Yandex's has the longitude first. */
+const YANDEX_VIEW_PATTERN = new RegExp(String.raw`yandex\..*[?&]ll=${LON}(?:,|%2C)${LAT}`, 'i');
 /** "geo:0,0?q=…" has no position of its own. */
 const GEO_URI_PATTERN = new RegExp(String.raw`^geo:(?!0,0\?)${LAT},${LON}`, 'i');
 
-/** These name the marked place, as coordinates or as text. */
-const PLACE_PARAMETERS = ['coordinate', 'destination', 'daddr', 'route', 'address', 'q', 'query'];
-const VIEW_PARAMETERS = ['ll', 'center', 'sll', 'viewpoint', 'cp'];
+const OSM_SHORT_CODE = {
+  pattern: /(?:osm|openstreetmap)\.org\/go\/([\w~]{1,10})/,
+  digits: 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_~',
+};
+const WAZE_GEOHASH = {
+  pattern: /waze\.com\/ul\/h([\db-hjkmnp-z]{1,12})/,
+  digits: '0123456789bcdefghjkmnpqrstuvwxyz',
+};
+
+/** These give the link that a consent page or a redirector leads to. */
+const REDIRECT_PARAMETERS = ['continue', 'link', 'url', 'u', 'q'];
+/** These give the marked place or the destination, as coordinates or as text. */
+const PLACE_PARAMETERS = ['coordinate', 'destination', 'daddr', 'address', 'q', 'query', 'name'];
+/** These give only coordinates: of a destination, and then of the view. */
+const POSITION_PARAMETERS = ['route', 'to', 'll', 'latlng', 'center', 'viewpoint', 'cp'];
 
 export const hasLink = (text) => LINK_PATTERN.test(text);
 
-/** Reads "loc:-34.9,-56.1 (Home)", "Home@-34.9,-56.1", "-34.9~-56.1", or the end of "start;end". */
+/** Reads "loc:1,2 (Home)", "ll.1,2", "Home@1,2", "1~2", or the end of "start;end". */
 const parsePositionValue = (value) =>
-  parseCoordinates(value.replace(/^loc:|^.*[@;]|\(.*/g, '').replace('~', ','));
+  parseCoordinates(value.replace(/^loc:|^ll\.|^.*[@;]|\(.*/g, '').replace('~', ','));
 
 const parsePair = (lat, lon) => (lat && lon ? parseCoordinates(`${lat}, ${lon}`) : null);
 
@@ -37,12 +49,12 @@ function matchPosition(link, pattern) {
   return parsePair(lat, lon);
 }
 
-/** The code's bits halve the ranges of longitude and latitude in turn, six to a character. */
-function decodeOsmShortLink(link) {
-  const code = link.match(OSM_SHORT_LINK_PATTERN)?.[1];
+/** The bits of a Morton code halve the ranges of longitude and latitude in turn. */
+function matchMortonCode(link, { pattern, digits }) {
+  const code = link.match(pattern)?.[1];
   if (!code) return null;
   const bits = [...code].flatMap((digit) => [
-    ...OSM_SHORT_LINK_DIGITS.indexOf(digit).toString(2).padStart(6, '0'),
+    ...digits.indexOf(digit).toString(2).padStart(Math.log2(digits.length), '0'),
   ]);
   const [lonFraction, latFraction] = [0, 1].map((axis) => {
     const axisBits = bits.filter((_, index) => index % 2 === axis);
@@ -53,34 +65,45 @@ function decodeOsmShortLink(link) {
 
 /**
  * Reads a link of Google Maps, Apple Maps, OpenStreetMap or a similar service, or a `geo:` URI.
- * Nothing is fetched, so a link that only redirects has no position.
+ * Nothing is fetched, so a shortened link has no position.
  *
- * @returns {{ position: { lat, lon } | null, text: string } | null} The link's marker, else the
- *   centre of its view, and the text that names its place. Null if `text` contains no link.
+ * Returns null if `text` contains no link, and else:
+ * - `position`: its marker, else the centre of its view, else null;
+ * - `text`: the name of its place, else the text around it;
+ * - `biasPosition`: where it searches for that name, or null.
  */
 export function parseMapsLink(text) {
   const link = text.match(LINK_PATTERN)?.[0].replace(TRAILING_PUNCTUATION, '');
   if (!link) return null;
 
   const parameters = new URLSearchParams(link.match(/\?([^#]*)/)?.[1]);
-  const listValues = (names) => names.flatMap((name) => parameters.getAll(name));
+  const listValues = (names) => names.flatMap((name) => parameters.get(name) ?? []);
+  const targetLink = listValues(REDIRECT_PARAMETERS).find(hasLink);
+  if (targetLink) return parseMapsLink(targetLink);
+
   const pathSegment = link.match(GOOGLE_PATH_PATTERN)?.[1] ?? '';
   const placeValues = [...listValues(PLACE_PARAMETERS), unescape(pathSegment.replaceAll('+', ' '))];
+  const placeName = placeValues.find(Boolean);
+  const biasPosition = parseCoordinates(parameters.get('sll') ?? '');
 
-  const positions = [
+  const position = [
     matchPosition(link, GOOGLE_PIN_PATTERN),
     parsePair(parameters.get('mlat'), parameters.get('mlon')),
     ...placeValues.map(parsePositionValue),
     matchPosition(link, GOOGLE_WAYPOINT_PATTERN),
     matchPosition(link, GEO_URI_PATTERN),
-    ...listValues(VIEW_PARAMETERS).map(parsePositionValue),
+    matchPosition(link, YANDEX_VIEW_PATTERN),
+    ...listValues(POSITION_PARAMETERS).map(parsePositionValue),
     parsePair(parameters.get('lat'), parameters.get('lon')),
     matchPosition(link, GOOGLE_VIEW_PATTERN),
     matchPosition(link, OSM_VIEW_PATTERN),
-    decodeOsmShortLink(link),
-  ];
+    matchMortonCode(link, OSM_SHORT_CODE),
+    matchMortonCode(link, WAZE_GEOHASH),
+    placeName ? null : biasPosition,
+  ].find(Boolean);
   return {
-    position: positions.find(Boolean) ?? null,
-    text: placeValues.find(Boolean) ?? text.replace(LINK_PATTERN, '').trim(),
+    position: position ?? null,
+    text: placeName ?? text.replace(LINK_PATTERN, '').trim(),
+    biasPosition,
   };
 }

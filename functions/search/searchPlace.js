@@ -59,8 +59,8 @@ export function createSearchPlace({ regionStore }) {
     const position = link?.position ?? parseCoordinates(text);
     if (position) return [await createCoordinatePlace(position)];
 
-    const results = removeDuplicates(await searchText(store, text, biasPosition), MAX_RESULT_COUNT);
-    return results.map(({ label, description, lat, lon }) => ({
+    const results = await searchText(store, text, link?.biasPosition ?? biasPosition);
+    return removeDuplicates(results, MAX_RESULT_COUNT).map(({ label, description, lat, lon }) => ({
       name: label,
       description,
       lat,

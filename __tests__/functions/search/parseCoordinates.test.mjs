@@ -27,6 +27,8 @@ const NOTATIONS = [
   'geo:-34.75,-56.125',
   'lat: -34.75, lng: -56.125',
   'Longitude -56.125 Latitude -34.75',
+  '@-34.7500,-56.1250,17z',
+  'Dropped pin (-34.7500, -56.1250)',
 ];
 
 for (const text of NOTATIONS) {
@@ -52,6 +54,8 @@ const NON_COORDINATES = [
   '1, 2, 3',
   '18 de julio 1234',
   '12 E 45',
+  'Rivera 2.500, 11.300',
+  '34.7500, 56.12500 W',
   '',
 ];
 

@@ -28,6 +28,13 @@ const LINKS = [
   'https://osm.org/?lat=-34.75&lon=-56.125&zoom=15',
   'https://www.bing.com/maps?cp=-34.75~-56.125&lvl=16',
   'https://waze.com/ul?ll=-34.75%2C-56.125&navigate=yes',
+  'https://www.waze.com/live-map/directions?to=ll.-34.75%2C-56.125&from=ll.-30%2C-50',
+  'https://www.waze.com/live-map/directions?latlng=-34.75%2C-56.125',
+  'https://www.openstreetmap.org/directions?from=&to=-34.75%2C-56.125#map=5/-30/-50',
+  'https://yandex.ru/maps/?ll=-56.125%2C-34.75&z=15',
+  'https://maps.apple.com/?sll=-34.75,-56.125',
+  'https://consent.google.com/m?continue=https://www.google.com/maps/%40-34.75,-56.125,17z&gl=DE',
+  'https://maps.app.goo.gl/?link=https://www.google.com/maps?q=-34.75,-56.125',
   'geo:-34.75,-56.125,12;u=35?z=15',
   'GEO:0,0?q=-34.75,-56.125(Home)',
   'Meet me here (https://maps.apple.com/?ll=-34.75,-56.125).',
@@ -45,7 +52,21 @@ test('parseMapsLink decodes an OpenStreetMap short link', () => {
   assert.deepEqual([lat.toFixed(3), lon.toFixed(3)], ['51.511', '0.055']);
 });
 
+test('parseMapsLink decodes the geohash of a Waze link', () => {
+  const { lat, lon } = parseMapsLink('https://waze.com/ul/hu4pruydqqv').position;
+  assert.deepEqual([lat.toFixed(3), lon.toFixed(3)], ['57.649', '10.407']);
+});
+
+test('parseMapsLink gives the origin of a search as biasPosition, not as the position', () => {
+  assert.deepEqual(parseMapsLink('https://maps.google.com/maps?q=Ejido+1234&sll=-30,-50'), {
+    position: null,
+    text: 'Ejido 1234',
+    biasPosition: { lat: -30, lon: -50 },
+  });
+});
+
 const LINKS_WITHOUT_POSITION = [
+  ['https://maps.apple.com/place?name=Parque+Rod%C3%B3', 'Parque Rodó'],
   ['https://www.google.com/maps/place/Parque+Rod%C3%B3', 'Parque Rodó'],
   ['https://maps.apple.com/?address=Ejido%201234', 'Ejido 1234'],
   ['geo:0,0?q=Ejido+1234', 'Ejido 1234'],
@@ -56,7 +77,11 @@ const LINKS_WITHOUT_POSITION = [
 
 for (const [link, expectedText] of LINKS_WITHOUT_POSITION) {
   test(`parseMapsLink gives only the text "${expectedText}" for ${link}`, () => {
-    assert.deepEqual(parseMapsLink(link), { position: null, text: expectedText });
+    assert.deepEqual(parseMapsLink(link), {
+      position: null,
+      text: expectedText,
+      biasPosition: null,
+    });
   });
 }
 
