@@ -1,10 +1,7 @@
 import { isSettlementKind } from '../regions/gazetteer/Gazetteer.js';
 import { getDistanceM, getUrbanRadiusM } from '../regions/gazetteer/placeGeometry.js';
-import { listTileIds } from '../regions/tileGrid.js';
 
 const MAPPED_PLACE_RADIUS_M = 600;
-/** Reaches the adjacent tiles from a position near the boundary of its own. */
-const TILE_MARGIN_DEG = 0.01;
 const CANDIDATE_CITY_COUNT = 40;
 const MIN_CITY_RADIUS_M = 1500;
 const MAX_NEAR_DISTANCE_M = 30_000;
@@ -20,15 +17,8 @@ function listNearestPlaces(gazetteer, position, options) {
 }
 
 async function describeByTiles(store, position) {
-  const { lat, lon } = position;
-  const tileIds = listTileIds([
-    lon - TILE_MARGIN_DEG,
-    lat - TILE_MARGIN_DEG,
-    lon + TILE_MARGIN_DEG,
-    lat + TILE_MARGIN_DEG,
-  ]);
   const options = { maxCount: 1, radiusM: MAPPED_PLACE_RADIUS_M };
-  const [place] = (await store.loadTiles(tileIds))
+  const [place] = (await store.loadTilesAround(position))
     .flatMap((gazetteer) => listNearestPlaces(gazetteer, position, options))
     .sort((left, right) => left.distanceM - right.distanceM);
   if (!place) return null;

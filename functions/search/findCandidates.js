@@ -1,14 +1,9 @@
 /** Adds the term's `prefixRange` and `tokenIndices` among the tokens of `gazetteer`. */
-function resolveTerm({ tokens }, { text, kind, role, isPrefix, isRequired, alternatives }) {
-  return {
-    text,
-    kind,
-    role,
-    isRequired,
-    prefixRange: isPrefix ? tokens.findPrefixRange(text) : { start: 0, end: 0 },
-    tokenIndices: tokens.findIndices(alternatives),
-  };
-}
+const resolveTerm = ({ tokens }, term) => ({
+  prefixRange: term.isPrefix ? tokens.findPrefixRange(term.text) : { start: 0, end: 0 },
+  tokenIndices: tokens.findIndices(term.alternatives),
+  ...term,
+});
 
 const isAbsent = ({ prefixRange, tokenIndices }) =>
   prefixRange.start === prefixRange.end && tokenIndices.length === 0;
@@ -34,28 +29,37 @@ function findRows(table, postingTable, terms) {
   return { rowIndices, masks };
 }
 
-/**
- * Returns the `variantIndices` that contain a term and, together with their place's context, every
- * required term. Also returns the `terms`, resolved against the tokens of `gazetteer`.
- * @param {import('./parseQuery.js').QueryTerm[]} queryTerms
- */
-export function findCandidates(gazetteer, queryTerms) {
-  const terms = queryTerms.map((term) => resolveTerm(gazetteer, term));
-  if (terms.some((term) => term.isRequired && isAbsent(term))) return { terms, variantIndices: [] };
+/** Returns the variants that contain a term and, with their place's context, every required term. */
+function findVariantIndices(gazetteer, terms) {
+  if (terms.some((term) => term.isRequired && isAbsent(term))) return [];
+  const variants = findRows(gazetteer.variants, gazetteer.variantPostings, terms);
+  if (terms.length === 1) return variants.rowIndices;
 
   const { placeContextIndices, variantPlaceIndices } = gazetteer.arrays;
-  const variants = findRows(gazetteer.variants, gazetteer.variantPostings, terms);
   const contexts = findRows(gazetteer.contexts, gazetteer.contextPostings, terms);
   const requiredMask = terms.reduce(
     (mask, term, termIndex) => (term.isRequired ? mask | (1 << termIndex) : mask),
     0,
   );
-  const variantIndices = variants.rowIndices.filter((variantIndex) => {
+  return variants.rowIndices.filter((variantIndex) => {
     const contextIndex = placeContextIndices[variantPlaceIndices[variantIndex]];
-    return (
-      ((variants.masks[variantIndex] | contexts.masks[contextIndex]) & requiredMask) ===
-      requiredMask
-    );
+    const mask = variants.masks[variantIndex] | contexts.masks[contextIndex];
+    return (mask & requiredMask) === requiredMask;
   });
-  return { terms, variantIndices };
+}
+
+/**
+ * Returns the `variantIndices` of `gazetteer` that can match `query`, and the `resolvedQuery` with
+ * which `scoreVariant` scores them.
+ * @param {import('./parseQuery.js').Query} query
+ */
+export function findCandidates(gazetteer, query) {
+  const terms = query.terms.map((term) => resolveTerm(gazetteer, term));
+  const resolvedQuery = {
+    ...query,
+    // A short prefix must not take the token that a longer term needs.
+    terms: terms.toSorted((left, right) => right.text.length - left.text.length),
+    numberTerms: terms.filter(({ kind, segmentIndex }) => kind === 'number' && segmentIndex === 0),
+  };
+  return { resolvedQuery, variantIndices: findVariantIndices(gazetteer, terms) };
 }

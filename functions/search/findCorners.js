@@ -1,4 +1,3 @@
-import { PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
 import { getBiasPenalty } from './distancePenalty.js';
 import { findCandidates } from './findCandidates.js';
 import { isSelectiveWord } from './parseQuery.js';
@@ -9,20 +8,12 @@ import { hasKind } from './termRoles.js';
 /** More than are returned, because a corner of divided roads has several junctions. */
 const MAX_CORNER_COUNT = 32;
 
-/** Returns the street variants that can match `query`, and the query for `scoreVariant`. */
-function findStreetCandidates(gazetteer, query) {
-  const { placeKinds, variantPlaceIndices } = gazetteer.arrays;
-  const { terms, variantIndices } = findCandidates(gazetteer, query.terms);
-  return {
-    resolvedQuery: { ...query, terms, isNameTermRequired: true },
-    variantIndices: variantIndices.filter(
-      (variantIndex) => placeKinds[variantPlaceIndices[variantIndex]] === PLACE_KINDS.street,
-    ),
-  };
-}
-
 /** Returns the best match among the streets of each junction, by junction index. */
-function matchJunctions(gazetteer, { resolvedQuery, variantIndices }) {
+function matchJunctions(gazetteer, query) {
+  const { resolvedQuery, variantIndices } = findCandidates(gazetteer, {
+    ...query,
+    isNameTermRequired: true,
+  });
   const matchesByJunction = new Map();
   for (const variantIndex of variantIndices) {
     const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
@@ -37,10 +28,9 @@ function matchJunctions(gazetteer, { resolvedQuery, variantIndices }) {
 }
 
 function matchCorners(gazetteer, streetQueries, biasPosition) {
-  const sides = streetQueries.map((query) => findStreetCandidates(gazetteer, query));
-  if (sides.some(({ variantIndices }) => variantIndices.length === 0)) return [];
-
-  const [firstMatches, secondMatches] = sides.map((side) => matchJunctions(gazetteer, side));
+  const [firstMatches, secondMatches] = streetQueries.map((query) =>
+    matchJunctions(gazetteer, query),
+  );
   const corners = [];
   for (const [junctionIndex, second] of secondMatches) {
     const first = firstMatches.get(junctionIndex);

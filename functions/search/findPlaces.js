@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import { getCountryCode } from '../regions/gazetteer/Gazetteer.js';
-import { getBiasPenalty } from './distancePenalty.js';
+import { getBiasPenalty, getNearbyBonus } from './distancePenalty.js';
 import { findCandidates } from './findCandidates.js';
 import { NAME_COVERAGE_SCORE, scoreVariant } from './scoreVariant.js';
 import { selectTiles } from './selectTiles.js';
@@ -11,11 +11,20 @@ const MAX_MATCH_COUNT = 48;
 /** Countries where an address is written "12 Main Street", not "Main Street 12". */
 const HOUSE_NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB IE IN NZ PH SG US ZA'.split(' '));
 
+async function selectGazetteers(store, terms, biasPosition) {
+  const sharedGazetteers = await Promise.all([store.loadRegions(), store.loadWorld()]);
+  // One letter starts up to a tenth of all names, so it finds either nearby places or cities.
+  if (biasPosition && terms.length === 1 && /^[a-z]$/.test(terms[0].text)) {
+    const nearbyGazetteers = await store.loadTilesAround(biasPosition);
+    return nearbyGazetteers.length > 0 ? nearbyGazetteers : sharedGazetteers;
+  }
+  return [...sharedGazetteers, ...(await selectTiles(store, terms, biasPosition))];
+}
+
 /** Adds the matches in `gazetteer` to the min-heap `queue`, keeping the best MAX_MATCH_COUNT. */
 function collectMatches(gazetteer, query, biasPosition, queue) {
   const { placeImportances, variantPlaceIndices } = gazetteer.arrays;
-  const { terms, variantIndices } = findCandidates(gazetteer, query.terms);
-  const resolvedQuery = { ...query, terms };
+  const { resolvedQuery, variantIndices } = findCandidates(gazetteer, query);
 
   for (const variantIndex of variantIndices) {
     const placeIndex = variantPlaceIndices[variantIndex];
@@ -27,7 +36,8 @@ function collectMatches(gazetteer, query, biasPosition, queue) {
 
     const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
     if (!match) continue;
-    const score = match.score - getBiasPenalty(gazetteer, match, biasPosition);
+    const bonus = query.isSingleWord ? getNearbyBonus(gazetteer, match, biasPosition) : 0;
+    const score = match.score + bonus - getBiasPenalty(gazetteer, match, biasPosition);
     if (score <= minScore) continue;
 
     queue.push({ ...match, gazetteer }, score);
@@ -36,8 +46,8 @@ function collectMatches(gazetteer, query, biasPosition, queue) {
 }
 
 /** @returns {import('./removeDuplicates.js').SearchResult} */
-function createResult({ gazetteer, placeIndex, address }) {
-  const place = gazetteer.getPlace(placeIndex);
+function createResult({ gazetteer, placeIndex, nameCoverage, address }) {
+  const place = { ...gazetteer.getPlace(placeIndex), nameCoverage };
   if (!address) return { ...place, label: place.name };
   const { houseNumber, lat, lon } = address;
   const isNumberFirst = HOUSE_NUMBER_FIRST_COUNTRIES.has(getCountryCode(place.areaCode));
@@ -51,13 +61,10 @@ function createResult({ gazetteer, placeIndex, address }) {
  * @param {import('./parseQuery.js').Query} query
  */
 export async function findPlaces(store, query, biasPosition) {
-  const gazetteers = await Promise.all([
-    store.loadRegions(),
-    selectTiles(store, query.terms, biasPosition),
-    store.loadWorld(),
-  ]);
   const queue = new FlatQueue();
-  for (const gazetteer of gazetteers.flat()) collectMatches(gazetteer, query, biasPosition, queue);
+  for (const gazetteer of await selectGazetteers(store, query.terms, biasPosition)) {
+    collectMatches(gazetteer, query, biasPosition, queue);
+  }
   const matches = Array.from({ length: queue.length }, () => queue.pop()).reverse();
   return matches
     .filter((match) => match.ignoredTermCount <= matches[0].ignoredTermCount)

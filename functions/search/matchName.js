@@ -1,6 +1,6 @@
 import { GENERIC_TOKENS } from './vocabulary.js';
 
-export const PREFIX_COVERAGE = 0.65;
+const PREFIX_COVERAGE = 0.65;
 /** Any other token of a name weighs 1. */
 const GENERIC_TOKEN_WEIGHT = 0.1;
 

@@ -1,13 +1,11 @@
 import { formatOrdinal, groupNumerals } from '../regions/gazetteer/numerals.js';
 import { tokenizeText } from '../regions/gazetteer/tokenize.js';
 import { simplifyAddress } from './addressNotation.js';
-import { addRoles, findNameSegment, hasKind } from './termRoles.js';
+import { findNameSegment, hasKind, listTermsWithRoles } from './termRoles.js';
 import { listSynonyms, STOP_WORDS, STREET_TYPES } from './vocabulary.js';
 
 /** The terms that a name contains are tracked in one 16-bit mask. */
 const MAX_TERM_COUNT = 16;
-/** "Walla Walla" and "New York, New York" need two; more only add work. */
-const MAX_REPEAT_COUNT = 2;
 /** As in "m l k way". Each one-letter prefix costs a scan of a large part of the index. */
 const MAX_INITIAL_COUNT = 3;
 const MIN_SELECTIVE_LENGTH = 3;
@@ -22,95 +20,77 @@ const POSTAL_CODE_PATTERN = /^(?=.*\d)[a-z\d]{2,8}$/;
  * @property {string[]} alternatives Match only whole tokens. Includes `text`.
  * @property {boolean} isPrefix Whether it matches every token that starts with `text`.
  * @property {boolean} isRequired Whether a result must match it.
- * @property {boolean} isInNameSegment False if a comma separates it from the place's name.
+ * @property {number} segmentIndex 0 unless a comma separates it from the place's name.
  * @property {'generic' | 'name' | 'houseNumber' | 'area'} role What its position suggests. The terms
  *   of "av artigas 1234 salto" have these four roles, in order.
  *
  * @typedef {object} Query
- * @property {QueryTerm[]} terms Longest first, so that a short prefix cannot take the token that a
- *   longer term needs.
- * @property {string[]} houseNumbers The numbers of the name segment, in typed order.
+ * @property {QueryTerm[]} terms In typed order, but with the segment of the name first.
  * @property {boolean} hasArea Whether any term has the role 'area'.
  * @property {boolean} isNameTermRequired Whether the query has the form "<address>, <area>".
+ * @property {boolean} isSingleWord Whether it has one term apart from stop words.
  * @property {boolean} isStreetTypeOnly Whether the name is only a street type, such as "rambla".
  */
 
-function getTermKind(text) {
-  if (NUMBER_PATTERN.test(text)) return 'number';
+function getWordKind(text) {
   if (POSTAL_CODE_PATTERN.test(text)) return 'postalCode';
   if (STREET_TYPES.has(text)) return 'streetType';
   return STOP_WORDS.has(text) ? 'stopWord' : 'word';
 }
 
 function createTerm({ tokens, numeral }) {
-  const [text] = tokens;
-  if (!numeral) return { text, kind: getTermKind(text), alternatives: listSynonyms(text) };
-  // "12a" is a house number or an ordinal.
-  if (NUMBER_PATTERN.test(text)) return { text, kind: 'number', alternatives: [text, numeral] };
-
+  const text = tokens.join('');
+  if (NUMBER_PATTERN.test(text)) {
+    // "24 and mission" means 24th Street, and "12a" is a house number or an ordinal.
+    return { text, kind: 'number', alternatives: [text, formatOrdinal(parseInt(text, 10))] };
+  }
+  if (!numeral) return { text, kind: getWordKind(text), alternatives: listSynonyms(text) };
   const value = parseInt(numeral, 10);
-  const spelling = tokens.join('');
-  return {
-    text: spelling,
-    kind: 'word',
-    alternatives: [spelling, String(value), formatOrdinal(value)],
-  };
+  return { text, kind: 'word', alternatives: [text, String(value), formatOrdinal(value)] };
 }
 
 export const isSelectiveWord = ({ text, kind }) =>
   kind === 'word' && text.length >= MIN_SELECTIVE_LENGTH;
 
-const isAddress = (terms) => hasKind(terms, 'number', 'streetType');
-
-/**
- * Sets `isPrefix` and `isRequired`. Without a selective word, a query such as "de la s" matches
- * most of the world, so it is read strictly: only a number may be ignored, and a letter among other
- * letters is no prefix.
- */
-function addMatchRules(terms) {
-  const isSelective = terms.some(isSelectiveWord);
-  const isNumeric = !hasKind(terms, 'word', 'streetType', 'stopWord', 'postalCode');
-  const isRequiredByKind = {
-    word: true,
-    streetType: !isSelective,
-    stopWord: !isSelective && !hasKind(terms, 'streetType'),
-    postalCode: !isSelective,
-    number: isNumeric,
-    areaCode: false,
-  };
-  const letterCount = terms.filter(({ text }) => text.length === 1).length;
-  const areLettersPrefixes =
-    letterCount === 1 || (letterCount <= MAX_INITIAL_COUNT && letterCount < terms.length);
-  return terms.map((term) => ({
-    ...term,
-    isPrefix: term.kind !== 'areaCode' && (term.text.length > 1 || areLettersPrefixes),
-    isRequired: isRequiredByKind[term.kind],
-  }));
+/** Without a selective word, a query such as "de la s" would match most of the world. */
+function isRequiredTerm({ kind }, terms) {
+  if (kind === 'word') return true;
+  if (kind === 'areaCode' || terms.some(isSelectiveWord)) return false;
+  if (kind === 'number') return !hasKind(terms, 'word', 'streetType', 'stopWord', 'postalCode');
+  return kind !== 'stopWord' || !hasKind(terms, 'streetType');
 }
 
-const compareLongestFirst = ({ text: left }, { text: right }) =>
-  right.length - left.length || Number(left > right) - Number(left < right);
+function isPrefixTerm({ text, kind, role }, terms) {
+  if (kind === 'areaCode') return false;
+  // A number can start a postal code, but "calle 1" does not mean Calle 12.
+  if (kind === 'number') {
+    return text.length >= MIN_SELECTIVE_LENGTH && (role === 'area' || terms.length === 1);
+  }
+  if (text.length > 1 || terms.length === 1) return true;
+  const initialCount = terms.filter((term) => term.text.length === 1).length;
+  return initialCount <= MAX_INITIAL_COUNT && initialCount < terms.length;
+}
 
-function createQuery(typedTerms, isNameTermRequired = false) {
-  const terms = addMatchRules(
-    typedTerms
-      .toSorted(compareLongestFirst)
-      .filter(
-        ({ text }, index, sortedTerms) => text !== sortedTerms[index - MAX_REPEAT_COUNT]?.text,
-      )
-      .slice(0, MAX_TERM_COUNT),
-  );
+/**
+ * Returns the query of all or some of the terms that were typed.
+ * @returns {Query}
+ */
+export function createQuery(terms, isNameTermRequired = false) {
   const nameTerms = terms.filter(({ role, kind }) => role === 'name' && kind !== 'stopWord');
   return {
-    terms,
-    houseNumbers: typedTerms
-      .filter(({ kind, isInNameSegment }) => kind === 'number' && isInNameSegment)
-      .map(({ text }) => text),
+    terms: terms.map((term) => ({
+      ...term,
+      isPrefix: isPrefixTerm(term, terms),
+      isRequired: isRequiredTerm(term, terms),
+    })),
     hasArea: terms.some(({ role }) => role === 'area'),
     isNameTermRequired,
+    isSingleWord: terms.filter(({ kind }) => kind !== 'stopWord').length === 1,
     isStreetTypeOnly: nameTerms.length === 1 && hasKind(nameTerms, 'streetType'),
   };
 }
+
+export const isAddress = (terms) => hasKind(terms, 'number', 'streetType');
 
 /** @returns {Query} */
 export function parseQuery(typedText) {
@@ -120,31 +100,11 @@ export function parseQuery(typedText) {
     .map((segment) => groupNumerals(tokenizeText(segment)).map(createTerm))
     .filter((terms) => terms.length > 0);
   const nameSegment = findNameSegment(segments);
-
-  const areaCodeTerms = areaCodes.map((code) => ({
-    text: code,
-    kind: 'areaCode',
-    alternatives: [code],
-  }));
-
-  const terms = addRoles([...segments.flat(), ...areaCodeTerms], nameSegment);
+  const terms = listTermsWithRoles([
+    nameSegment,
+    ...segments.filter((segment) => segment !== nameSegment),
+    areaCodes.map((code) => ({ text: code, kind: 'areaCode', alternatives: [code] })),
+  ]);
   const startsWithAddress = nameSegment === segments[0] && isAddress(nameSegment);
-  return createQuery(terms, startsWithAddress && segments.length > 1);
-}
-
-/**
- * Returns the parts of `query` to search for when the whole has no match, the best first: its words
- * without its numbers, and its name or its area alone.
- * @returns {Query[]}
- */
-export function listSubqueries(query, { isCorner }) {
-  const { terms, isNameTermRequired } = query;
-  const words = terms.filter(({ kind }) => kind !== 'number' && kind !== 'postalCode');
-  const nameQuery = createQuery(terms.filter(({ isInNameSegment }) => isInNameSegment));
-  const areaQuery = createQuery(words.filter(({ isInNameSegment }) => !isInNameSegment));
-  return [
-    createQuery(words, isNameTermRequired),
-    // For an address in an uncovered city, that city is a better answer than a street elsewhere.
-    ...(isCorner || isAddress(nameQuery.terms) ? [areaQuery, nameQuery] : [nameQuery, areaQuery]),
-  ].filter((subquery) => subquery.terms.length > 0 && subquery.terms.length < terms.length);
+  return createQuery(terms.slice(0, MAX_TERM_COUNT), startsWithAddress && segments.length > 1);
 }

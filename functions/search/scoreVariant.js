@@ -1,7 +1,8 @@
 // A score is the place's importance (log10 of a population, or its equivalent), plus
 // NAME_COVERAGE_SCORE × the weighted share of the name that the query covers, minus penalties.
-import { isSettlementKind, PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
-import { getTokenCoverage, matchName, PREFIX_COVERAGE } from './matchName.js';
+import { isLocalKind, PLACE_KINDS } from '../regions/gazetteer/Gazetteer.js';
+import { getTokenCoverage, matchName } from './matchName.js';
+import { hasKind } from './termRoles.js';
 
 export const NAME_COVERAGE_SCORE = 4;
 
@@ -13,7 +14,6 @@ const CONTEXT_TIER_PENALTIES = [0, 1.5, 4];
 const SWAPPED_ROLES_PENALTY = 5;
 const MAX_HOUSE_NUMBER_DIFFERENCE = 100;
 const MIN_POSTAL_CODE_LENGTH = 4;
-const MIN_POSTAL_PREFIX_LENGTH = 3;
 
 /** The penalties for a term that is in neither the name nor the context. */
 const IGNORED_TERM_PENALTIES = {
@@ -30,12 +30,10 @@ const IGNORED_TERM_PENALTIES = {
 function getContextPenalty({ contexts, arrays }, placeIndex, term) {
   const contextIndex = arrays.placeContextIndices[placeIndex];
   const end = contexts.offsets[contextIndex + 1];
-  // A house number is not the start of a postal code.
-  const minCoverage = term.kind === 'number' && term.role !== 'area' ? 1 : PREFIX_COVERAGE;
   let minPenalty = Infinity;
   for (let offset = contexts.offsets[contextIndex]; offset < end; offset++) {
     const coverage = getTokenCoverage(term, contexts.values[offset]);
-    if (coverage < minCoverage) continue;
+    if (coverage === 0) continue;
     const tierPenalty = CONTEXT_TIER_PENALTIES[arrays.contextTiers[offset]];
     minPenalty = Math.min(minPenalty, tierPenalty + (coverage < 1 ? CONTEXT_PREFIX_PENALTY : 0));
   }
@@ -57,28 +55,19 @@ function getIgnoredTermPenalty({ kind, role, text }, placeKind, { hasArea }) {
   return role === 'houseNumber' && hasArea ? Infinity : penalties.postalCode;
 }
 
-/** A partial match counts less for an alias, so that "p" does not find Beijing by "Peking". */
-function getNameScore(nameCoverage, isAlias) {
-  if (!isAlias) return NAME_COVERAGE_SCORE * nameCoverage;
-  return NAME_COVERAGE_SCORE * nameCoverage ** 2 - ALIAS_PENALTY;
-}
-
 /** Returns the score of the name alone, or -Infinity if the query cannot mean this place. */
-function scoreName(placeKind, isAlias, nameMatch, query) {
-  const { nameCoverage, hasNameTerm, hasAreaTerm, remainingTerms } = nameMatch;
+function scoreName(placeKind, isAlias, { nameCoverage, hasNameTerm, hasAreaTerm }, query) {
   if (nameCoverage === 0 || (query.isNameTermRequired && !hasNameTerm)) return -Infinity;
-  // The start of a postal code is a house number beside a word, and a street's name if it is short.
-  if (placeKind === PLACE_KINDS.postalCode && nameCoverage < 1) {
-    if (remainingTerms.length > 0 || query.terms[0].text.length < MIN_POSTAL_PREFIX_LENGTH)
-      return -Infinity;
+  // "d" does not mean the postal code D02.
+  if (placeKind === PLACE_KINDS.postalCode && !hasKind(query.terms, 'number', 'postalCode')) {
+    return -Infinity;
   }
-  // "rambla" means the Rambla República del Perú as much as a street that is called only Rambla.
-  const isNamedByType = query.isStreetTypeOnly && placeKind === PLACE_KINDS.street;
-  const isSwapped = hasAreaTerm && !hasNameTerm && !isSettlementKind(placeKind);
-  return (
-    getNameScore(isNamedByType ? 1 : nameCoverage, isAlias) -
-    (isSwapped ? SWAPPED_ROLES_PENALTY : 0)
-  );
+  // A partial match counts less for an alias, so that "p" does not find Beijing by "Peking".
+  const score = isAlias
+    ? NAME_COVERAGE_SCORE * nameCoverage ** 2 - ALIAS_PENALTY
+    : NAME_COVERAGE_SCORE * nameCoverage;
+  const isSwapped = hasAreaTerm && !hasNameTerm && isLocalKind(placeKind);
+  return isSwapped ? score - SWAPPED_ROLES_PENALTY : score;
 }
 
 /** Rises from 0.5 to 1. Even the next number can be far away, on the other side of the street. */
@@ -90,11 +79,8 @@ const getHouseNumberPenalty = (difference) =>
  * number; a short one may be in the context too, as in a suburb "6 de Diciembre". Returns
  * `{ term, address, penalty }`, or null if no address is near that number.
  */
-function matchAddress(gazetteer, placeIndex, remainingTerms, { houseNumbers }) {
-  if (houseNumbers.length === 0) return null;
-  const numberTerms = houseNumbers.flatMap((number) =>
-    remainingTerms.filter(({ text }) => text === number),
-  );
+function matchAddress(gazetteer, placeIndex, remainingTerms, query) {
+  const numberTerms = query.numberTerms.filter((term) => remainingTerms.includes(term));
   const term =
     numberTerms.find((numberTerm) => getContextPenalty(gazetteer, placeIndex, numberTerm) > 0) ??
     numberTerms.find(({ text }) => text.length < MIN_POSTAL_CODE_LENGTH);
@@ -104,25 +90,23 @@ function matchAddress(gazetteer, placeIndex, remainingTerms, { houseNumbers }) {
   const address = gazetteer.findNearestAddress(placeIndex, houseNumber);
   const difference = Math.abs((address?.houseNumber ?? Infinity) - houseNumber);
   if (difference > MAX_HOUSE_NUMBER_DIFFERENCE) return null;
-  return {
-    term,
-    address,
-    penalty: getHouseNumberPenalty(difference),
-  };
+  return { term, address, penalty: getHouseNumberPenalty(difference) };
 }
 
 /**
  * Matches a query against one variant. A term that is not in the name must be in the place's
  * context, be a house number on it, or be of a kind that may be ignored.
  *
- * @param {import('./parseQuery.js').Query} query With the `terms` that `findCandidates` resolved.
- * @returns {{ placeIndex, score, address, ignoredTermCount, isInNamedArea } | null}
+ * @param {object} query The `resolvedQuery` of `findCandidates`.
+ * @returns {{ placeIndex, score, nameCoverage, address, ignoredTermCount, isInNamedArea } | null}
  */
 export function scoreVariant(gazetteer, variantIndex, query) {
   const { variantPlaceIndices, variantAliasFlags, placeKinds, placeImportances } = gazetteer.arrays;
   const placeIndex = variantPlaceIndices[variantIndex];
   const placeKind = placeKinds[placeIndex];
   const nameMatch = matchName(gazetteer, variantIndex, query.terms);
+  // "rambla" means the Rambla República del Perú as much as a street that is called only Rambla.
+  if (query.isStreetTypeOnly && placeKind === PLACE_KINDS.street) nameMatch.nameCoverage = 1;
   const nameScore = scoreName(placeKind, variantAliasFlags[variantIndex], nameMatch, query);
   if (nameScore === -Infinity) return null;
 
@@ -139,5 +123,7 @@ export function scoreVariant(gazetteer, variantIndex, query) {
     if (ignoredPenalty < contextPenalty && term.kind !== 'stopWord') ignoredTermCount += 1;
     isInNamedArea ||= term.role === 'area' && term.kind === 'word';
   }
-  return { placeIndex, score, address: addressMatch?.address, ignoredTermCount, isInNamedArea };
+  const { nameCoverage } = nameMatch;
+  const address = addressMatch?.address;
+  return { placeIndex, score, nameCoverage, address, ignoredTermCount, isInNamedArea };
 }

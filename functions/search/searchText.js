@@ -1,7 +1,8 @@
 import { tokenizeText } from '../regions/gazetteer/tokenize.js';
 import { findCorners } from './findCorners.js';
+import { findPartialMatches } from './findPartialMatches.js';
 import { findPlaces } from './findPlaces.js';
-import { listSubqueries, parseQuery } from './parseQuery.js';
+import { parseQuery } from './parseQuery.js';
 import { addCorrections, findCorrections } from './typos.js';
 import { STOP_WORDS } from './vocabulary.js';
 
@@ -50,7 +51,7 @@ async function findCornersAndPlaces(store, text, biasPosition, correctionsByText
 
 /**
  * Yields the results of each reading of `text`, strictest first: as typed, with typos, without a
- * cross street, without its numbers, and its name or its area alone.
+ * cross street, and in part.
  */
 async function* generateResultLists(store, text, biasPosition) {
   yield findCornersAndPlaces(store, text, biasPosition);
@@ -66,9 +67,7 @@ async function* generateResultLists(store, text, biasPosition) {
     const area = crossStreet.replace(/^[^,]*/, '');
     yield findPlaces(store, parseQuery(street + area), biasPosition);
   }
-  for (const subquery of listSubqueries(query, { isCorner: Boolean(crossStreet) })) {
-    yield findPlaces(store, subquery, biasPosition);
-  }
+  yield findPartialMatches(store, query, biasPosition);
 }
 
 /**

@@ -4,11 +4,10 @@ import { getDistanceM } from '../regions/gazetteer/placeGeometry.js';
 import { MAX_PREFIX_KEY_LENGTH } from '../regions/gazetteer/tokenIndex.js';
 import { getDistancePenalty, LOCAL_REACH_M } from './distancePenalty.js';
 
-// These limits bound the time and the memory of a search, however much is covered. The first two
-// apply once to the best tiles anywhere, and once to the best tiles around the bias position.
+// These limits bound the time and the memory of a search, however much is covered. They apply
+// once to the best tiles anywhere, and once to the best tiles around the bias position.
 const MAX_TILE_COUNT = 24;
 const MAX_PLACE_COUNT = 50_000;
-const MAX_PREFIX_SHARD_COUNT = 4;
 
 /** However dense they are, a position at a corner of the grid needs four tiles. */
 const MIN_TILE_COUNT = 4;
@@ -22,24 +21,20 @@ const TILE_RADIUS_M = 7000;
 
 /** Resolves to the term's best `nameScores` and `contextScores`, by tile index. */
 async function scoreTerm(store, tokenIndex, term) {
-  const nameScores = new Uint8Array(tokenIndex.tileCount);
-  const contextScores = new Uint8Array(tokenIndex.tileCount);
+  const nameScores = new Uint8Array(tokenIndex.tiles.length);
+  const contextScores = new Uint8Array(tokenIndex.tiles.length);
   function addPosting(tileIndex, nameScore, contextScore) {
     nameScores[tileIndex] = Math.max(nameScores[tileIndex], nameScore);
     contextScores[tileIndex] = Math.max(contextScores[tileIndex], contextScore);
   }
 
+  const isLongPrefix = term.isPrefix && term.text.length > MAX_PREFIX_KEY_LENGTH;
   for (const [shardIndex, keys] of tokenIndex.groupByShard(term.alternatives)) {
     const shard = await store.loadTokenShard(shardIndex);
     for (const start of shard.keys.findIndices(keys)) {
       shard.visitPostings({ start, end: start + 1 }, addPosting);
     }
-  }
-  if (term.isPrefix && term.text.length > MAX_PREFIX_KEY_LENGTH) {
-    for (const shardIndex of tokenIndex
-      .listPrefixShards(term.text)
-      .slice(0, MAX_PREFIX_SHARD_COUNT)) {
-      const shard = await store.loadTokenShard(shardIndex);
+    if (isLongPrefix && keys.includes(term.text)) {
       shard.visitPostings(shard.keys.findPrefixRange(term.text), addPosting);
     }
   }
@@ -84,14 +79,12 @@ function selectBestTileIds(tiles, getScore) {
  */
 export async function selectTiles(store, terms, biasPosition) {
   const tokenIndex = await store.loadTokenIndex();
-  if (tokenIndex.tileCount === 0) return [];
   const termScores = await Promise.all(terms.map((term) => scoreTerm(store, tokenIndex, term)));
-
   const tiles = [];
-  for (let tileIndex = 0; tileIndex < tokenIndex.tileCount; tileIndex++) {
+  tokenIndex.tiles.forEach((tile, tileIndex) => {
     const score = scoreTile(termScores, tileIndex);
-    if (score > -Infinity) tiles.push({ score, ...tokenIndex.getTile(tileIndex) });
-  }
+    if (score > -Infinity) tiles.push({ score, ...tile });
+  });
 
   function getBiasedScore(tile) {
     const distanceM = Math.max(getDistanceM(biasPosition, tile) - TILE_RADIUS_M, 0);

@@ -22,25 +22,22 @@ export function findNameSegment(segments) {
   return candidates.find((terms) => hasKind(terms, 'streetType')) ?? candidates[0];
 }
 
-/**
- * Sets `role` and `isInNameSegment` of `terms`, which are in typed order. The name runs to the end
- * of its segment, or to the first number that follows a word.
- */
-export function addRoles(terms, nameSegment) {
-  const specificTerms = nameSegment.filter((term) => !isGeneric(term));
-  const numberTerm = specificTerms.slice(1).find(({ kind }) => kind === 'number');
-  const nameEndIndex = numberTerm ? terms.indexOf(numberTerm) : Infinity;
+/** The name runs to the end of its segment, or to the first number that follows a word. */
+function getRole(term, nameSegment) {
+  const index = nameSegment.indexOf(term);
+  if (index === -1) return isGeneric(term) ? 'generic' : 'area';
+  // "Crescent Road" has only generic words.
+  if (isGeneric(term)) return hasKind(nameSegment, 'word') ? 'generic' : 'name';
 
-  function getRole(term, index) {
-    if (!nameSegment.includes(term)) return isGeneric(term) ? 'generic' : 'area';
-    // "Crescent Road" has only generic words.
-    if (isGeneric(term)) return hasKind(nameSegment, 'word') ? 'generic' : 'name';
-    if (term === numberTerm) return 'houseNumber';
-    return index < nameEndIndex ? 'name' : 'area';
-  }
-  return terms.map((term, index) => ({
-    ...term,
-    role: getRole(term, index),
-    isInNameSegment: nameSegment.includes(term),
-  }));
+  const [, ...laterTerms] = nameSegment.filter((other) => !isGeneric(other));
+  const houseNumberIndex = nameSegment.indexOf(laterTerms.find(({ kind }) => kind === 'number'));
+  if (houseNumberIndex === -1 || index < houseNumberIndex) return 'name';
+  return index === houseNumberIndex ? 'houseNumber' : 'area';
+}
+
+/** Returns the terms of `segments`, the first of which has the name, with `role` and `segmentIndex`. */
+export function listTermsWithRoles(segments) {
+  return segments.flatMap((terms, segmentIndex) =>
+    terms.map((term) => ({ ...term, role: getRole(term, segments[0]), segmentIndex })),
+  );
 }

@@ -2,7 +2,7 @@ const CORRECTABLE_PATTERN = /^[a-z]{5,16}$/;
 const MAX_CORRECTED_TERM_COUNT = 2;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/** Returns `text` and every string one deletion, transposition, substitution or insertion away. */
+/** Returns every string one deletion, transposition, substitution or insertion from `text`. */
 function listSingleEdits(text) {
   const edits = new Set();
   for (let index = 1; index <= text.length; index++) {
@@ -15,10 +15,11 @@ function listSingleEdits(text) {
       edits.add(head + letter + tail);
     }
   }
+  edits.delete(text);
   return [...edits];
 }
 
-/** Resolves to those of `tokens` that the world's cities or any tile contain. */
+/** Resolves to the set of `tokens` that the world's cities or any tile contain. */
 async function findIndexedTokens(store, tokens) {
   const filterTokens = (table, candidates) =>
     table.findIndices(candidates).map((index) => table.getString(index));
@@ -26,28 +27,33 @@ async function findIndexedTokens(store, tokens) {
   for (const [shardIndex, keys] of (await store.loadTokenIndex()).groupByShard(tokens)) {
     indexedTokens.push(...filterTokens((await store.loadTokenShard(shardIndex)).keys, keys));
   }
-  return [...new Set(indexedTokens)];
-}
-
-async function listCorrections(store, { text, role }) {
-  const indexedTokens = await findIndexedTokens(store, listSingleEdits(text));
-  // In "artigas 1234, salto", an uncovered Salto must not become a covered Santo.
-  if (role === 'area' && indexedTokens.includes(text)) return [];
-  return indexedTokens.filter((token) => token !== text);
+  return new Set(indexedTokens);
 }
 
 /**
- * Resolves to the indexed tokens that are one typo, after the first letter, from each of the
- * longest terms of `query`.
+ * Resolves to the indexed tokens that are one typo, after the first letter, from the terms of
+ * `query` that are likeliest to have one: those that no place contains, and then the longest.
  * @param {import('./parseQuery.js').Query} query
  * @returns {Promise<Map<string, string[]>>} By term text, without the terms that have none.
  */
 export async function findCorrections(store, query) {
+  const terms = query.terms.filter(({ text }) => CORRECTABLE_PATTERN.test(text));
+  const knownWords = await findIndexedTokens(
+    store,
+    terms.map(({ text }) => text),
+  );
+  const words = terms
+    // In "artigas 1234, salto", an uncovered Salto must not become a covered Santo.
+    .filter(({ text, role }) => role !== 'area' || !knownWords.has(text))
+    .map(({ text }) => text)
+    .sort(
+      (left, right) => knownWords.has(left) - knownWords.has(right) || right.length - left.length,
+    );
+
   const correctionsByText = new Map();
-  for (const term of query.terms.slice(0, MAX_CORRECTED_TERM_COUNT)) {
-    if (!CORRECTABLE_PATTERN.test(term.text)) continue;
-    const corrections = await listCorrections(store, term);
-    if (corrections.length > 0) correctionsByText.set(term.text, corrections);
+  for (const word of words.slice(0, MAX_CORRECTED_TERM_COUNT)) {
+    const corrections = await findIndexedTokens(store, listSingleEdits(word));
+    if (corrections.size > 0) correctionsByText.set(word, [...corrections]);
   }
   return correctionsByText;
 }

@@ -47,6 +47,7 @@ const OTHER_SYNONYM_GROUPS = [
   'sainte ste',
   'santa sta',
   'santo sto',
+  'septiembre setiembre',
   'square sq',
   'station stn',
   'north n nth',

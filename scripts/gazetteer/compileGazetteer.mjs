@@ -6,6 +6,7 @@ import {
   GAZETTEER_FORMAT,
   REGION_GAZETTEER_NAME,
 } from '../../functions/regions/gazetteer/Gazetteer.js';
+import { getCenter } from '../../functions/regions/gazetteer/placeGeometry.js';
 import { encodeTokenIndex } from '../../functions/regions/gazetteer/tokenIndex.js';
 import { encodePlaces } from './encodePlaces.mjs';
 import { listLandmarkPlaces } from './landmarkPlaces.mjs';
@@ -28,11 +29,6 @@ import { addTilePostings } from './tilePostings.mjs';
 const readGazetteer = async (filePath) =>
   new Gazetteer(await readCompiledFile(GAZETTEER_FORMAT, filePath));
 const readWorldGazetteer = memoize(readGazetteer);
-
-const getCenter = ({ south, west, north, east }) => ({
-  lat: (south + north) / 2,
-  lon: (west + east) / 2,
-});
 
 /**
  * Resolves to the gazetteer of one tile, or to null if the tile has no place.
@@ -59,17 +55,17 @@ export async function compileGazetteerTile({ tile: { bounds }, features, worldGa
 /**
  * Resolves to the token index of `tiles` and the gazetteer of the regions' names, by shared file
  * name. It holds one tile in memory at a time.
- * @param {{ tiles: { id, bounds, filePath }[], regions: { name, lat, lon }[],
+ * @param {{ tiles: { id, filePath }[], regions: { name, lat, lon }[],
  *   worldGazetteerPath: string }} options
  * @returns {Promise<Map<string, Buffer>>}
  */
 export async function compileGazetteerIndex({ tiles, regions, worldGazetteerPath }) {
   const postingsByKey = new Map();
   const indexedTiles = [];
-  for (const { id, bounds, filePath } of tiles) {
+  for (const { id, filePath } of tiles) {
     const gazetteer = await readGazetteer(filePath);
     addTilePostings(postingsByKey, indexedTiles.length, gazetteer);
-    indexedTiles.push({ id, placeCount: gazetteer.placeCount, ...getCenter(bounds) });
+    indexedTiles.push({ id, placeCount: gazetteer.placeCount });
   }
 
   const worldGazetteer = await readWorldGazetteer(worldGazetteerPath);

@@ -30,7 +30,7 @@ const IMPORTANCE_STEP = 1 / 128;
 
 /** Matches before the street or landmark type that ends a German, Dutch or Nordic compound. */
 const COMPOUND_BOUNDARY =
-  /(?=(?:straße|strasse|platz|gasse|allee|weg|park|straat|laan|plein|gatan|gade)$)(?<=\p{L}{2})/u;
+  /(?=(?:straße|strasse|platz|gasse|allee|anlage|weg|park|straat|laan|plein|gatan|gade)$)(?<=\p{L}{2})/u;
 
 /** Each returns another common way to type a name. */
 const SPELLING_RULES = [
@@ -43,7 +43,7 @@ const SPELLING_RULES = [
   // Studio54 → Studio 54
   (name) => name.replace(/(?=\d)(?<=\p{L}{4})/gu, ' '),
   // Bergheimer Straße → BergheimerStraße
-  (name) => name.replace(/[ -](?=(?:Straße|Strasse|Platz|Gasse)$)/, ''),
+  (name) => name.replace(/[ -](?=(?:Straße|Strasse|Platz|Gasse|Allee|Anlage|Weg)$)/, ''),
 ];
 
 /** Returns the tokens of each way to type `name`, starting with the name as it is written. */

@@ -21,7 +21,7 @@ const SMALL_PLACE_TYPES = new Set(['hamlet', 'neighbourhood']);
  * @property {string[]} adjacentNames The next nearest ones.
  * @property {import('./towns.mjs').Town} town
  * @property {boolean} isInTown
- * @property {string} [nextTownName] Another town that is large enough to contain the position.
+ * @property {string} [largerTownName] A larger town whose outskirts contain the position.
  */
 
 /** Returns `findLocality({ lat, lon })` for the tile around `center`. */
@@ -32,7 +32,7 @@ export function createLocalityFinder({ features, center, worldGazetteer }) {
   );
 
   function findLocality(position) {
-    const { town, isInTown, nextTownName } = findTowns(position);
+    const { town, isInTown, largerTownName } = findTowns(position);
     const suburbs = sortBy(
       findSuburbs(position, { maxCount: CANDIDATE_SUBURB_COUNT, radiusM: SUBURB_RADIUS_M }),
       (suburb) =>
@@ -42,7 +42,7 @@ export function createLocalityFinder({ features, center, worldGazetteer }) {
     const adjacentNames = otherNames.slice(0, ADJACENT_SUBURB_COUNT);
 
     const key = [suburbName, town.name, isInTown].join();
-    return { key, suburbName, adjacentNames, town, isInTown, nextTownName };
+    return { key, suburbName, adjacentNames, town, isInTown, largerTownName };
   }
   return memoize(findLocality, (position) => getCellKey(position, SUBURB_CELL_DEG));
 }
@@ -58,7 +58,7 @@ const createDescription = (names) => [...new Set(names.filter(Boolean))].slice(0
  * @returns {import('./encodePlaces.mjs').Surroundings}
  */
 export function getFeatureSurroundings(locality, postalAreas) {
-  const { suburbName, adjacentNames, town, isInTown, nextTownName } = locality;
+  const { suburbName, adjacentNames, town, isInTown, largerTownName } = locality;
   const { stateName, codesAndCountryNames } = getAdministrativeArea(town.areaCode);
   const townNames = [town.name, ...town.aliases];
   const localNames = isInTown ? [suburbName, town.name] : [suburbName ?? `Near ${town.name}`];
@@ -72,7 +72,7 @@ export function getFeatureSurroundings(locality, postalAreas) {
       ...codesAndCountryNames,
     ].filter(Boolean),
     adjacent: [...adjacentNames, ...townNames],
-    outer: [nextTownName, stateName].filter(Boolean),
+    outer: [largerTownName, stateName].filter(Boolean),
   };
 }
 
@@ -81,7 +81,7 @@ export function getFeatureSurroundings(locality, postalAreas) {
  * @param {Locality} locality
  * @returns {import('./encodePlaces.mjs').Surroundings}
  */
-export function getSettlementSurroundings({ town, isInTown, nextTownName }, tags) {
+export function getSettlementSurroundings({ town, isInTown, largerTownName }, tags) {
   const { stateName, codesAndCountryNames } = getAdministrativeArea(town.areaCode);
   const isPartOfTown = isInTown && town.name !== tags.name;
   const townNames = [town.name, ...town.aliases];
@@ -90,6 +90,6 @@ export function getSettlementSurroundings({ town, isInTown, nextTownName }, tags
     areaCode: town.areaCode,
     enclosing: [...(isInTown ? townNames : []), stateName, ...codesAndCountryNames].filter(Boolean),
     adjacent: isTown(tags) ? [] : townNames,
-    outer: [nextTownName].filter(Boolean),
+    outer: [largerTownName].filter(Boolean),
   };
 }

@@ -5,7 +5,11 @@ import clamp from 'lodash/clamp.js';
 import memoize from 'lodash/memoize.js';
 
 import { PLACE_KINDS } from '../../functions/regions/gazetteer/Gazetteer.js';
-import { getDistanceM, getUrbanRadiusM } from '../../functions/regions/gazetteer/placeGeometry.js';
+import {
+  getDistanceM,
+  getRelativeDistance,
+  getUrbanRadiusM,
+} from '../../functions/regions/gazetteer/placeGeometry.js';
 import { getNameKey } from '../../functions/regions/gazetteer/tokenize.js';
 import { getPopulationImportance, isSettlement, isTown } from './featureImportance.mjs';
 import { createNearestFinder, getCellKey } from './spatialLookup.mjs';
@@ -62,11 +66,9 @@ export function findWorldTowns(worldGazetteer, position) {
   const isIncluded = (index) => worldGazetteer.arrays.placeKinds[index] === PLACE_KINDS.town;
   const findIndices = (options) =>
     worldGazetteer.findNearestPlaces(position, { ...options, isIncluded });
-  const getRelativeDistance = (index) =>
-    getDistanceM(position, worldGazetteer.getPosition(index)) /
-    getUrbanRadiusM(worldGazetteer.arrays.placeImportances[index]);
-
-  const likelyIndices = sort(findIndices({ radiusM: CITY_SEARCH_RADIUS_M }), getRelativeDistance);
+  const likelyIndices = sort(findIndices({ radiusM: CITY_SEARCH_RADIUS_M }), (index) =>
+    getRelativeDistance(position, worldGazetteer.getPlace(index)),
+  );
   const indices = new Set([
     ...likelyIndices.slice(0, CANDIDATE_CITY_COUNT),
     ...findIndices({ maxCount: CANDIDATE_CITY_COUNT }),
@@ -147,7 +149,7 @@ function createAddressTownFinder(features, towns) {
 
 /**
  * Returns `findTowns({ lat, lon })` for the tile around `center`. It gives the likeliest `town`,
- * whether the position `isInTown`, and the `nextTownName`. Many extracts have no boundaries, so the
+ * whether the position `isInTown`, and the `largerTownName`. Many extracts have no boundaries, so the
  * choice is by the nearest `addr:city` tag, and else by distance in proportion to each town's size.
  */
 export function createTownFinder({ features, center, worldGazetteer }) {
@@ -166,8 +168,10 @@ export function createTownFinder({ features, center, worldGazetteer }) {
       least(candidates, (town) => getTownDistanceM(town) / town.radiusM);
     const town = findAddressTown(position) ?? findLikeliest(enclosingTowns);
     if (!town) return { town: least(towns, getTownDistanceM), isInTown: false };
-    const nextTown = findLikeliest(enclosingTowns.filter(({ name }) => name !== town.name));
-    return { town, isInTown: true, nextTownName: nextTown?.name };
+    const largerTowns = enclosingTowns.filter(
+      ({ name, importance }) => name !== town.name && importance >= town.importance,
+    );
+    return { town, isInTown: true, largerTownName: findLikeliest(largerTowns)?.name };
   }
   return memoize(findTowns, (position) => getCellKey(position, ADDRESS_CELL_DEG));
 }

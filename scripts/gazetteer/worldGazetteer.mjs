@@ -1,8 +1,11 @@
-import { greatest, group, rollup } from 'd3-array';
+import { greatest, group, least, rollup } from 'd3-array';
 import memoize from 'lodash/memoize.js';
 
 import { PLACE_KINDS } from '../../functions/regions/gazetteer/Gazetteer.js';
-import { getDistanceM, getUrbanRadiusM } from '../../functions/regions/gazetteer/placeGeometry.js';
+import {
+  getDistanceM,
+  getRelativeDistance,
+} from '../../functions/regions/gazetteer/placeGeometry.js';
 import { getAdministrativeArea, listEnclosingNames } from './administrativeAreas.mjs';
 import { encodePlaces } from './encodePlaces.mjs';
 import { getPopulationImportance } from './featureImportance.mjs';
@@ -15,13 +18,14 @@ const findLargest = (cities) => greatest(cities, ({ importance }) => importance)
 
 const isSuburbOf = (city, metropolis) =>
   metropolis.importance > city.importance &&
-  getDistanceM(city, metropolis) <=
-    Math.min(getUrbanRadiusM(metropolis.importance), MAX_METROPOLIS_RADIUS_M);
+  getRelativeDistance(city, metropolis) <= 1 &&
+  getDistanceM(city, metropolis) <= MAX_METROPOLIS_RADIUS_M;
 
 /** @param {object[]} metropolises The larger cities that `city` is a suburb of. */
 function createSurroundings(city, metropolises) {
   const { stateName, codesAndCountryNames } = getAdministrativeArea(city.areaCode);
-  const parentCity = city.isDistrict && findLargest(metropolises);
+  const parentCity =
+    city.isDistrict && least(metropolises, (metropolis) => getRelativeDistance(city, metropolis));
   const describingNames = parentCity
     ? [parentCity.name, ...listEnclosingNames(parentCity)]
     : listEnclosingNames(city);

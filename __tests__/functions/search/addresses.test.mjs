@@ -58,6 +58,9 @@ test('a German address has the house number last', async () => {
 for (const query of [
   '900 Pine St #100',
   'Apt. 100, 900 Pine St',
+  '900 Pine St Ste 100',
+  '900 Pine St Apt B',
+  'Fl 4, 900 Pine St',
   '900, Pine St',
   'Pine St Nº 900',
 ]) {
@@ -104,6 +107,19 @@ test('an address in an uncovered town finds the town, not a street named after i
     await findFirstLabel([SALTO_STREET_IN_ARTIGAS], 'artigas 1234, salto', ARTIGAS),
     'Salto (Uruguay)',
   );
+});
+
+test('an address in an uncovered town finds the town, not the street of a larger one nearby', async () => {
+  assert.deepEqual(await searchNames(PINE_STREET, '900 pine st, bellevue'), ['Bellevue']);
+});
+
+test('an address in a small town is found by the name of the city around it', async () => {
+  const position = getOffsetPosition(0.07);
+  const features = [
+    createNode({ place: 'town', name: 'Shoreline' }, position),
+    createAddress('12', 'Pine Street', position),
+  ];
+  assert.deepEqual(await searchNames(features, '12 pine st, seattle'), ['12 Pine Street']);
 });
 
 test('an uncovered town is not read as a typo of a covered suburb', async () => {
@@ -158,7 +174,14 @@ for (const query of [
   });
 }
 
-for (const query of ['9494', 'FL-9494', 'PLZ 9494', '9494 Schaan', 'FL-9494 Schaan']) {
+for (const query of [
+  '9494',
+  'FL-9494',
+  'PLZ 9494',
+  '9494 Schaan',
+  'FL-9494 Schaan',
+  'Schaan, 9494',
+]) {
   test(`"${query}" finds the postal code`, async () => {
     assert.equal(await findFirstLabel(LANDSTRASSE, query), '9494 (Schaan, Liechtenstein)');
   });
@@ -181,6 +204,8 @@ const POSTAL_CODE_CASES = [
   ['1012 LG', '1012 lg', '1012 LG'],
   ['98101-1234', '98101', '98101'],
   ['98101', '98101-1234', '98101'],
+  ['11300', '11.300', '11300'],
+  ['98101', '981', '98101'],
   ['98101;98102', '98102', '98102'],
   ['LV-1010', 'LV-1010', '1010'],
 ];
@@ -210,6 +235,10 @@ test("a street's postal code is not read as its house number", async () => {
 test('a house number is not read as the start of a postal code', async () => {
   const address = createAddress('500', 'Salto', SALTO, { 'addr:postcode': '50000' });
   assert.deepEqual(await searchNames([address], 'salto 500'), ['Salto 500']);
+});
+
+test('a letter does not find the postal codes that start with it', async () => {
+  assert.deepEqual(await searchNames([createNode({ 'addr:postcode': 'D02' })], 'd'), []);
 });
 
 test('a postal code in two tiles is one result, where most of its features are', async () => {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
+  ARTIGAS,
+  createAddress,
   createNode,
   createSearchFixture,
   createStreet,
@@ -53,6 +55,47 @@ test('a street type alone finds the nearest street of that type', async () => {
     'Rambla',
     'La Rambla',
   ]);
+});
+
+const HOSPITALS = [
+  createNode({ amenity: 'hospital', name: 'Hospital Regional Norte' }, SALTO),
+  createNode({ place: 'neighbourhood', name: 'Barrio Hospital' }, ARTIGAS),
+];
+
+test('one word finds a nearby place with it in its name before a distant suburb of that name', async () => {
+  assert.deepEqual(await searchNames(HOSPITALS, 'hospital', SALTO), [
+    'Hospital Regional Norte',
+    'Barrio Hospital',
+  ]);
+});
+
+test('among nearby places, one word finds the whole name first', async () => {
+  const features = [
+    createStreet('Colonia Suiza', [SALTO]),
+    createStreet('Colonia', [getOffsetPosition(0.005, 0, SALTO)]),
+  ];
+  assert.deepEqual(await searchNames(features, 'colonia', SALTO), ['Colonia', 'Colonia Suiza']);
+});
+
+test('an address on the named street ranks before a nearer one on a street with a longer name', async () => {
+  const features = [
+    createAddress('12', 'Ferreira Artigas', SALTO),
+    createAddress('12', 'Artigas', getOffsetPosition(0.03, 0, SALTO)),
+  ];
+  assert.equal((await searchNames(features, 'artigas 12', SALTO))[0], 'Artigas 12');
+});
+
+test('one letter finds only nearby places from a covered position', async () => {
+  assert.deepEqual(await searchNames(HOSPITALS, 'h', SALTO), ['Hospital Regional Norte']);
+});
+
+test('one letter finds only cities from an uncovered position', async () => {
+  assert.deepEqual(await searchNames(HOSPITALS, 'h', SEATTLE), ['Heidelberg']);
+});
+
+test('a link that searches near a position outweighs biasPosition', async () => {
+  const link = 'https://maps.apple.com/?q=Solari&sll=-31.38,-57.96';
+  assert.equal(await findFirstLabel(NAMESAKE_PARKS, link, SEATTLE), 'Solari (Salto, Uruguay)');
 });
 
 test('a blank query lists the regions nearest first', async () => {

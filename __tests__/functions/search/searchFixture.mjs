@@ -35,6 +35,7 @@ const createCity = (name, description, areaCode, importance, position) => ({
 
 const WORLD_GAZETTEER = encodePlaces([
   createCity('Seattle', 'Washington, United States', 'US.WA', 5.8, SEATTLE),
+  createCity('Bellevue', 'Washington, United States', 'US.WA', 5.6, { lat: 47.61, lon: -122.2 }),
   createCity('Heidelberg', 'Baden-Wurttemberg, Germany', 'DE.01', 5.2, HEIDELBERG),
   createCity('Salto', 'Uruguay', 'UY.15', 5, SALTO),
   createCity('Artigas', 'Uruguay', 'UY.01', 4.6, ARTIGAS),
@@ -103,7 +104,6 @@ export async function createSearchFixture({ features = [], regions = [] }) {
   const bytesByTileId = await compileTiles(features);
   const tiles = [...bytesByTileId].map(([id, bytes]) => ({
     id,
-    bounds: getTileBounds(id),
     filePath: saveFile(String(id), bytes),
   }));
   const sharedFiles = await compileGazetteerIndex({ tiles, regions, worldGazetteerPath });

@@ -38,6 +38,17 @@ const FIRST_RESULT_CASES = [
   ['a country in its own language', 'cordoba españa', 'Córdoba (Andalusia, Spain)'],
   ['a city with a postal code', '69001 Lyon, France', 'Lyon (Auvergne-Rhône-Alpes, France)'],
   ['a city with an unknown qualifier', 'münchen, oberbayern', 'Munich (Bavaria, Germany)'],
+  [
+    'a city whose qualifier is a town elsewhere',
+    'canterbury, kent',
+    'Canterbury (England, United Kingdom)',
+  ],
+  [
+    'the city of an uncovered park',
+    'central park, new york',
+    'New York City (New York, United States)',
+  ],
+  ['the city after a county label', '12 Pearse St, Co. Dublin', 'Dublin (Leinster, Ireland)'],
   ['the city of an unknown suburb', 'qwxzy, tokyo', 'Tokyo (Japan)'],
   ['the city of an uncovered address', 'Av. Italia 100, Bogotá', 'Bogotá (Colombia)'],
   ['a city whose state code has changed', 'saigon', 'Ho Chi Minh City (Vietnam)'],
@@ -114,6 +125,7 @@ test('searchPlace returns a typed coordinate pair as the only result', async () 
 
 const LOCALITY_CASES = [
   ['in a district of an uncovered city', '41.92, -87.65', 'Lincoln Park, Chicago'],
+  ['in a district of a city next to a larger one', '37.8, -122.27', 'Chinatown, Oakland'],
   ['in an uncovered town', '-31.39, -57.96', 'Salto, Uruguay'],
   ['outside a town', '22.9, 5.6', 'Near Tamanrasset, Algeria'],
   ['at sea', '0, 0', '580 km from Takoradi, Ghana'],
@@ -143,6 +155,7 @@ for (const query of [
   '🏃',
   '?!',
   'zzzzqqq',
+  'qwxzy bart',
   '91.5, 200.1',
   'x'.repeat(200),
 ]) {

@@ -9,32 +9,27 @@ import {
   TokenIndex,
 } from '../../../functions/regions/gazetteer/tokenIndex.js';
 
-/** The shards are [elm, pin], [pine, pinewood], [pinto, rose] and [yew]. */
-function createTokenIndex(keys = ['yew', 'elm', 'pin', 'pine', 'pinewood', 'pinto', 'rose']) {
+/** Each key has one posting, and a shard is full with two. */
+function createTokenIndex(keys) {
   const postings = { tileIndices: [0], nameScores: [70], contextScores: [0] };
-  const tiles = [{ id: 1, placeCount: 1, lat: 0, lon: 0 }];
+  const tiles = [{ id: 1, placeCount: 1 }];
   const files = encodeTokenIndex(tiles, new Map(keys.map((key) => [key, postings])), 2);
   return new TokenIndex(decodeCompiledFile(TOKEN_INDEX_FORMAT, files.get(TOKEN_INDEX_NAME)));
 }
 
-test('groupByShard assigns the first and the last key of a shard to it', () => {
-  assert.deepEqual(
-    [...createTokenIndex().groupByShard(['pin', 'pine', 'pinewood'])],
-    [
-      [0, ['pin']],
-      [1, ['pine', 'pinewood']],
-    ],
-  );
+const listShards = (keys) => [...createTokenIndex(keys).groupByShard(keys).values()];
+
+test('a full shard ends before the next prefix', () => {
+  assert.deepEqual(listShards(['ash', 'elm', 'oak']), [['ash', 'elm'], ['oak']]);
+});
+
+test('the keys with one prefix stay in one shard', () => {
+  assert.deepEqual(listShards(['pin', 'pine', 'pinto', 'yew']), [
+    ['pin', 'pine', 'pinto'],
+    ['yew'],
+  ]);
 });
 
 test('groupByShard omits a key that sorts before every shard', () => {
-  assert.equal(createTokenIndex().groupByShard(['ash']).size, 0);
-});
-
-test('listPrefixShards lists each shard that the keys with a prefix span', () => {
-  assert.deepEqual(createTokenIndex().listPrefixShards('pin'), [0, 1, 2]);
-});
-
-test('listPrefixShards lists no shard of an empty index', () => {
-  assert.deepEqual(createTokenIndex([]).listPrefixShards('pin'), []);
+  assert.equal(createTokenIndex(['elm']).groupByShard(['ash']).size, 0);
 });

@@ -26,6 +26,9 @@ const STREET_SPELLINGS = [
   ['Avenida Paulista', 'rua paulista'],
   ['Königstuhlweg', 'koenigstuhlweg'],
   ['Pine Street', '1200 Pine St, Seattle, WA 98101, USA'],
+  ['Kurfürsten-Anlage', 'kurfürstenanlage'],
+  ['24th Street', '24 st'],
+  ['Francisco Bartolomé Hidalgo', 'francisco bartolome hidlago'],
   ['3rd Avenue', 'third ave'],
   ['12th Avenue', 'twelfth ave'],
   ['45th Street', 'forty-fifth st'],
@@ -51,6 +54,11 @@ for (const [name, query] of STREET_SPELLINGS) {
 
 test('a compound ordinal does not find the street of its last word', async () => {
   assert.deepEqual(await searchNames([createStreet('1st Street')], 'twenty first st'), []);
+});
+
+test('a number does not find the streets whose numbers start with it', async () => {
+  const features = [createStreet('Calle 1'), createStreet('Calle 12')];
+  assert.deepEqual(await searchNames(features, 'calle 1'), ['Calle 1']);
 });
 
 test('the ways of one street in one suburb are one result', async () => {
@@ -93,6 +101,14 @@ test('the first word of "Colonia del Sacramento" finds the town before a street'
     createNode({ place: 'town', name: 'Colonia del Sacramento' }),
   ];
   assert.deepEqual(await searchNames(features, 'colonia'), ['Colonia del Sacramento', 'Colonia']);
+});
+
+test('the first word of the town "Parque del Plata" finds a park first', async () => {
+  const features = [
+    createNode({ leisure: 'park', name: 'Parque Solari' }, SALTO),
+    createNode({ place: 'town', name: 'Parque del Plata' }, getOffsetPosition(0.1, 0, SALTO)),
+  ];
+  assert.equal((await searchNames(features, 'parque', SALTO))[0], 'Parque Solari');
 });
 
 test('a title that is not typed costs a street less than a first name does', async () => {

@@ -20,9 +20,11 @@ export const PLACE_KINDS = { town: 0, district: 1, landmark: 2, street: 3, posta
 export const isSettlementKind = (kind) =>
   kind === PLACE_KINDS.town || kind === PLACE_KINDS.district;
 
+export const isLocalKind = (kind) => kind === PLACE_KINDS.street || kind === PLACE_KINDS.landmark;
+
 /**
  * How well the name of an area locates a place: the area contains the place, is next to it, or is
- * only in its wider surroundings, as a street's state or the next town is.
+ * only in its wider surroundings, as a street's state or a larger town nearby is.
  */
 export const CONTEXT_TIERS = { enclosing: 0, adjacent: 1, outer: 2 };
 

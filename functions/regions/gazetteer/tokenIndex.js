@@ -1,16 +1,18 @@
 // The token index tells which tiles contain a token, so that a search reads only a few of them. Its
-// sorted keys are split into shards of bounded size, and its root holds each shard's first key.
+// sorted keys are split into shards, and its root holds each shard's first key.
 import { encodeCompiledFile } from '../compiledFile.js';
+import { getTileBounds } from '../tileGrid.js';
+import { getCenter } from './placeGeometry.js';
 import { encodeStringTable, encodeTable, StringTable, Table } from './tables.js';
 
-export const TOKEN_INDEX_FORMAT = { kind: 'token-index', version: 1, isDeflated: true };
+export const TOKEN_INDEX_FORMAT = { kind: 'token-index', version: 2, isDeflated: true };
 export const TOKEN_SHARD_FORMAT = { kind: 'token-shard', version: 1, isDeflated: true };
 export const TOKEN_INDEX_NAME = 'token-index';
 export const getTokenShardName = (shardIndex) => `token-shard-${shardIndex}`;
 
 /**
  * The keys are all tokens, and their prefixes of up to this length. Too many tokens start with such
- * a prefix to read the postings of each.
+ * a prefix to read the postings of each. All keys with one such prefix are in one shard.
  */
 export const MAX_PREFIX_KEY_LENGTH = 3;
 
@@ -36,9 +38,9 @@ function encodeShard(keys, postingsByKey) {
 
 /**
  * Returns the root and the shards of the token index, by shared file name.
- * @param {{ id: number, placeCount: number, lat: number, lon: number }[]} tiles With their centres.
+ * @param {{ id: number, placeCount: number }[]} tiles
  * @param {Map<string, Postings>} postingsByKey
- * @param {number} [shardPostingCount] A shard ends at the key with which it reaches this size.
+ * @param {number} [shardPostingCount] A shard ends with the prefix with which it reaches this size.
  * @returns {Map<string, Buffer>}
  */
 export function encodeTokenIndex(
@@ -49,7 +51,7 @@ export function encodeTokenIndex(
   const shards = [];
   let postingCount = Infinity;
   for (const key of [...postingsByKey.keys()].sort()) {
-    if (postingCount >= shardPostingCount) {
+    if (postingCount >= shardPostingCount && key.length <= MAX_PREFIX_KEY_LENGTH) {
       shards.push([]);
       postingCount = 0;
     }
@@ -62,8 +64,6 @@ export function encodeTokenIndex(
     ...encodeStringTable('firstKey', firstKeys),
     tileIds: Uint32Array.from(tiles, ({ id }) => id),
     tilePlaceCounts: Uint32Array.from(tiles, ({ placeCount }) => placeCount),
-    tileLats: Float32Array.from(tiles, ({ lat }) => lat),
-    tileLons: Float32Array.from(tiles, ({ lon }) => lon),
   };
   return new Map([
     [TOKEN_INDEX_NAME, encodeCompiledFile(TOKEN_INDEX_FORMAT, { arrays })],
@@ -73,20 +73,16 @@ export function encodeTokenIndex(
 
 /** Reads the root of the token index. */
 export class TokenIndex {
-  #arrays;
   #firstKeys;
 
   constructor({ arrays }) {
-    this.#arrays = arrays;
     this.#firstKeys = new StringTable(arrays, 'firstKey');
-    this.tileCount = arrays.tileIds.length;
-  }
-
-  /** Returns the indices of the shards that can hold keys that start with `prefix`. */
-  listPrefixShards(prefix) {
-    const start = Math.max(this.#firstKeys.findFloorIndex(prefix), 0);
-    const { end } = this.#firstKeys.findPrefixRange(prefix);
-    return Array.from({ length: end - start }, (_, index) => start + index);
+    /** `{ id, placeCount, lat, lon }` by tile index. */
+    this.tiles = Array.from(arrays.tileIds, (id, tileIndex) => ({
+      id,
+      placeCount: arrays.tilePlaceCounts[tileIndex],
+      ...getCenter(getTileBounds(id)),
+    }));
   }
 
   /** Returns `keys` by the index of the shard that would hold them. */
@@ -99,17 +95,6 @@ export class TokenIndex {
       keysByShard.get(shardIndex).push(key);
     }
     return keysByShard;
-  }
-
-  /** Returns `{ id, placeCount, lat, lon }`. */
-  getTile(tileIndex) {
-    const { tileIds, tilePlaceCounts, tileLats, tileLons } = this.#arrays;
-    return {
-      id: tileIds[tileIndex],
-      placeCount: tilePlaceCounts[tileIndex],
-      lat: tileLats[tileIndex],
-      lon: tileLons[tileIndex],
-    };
   }
 }
 
