@@ -129,8 +129,8 @@ function addDetours(context, snapPair, shortest, candidates) {
  * @param {import('./searchContext.js').SearchContext} context
  * @param {import('./CandidateSet.js').CandidateSet} candidates
  * @param {SnapPair & { maxDirectLengthM: number }} trip
- * @returns {import('./CandidateSet.js').Candidate | undefined} The shortest path. Undefined, with
- *   nothing added, if the points coincide or no path of at most `maxDirectLengthM` joins them.
+ * @returns {import('./CandidateSet.js').Candidate | undefined} The shortest path, or undefined if
+ *   it is longer than `maxDirectLengthM`. Nothing is added then, or if the points coincide.
  */
 export function addAlternatives(context, candidates, { maxDirectLengthM, ...snapPair }) {
   const { startSnap, endSnap } = snapPair;
@@ -140,7 +140,7 @@ export function addAlternatives(context, candidates, { maxDirectLengthM, ...snap
     ? [startSnap.offsetM < endSnap.offsetM ? forwardArc : reverseArc(forwardArc)]
     : findShortestArcs(context, snapPair, maxDirectLengthM);
   const shortest = arcs && createAlternative(context, snapPair, arcs);
-  if (!shortest || shortest.lengthM < MIN_ROUTE_LENGTH_M) return undefined;
+  if (!shortest || shortest.lengthM < MIN_ROUTE_LENGTH_M) return shortest;
 
   if (isOnOneEdge) candidates.add(shortest);
   else addDetours(context, snapPair, shortest, candidates);

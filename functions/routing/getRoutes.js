@@ -53,6 +53,7 @@ export function createGetRoutes({ regionStore }) {
       const plan = planRoutes(graph, request, { bounds, buffers });
       if (plan.failure === PlanFailure.NO_PATH_NEARBY) throw await createSnapError(request);
       if (!plan.failure) return { attribution: ATTRIBUTION, ...describePlan(graph, plan, request) };
+      if (!plan.exceedsBounds) break;
     }
     throw createNotFoundError(PlanFailure.NO_ROUTE);
   };

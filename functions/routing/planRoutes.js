@@ -37,23 +37,26 @@ function findConnectedSnaps(startSnaps, endSnaps) {
   );
 }
 
-function planToDestination(context, { maxDirectLengthM, isWidest }) {
+function planToDestination(context, { maxDirectLengthM }) {
   const { graph, request } = context;
   const [startSnap] = findSnaps(graph, request, request);
   const [endSnap] = findSnaps(graph, request.destination, request);
   if (!startSnap || !endSnap) return { failure: PlanFailure.NO_PATH_NEARBY };
 
-  // An end moves to a farther way only once no wider search can connect the nearest ones.
-  const snapPair = isWidest
-    ? findConnectedSnaps(
-        [...findSnaps(graph, request, request)],
-        [...findSnaps(graph, request.destination, request)],
-      )
-    : findConnectedSnaps([startSnap], [endSnap]);
+  // Listing every snap measures all ways within 500 m, so the nearest two are tried first.
+  const snapPair =
+    startSnap.component === endSnap.component
+      ? { startSnap, endSnap }
+      : findConnectedSnaps(
+          [...findSnaps(graph, request, request)],
+          [...findSnaps(graph, request.destination, request)],
+        );
+  if (!snapPair) return { failure: PlanFailure.NO_ROUTE };
+
   const candidates = new CandidateSet(context);
-  const shortest =
-    snapPair && addAlternatives(context, candidates, { ...snapPair, maxDirectLengthM });
-  if (!shortest) return { failure: PlanFailure.NO_ROUTE };
+  const shortest = addAlternatives(context, candidates, { ...snapPair, maxDirectLengthM });
+  if (!shortest) return { failure: PlanFailure.NO_ROUTE, exceedsBounds: true };
+  if (candidates.selection.length === 0) return { failure: PlanFailure.NO_ROUTE };
   return { candidates: candidates.selection, startOffsetM: snapPair.startSnap.distanceM, shortest };
 }
 
@@ -96,7 +99,8 @@ function planToLength(context) {
  * @param {object} options
  * @param {import('./searchBounds.js').SearchBounds} options.bounds
  * @param {import('./SearchBuffers.js').SearchBuffers} options.buffers
- * @returns {Plan | { failure: string }} `failure` is a PlanFailure.
+ * @returns {Plan | { failure: string, exceedsBounds?: true }} `failure` is a PlanFailure. With
+ *   `exceedsBounds`, the two ends are connected, but by no path within `bounds`.
  */
 export function planRoutes(graph, request, { bounds, buffers }) {
   const context = createSearchContext(graph, request, buffers);

@@ -22,7 +22,6 @@ const createBox = (point, radiusM) =>
  * @property {number[]} box `[west, south, east, north]`. It holds every way that the search can
  *   use, so the reply does not depend on which other tiles are loaded.
  * @property {number} [maxDirectLengthM] With a destination, the limit of the shortest path.
- * @property {boolean} isWidest
  */
 
 /**
@@ -35,16 +34,19 @@ export function listSearchBounds({ lat, lon, loop, targetM, hasDurationTarget, d
   if (!destination) {
     const oneWayShare = hasDurationTarget ? MAX_DESCENT_SPEED_RATIO : 1;
     const radiusM = targetM * (loop ? WIDE_PASS.radiusShare : oneWayShare);
-    return [{ box: createBox(start, radiusM), isWidest: true }];
+    return [{ box: createBox(start, radiusM) }];
   }
 
   const ruler = new CheapRuler(lat, 'meters');
   const line = [start, [destination.lon, destination.lat]];
   const distanceM = ruler.lineDistance(line);
-  const usualLengthM = USUAL_CIRCUITY * distanceM + USUAL_EXTRA_LENGTH_M;
-  return [usualLengthM, MAX_DIRECT_LENGTH_M].map((maxDirectLengthM) => ({
+  // Each attempt doubles the limit, so that a moderate detour loads few more tiles.
+  const limitsM = [USUAL_CIRCUITY * distanceM + USUAL_EXTRA_LENGTH_M];
+  while (limitsM.at(-1) < MAX_DIRECT_LENGTH_M) {
+    limitsM.push(Math.min(2 * limitsM.at(-1), MAX_DIRECT_LENGTH_M));
+  }
+  return limitsM.map((maxDirectLengthM) => ({
     box: createBox(ruler.along(line, distanceM / 2), (MAX_DETOUR_RATIO * maxDirectLengthM) / 2),
     maxDirectLengthM,
-    isWidest: maxDirectLengthM === MAX_DIRECT_LENGTH_M,
   }));
 }
