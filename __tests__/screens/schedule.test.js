@@ -156,7 +156,7 @@ describe('a route scheduled for 06:05', () => {
     api.setAqi(246);
     await suspendApp();
 
-    expect(getButton(/^Harbour loop, Scheduled.*, Stay in at 06:05$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Stay in at 06:05, .*AQI 246/)).toBeOnTheScreen();
   });
 
   test('says that notifications are off once they are', async () => {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
+import { AppText, FONT_SCALE_LIMIT } from './AppText';
 import { createCardStyle } from './Card';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
@@ -9,17 +9,28 @@ import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
 
 /** A compact Touchable. `detail` is a second line, and `hasMenu` adds a chevron. */
-export function Chip({ label, detail, isSelected, hasMenu, ...props }) {
+export function Chip({
+  label,
+  detail,
+  isSelected,
+  hasMenu,
+  fontScaleLimit = FONT_SCALE_LIMIT,
+  ...props
+}) {
   const styles = useStyles(createStyles);
   return (
     <Touchable aria-selected={isSelected} {...props} style={[styles.target, styles.shrinkable]}>
       <Row gap={4} style={[styles.chip, isSelected && styles.selected]}>
         <Column style={styles.shrinkable}>
-          <AppText variant="label" tone={isSelected ? 'onAccent' : 'text'}>
+          <AppText
+            maxFontSizeMultiplier={fontScaleLimit}
+            variant="label"
+            tone={isSelected ? 'onAccent' : 'text'}
+          >
             {label}
           </AppText>
           {Boolean(detail) && (
-            <AppText variant="tag" tone="textSecondary">
+            <AppText maxFontSizeMultiplier={fontScaleLimit} variant="tag" tone="textSecondary">
               {detail}
             </AppText>
           )}

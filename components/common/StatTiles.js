@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Row } from './Stack';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinLabel } from '../../locales/formatter';
 
-/** `stats` is `{ label, value }[]`, shown two to a row. */
+/** `stats` is `{ label, value }[]`, shown two to a row, or one under large text. */
 export function StatTiles({ stats }) {
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <Row gap={10} align="stretch" canWrap>
       {stats.map(({ label, value }) => (
@@ -15,7 +17,7 @@ export function StatTiles({ stats }) {
           accessible
           aria-label={joinLabel(label, value)}
           gap={2}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <AppText variant="caption" tone="textSecondary">
             {label}
@@ -30,6 +32,6 @@ export function StatTiles({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '40%', flexGrow: 1, paddingVertical: 12 },
+  tile: { flexGrow: 1, paddingVertical: 12 },
   value: { fontVariant: ['tabular-nums'] },
 });

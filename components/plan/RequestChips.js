@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { RequestSheet } from './RequestSheet';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../constants/layout';
 import { getTargetDurationS } from '../../domain/routeRequest';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlanActions } from '../../hooks/usePlanActions';
@@ -53,6 +54,7 @@ export function RequestChips({ request }) {
         detail={preferences}
         aria-label={t('request.chipLabel', { summary: joinFacts(summary, preferences) })}
         hasMenu
+        fontScaleLimit={COMPACT_FONT_SCALE_LIMIT}
         onPress={() => setIsEditing(true)}
       />
       {isRoutable && <RequestAction request={request} />}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useFormatter } from '../../hooks/useFormatter';
@@ -11,11 +12,10 @@ import {
   isPending,
 } from '../../domain/scheduledRoutes';
 import { joinFacts, joinLabel } from '../../locales/formatter';
-import { formatActivityRecommendation } from '../../locales/recommendationText';
 import { selectNowMs, selectPermissions } from '../../store/device/slice';
 import { selectPlanView } from '../../store/plan/viewSelectors';
 import { openScheduledRoute } from '../../store/scheduledRoutes/openThunks';
-import { AqiBadge } from '../aqi/AqiBadge';
+import { RecommendationBanner } from '../aqi/RecommendationBanner';
 import { IconButton } from '../common/Button';
 import { ListRow } from '../common/List';
 
@@ -63,30 +63,37 @@ export function ScheduledRouteRow({ item, onOpenOptions }) {
       formatter.formatDayAndTime(getStartMs(item), nowMs),
     ),
     joinFacts(getStartName(item), ...factKeys.map((key) => key && t(`schedule.facts.${key}`))),
-    warning && formatActivityRecommendation(warning, formatter).title,
-  ].filter(Boolean);
+  ];
 
   function openRoute() {
     navigation.navigate('RouteDetail', { query: dispatch(openScheduledRoute(item.id)) });
   }
 
   return (
-    <ListRow
-      icon={ICON_BY_STATUS[item.status]}
-      title={item.title}
-      subtitle={lines.join('\n')}
-      label={joinLabel(item.title, ...lines)}
-      accessory={warning && <AqiBadge estAqi={warning.peakAqi} />}
-      onPress={item.route && openRoute}
-      control={
-        onOpenOptions && (
-          <IconButton
-            label={t('schedule.optionsLabel', { title: item.title })}
-            icon="ellipsis-horizontal"
-            onPress={onOpenOptions}
-          />
-        )
-      }
-    />
+    <>
+      <ListRow
+        icon={ICON_BY_STATUS[item.status]}
+        title={item.title}
+        subtitle={lines.join('\n')}
+        label={joinLabel(item.title, ...lines)}
+        onPress={item.route && openRoute}
+        control={
+          onOpenOptions && (
+            <IconButton
+              label={t('schedule.optionsLabel', { title: item.title })}
+              icon="ellipsis-horizontal"
+              onPress={onOpenOptions}
+            />
+          )
+        }
+      />
+      {warning && (
+        <View style={styles.warning}>
+          <RecommendationBanner recommendation={warning} />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ warning: { paddingHorizontal: 8, paddingBottom: 8 } });

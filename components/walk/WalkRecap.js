@@ -28,13 +28,6 @@ export function WalkRecap({ walk }) {
     >
       <ScrollContent style={{ gap: 14 }}>
         <AppText variant="title">{walk.title}</AppText>
-        <WalkStats walk={walk} />
-        <Card>
-          <FrozenEstimate walk={walk} />
-          <AppText variant="caption" tone="textSecondary">
-            {t('walk.recapNote')}
-          </AppText>
-        </Card>
         <Banner
           icon={isUnsaved ? 'warning' : 'heart'}
           message={t(`walk.saveStatus.${walk.saveStatus}`, { distance: minDistance })}
@@ -46,6 +39,13 @@ export function WalkRecap({ walk }) {
             onPress={() => runAction(retrySavingWalk)}
           />
         )}
+        <WalkStats walk={walk} />
+        <Card>
+          <FrozenEstimate walk={walk} />
+          <AppText variant="caption" tone="textSecondary">
+            {t('walk.recapNote')}
+          </AppText>
+        </Card>
       </ScrollContent>
     </StackScreen>
   );
