@@ -37,8 +37,8 @@ test('says which way to set off', async () => {
   expect(screen.getByText('Head east on First Street')).toBeOnTheScreen();
 });
 
-test('shows the next turn, the distance and the time on the phone and on the watch', async () => {
-  const { location, health } = await renderPlusApp();
+test('shows the next turn, the distance and the time', async () => {
+  const { location } = await renderPlusApp();
   await startGuidedWalk('Park loop');
 
   await advanceTime(90 * SECOND_MS);
@@ -48,6 +48,15 @@ test('shows the next turn, the distance and the time on the phone and on the wat
   expect(screen.getByText('Turn right onto Second Street')).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance, 0.72 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Time, 1:30')).toBeOnTheScreen();
+});
+
+test('sends the next turn, the AQI, the distance and the time to the watch', async () => {
+  const { location, health } = await renderPlusApp();
+  await startGuidedWalk('Park loop');
+
+  await advanceTime(90 * SECOND_MS);
+  await walkNorth(location, [0, 360, 720]);
+
   expect(health.getWatchStatus()).toMatchObject({
     title: 'Turn right onto Second Street in 30 m',
     body: 'AQI 40 (Forecast) · 0.7 km · 1:30',

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { AppText } from '../../components/common/AppText';
 import { renderApp } from '../support/renderApp';
 import { getButton, openTab } from '../support/userActions';
 
@@ -23,4 +24,12 @@ test.each([1, 2])('at a font scale of %i, a row shows its value once', async (fo
   await renderAtFontScale(fontScale);
   await openTab('Settings');
   expect(screen.getAllByText('6:40 per km')).toHaveLength(1);
+});
+
+test.each([
+  ['body', 2],
+  ['title', 1.5],
+])('%s text scales by at most %f', (variant, expectedLimit) => {
+  render(<AppText variant={variant}>Text</AppText>);
+  expect(screen.getByText('Text')).toHaveProp('maxFontSizeMultiplier', expectedLimit);
 });

@@ -117,3 +117,13 @@ test('saveWalk rejects with the code "denied" without the workout permission', a
 
   await expect(health.saveWalk(createWalk())).rejects.toMatchObject({ code: 'denied' });
 });
+
+test('a later saveWalk has a higher sync version, without which HealthKit ignores it', async () => {
+  const getNowMs = jest.spyOn(Date, 'now').mockReturnValue(1000);
+  await health.saveWalk(createWalk());
+  getNowMs.mockReturnValue(2000);
+  await health.saveWalk(createWalk());
+
+  const versions = HealthKit.saveWorkoutSample.mock.calls.map((call) => call.at(-1).HKSyncVersion);
+  expect(versions).toEqual([1000, 2000]);
+});

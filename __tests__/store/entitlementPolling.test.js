@@ -91,3 +91,10 @@ describe('a purchase that awaits approval', () => {
     expect(app.select(selectIsAwaitingApproval)).toBe(false);
   });
 });
+
+test('a refund before expiresAt ends Plus when the store reports it', async () => {
+  app = await launchPlusApp();
+  app.setTime(Date.parse('2026-06-15T12:00:00Z'));
+  await app.setTier('starter');
+  expect(app.select(selectPlusEndedAt)).toBe('2026-06-15T12:00:00.000Z');
+});

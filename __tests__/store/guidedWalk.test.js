@@ -41,6 +41,14 @@ async function completeWalk() {
 }
 
 describe('starting', () => {
+  test('freezes the AQI of now, not of the selected hour', async () => {
+    app.setHourlyAqi({ '06:00': 160 }, 38);
+    await app.dispatch(refreshPlan());
+    const query = { ...app.select(selectPlanQuery), startMs: getLocalTimeMs('14:00') };
+    await app.dispatch(startGuidedWalk(query));
+    expect(getWalk().frozenAqi).toBe(160);
+  });
+
   test.each([
     ['Starter', () => app.setTier('starter'), { status: 'plusRequired', feature: 'guidedWalk' }],
     [

@@ -52,6 +52,13 @@ describe('after planning to a destination', () => {
     expect(getRecentNames()).toEqual(['Work', 'Shop']);
   });
 
+  test('of two destinations with one name, only the later is kept', async () => {
+    await planTo({ name: 'Work', lat: -34.9, lon: -56.16 });
+    expect(app.select(selectRecentDestinations)).toEqual([
+      { name: 'Work', lat: -34.9, lon: -56.16 },
+    ]);
+  });
+
   test('the last five destinations are kept', async () => {
     for (const index of range(1, 6)) {
       await planTo({ name: `${index} km`, ...createPosition({ eastM: index * 1000 }) });

@@ -1,4 +1,5 @@
 import { getLocalTimeMs, launchAppAtHome, WORK } from './storeHarness';
+import { selectNearestPendingItem } from '../../store/scheduledRoutes/selectors';
 import { selectScheduledRoutes } from '../../store/scheduledRoutes/slice';
 import { scheduleRoute } from '../../store/scheduledRoutes/thunks';
 
@@ -96,4 +97,11 @@ test('the event of a way back is located at the destination, where the route beg
   expect(app.calendar.getEvents()).toMatchObject([
     { location: 'Work', notes: expect.stringContaining('from Work.') },
   ]);
+});
+
+test('of a route’s two items, the one nearer to the viewed start is offered for change', async () => {
+  await addSchedule();
+  await addSchedule({ startMs: NEW_START_MS });
+  const query = { routeId: options.route.id, startMs: getLocalTimeMs('17:00') };
+  expect(Date.parse(app.select(selectNearestPendingItem, query).startAt)).toBe(NEW_START_MS);
 });
