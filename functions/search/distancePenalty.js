@@ -26,18 +26,13 @@ function getReachM(kind, importance) {
   return 3 * 10 ** (0.75 * importance);
 }
 
-/** Returns what a match's score loses for its distance from `biasPosition`, which may be null. */
-export function getBiasPenalty(gazetteer, { placeIndex, isInNamedArea }, biasPosition) {
+/** Returns what a place's score loses for its distance from `biasPosition`, which may be null. */
+export function getBiasPenalty(gazetteer, placeIndex, { hasArea }, biasPosition) {
   if (!biasPosition) return 0;
   const { placeKinds, placeImportances } = gazetteer.arrays;
-  const weight = isInNamedArea ? NAMED_AREA_BIAS_WEIGHT : 1;
-  return (
-    weight *
-    getDistancePenalty(
-      getDistanceM(biasPosition, gazetteer.getPosition(placeIndex)),
-      getReachM(placeKinds[placeIndex], placeImportances[placeIndex]),
-    )
-  );
+  const distanceM = getDistanceM(biasPosition, gazetteer.getPosition(placeIndex));
+  const reachM = getReachM(placeKinds[placeIndex], placeImportances[placeIndex]);
+  return (hasArea ? NAMED_AREA_BIAS_WEIGHT : 1) * getDistancePenalty(distanceM, reachM);
 }
 
 /**

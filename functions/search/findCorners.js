@@ -35,8 +35,8 @@ function matchCorners(gazetteer, streetQueries, biasPosition) {
   for (const [junctionIndex, second] of secondMatches) {
     const first = firstMatches.get(junctionIndex);
     if (!first || first.placeIndex === second.placeIndex) continue;
-    const score =
-      (first.score + second.score) / 2 - getBiasPenalty(gazetteer, second, biasPosition);
+    const penalty = getBiasPenalty(gazetteer, second.placeIndex, streetQueries[1], biasPosition);
+    const score = (first.score + second.score) / 2 - penalty;
     corners.push({ gazetteer, junctionIndex, first, second, score });
   }
   return corners;

@@ -31,13 +31,13 @@ function collectMatches(gazetteer, query, biasPosition, queue) {
     const minScore = queue.length < MAX_MATCH_COUNT ? -Infinity : queue.peekValue();
     const maxScore = placeImportances[placeIndex] + NAME_COVERAGE_SCORE;
     if (maxScore <= minScore) continue;
-    const bestCase = { placeIndex, isInNamedArea: query.hasArea };
-    if (maxScore - getBiasPenalty(gazetteer, bestCase, biasPosition) <= minScore) continue;
+    const penalty = getBiasPenalty(gazetteer, placeIndex, query, biasPosition);
+    if (maxScore - penalty <= minScore) continue;
 
     const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
     if (!match) continue;
     const bonus = query.isSingleWord ? getNearbyBonus(gazetteer, match, biasPosition) : 0;
-    const score = match.score + bonus - getBiasPenalty(gazetteer, match, biasPosition);
+    const score = match.score + bonus - penalty;
     if (score <= minScore) continue;
 
     queue.push({ ...match, gazetteer }, score);

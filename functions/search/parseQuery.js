@@ -26,7 +26,7 @@ const POSTAL_CODE_PATTERN = /^(?=.*\d)[a-z\d]{2,8}$/;
  *
  * @typedef {object} Query
  * @property {QueryTerm[]} terms In typed order, but with the segment of the name first.
- * @property {boolean} hasArea Whether any term has the role 'area'.
+ * @property {boolean} hasArea Whether a word has the role 'area'.
  * @property {boolean} isNameTermRequired Whether the query has the form "<address>, <area>".
  * @property {boolean} isSingleWord Whether it has one term apart from stop words.
  * @property {boolean} isStreetTypeOnly Whether the name is only a street type, such as "rambla".
@@ -83,7 +83,7 @@ export function createQuery(terms, isNameTermRequired = false) {
       isPrefix: isPrefixTerm(term, terms),
       isRequired: isRequiredTerm(term, terms),
     })),
-    hasArea: terms.some(({ role }) => role === 'area'),
+    hasArea: terms.some(({ role, kind }) => role === 'area' && kind === 'word'),
     isNameTermRequired,
     isSingleWord: terms.filter(({ kind }) => kind !== 'stopWord').length === 1,
     isStreetTypeOnly: nameTerms.length === 1 && hasKind(nameTerms, 'streetType'),

@@ -10,6 +10,7 @@ const POSTAL_CODE_RADIUS_M = 50_000;
 /**
  * @typedef {object} SearchResult The result of `Gazetteer.getPlace`, at the position to show.
  * @property {string} label The name to show, with the house number of an address.
+ * @property {number} [nameCoverage] The share of the name, 0 to 1, that the query covers.
  */
 
 function isSameName(leftTokens, rightTokens) {

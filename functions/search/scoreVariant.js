@@ -98,7 +98,7 @@ function matchAddress(gazetteer, placeIndex, remainingTerms, query) {
  * context, be a house number on it, or be of a kind that may be ignored.
  *
  * @param {object} query The `resolvedQuery` of `findCandidates`.
- * @returns {{ placeIndex, score, nameCoverage, address, ignoredTermCount, isInNamedArea } | null}
+ * @returns {{ placeIndex, score, nameCoverage, address, ignoredTermCount } | null}
  */
 export function scoreVariant(gazetteer, variantIndex, query) {
   const { variantPlaceIndices, variantAliasFlags, placeKinds, placeImportances } = gazetteer.arrays;
@@ -113,7 +113,6 @@ export function scoreVariant(gazetteer, variantIndex, query) {
   const addressMatch = matchAddress(gazetteer, placeIndex, nameMatch.remainingTerms, query);
   let score = placeImportances[placeIndex] + nameScore - (addressMatch?.penalty ?? 0);
   let ignoredTermCount = 0;
-  let isInNamedArea = false;
   for (const term of nameMatch.remainingTerms) {
     if (term === addressMatch?.term) continue;
     const contextPenalty = getContextPenalty(gazetteer, placeIndex, term);
@@ -121,9 +120,7 @@ export function scoreVariant(gazetteer, variantIndex, query) {
     score -= Math.min(contextPenalty, ignoredPenalty);
     if (score === -Infinity) return null;
     if (ignoredPenalty < contextPenalty && term.kind !== 'stopWord') ignoredTermCount += 1;
-    isInNamedArea ||= term.role === 'area' && term.kind === 'word';
   }
   const { nameCoverage } = nameMatch;
-  const address = addressMatch?.address;
-  return { placeIndex, score, nameCoverage, address, ignoredTermCount, isInNamedArea };
+  return { placeIndex, score, nameCoverage, address: addressMatch?.address, ignoredTermCount };
 }

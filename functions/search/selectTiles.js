@@ -12,7 +12,6 @@ const MAX_PLACE_COUNT = 50_000;
 /** However dense they are, a position at a corner of the grid needs four tiles. */
 const MIN_TILE_COUNT = 4;
 
-const MIN_DISTANT_TERM_LENGTH = 3;
 const OPTIONAL_TERM_WEIGHT = 0.25;
 /** Converts a posting's score to the units of a match's score. */
 const POSTING_SCORE_UNIT = 0.1;
@@ -91,8 +90,6 @@ export async function selectTiles(store, terms, biasPosition) {
     return tile.score - getDistancePenalty(distanceM, LOCAL_REACH_M);
   }
   const nearbyTileIds = biasPosition ? selectBestTileIds(tiles, getBiasedScore) : [];
-  // One or two letters match thousands of places nearby, and the world gazetteer has the cities.
-  const isLocal = biasPosition && terms.every(({ text }) => text.length < MIN_DISTANT_TERM_LENGTH);
-  const bestTileIds = isLocal ? [] : selectBestTileIds(tiles, ({ score }) => score);
+  const bestTileIds = selectBestTileIds(tiles, ({ score }) => score);
   return store.loadTiles([...new Set([...nearbyTileIds, ...bestTileIds])]);
 }

@@ -237,6 +237,13 @@ test('a house number is not read as the start of a postal code', async () => {
   assert.deepEqual(await searchNames([address], 'salto 500'), ['Salto 500']);
 });
 
+test('a town with a postal code after it ranks before a street of its name', async () => {
+  assert.equal(
+    await findFirstLabel([createStreet('Salto Street')], 'salto 5000'),
+    'Salto (Uruguay)',
+  );
+});
+
 test('a letter does not find the postal codes that start with it', async () => {
   assert.deepEqual(await searchNames([createNode({ 'addr:postcode': 'D02' })], 'd'), []);
 });

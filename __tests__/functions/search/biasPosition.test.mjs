@@ -149,3 +149,17 @@ test('a tile that lacks one of the words is not loaded', async () => {
   await searchPlace({ q: 'main zzz' });
   assert.equal(loadedTileIds.size, 0);
 });
+
+test('a street in a city is found among 30 tiles where its name is also the town', async () => {
+  const townFeatures = Array.from({ length: 30 }, (_, index) => {
+    const position = getOffsetPosition(0, -index / 10, SALTO);
+    return [
+      createNode({ place: 'village', name: 'Nueva Colonia Suiza del Norte' }, position),
+      createStreet('Rivera', [position]),
+    ];
+  });
+  assert.equal(
+    await findFirstLabel([...townFeatures.flat(), createStreet('Colonia')], 'colonia'),
+    'Colonia (Seattle, Washington)',
+  );
+});

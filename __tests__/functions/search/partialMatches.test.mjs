@@ -72,3 +72,13 @@ test('an unknown place on a street finds the street', async () => {
     'Pine Street',
   ]);
 });
+
+test('an address in an uncovered town finds the town, not a street with its name and label', async () => {
+  const features = [createStreet('Salto'), createNode({ place: 'suburb', name: 'Ciudad de Oro' })];
+  assert.equal(await findFirstLabel(features, 'rivera 12, ciudad de salto'), 'Salto (Uruguay)');
+});
+
+test('an address is not read as a landmark without its number', async () => {
+  const church = createNode({ amenity: 'place_of_worship', name: 'St Pine of Heidelberg' });
+  assert.deepEqual(await searchNames([church], '12 pine st heidelberg'), ['Heidelberg']);
+});

@@ -156,6 +156,7 @@ for (const query of [
   '?!',
   'zzzzqqq',
   'qwxzy bart',
+  'qwxzy as',
   '91.5, 200.1',
   'x'.repeat(200),
 ]) {

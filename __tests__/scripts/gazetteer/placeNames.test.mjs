@@ -27,6 +27,7 @@ const STREET_SPELLINGS = [
   ['Königstuhlweg', 'koenigstuhlweg'],
   ['Pine Street', '1200 Pine St, Seattle, WA 98101, USA'],
   ['Kurfürsten-Anlage', 'kurfürstenanlage'],
+  ['Martin Miller Way', 'm martin way'],
   ['24th Street', '24 st'],
   ['Francisco Bartolomé Hidalgo', 'francisco bartolome hidlago'],
   ['3rd Avenue', 'third ave'],
@@ -67,6 +68,11 @@ test('the ways of one street in one suburb are one result', async () => {
     createStreet('Pine Street', [getOffsetPosition(0.003)]),
   ];
   assert.deepEqual(await searchNames(features, 'pine'), ['Pine Street']);
+});
+
+test('a street that is also mapped with an abbreviation is one result', async () => {
+  const features = [createStreet('Pine Street'), createStreet('Pine St')];
+  assert.equal((await searchNames(features, 'pine')).length, 1);
 });
 
 test('a street across a tile boundary is one result', async () => {
