@@ -8,18 +8,22 @@ import { hasKind } from './termRoles.js';
 /** More than are returned, because a corner of divided roads has several junctions. */
 const MAX_CORNER_COUNT = 32;
 
-/** Returns the best match among the streets of each junction, by junction index. */
-function matchJunctions(gazetteer, query) {
-  const { resolvedQuery, variantIndices } = findCandidates(gazetteer, {
-    ...query,
-    isNameTermRequired: true,
-  });
+/**
+ * Returns the best match among the streets of each junction, by junction index. Only streets with a
+ * junction that passes `isCandidate` are scored.
+ */
+function matchJunctions(gazetteer, query, isCandidate) {
+  const streetQuery = { ...query, isNameTermRequired: true };
+  const { resolvedQuery, variantIndices } = findCandidates(gazetteer, streetQuery);
   const matchesByJunction = new Map();
   for (const variantIndex of variantIndices) {
+    const placeIndex = gazetteer.arrays.variantPlaceIndices[variantIndex];
+    const junctionIndices = gazetteer.placeJunctions.getValues(placeIndex);
+    if (!junctionIndices.some(isCandidate)) continue;
     const match = scoreVariant(gazetteer, variantIndex, resolvedQuery);
     // In "ejido 1234 esq. colonia" the address is more precise than the corner.
     if (!match || match.address) continue;
-    for (const junctionIndex of gazetteer.placeJunctions.getValues(match.placeIndex)) {
+    for (const junctionIndex of junctionIndices) {
       const bestScore = matchesByJunction.get(junctionIndex)?.score ?? -Infinity;
       if (match.score > bestScore) matchesByJunction.set(junctionIndex, match);
     }
@@ -27,15 +31,16 @@ function matchJunctions(gazetteer, query) {
   return matchesByJunction;
 }
 
-function matchCorners(gazetteer, streetQueries, biasPosition) {
-  const [firstMatches, secondMatches] = streetQueries.map((query) =>
-    matchJunctions(gazetteer, query),
-  );
+function matchCorners(gazetteer, [firstQuery, secondQuery], biasPosition) {
+  const firstMatches = matchJunctions(gazetteer, firstQuery, () => true);
+  if (firstMatches.size === 0) return [];
+  const secondMatches = matchJunctions(gazetteer, secondQuery, (index) => firstMatches.has(index));
+
   const corners = [];
   for (const [junctionIndex, second] of secondMatches) {
     const first = firstMatches.get(junctionIndex);
     if (!first || first.placeIndex === second.placeIndex) continue;
-    const penalty = getBiasPenalty(gazetteer, second.placeIndex, streetQueries[1], biasPosition);
+    const penalty = getBiasPenalty(gazetteer, second.placeIndex, secondQuery, biasPosition);
     const score = (first.score + second.score) / 2 - penalty;
     corners.push({ gazetteer, junctionIndex, first, second, score });
   }
