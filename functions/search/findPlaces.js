@@ -13,8 +13,9 @@ const HOUSE_NUMBER_FIRST_COUNTRIES = new Set('AU CA FR GB IE IN NZ PH SG US ZA'.
 
 async function selectGazetteers(store, terms, biasPosition) {
   const sharedGazetteers = await Promise.all([store.loadRegions(), store.loadWorld()]);
+  const requiredTerms = terms.filter(({ isRequired }) => isRequired);
   // One letter starts up to a tenth of all names, so it finds either nearby places or cities.
-  if (biasPosition && terms.length === 1 && /^[a-z]$/.test(terms[0].text)) {
+  if (biasPosition && requiredTerms.length === 1 && /^[a-z]$/.test(requiredTerms[0].text)) {
     const nearbyGazetteers = await store.loadTilesAround(biasPosition);
     return nearbyGazetteers.length > 0 ? nearbyGazetteers : sharedGazetteers;
   }

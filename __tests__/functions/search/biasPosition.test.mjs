@@ -89,6 +89,11 @@ test('one letter finds only nearby places from a covered position', async () => 
   assert.deepEqual(await searchNames(HOSPITALS, 'h', SALTO), ['Hospital Regional Norte']);
 });
 
+test('a house number and one letter find only nearby addresses', async () => {
+  const features = [createAddress('26', 'Diego', SALTO), createAddress('26', 'Denny Way')];
+  assert.deepEqual(await searchNames(features, '26 d', SALTO), ['Diego 26']);
+});
+
 test('one letter finds only cities from an uncovered position', async () => {
   assert.deepEqual(await searchNames(HOSPITALS, 'h', SEATTLE), ['Heidelberg']);
 });
