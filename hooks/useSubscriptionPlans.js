@@ -18,7 +18,9 @@ export function useSubscriptionPlans() {
 
   useEffect(() => {
     if (!isLoading) return;
-    dispatch(loadSubscriptionPlans()).then((reply) => setResult({ ...reply, wasOffline: isOffline }));
+    dispatch(loadSubscriptionPlans()).then((reply) =>
+      setResult({ ...reply, wasOffline: isOffline }),
+    );
   }, [dispatch, isLoading, isOffline]);
 
   return { ...(isLoading ? LOADING_RESULT : result), reloadPlans: () => setResult(null) };
