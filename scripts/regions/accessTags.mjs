@@ -4,14 +4,7 @@ import { splitValues } from './tags.mjs';
 /** From the most specific, which overrides the others. */
 const ACCESS_KEYS = ['foot', 'access:foot', 'access'];
 const CONDITIONAL_KEYS = ACCESS_KEYS.map((key) => `${key}:conditional`);
-const ALLOWED_ACCESS = new Set([
-  'yes',
-  'designated',
-  'permissive',
-  'official',
-  'destination',
-  'public',
-]);
+const ALLOWED_ACCESS = new Set(['yes', 'designated', 'permissive', 'official', 'public']);
 const DENIED_ACCESS = new Set([
   'no',
   'private',
@@ -21,8 +14,11 @@ const DENIED_ACCESS = new Set([
   'emergency',
   'members',
   'residents',
+  'employees',
+  'staff',
 ]);
 const DISCOURAGED_ACCESS = new Set(['use_sidepath', 'discouraged', 'customers', 'delivery']);
+const FREE_ENTRY_VALUES = new Set(['no', 'none', 'free', '0', 'donation']);
 
 /** One `value @ condition` of a conditional tag. The condition runs up to the next value. */
 const CONDITIONAL_RULE_PATTERN = /(\w+)\s*@\s*(.+?)\s*(?=;\s*\w+\s*@|;?\s*$)/g;
@@ -37,10 +33,11 @@ const VEHICLE_CONDITION_PATTERN = /weight|axleload|length|width|height|hazmat/;
  *   `opening_hours`, and a later rule overrides an earlier one.
  */
 
-/** Returns 'allowed', 'denied' or 'discouraged' for an access tag's value, or else null. */
+/** @returns {'allowed' | 'destination' | 'denied' | 'discouraged' | null} */
 export function getAccessLevel(tagValue) {
   const values = splitValues(tagValue);
   if (values.some((value) => ALLOWED_ACCESS.has(value))) return 'allowed';
+  if (values.includes('destination')) return 'destination';
   if (values.some((value) => DENIED_ACCESS.has(value))) return 'denied';
   if (values.some((value) => DISCOURAGED_ACCESS.has(value))) return 'discouraged';
   return null;
@@ -51,6 +48,14 @@ export function getFootAccess(tags) {
   const key = ACCESS_KEYS.find((accessKey) => tags[accessKey] && getAccessLevel(tags[accessKey]));
   return key ? getAccessLevel(tags[key]) : null;
 }
+
+/** Whether walkers pay to enter, or null if no tag says. `fee` may also be a price or hours. */
+export function hasEntryFee(tags) {
+  const fee = tags['fee:foot'] ?? tags['toll:foot'] ?? tags.fee ?? tags.toll ?? tags.charge;
+  return fee === undefined || fee === 'unknown' ? null : !FREE_ENTRY_VALUES.has(fee);
+}
+
+export const isCustomersOnly = (tags) => (tags.foot ?? tags.access) === 'customers';
 
 function parseConditionalRules(tagValue, isOpenValue) {
   return [...tagValue.matchAll(CONDITIONAL_RULE_PATTERN)]

@@ -16,7 +16,7 @@ const ELEVATION_MODEL_SUFFIX = /\.(?:geo)?tiff?$/i;
  */
 const UNSUPPORTED_FORMATS = [
   {
-    suffix: /\.(?:os[mhc]|o5[mc]|opl|(?:osm\.)?xml)(?:\.(?:bz2|gz|xz|zip))?$/i,
+    suffix: /\.(?:os[mhc]|o5[mc]|opl|osm\.xml)(?:\.(?:bz2|gz|xz|zip))?$/i,
     convertedSuffix: EXTRACT_SUFFIX,
     getProblem: (fileName, stem) =>
       `is not in PBF format. Convert it with \`osmium cat ${fileName} -o ${stem}.osm.pbf\`.`,
@@ -31,6 +31,11 @@ const UNSUPPORTED_FORMATS = [
     suffix: /(?<=\.(?:pbf|tiff?))\.(?:bz2|gz|xz|zip)$/i,
     convertedSuffix: /$/,
     getProblem: () => 'is an archive. Unpack it.',
+  },
+  {
+    suffix: /(?<=\.(?:pbf|tiff?))\.(?:part|crdownload|download)$/i,
+    convertedSuffix: /$/,
+    getProblem: () => 'is an unfinished download.',
   },
 ];
 
@@ -102,9 +107,10 @@ export async function listInputFiles(inputPath) {
 /** `regions/san-francisco.osm.pbf` has the id `san-francisco`. */
 export const getRegionId = (extractPath) => path.basename(extractPath).replace(EXTRACT_SUFFIX, '');
 
-/** Drops the suffix of a download: `san_francisco-latest` is named "San Francisco". */
+/** Drops the suffix of a download: `san_francisco-latest.osm (1)` is named "San Francisco". */
 export function getRegionName(regionId) {
   return regionId
+    .replace(/(?:\.osm)? ?\(\d+\)$/, '')
     .replace(/-(?:latest|\d{6})$/, '')
     .split(/[-_\s]+/)
     .map((word) => word.charAt(0).toUpperCase() + word.slice(1))

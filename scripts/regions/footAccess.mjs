@@ -1,6 +1,6 @@
 // Which ways a walker may use, and can use safely.
 import { HIGHWAY_CLASSES } from '../../functions/regions/edgeFacts.js';
-import { getAccessLevel, isAlwaysClosed } from './accessTags.mjs';
+import { getAccessLevel, hasEntryFee, isAlwaysClosed } from './accessTags.mjs';
 import { isSet, matchesAnyTag, splitValues } from './tags.mjs';
 
 const FOOT_HIGHWAYS = new Set(['footway', 'path', 'pedestrian', 'steps']);
@@ -8,9 +8,9 @@ const THROUGH_HIGHWAYS = new Set(['tertiary', 'secondary', 'primary', 'trunk']);
 const SIDEWALK_KEYS = ['sidewalk', 'sidewalk:both', 'sidewalk:left', 'sidewalk:right'];
 const PRESENT_SIDEWALK_VALUES = new Set(['yes', 'both', 'left', 'right']);
 
-const WALKABLE_SAC_SCALES = new Set(['strolling', 'hiking']);
-/** Ways that need the hands, or that exist only on ice or at low tide. */
-const DANGER_KEYS = [
+const WALKABLE_SAC_SCALES = new Set(['no', 'strolling', 'hiking', 't1']);
+/** Ways that need the hands, that are destroyed, or that exist only on ice or at low tide. */
+const DANGER_KEYS = new Set([
   'via_ferrata_scale',
   'via_ferrata',
   'assisted_trail',
@@ -20,15 +20,30 @@ const DANGER_KEYS = [
   'scramble',
   'climbing',
   'climbing:grade:uiaa',
+  'climbing:grade:french',
+  'climbing:grade:yds_class',
+  'impassable',
   'ice_road',
   'winter_road',
   'tidal',
+]);
+export const SEVERE_HAZARDS = [
+  'minefield',
+  'unexploded_ordnance',
+  'shooting_range',
+  'quicksand',
+  'contamination',
+  'nuclear',
 ];
+/** On a road these mark a warning sign, and the road stays walkable. */
+const FOOTWAY_HAZARD_TAGS = { hazard: ['avalanche', 'landslide', 'rock_slide', 'falling_rocks'] };
 const DANGER_TAGS = {
-  hazard: ['minefield', 'unexploded_ordnance', 'shooting_range', 'quicksand', 'contamination'],
+  hazard: SEVERE_HAZARDS,
+  aeroway: ['runway', 'taxiway'],
+  bridge: ['collapsed'],
+  status: ['impassable'],
   trail_visibility: ['horrible', 'no'],
-  surface: ['ice', 'snow'],
-  seasonal: ['winter'],
+  surface: ['ice', 'snow', 'glacier'],
   sport: ['climbing', 'via_ferrata'],
   ford: ['tidal'],
   'mtb:type': ['downhill'],
@@ -57,13 +72,14 @@ export const isLastResort = (tags) =>
   getSidewalkStatus(tags) !== 'present';
 
 const isDangerous = (tags) =>
-  DANGER_KEYS.some((key) => isSet(tags[key])) ||
+  Object.keys(tags).some((key) => DANGER_KEYS.has(key) && isSet(tags[key])) ||
   matchesAnyTag(tags, DANGER_TAGS) ||
+  (FOOT_HIGHWAYS.has(tags.highway) && matchesAnyTag(tags, FOOTWAY_HAZARD_TAGS)) ||
+  tags.seasonal === 'winter' ||
   splitValues(tags.sac_scale).some((scale) => !WALKABLE_SAC_SCALES.has(scale));
 
 /** On a road, a fee or a toll is for vehicles. */
-const isPaidFootway = (tags) =>
-  FOOT_HIGHWAYS.has(tags.highway) && (tags.fee === 'yes' || tags.toll === 'yes');
+const isPaidFootway = (tags) => FOOT_HIGHWAYS.has(tags.highway) && hasEntryFee(tags);
 
 export function isWalkableWay(tags) {
   if (!HIGHWAY_CLASSES.includes(getHighwayClass(tags))) return false;

@@ -1,9 +1,8 @@
 export const isSet = (value) => value !== undefined && value !== 'no';
 
-/** Splits a tag's value into the values that it lists. */
+/** Splits a tag's value into the values that it lists, in lower case: `Dirt/sand` has two. */
 export function splitValues(value) {
-  if (value === undefined) return [];
-  return value.includes(';') ? value.split(/\s*;\s*/) : [value];
+  return value?.toLowerCase().split(/\s*[;,/]\s*/) ?? [];
 }
 
 /** Whether, for some key of `valuesByKey`, `tags` has one of the listed values. */

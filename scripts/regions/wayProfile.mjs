@@ -43,6 +43,10 @@ export class WayProfile {
   }
 }
 
+/** A bridge or a tunnel may cross closed grounds. One that starts inside them loses its approach. */
+const isPublicWay = (tags) =>
+  isThroughRoad(tags) || getFootAccess(tags) === 'allowed' || isSet(tags.bridge) || isTunnel(tags);
+
 function getFlags(tags, lengthM) {
   const sidewalk = getSidewalkStatus(tags);
   const isInTrafficLane =
@@ -76,7 +80,7 @@ export function getWayProfile(tags, lengthM) {
     flags,
     schedules,
     isLit: tags.lit ? !UNLIT_VALUES.has(tags.lit) : null,
-    isPublic: isThroughRoad(tags) || getFootAccess(tags) === 'allowed',
+    isPublic: isPublicWay(tags),
     isThroughRoad: isThroughRoad(tags),
     isTunnel: isTunnel(tags),
     isStructure: STRUCTURE_KEYS.some((key) => isSet(tags[key])) || tags.man_made === 'pier',

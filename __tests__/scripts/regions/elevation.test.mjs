@@ -88,6 +88,7 @@ test('a street does not climb a tower in the model', async () => {
 
 for (const [description, value, metadata] of [
   ['the declared no-data value', 0, { GDAL_NODATA: '0' }],
+  ['a fractional no-data value', -99.9, { GDAL_NODATA: '-99.9' }],
   ['an undeclared -32768', -32768],
   ['NaN', NaN],
 ]) {
@@ -119,12 +120,18 @@ test('the values of a pixel-is-point model lie half a cell further west', async 
   assert.equal(elevationsM[2], 1001);
 });
 
+test('the metadata file that GDAL writes beside a model is ignored', async () => {
+  const files = { ...createModel(getSlopeM), 'terrain.tif.aux.xml': '<PAMDataset/>' };
+  assert.deepEqual(await listElevationsM(files), EVEN_SLOPE_M);
+});
+
 test('without a model no way has an elevation', async () => {
   assert.deepEqual(await listElevationsM({}), Array(5).fill(NaN));
 });
 
 for (const [description, bytes, expectedProblem] of [
   ['that is not a TIFF', Buffer.from('<html>Not found</html>'), /cannot be read as a GeoTIFF/],
+  ['of 8-bit cells', encodeElevationModel(getSlopeM, { BitsPerSample: [8] }), /hillshade/],
   ['that is truncated', encodeElevationModel(getSlopeM).subarray(0, 5000), /it is truncated/],
   [
     'in metres',

@@ -122,6 +122,7 @@ for (const [description, fileName, bytes, expectedProblem] of [
   ],
   ['a compressed XML file', 'map.osm.bz2', 'BZh', 'is not in PBF format.'],
   ['an archived extract', 'map.osm.pbf.zip', 'PK', 'is an archive.'],
+  ['an unfinished download', 'map.osm.pbf.crdownload', 'OSM', 'is an unfinished download.'],
   ['an SRTM file', 'S35W057.hgt', 'heights', 'is not a GeoTIFF.'],
 ]) {
   test(`${description} fails the build with its name and the cause`, async () => {
@@ -145,7 +146,12 @@ test('a directory with no extract is refused', async () => {
   await assert.rejects(compileTestFiles({}), /contains no \.osm\.pbf file/);
 });
 
-for (const regionId of ['são-paulo', 'são_paulo-latest', 'são-paulo-260101']) {
+for (const regionId of [
+  'são-paulo',
+  'são_paulo-latest',
+  'são-paulo-260101',
+  'são-paulo-latest.osm (1)',
+]) {
   test(`the region ${regionId} is named São Paulo`, () => {
     assert.equal(getRegionName(regionId), 'São Paulo');
   });

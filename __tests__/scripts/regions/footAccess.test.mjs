@@ -49,6 +49,11 @@ for (const tags of [
   { highway: 'path', hazard: 'falling_rocks;minefield' },
   { highway: 'unclassified', ice_road: 'yes' },
   { highway: 'track', winter_road: 'yes' },
+  { highway: 'track', seasonal: 'winter' },
+  { highway: 'path', hazard: 'avalanche' },
+  { highway: 'path', bridge: 'collapsed' },
+  { highway: 'service', access: 'Private' },
+  { highway: 'footway', 'toll:foot': 'yes' },
   { highway: 'footway', fee: 'yes' },
   { highway: 'footway', opening_hours: 'closed' },
   { highway: 'path', sac_scale: 'difficult_alpine_hiking', foot: 'designated' },
@@ -68,6 +73,10 @@ for (const tags of [
   { highway: 'track', access: 'private', foot: 'permissive' },
   { highway: 'track', access: 'forestry' },
   { highway: 'track', ice_road: 'no' },
+  { highway: 'path', sac_scale: 'T1' },
+  { highway: 'path', seasonal: 'summer;autumn;winter' },
+  { highway: 'residential', hazard: 'falling_rocks' },
+  { highway: 'residential', access: 'no', foot: 'destination' },
   { highway: 'residential', toll: 'yes' },
 ]) {
   test(`a way with ${formatTags(tags)} is preferred to a detour`, async () => {
@@ -104,6 +113,9 @@ for (const tags of [
   { barrier: 'turnstile', foot: 'private' },
   { barrier: 'fence' },
   { barrier: 'turnstile', fee: 'yes' },
+  { barrier: 'gate', access: 'customers' },
+  { military: 'checkpoint' },
+  { ladder: 'yes' },
   { entrance: 'yes', access: 'private' },
 ]) {
   test(`a node with ${formatTags(tags)} blocks its way`, async () => {
@@ -118,6 +130,7 @@ for (const tags of [
   { barrier: 'gate' },
   { barrier: 'bollard' },
   { barrier: 'stile' },
+  { barrier: 'lift_gate', access: 'customers' },
   { barrier: 'toll_booth', fee: 'yes' },
   { barrier: 'gate', access: 'private', foot: 'yes' },
 ]) {

@@ -30,6 +30,15 @@ for (const [areaTags, wayTags] of [
   [{ leisure: 'park', access: 'private' }, FOOTWAY],
   [{ tourism: 'camp_site', access: 'customers' }, { highway: 'service' }],
   [{ landuse: 'residential', access: 'private' }, { highway: 'residential' }],
+  [{ military: 'ammunition' }, FOOTWAY],
+  [{ landuse: 'military' }, { highway: 'service', access: 'destination' }],
+  [{ leisure: 'garden', fee: '5 EUR' }, FOOTWAY],
+  [{ leisure: 'garden', charge: '5 EUR' }, FOOTWAY],
+  [{ leisure: 'golf_course', access: 'private' }, FOOTWAY],
+  [{ boundary: 'protected_area', access: 'no' }, FOOTWAY],
+  [{ barrier: 'fence', access: 'private' }, FOOTWAY],
+  [{ place: 'neighbourhood', access: 'private' }, { highway: 'residential' }],
+  [{ power: 'plant' }, { highway: 'service' }],
   [{ landuse: 'quarry' }, { highway: 'track' }],
 ]) {
   test(`${formatTags(wayTags)} inside ${formatTags(areaTags)} is excluded`, async () => {
@@ -42,6 +51,16 @@ for (const [areaTags, wayTags] of [
   [{ landuse: 'military' }, { highway: 'tertiary' }],
   [{ tourism: 'zoo', fee: 'no' }, FOOTWAY],
   [{ leisure: 'nature_reserve', fee: 'yes' }, { highway: 'residential' }],
+  [{ tourism: 'zoo', fee: 'donation' }, FOOTWAY],
+  [{ landuse: 'military', access: 'yes' }, FOOTWAY],
+  [{ military: 'bunker', historic: 'yes' }, FOOTWAY],
+  [{ leisure: 'golf_course', fee: 'yes' }, FOOTWAY],
+  [
+    { landuse: 'railway', access: 'no' },
+    { highway: 'footway', bridge: 'yes' },
+  ],
+  [{ aeroway: 'aerodrome' }, { highway: 'footway', tunnel: 'yes' }],
+  [{ leisure: 'outdoor_seating', access: 'customers' }, { highway: 'pedestrian' }],
   [{ leisure: 'marina', fee: 'yes' }, FOOTWAY],
   [{ amenity: 'parking', fee: 'yes' }, FOOTWAY],
   [{ tourism: 'museum', building: 'yes', fee: 'yes' }, FOOTWAY],
@@ -56,6 +75,18 @@ test('closed grounds mapped as a multipolygon exclude the ways inside', async ()
   const outer = ['20,-50 280,-50 280,50', '20,-50 20,50 280,50'];
   const base = createMultipolygon({ outer }, { landuse: 'military' });
   await assert.rejects(findRoutesAcross([base, createWay(LINK, FOOTWAY)]), NO_ROUTE);
+});
+
+test('closed grounds whose outline the extract cuts exclude the ways inside', async () => {
+  const base = createWay('20,-50 280,-50 280,20 ? ? 20,20 20,-50', { landuse: 'military' });
+  await assert.rejects(findRoutesAcross([base, createWay(LINK, FOOTWAY)]), NO_ROUTE);
+});
+
+test('a way in a hole of closed grounds that span four tiles stays walkable', async () => {
+  const outer = ['-5000,-5000 5000,-5000 5000,5000 -5000,5000 -5000,-5000'];
+  const inner = ['-1500,-300 1800,-300 1800,300 -1500,300 -1500,-300'];
+  const base = createMultipolygon({ outer, inner }, { landuse: 'military' });
+  assert.equal(await isLinkUsed([base, createWay(LINK, FOOTWAY)]), true);
 });
 
 test('a way along the fence of closed grounds stays walkable', async () => {

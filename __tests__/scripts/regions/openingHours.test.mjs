@@ -115,3 +115,10 @@ test('a private way that opens to walkers by day is used and listed', async () =
   });
   assert.deepEqual(await listRouteRestrictions([way]), [[null, 'yes @ (08:00-20:00)']]);
 });
+
+test('a route through a protected area lists its hours', async () => {
+  const tags = { boundary: 'protected_area', name: 'Dunes', opening_hours: '08:00-18:00' };
+  assert.deepEqual(await listRouteRestrictions([createWay(AREA_AROUND_LINK, tags), FOOTWAY]), [
+    ['Dunes', '08:00-18:00'],
+  ]);
+});

@@ -15,6 +15,10 @@ for (const tags of [
   { stroller: 'no' },
   { ford: 'yes' },
   { step_count: '4' },
+  { surface: 'Dirt/Sand' },
+  { flat_steps: 'yes' },
+  { 'mtb:scale': '2+' },
+  { width: '0.3 m' },
 ]) {
   test(`avoidStairs excludes a path with ${formatTags(tags)}`, async () => {
     await assert.rejects(findRoutesAcross([createPath(tags)], WITH_PRAM), NO_ROUTE);
@@ -24,6 +28,9 @@ for (const tags of [
 for (const tags of [
   { surface: 'compacted' },
   { smoothness: 'bad' },
+  { 'mtb:scale': '1' },
+  { width: '0' },
+  { width: '0.5' },
   { surface: 'sand', wheelchair: 'yes' },
 ]) {
   test(`avoidStairs allows a path with ${formatTags(tags)}`, async () => {
@@ -38,6 +45,9 @@ for (const tags of [
   { barrier: 'cycle_barrier', wheelchair: 'no' },
   { ford: 'stepping_stones' },
   { highway: 'steps' },
+  { stile: 'squeezer' },
+  { obstacle: 'fallen_tree' },
+  { barrier: 'gate', 'maxwidth:physical': '0.4' },
 ]) {
   test(`avoidStairs does not pass a node with ${formatTags(tags)}`, async () => {
     await assert.rejects(
@@ -58,4 +68,9 @@ test('a stile where a path leaves a street does not close the street to a pram',
     createNode('150,0', { barrier: 'stile' }),
   ];
   assert.equal(await isLinkUsed(elements, WITH_PRAM), true);
+});
+
+test('a bus stop with wheelchair=no does not close its street to a pram', async () => {
+  const busStop = createNode('150,0', { highway: 'bus_stop', wheelchair: 'no' });
+  assert.equal(await isLinkUsed([createStreet(LINK), busStop], WITH_PRAM), true);
 });

@@ -6,6 +6,7 @@ const PIXEL_IS_POINT = 2;
 const METERS_PER_VERTICAL_UNIT = { 9002: 0.3048, 9003: 1200 / 3937 };
 /** About 3 m. The part of a finer model that one tile needs would not fit in a worker's memory. */
 const MIN_CELL_SIZE_DEG = 1 / 36_000;
+const MIN_BITS_PER_CELL = 16;
 /** Outside this range a value marks a missing cell, whether or not the file declares it. */
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
@@ -58,6 +59,11 @@ async function assertUsable(image, fileSize) {
   if (image.getSamplesPerPixel() !== 1) {
     throw new Error(`it has ${image.getSamplesPerPixel()} bands, expected 1.`);
   }
+  if (image.getBitsPerSample() < MIN_BITS_PER_CELL) {
+    throw new Error(
+      `it has ${image.getBitsPerSample()}-bit cells, as a hillshade image does, expected ${MIN_BITS_PER_CELL} or more.`,
+    );
+  }
   if (Math.abs(getGeoreference(image).latStepDeg) < MIN_CELL_SIZE_DEG) {
     throw new Error(
       'its cells are smaller than 3 m. Resample it with `gdalwarp -tr 0.0001 0.0001`.',
@@ -87,6 +93,12 @@ function getCellRange([from, to], origin, step, count) {
   return range.map((index) => Math.min(Math.max(index, 0), count));
 }
 
+/** A model of integers may declare a scale, such as 0.1 for decimetres. */
+async function getMetersPerUnit(image) {
+  const scale = Number((await image.getGDALMetadata(0))?.SCALE ?? 1);
+  return scale * (METERS_PER_VERTICAL_UNIT[image.getGeoKeys().VerticalUnitsGeoKey] ?? 1);
+}
+
 /** @returns {Promise<ElevationGrid>} The part of a model in `[west, south, east, north]`. */
 export function readElevationGrid(filePath, [west, south, east, north]) {
   return withImage(filePath, async (image) => {
@@ -95,8 +107,8 @@ export function readElevationGrid(filePath, [west, south, east, north]) {
     const [top, bottom] = getCellRange([south, north], originLat, latStepDeg, image.getHeight());
     const [values] = await image.readRasters({ window: [left, top, right, bottom] });
 
-    const noDataValue = image.getGDALNoData();
-    const metersPerUnit = METERS_PER_VERTICAL_UNIT[image.getGeoKeys().VerticalUnitsGeoKey] ?? 1;
+    const noDataValue = Math.fround(image.getGDALNoData() ?? NaN);
+    const metersPerUnit = await getMetersPerUnit(image);
     const elevationsM = new Float32Array(values).map((value) => {
       const elevationM = value * metersPerUnit;
       const isValid =

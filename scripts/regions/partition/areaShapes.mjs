@@ -47,7 +47,7 @@ function isClosable({ vertices }) {
   return getPointDistanceM(vertices[0], vertices.at(-1)) <= MAX_RING_GAP_SHARE * lengthM;
 }
 
-const closeRing = (points) =>
+export const closeRing = (points) =>
   arePointsEqual(points[0], points.at(-1)) ? points : [...points, points[0]];
 
 /**

@@ -5,7 +5,7 @@ import { isGazetteerTagKey, isSearchable } from '../../gazetteer/searchableTags.
 import { getGreenKind } from '../greenTags.mjs';
 import { isRestrictedArea } from '../groundsTags.mjs';
 import { isPassageNode } from '../nodeAccess.mjs';
-import { assembleShape, splitShapeByTile } from './areaShapes.mjs';
+import { assembleShape, closeRing, splitShapeByTile } from './areaShapes.mjs';
 import { getPointBox, getPointDistanceM, growBox, listLines } from './points.mjs';
 
 /** A tile gets every way and area within this distance, so it sees what its neighbours see. */
@@ -114,7 +114,9 @@ export function addElementFeatures(writer, element) {
     // Closing what an extract has of a large lake's shore could enclose a peninsula instead.
     const kind = getGreenKind(tags);
     const isLinear = kind === 'waterLine' || (kind === 'water' && feature.isPartial);
-    const shape = assembleShape(parts, { isLinear });
+    // A closed way that lacks nodes still encloses what lies between the others.
+    const isRing = type === 'way' && isClosed && !isLinear;
+    const shape = assembleShape(isRing ? [{ points: closeRing(points) }] : parts, { isLinear });
     for (const [tileId, tileShape] of splitShapeByTile(shape, TILE_MARGIN_M)) {
       writer.add([tileId], { layer: 'areas', ...feature, areaM2: shape.areaM2, ...tileShape });
     }
