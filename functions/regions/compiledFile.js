@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { deflateSync, inflateSync } from 'node:zlib';
+import { constants, deflateSync, inflateSync } from 'node:zlib';
 
 // Layout: MAGIC, the header's byte length (uint32 LE), the JSON header, then each array. The header
 // and the arrays are padded to ALIGNMENT_BYTES, so that decoding creates views and copies nothing.
@@ -27,6 +27,9 @@ const ARRAY_TYPES = {
  * @typedef {{ metadata: object, arrays: Record<string, ArrayBufferView> }} FileContents
  */
 
+/** The default level takes three times as long, and saves under a tenth of these files. */
+export const deflateBytes = (bytes) => deflateSync(bytes, { level: constants.Z_BEST_SPEED });
+
 const alignByteLength = (byteLength) => Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
 
 /**
@@ -51,7 +54,7 @@ export function encodeCompiledFile({ kind, version, isDeflated }, { metadata = {
       new Uint8Array(alignByteLength(byteLength) - byteLength),
     ]),
   );
-  return isDeflated ? Buffer.concat([Buffer.from(DEFLATED_MAGIC), deflateSync(bytes)]) : bytes;
+  return isDeflated ? Buffer.concat([Buffer.from(DEFLATED_MAGIC), deflateBytes(bytes)]) : bytes;
 }
 
 const hasMagic = (buffer, magic) => buffer.toString('latin1', 0, magic.length) === magic;

@@ -1,5 +1,6 @@
-import { deflateSync, inflateSync } from 'node:zlib';
+import { inflateSync } from 'node:zlib';
 import { PbfReader, PbfWriter } from 'pbf';
+import { deflateBytes } from './compiledFile.js';
 
 /** Writes a column of 32-bit integers. Values near zero take the least space. */
 class ColumnWriter {
@@ -31,7 +32,7 @@ export function packColumns({ metadata, columns }) {
     writer.writeVarint(column.length);
     writer.writeBytes(column.writer.finish());
   }
-  return deflateSync(writer.finish());
+  return deflateBytes(writer.finish());
 }
 
 function readColumn(reader) {

@@ -17,9 +17,11 @@ const HOLIDAY_LOCATION = { address: { country_code: 'de', state: 'Berlin' } };
 const SUN_EVENT_PATTERN =
   /\(\s*(dawn|sunrise|sunset|dusk)\s*([+-])\s*(\d\d?):(\d\d)\s*\)|\b(dawn|sunrise|sunset|dusk)\b/gi;
 
+const parseHours = (condition) => new OpeningHours(condition, HOLIDAY_LOCATION);
+
 /** Returns the start of a week in the middle of a month of this year that has no public holiday. */
 const getTypicalMonday = memoize((month) => {
-  const holidays = new OpeningHours('PH', HOLIDAY_LOCATION);
+  const holidays = parseHours('PH');
   const middleMonday = nextMonday(new Date(new Date().getFullYear(), month, 8));
   return [0, -1, 1, 2]
     .map((weekCount) => addWeeks(middleMonday, weekCount))
@@ -53,14 +55,14 @@ function listRuns(flags) {
   return runs;
 }
 
-function getOpenIntervals({ isOpenByDefault, rules }, monday, position) {
+function getOpenIntervals({ isOpenByDefault, rules }, monday, getHours) {
   const getMinuteOfWeek = (date) =>
     differenceInCalendarDays(date, monday) * MINUTES_PER_DAY +
     date.getHours() * 60 +
     date.getMinutes();
   const openMinutes = new Uint8Array(MINUTES_PER_WEEK).fill(isOpenByDefault);
   for (const { isOpen, condition } of rules) {
-    const hours = new OpeningHours(replaceSunEvents(condition, monday, position), HOLIDAY_LOCATION);
+    const hours = getHours(condition, monday);
     for (const [start, end, isUnknown] of hours.getOpenIntervals(monday, addWeeks(monday, 1))) {
       if (isUnknown) throw new Error(`"${condition}" leaves it unknown whether the place is open.`);
       openMinutes.fill(isOpen, getMinuteOfWeek(start), getMinuteOfWeek(end));
@@ -71,8 +73,12 @@ function getOpenIntervals({ isOpenByDefault, rules }, monday, position) {
 
 /** Returns null for hours that cannot be read, or that name a sunset on a polar day. */
 function getOpenIntervalsByMonth(schedule, position) {
+  // Parsing is slow, and a condition with no sun event is the same in every month.
+  const parseHoursOnce = memoize(parseHours);
+  const getHours = (condition, monday) =>
+    parseHoursOnce(replaceSunEvents(condition, monday, position));
   try {
-    return range(12).map((month) => getOpenIntervals(schedule, getTypicalMonday(month), position));
+    return range(12).map((month) => getOpenIntervals(schedule, getTypicalMonday(month), getHours));
   } catch {
     return null;
   }

@@ -92,18 +92,20 @@ function removeRedundantEdges(edges, redundantEdges) {
  * @param {object[]} closedRoads The result of `findClosedRoads`.
  */
 export function resolveSidewalks(edges, closedRoads) {
+  const candidates = edges.filter(
+    ({ profile }) => profile.isSidewalk || (profile.wayType === 'path' && !profile.name),
+  );
+  if (candidates.length === 0) return edges;
   const streetIndex = new SegmentIndex(
     [...edges, ...closedRoads].filter((line) => isRoad(line) && line.profile.name),
   );
   const redundantEdges = new Set();
-  for (const edge of edges) {
-    const { name, wayType, isSidewalk } = edge.profile;
-    if (!isSidewalk && (name || wayType !== 'path')) continue;
-
+  for (const edge of candidates) {
+    const { name, isSidewalk } = edge.profile;
     const street = findAdjacentStreet(edge, streetIndex);
     if (street && !name) edge.profile = edge.profile.with({ name: street.name, wayType: 'street' });
     const isRedundant = street ? street.isMinorStreet : edge.lengthM <= MAX_CONNECTOR_LENGTH_M;
     if (isSidewalk && isRedundant) redundantEdges.add(edge);
   }
-  return removeRedundantEdges(edges, redundantEdges);
+  return redundantEdges.size > 0 ? removeRedundantEdges(edges, redundantEdges) : edges;
 }

@@ -3,6 +3,7 @@
 import { PbfReader, PbfWriter } from 'pbf';
 
 const LENGTH_PREFIX_BYTES = 4;
+const NODE_LAYERS = ['nodes', 'places'];
 
 function writePoints(points, writer) {
   writer.writeVarint(points.length);
@@ -34,15 +35,34 @@ function readIds(reader, count) {
   return ids;
 }
 
+/** Address nodes are most of a country's records, so a node has only its tags in the JSON. */
+function writeNodeFields({ layer, id, point }, writer) {
+  writer.writeVarint(NODE_LAYERS.indexOf(layer));
+  writer.writeDouble(id);
+  writer.writeSFixed32(point[0]);
+  writer.writeSFixed32(point[1]);
+}
+
+const readNode = (tags, reader) => ({
+  layer: NODE_LAYERS[reader.readVarint()],
+  type: 'node',
+  id: reader.readDouble(),
+  tags,
+  point: [reader.readSFixed32(), reader.readSFixed32()],
+});
+
 /** Encodes features, elements and parts. Their coordinates must be integers. */
 export class RecordEncoder {
   #records = [];
   #geometryWriter = new PbfWriter();
 
   add(record) {
-    const { nodeIds, points, rings, lines } = record;
+    const { type, nodeIds, points, rings, lines } = record;
     // A null in the JSON stands for the next list in the geometry.
-    if (rings) {
+    if (type === 'node') {
+      writeNodeFields(record, this.#geometryWriter);
+      this.#records.push([record.tags]);
+    } else if (rings) {
       for (const line of [...rings, ...lines]) writePoints(line, this.#geometryWriter);
       this.#records.push({ ...record, rings: rings.map(() => null), lines: lines.map(() => null) });
     } else if (points?.every(Boolean)) {
@@ -77,7 +97,8 @@ export function splitSections(buffer) {
 export function decodeRecords({ text, geometry }) {
   const records = JSON.parse(`[${text.toString().slice(0, -1)}]`);
   const reader = new PbfReader(geometry);
-  for (const record of records) {
+  return records.map((record) => {
+    if (Array.isArray(record)) return readNode(record[0], reader);
     if (record.rings) {
       record.rings = record.rings.map(() => readPoints(reader));
       record.lines = record.lines.map(() => readPoints(reader));
@@ -85,6 +106,6 @@ export function decodeRecords({ text, geometry }) {
       record.points = readPoints(reader);
       record.nodeIds = readIds(reader, record.points.length);
     }
-  }
-  return records;
+    return record;
+  });
 }

@@ -90,9 +90,11 @@ export function addNodeFeatures(writer, { id, tags, point }) {
 /** Like `addNodeFeatures`, for a way or a relation. @param {Element} element */
 export function addElementFeatures(writer, element) {
   const { type, id, tags, parts } = element;
+  const isClosed = type === 'relation' || parts[0].nodeIds[0] === parts[0].nodeIds.at(-1);
   if (tags.highway) {
     // The members of a pedestrian square become ways, unless they are ways already.
     for (const part of parts) if (!part.isHighway) addHighway(writer, tags, part);
+    if (!isClosed) return;
   }
 
   const isArea = isRelevantArea(tags);
@@ -100,7 +102,6 @@ export function addElementFeatures(writer, element) {
   if (!isArea && !isPlace) return;
   const points = flatMap(parts, (part) => part.points).filter(Boolean);
   if (points.length === 0) return;
-  const isClosed = type === 'relation' || parts[0].nodeIds[0] === parts[0].nodeIds.at(-1);
   const location = locatePoints(points, { isArea: isClosed });
   const feature = { type, id, tags, ...location, isPartial: isPartialElement(element) };
 
