@@ -86,14 +86,13 @@ const getTrafficCost = (graph, edge) =>
  */
 export function computeComfortCost(graph, edge, options, trafficWeight = 1) {
   const greenShare = getGreenShare(graph, edge);
-  // A variation leaves the cost of traffic as it is, so that it moves routes among quiet ways only.
-  const quietCost =
-    (1 + NON_GREEN_COST * (1 - greenShare)) *
-    getVariationFactor(graph, edge, options.variationIndex);
+  const quietCost = 1 + NON_GREEN_COST * (1 - greenShare);
   const trafficCost = trafficWeight * getTrafficCost(graph, edge);
   let costPerM = (quietCost + trafficCost) * getWayFactor(graph, edge, options.mode);
   if (options.avoidHills) costPerM *= getHillFactor(graph, edge);
   if (options.preferLit) costPerM += UNLIT_COST_PER_M * getUnlitShare(graph, edge);
+  // A variation scales no penalty, so that it never makes traffic, steps or a hill cheap.
+  costPerM += quietCost * (getVariationFactor(graph, edge, options.variationIndex) - 1);
   const bendAngleDeg = graph.edgeCornerAnglesDeg[edge] * (1 - GREEN_BEND_DISCOUNT * greenShare);
   return graph.edgeLengthsM[edge] * costPerM + TURN_COST_PER_DEG * bendAngleDeg;
 }

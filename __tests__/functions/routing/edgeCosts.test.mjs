@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'd3-array';
 import round from 'lodash/round.js';
-import { createStreet, createStreetGrid, createWay, findRoutes } from './testRegion.mjs';
+import {
+  compileTestRegions,
+  createStreet,
+  createStreetGrid,
+  createWay,
+  findRoutes,
+  requestRoutes,
+} from './testRegion.mjs';
 
 //   0,150 ------- 1000,150     the detour, 1,300 m
 //     |              |
@@ -74,4 +81,15 @@ test('variations 0 to 2 on a street grid have no route in common', async () => {
   const ids = [];
   for (const variationIndex of range(3)) ids.push(...(await listLoopIds({ variationIndex })));
   assert.equal(new Set(ids).size, 12);
+});
+
+test('no variation makes a parking aisle better than the detour', async () => {
+  const aisle = createWay(DIRECT_POINTS, { highway: 'service', service: 'parking_aisle' });
+  const region = await compileTestRegions({ town: [DETOUR, aisle] });
+  const distancesM = new Set();
+  for (const variationIndex of range(100)) {
+    const [route] = await requestRoutes(region, { to: '1000,0', variationIndex });
+    distancesM.add(round(route.distanceM, -1));
+  }
+  assert.deepEqual([...distancesM], [1300]);
 });
