@@ -41,25 +41,24 @@ const getSpeedMps = ({ mode, speedMps }) => speedMps ?? DEFAULT_SPEEDS_MPS[mode]
 function findConflict(parameters) {
   const { lat, lon, mode, loop, speedMps, destination, targetDistanceM, targetDurationS } =
     parameters;
-  if (targetDurationS !== null) {
-    if (targetDistanceM !== null)
-      return ['targetDurationS', 'must not be set with targetDistanceM'];
+  if (targetDurationS !== null && targetDistanceM !== null) {
+    return ['targetDurationS', 'must not be set with targetDistanceM'];
+  }
+  if (destination) {
+    if (loop) return ['destination', 'must not be set when loop is true'];
+    const ruler = new CheapRuler((lat + destination.lat) / 2, 'meters');
+    const distanceM = ruler.distance([lon, lat], [destination.lon, destination.lat]);
+    if (distanceM > MAX_DESTINATION_DISTANCE_M) {
+      return ['destination', `must be at most ${MAX_DESTINATION_DISTANCE_M} m from lat, lon`];
+    }
+  } else if (targetDurationS !== null) {
     const minS = Math.floor(MIN_TARGET_M / getSpeedMps(parameters));
     const maxS = Math.ceil(MAX_TARGET_M / getSpeedMps(parameters));
     if (targetDurationS < minS || targetDurationS > maxS) {
       const speedSource = speedMps === null ? `mode "${mode}"` : 'this speedMps';
       return ['targetDurationS', `must be a number from ${minS} to ${maxS} for ${speedSource}`];
     }
-  }
-  if (destination) {
-    if (loop) return ['destination', 'must not be set when loop is true'];
-    const ruler = new CheapRuler((lat + destination.lat) / 2, 'meters');
-    if (
-      ruler.distance([lon, lat], [destination.lon, destination.lat]) > MAX_DESTINATION_DISTANCE_M
-    ) {
-      return ['destination', `must be at most ${MAX_DESTINATION_DISTANCE_M} m from lat, lon`];
-    }
-  } else if (targetDistanceM === null && targetDurationS === null) {
+  } else if (targetDistanceM === null) {
     return [
       'targetDistanceM',
       `must be a number from ${MIN_TARGET_M} to ${MAX_TARGET_M} ` +

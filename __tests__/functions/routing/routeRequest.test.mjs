@@ -96,3 +96,9 @@ test('parseRouteRequest measures a destination across the antimeridian the short
     { lat: 45, lon: -179.99 },
   );
 });
+
+test('parseRouteRequest ignores a targetDurationS that is too short if there is a destination', () => {
+  const trip = { ...REQUEST, loop: false, destination: { lat: 45, lon: 10.01 } };
+  const request = { ...trip, targetDistanceM: null, targetDurationS: 600, speedMps: 0.5 };
+  assert.equal(parseRouteRequest(request).targetM, null);
+});
