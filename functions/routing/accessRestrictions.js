@@ -9,17 +9,15 @@ const MAX_INTERRUPTION_M = 200;
  */
 export function listAccessRestrictions(graph, spans) {
   const passages = [];
-  let offsetM = 0;
-  for (const { arc, lengthM, pointIndex, endPointIndex } of spans) {
-    const minEndM = offsetM - MAX_INTERRUPTION_M;
-    offsetM += lengthM;
+  for (const { arc, startM, lengthM, pointIndex, endPointIndex } of spans) {
+    const minEndM = startM - MAX_INTERRUPTION_M;
     for (const restriction of graph.getAccessRestrictions(arc)) {
       const passage = passages.find(
         ({ name, openingHours, endM }) =>
           name === restriction.name && openingHours === restriction.openingHours && endM >= minEndM,
       );
-      if (passage) Object.assign(passage, { endPointIndex, endM: offsetM });
-      else passages.push({ pointIndex, endPointIndex, ...restriction, endM: offsetM });
+      if (passage) Object.assign(passage, { endPointIndex, endM: startM + lengthM });
+      else passages.push({ pointIndex, endPointIndex, ...restriction, endM: startM + lengthM });
     }
   }
   return passages.map(({ endM, ...restriction }) => restriction);

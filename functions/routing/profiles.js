@@ -4,8 +4,6 @@ import { getEdgeOffsetM } from './traceRoute.js';
 
 /** `trafficLevels` and `elevationsM` have one value for each interval of this length. */
 const INTERVAL_M = 50;
-/** The graph stores a traffic level for about every 25 m. */
-const TRAFFIC_SAMPLES_PER_INTERVAL = 2;
 /** A route with a larger share outside the elevation model has no elevation figures. */
 const MAX_MISSING_ELEVATION_SHARE = 0.1;
 /** A dip or bump smaller than this is within the error of a 30 m surface model. */
@@ -15,28 +13,27 @@ const GRADE_INTERVAL_COUNT = 2;
 
 const NO_ELEVATION = { ascentM: null, descentM: null, maxGrade: null, elevationsM: null };
 
-/** Lists the middles of `partCount` equal parts of each interval. The last interval is shorter. */
-function listSampleOffsetsM(distanceM, partCount) {
-  const offsetsM = [];
+/** Lists `getValue(startM, lengthM)` for each interval of a route. The last one is shorter. */
+function mapIntervals(distanceM, getValue) {
+  const values = [];
   for (let startM = 0; startM < distanceM; startM += INTERVAL_M) {
-    const partM = Math.min(INTERVAL_M, distanceM - startM) / partCount;
-    for (let part = 0; part < partCount; part++) offsetsM.push(startM + (part + 0.5) * partM);
+    values.push(getValue(startM, Math.min(INTERVAL_M, distanceM - startM)));
   }
-  return offsetsM;
+  return values;
 }
 
-/** Returns `getValue(edge, edgeOffsetM)` at each of the ascending `offsetsM` along a route. */
-function sampleRoute(spans, offsetsM, getValue) {
+/**
+ * Returns a function that gives `getValue(edge, edgeOffsetM)` at an offset along a route. Its calls
+ * must have ascending offsets.
+ */
+function createRouteSampler(spans, getValue) {
   let spanIndex = 0;
-  let spanStartM = 0;
-  return offsetsM.map((offsetM) => {
-    while (spanIndex < spans.length - 1 && offsetM > spanStartM + spans[spanIndex].lengthM) {
-      spanStartM += spans[spanIndex++].lengthM;
-    }
+  return (offsetM) => {
+    while (spanIndex < spans.length - 1 && offsetM > spans[spanIndex + 1].startM) spanIndex++;
     const span = spans[spanIndex];
-    const spanOffsetM = Math.min(offsetM - spanStartM, span.lengthM);
+    const spanOffsetM = Math.min(offsetM - span.startM, span.lengthM);
     return getValue(getEdge(span.arc), getEdgeOffsetM(span, spanOffsetM));
-  });
+  };
 }
 
 /**
@@ -44,16 +41,13 @@ function sampleRoute(spans, offsetsM, getValue) {
  * @param {import('./traceRoute.js').Span[]} spans
  */
 export function listTrafficLevels(graph, spans, distanceM) {
-  const offsetsM = listSampleOffsetsM(distanceM, TRAFFIC_SAMPLES_PER_INTERVAL);
-  const samples = sampleRoute(spans, offsetsM, (edge, offsetM) =>
+  const getLevel = createRouteSampler(spans, (edge, offsetM) =>
     graph.getTrafficLevel(edge, offsetM),
   );
-  const levels = new Array(samples.length / TRAFFIC_SAMPLES_PER_INTERVAL).fill(0);
-  samples.forEach((level, index) => {
-    levels[Math.floor(index / TRAFFIC_SAMPLES_PER_INTERVAL)] +=
-      level / TRAFFIC_SAMPLES_PER_INTERVAL;
-  });
-  return levels.map((level) => roundTo(level, 2));
+  // The graph stores a level for about every 25 m, so each half of an interval has one sample.
+  return mapIntervals(distanceM, (startM, lengthM) =>
+    roundTo((getLevel(startM + 0.25 * lengthM) + getLevel(startM + 0.75 * lengthM)) / 2, 2),
+  );
 }
 
 /** Replaces each NaN by linear interpolation, or at either end by the nearest number. */
@@ -100,10 +94,11 @@ function findMaxGrade(offsetsM, elevationsM) {
  */
 export function describeElevation(graph, spans, distanceM) {
   if (!graph.hasElevation) return NO_ELEVATION;
+  const middleOffsetsM = mapIntervals(distanceM, (startM, lengthM) => startM + lengthM / 2);
   // With both ends in the profile, a loop descends as much as it ascends.
-  const offsetsM = [0, ...listSampleOffsetsM(distanceM, 1), distanceM];
-  const samplesM = sampleRoute(spans, offsetsM, (edge, offsetM) =>
-    graph.getElevationM(edge, offsetM),
+  const offsetsM = [0, ...middleOffsetsM, distanceM];
+  const samplesM = offsetsM.map(
+    createRouteSampler(spans, (edge, offsetM) => graph.getElevationM(edge, offsetM)),
   );
   const missingShare = samplesM.filter(Number.isNaN).length / samplesM.length;
   if (missingShare > MAX_MISSING_ELEVATION_SHARE) return NO_ELEVATION;

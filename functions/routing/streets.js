@@ -25,9 +25,8 @@ const shouldListRun = (run) =>
 /** Lists the maximal runs of spans on one street. */
 function listRuns(graph, spans) {
   const runs = [];
-  for (const { arc, lengthM, pointIndex, endPointIndex } of spans) {
+  for (const { arc, startM, lengthM, pointIndex, endPointIndex } of spans) {
     const previous = runs.at(-1);
-    const startM = previous?.endM ?? 0;
     const [name, wayType] = [graph.getStreetName(arc), graph.getWayType(arc)];
     const run = { name, wayType, pointIndex, endPointIndex, startM, endM: startM + lengthM };
     if (previous && isSameStreet(previous, run)) extendRun(previous, run);

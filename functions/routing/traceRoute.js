@@ -13,6 +13,7 @@ const MIN_TRIMMED_LENGTH_M = 0.2;
 /**
  * @typedef {object} Span The part of a route on one arc.
  * @property {number} arc
+ * @property {number} startM Where it starts, measured along the route.
  * @property {number} lengthM
  * @property {number} edgeOffsetM Where it starts, measured along its edge's forward arc.
  * @property {number} pointIndex Where it starts in the polyline.
@@ -60,24 +61,30 @@ function appendArcSlice(polyline, graph, arc, startM, lengthM) {
 function tracePath(graph, path) {
   const polyline = [];
   const spans = [];
-  path.arcs.forEach((arc, arcIndex) => {
+  let startM = 0;
+  for (let arcIndex = 0; arcIndex < path.arcs.length; arcIndex++) {
+    const arc = path.arcs[arcIndex];
     const lengthM = getTrimmedLengthM(graph, path, arcIndex);
     const isWholeArc = lengthM === graph.getArcLengthM(arc);
-    if (!isWholeArc && lengthM < MIN_TRIMMED_LENGTH_M) return;
+    if (!isWholeArc && lengthM < MIN_TRIMMED_LENGTH_M) continue;
     const pointIndex = Math.max(polyline.length - 1, 0);
-    const startM = arcIndex === 0 ? path.startTrimM : 0;
+    const trimM = arcIndex === 0 ? path.startTrimM : 0;
     if (isWholeArc) appendArc(polyline, graph, arc);
-    else appendArcSlice(polyline, graph, arc, startM, lengthM);
-    const edgeOffsetM = isForwardArc(arc) ? startM : graph.getArcLengthM(arc) - startM;
-    spans.push({ arc, lengthM, edgeOffsetM, pointIndex, endPointIndex: polyline.length - 1 });
-  });
+    else appendArcSlice(polyline, graph, arc, trimM, lengthM);
+    const edgeOffsetM = isForwardArc(arc) ? trimM : graph.getArcLengthM(arc) - trimM;
+    const endPointIndex = polyline.length - 1;
+    spans.push({ arc, startM, lengthM, edgeOffsetM, pointIndex, endPointIndex });
+    startM += lengthM;
+  }
   return { polyline, spans };
 }
 
 function appendReturn({ polyline, spans }) {
+  const turnOffsetM = spans.at(-1).startM + spans.at(-1).lengthM;
   const turnIndex = polyline.length - 1;
   const returnSpans = spans.map((span) => ({
     arc: reverseArc(span.arc),
+    startM: 2 * turnOffsetM - span.startM - span.lengthM,
     lengthM: span.lengthM,
     edgeOffsetM: getEdgeOffsetM(span, span.lengthM),
     pointIndex: 2 * turnIndex - span.endPointIndex,

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { describeElevation, listTrafficLevels } from '../../../functions/routing/profiles.js';
 import { createStreet, createWay, findRoutes } from './testRegion.mjs';
 
-const createSpans = (lengthM) => [{ arc: 0, lengthM, edgeOffsetM: 0 }];
+const createSpans = (lengthM) => [{ arc: 0, startM: 0, lengthM, edgeOffsetM: 0 }];
 
 /** Describes a route of 1,000 m whose elevation is `getElevationM(offsetM)`. */
 function describeProfile(getElevationM) {
