@@ -110,8 +110,8 @@ export class CandidateSet {
   /** Adds `candidate`, and selects it if that gives a more valuable selection. */
   add(candidate) {
     const selection = this.#findBestSelectionWith(candidate);
-    if (getSelectionValue(selection) > getSelectionValue(this.selection))
-      this.selection = selection;
+    const isMoreValuable = getSelectionValue(selection) > getSelectionValue(this.selection);
+    if (isMoreValuable) this.selection = selection;
   }
 
   /**

@@ -1,12 +1,14 @@
+import { LRUCache } from 'lru-cache';
 import { BucketQueue } from './BucketQueue.js';
 import { EdgeUsage } from './EdgeUsage.js';
 import { SearchTree } from './SearchTree.js';
 
+/** Walking, jogging and four other sets of options. Together they add a tenth to a graph's size. */
+const MAX_EDGE_COST_MEMO_COUNT = 6;
+
 /** The working memory of the router. Planning is synchronous, so all requests can share it. */
 export class SearchBuffers {
-  #edgeCosts;
-  #edgeCostGraph = null;
-  #edgeCostKey = null;
+  #edgeCostCachesByGraph = new WeakMap();
 
   /** The counts are those of the largest graph that it can serve. */
   constructor({ nodeCount, edgeCount }) {
@@ -18,7 +20,6 @@ export class SearchBuffers {
     this.legTree = new SearchTree(nodeCount, queue);
     this.candidateUsage = new EdgeUsage({ nodeCount, edgeCount });
     this.scratchUsage = new EdgeUsage({ nodeCount, edgeCount });
-    this.#edgeCosts = new Float32Array(edgeCount);
   }
 
   /** Returns these buffers, or larger ones if `graph` needs them. */
@@ -30,14 +31,13 @@ export class SearchBuffers {
     });
   }
 
-  /** Returns the memo of edge costs, emptied unless the previous call had equal arguments. */
+  /** Returns the memo of edge costs that requests with equal `costOptions` on `graph` share. */
   getEdgeCosts(graph, costOptions) {
-    const key = JSON.stringify(costOptions);
-    if (graph !== this.#edgeCostGraph || key !== this.#edgeCostKey) {
-      this.#edgeCosts.fill(0, 0, graph.edgeCount);
-      this.#edgeCostGraph = graph;
-      this.#edgeCostKey = key;
+    const caches = this.#edgeCostCachesByGraph;
+    if (!caches.has(graph)) {
+      const memoMethod = () => new Float32Array(graph.edgeCount);
+      caches.set(graph, new LRUCache({ max: MAX_EDGE_COST_MEMO_COUNT, memoMethod }));
     }
-    return this.#edgeCosts;
+    return caches.get(graph).memo(JSON.stringify(costOptions));
   }
 }

@@ -1,10 +1,10 @@
+import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGraph.js';
 import { createCandidate } from './CandidateSet.js';
 import { getGreenShare } from './edgeValues.js';
 import { findMinimum } from './findMinimum.js';
 import { extendPrefix, findLongLegEnd, MAX_LEG_COUNT, MAX_RETRACE_SHARE } from './legs.js';
 import { createOpenPath, measurePath } from './paths.js';
 import { createSnapSources } from './snapping.js';
-import { ArcFlag, FULL_SHARE, getEdge, getForwardArc } from '../regions/StreetGraph.js';
 
 /** Two more than the selection needs, and as many distinct branches as one tree tends to have. */
 const MIN_CANDIDATE_COUNT = 6;

@@ -1,11 +1,11 @@
 import CheapRuler from 'cheap-ruler';
-import { getTrimmedLengthM } from './paths.js';
 import {
   getEdge,
   getForwardArc,
   MICRODEGREES_PER_DEGREE,
   reverseArc,
 } from '../regions/StreetGraph.js';
+import { getTrimmedLengthM } from './paths.js';
 
 /** A path that starts or ends on a junction has a remnant of an arc there, shorter than this. */
 const MIN_TRIMMED_LENGTH_M = 0.2;
