@@ -61,9 +61,8 @@ const COST_DOUBLING_GRADE = 0.035;
 /** With `preferLit`, an unlit park path costs more than the lit sidewalk of a main road. */
 const UNLIT_COST_PER_M = 35;
 
-function getWayFactor(graph, edge, mode) {
-  let factor = HIGHWAY_COST_FACTORS[graph.edgeHighwayClasses[edge]];
-  if (graph.arcFlags[getForwardArc(edge)] & ArcFlag.STEPS) factor *= STEPS_COST_FACTORS[mode];
+function getPenaltyFactor(graph, edge, mode) {
+  let factor = graph.arcFlags[getForwardArc(edge)] & ArcFlag.STEPS ? STEPS_COST_FACTORS[mode] : 1;
   if (graph.edgeFlags[edge] & PENALIZED_FLAGS) {
     for (const penalty of FLAG_PENALTIES) {
       if (graph.edgeFlags[edge] & penalty.flag) factor *= penalty.factor;
@@ -86,9 +85,10 @@ const getTrafficCost = (graph, edge) =>
  */
 export function computeComfortCost(graph, edge, options, trafficWeight = 1) {
   const greenShare = getGreenShare(graph, edge);
-  const quietCost = 1 + NON_GREEN_COST * (1 - greenShare);
-  const trafficCost = trafficWeight * getTrafficCost(graph, edge);
-  let costPerM = (quietCost + trafficCost) * getWayFactor(graph, edge, options.mode);
+  const highwayFactor = HIGHWAY_COST_FACTORS[graph.edgeHighwayClasses[edge]];
+  const quietCost = highwayFactor * (1 + NON_GREEN_COST * (1 - greenShare));
+  const trafficCost = highwayFactor * trafficWeight * getTrafficCost(graph, edge);
+  let costPerM = (quietCost + trafficCost) * getPenaltyFactor(graph, edge, options.mode);
   if (options.avoidHills) costPerM *= getHillFactor(graph, edge);
   if (options.preferLit) costPerM += UNLIT_COST_PER_M * getUnlitShare(graph, edge);
   // A variation scales no penalty, so that it never makes traffic, steps or a hill cheap.
