@@ -27,7 +27,7 @@ const ARRAY_TYPES = {
  * @typedef {{ metadata: object, arrays: Record<string, ArrayBufferView> }} FileContents
  */
 
-/** The default level takes three times as long, and saves under a tenth of these files. */
+/** The default level is slower, and makes these files only 5 % smaller. */
 export const deflateBytes = (bytes) => deflateSync(bytes, { level: constants.Z_BEST_SPEED });
 
 const alignByteLength = (byteLength) => Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;

@@ -1,10 +1,9 @@
 import { greatest, least } from 'd3-array';
 import { Area, AreaIndex } from './AreaIndex.mjs';
-import { getGreenKind, isWaterfrontArea } from './greenTags.mjs';
+import { getGreenKind, hasMinGreenArea, isWaterfrontArea } from './greenTags.mjs';
 import { getShareAtMost, sampleLine } from './planarGeometry.mjs';
 
 const GREEN_DISTANCE_M = 30;
-const MIN_AREA_M2 = 5000;
 const MIN_LARGE_PARK_AREA_M2 = 150_000;
 /** Spans a road or a strip of rocks between the way and the water. */
 const WATERFRONT_DISTANCE_M = 60;
@@ -68,10 +67,10 @@ export class Greenery {
     const excludedAreas = [];
     const greenAreas = [];
     for (const feature of areaFeatures) {
-      const { tags, areaM2, lines } = feature;
+      const { tags, areaM2 } = feature;
       const kind = getGreenKind(tags);
       if (kind === 'excluded') excludedAreas.push(new Area(feature, projection));
-      else if (kind && (areaM2 >= MIN_AREA_M2 || lines.length > 0)) {
+      else if (kind && hasMinGreenArea(feature)) {
         const name = tags.natural === 'coastline' ? undefined : tags.name;
         const isWaterfront = isWaterfrontArea({ ...feature, kind });
         greenAreas.push(

@@ -32,8 +32,7 @@ const NODE_ID_MODULUS = 256;
 /**
  * Returns whether a vertex is beyond the tile's margin, where it may have ways that the tile lacks.
  */
-function createMarginTest(tileId) {
-  const [west, south, east, north] = growBox(getTileBoxE6(tileId), TILE_MARGIN_M);
+function createMarginTest([west, south, east, north]) {
   return ({ lonE6, latE6 }) => lonE6 <= west || lonE6 >= east || latE6 <= south || latE6 >= north;
 }
 
@@ -71,8 +70,9 @@ function createNetwork({ wayLines, features, projection, isBeyondMargin }) {
  */
 export async function compileGraphTile({ tileId, features, elevationPaths }) {
   const projection = createProjection(getTileBoxE6(tileId));
-  const isBeyondMargin = createMarginTest(tileId);
-  const wayLines = createWayLines(features.ways, projection);
+  const marginBox = growBox(getTileBoxE6(tileId), TILE_MARGIN_M);
+  const isBeyondMargin = createMarginTest(marginBox);
+  const wayLines = createWayLines(features.ways, projection, marginBox);
   const network = createNetwork({ wayLines, features, projection, isBeyondMargin });
   const [unsortedEdges, marginEdges] = partition(network, (edge) => getEdgeTileId(edge) === tileId);
   if (unsortedEdges.length === 0) return null;

@@ -23,6 +23,7 @@ const EXCLUDED_AREA_TAGS = {
   'garden:type': ['residential', 'private'],
 };
 
+const MIN_GREEN_AREA_M2 = 5000;
 const SHORE_AREA_TAGS = { natural: ['beach'], waterway: ['riverbank'], water: ['river', 'canal'] };
 /** The path around a smaller lake or pond is a park path, not a waterfront. */
 const MIN_WATERFRONT_LAKE_AREA_M2 = 50_000;
@@ -41,6 +42,10 @@ export function getGreenKind(tags) {
   if (matchesAnyTag(tags, WATER_LINE_TAGS) && isOpenWater(tags)) return 'waterLine';
   return null;
 }
+
+/** A lawn or a pond does not make a way green. The size of an open outline is unknown. */
+export const hasMinGreenArea = ({ areaM2, lines }) =>
+  areaM2 >= MIN_GREEN_AREA_M2 || lines.length > 0;
 
 /** Whether a way beside the area is a waterfront. `kind` is the result of `getGreenKind`. */
 export const isWaterfrontArea = ({ kind, tags, areaM2, isPartial }) =>

@@ -1,5 +1,6 @@
 // Most ways have no `lit` tag. Streets among houses are taken to have lamps, and the other untagged
 // ways to be lit only near such a street.
+import once from 'lodash/once.js';
 import { sampleLine } from './planarGeometry.mjs';
 import { SegmentIndex } from './spatialIndex.mjs';
 
@@ -24,8 +25,9 @@ export function findLitEdges(edges) {
     edge.profile.isLit ?? (isUrban(edge) || isMiddleWithin(edge, urbanIndex, BUILT_UP_DISTANCE_M));
   const litStreets = edges.filter((edge) => isStreet(edge) && isLitStreet(edge));
 
-  const litStreetIndex = new SegmentIndex(litStreets);
+  // Many rural tiles have no path.
+  const getLitStreetIndex = once(() => new SegmentIndex(litStreets));
   const isLitPath = (edge) =>
-    edge.profile.isLit ?? isMiddleWithin(edge, litStreetIndex, LAMP_RANGE_M);
+    edge.profile.isLit ?? isMiddleWithin(edge, getLitStreetIndex(), LAMP_RANGE_M);
   return new Set(litStreets.concat(edges.filter((edge) => !isStreet(edge) && isLitPath(edge))));
 }

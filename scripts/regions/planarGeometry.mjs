@@ -16,9 +16,7 @@ export class Vertex {
     this.nodeId = nodeId;
   }
 
-  /**
-   * A copy made by spreading would have its own hidden class in V8, and slow every geometry loop.
-   */
+  /** A spread copy would have its own hidden class in V8, and slow every geometry loop. */
   clone() {
     return new Vertex(this.x, this.y, this.lonE6, this.latE6, this.nodeId);
   }

@@ -1,4 +1,4 @@
-import { getPointDistanceM, listLineRanges } from './partition/points.mjs';
+import { getPointDistanceM, isSegment, listLineRanges } from './partition/points.mjs';
 
 /** Bounds the error of applying an edge's mean values to a part of that edge. */
 export const MAX_EDGE_LENGTH_M = 250;
@@ -18,8 +18,19 @@ function appendInnerVertices(vertices, from, to, projection) {
   }
 }
 
-/** Projects a tile's ways into metres, creating each node's vertex once. @returns {WayLine[]} */
-export function createWayLines(ways, projection) {
+/**
+ * Projects a tile's ways into metres, creating each node's vertex once. Segments outside
+ * `[west, south, east, north]` are left out, except on bridges and in tunnels, whose elevation comes
+ * from both of their ends.
+ * @returns {WayLine[]}
+ */
+export function createWayLines(ways, projection, [west, south, east, north]) {
+  const isSegmentInBox = (from, to) =>
+    isSegment(from, to) &&
+    Math.max(from[0], to[0]) >= west &&
+    Math.min(from[0], to[0]) <= east &&
+    Math.max(from[1], to[1]) >= south &&
+    Math.min(from[1], to[1]) <= north;
   const verticesByNodeId = new Map();
   function getVertex(nodeId, [lonE6, latE6]) {
     let vertex = verticesByNodeId.get(nodeId);
@@ -31,7 +42,7 @@ export function createWayLines(ways, projection) {
   }
 
   return ways.flatMap(({ tags, nodeIds, points }) =>
-    listLineRanges(points)
+    listLineRanges(points, tags.bridge || tags.tunnel ? isSegment : isSegmentInBox)
       .map(([start, end]) => {
         const vertices = [getVertex(nodeIds[start], points[start])];
         for (let i = start + 1; i < end; i++) {

@@ -131,6 +131,7 @@ for (const tags of [
   { barrier: 'bollard' },
   { barrier: 'stile' },
   { barrier: 'lift_gate', access: 'customers' },
+  { barrier: 'fence', foot: 'yes' },
   { barrier: 'toll_booth', fee: 'yes' },
   { barrier: 'gate', access: 'private', foot: 'yes' },
 ]) {

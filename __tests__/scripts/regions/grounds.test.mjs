@@ -38,6 +38,7 @@ for (const [areaTags, wayTags] of [
   [{ boundary: 'protected_area', access: 'no' }, FOOTWAY],
   [{ barrier: 'fence', access: 'private' }, FOOTWAY],
   [{ place: 'neighbourhood', access: 'private' }, { highway: 'residential' }],
+  [{ highway: 'service', area: 'yes', landuse: 'depot', access: 'private' }, FOOTWAY],
   [{ power: 'plant' }, { highway: 'service' }],
   [{ landuse: 'quarry' }, { highway: 'track' }],
 ]) {
@@ -61,6 +62,8 @@ for (const [areaTags, wayTags] of [
   ],
   [{ aeroway: 'aerodrome' }, { highway: 'footway', tunnel: 'yes' }],
   [{ leisure: 'outdoor_seating', access: 'customers' }, { highway: 'pedestrian' }],
+  [{ military: 'office', building: 'yes' }, FOOTWAY],
+  [{ leisure: 'garden', fee: 'unknown' }, FOOTWAY],
   [{ leisure: 'marina', fee: 'yes' }, FOOTWAY],
   [{ amenity: 'parking', fee: 'yes' }, FOOTWAY],
   [{ tourism: 'museum', building: 'yes', fee: 'yes' }, FOOTWAY],

@@ -45,6 +45,7 @@ for (const tags of [
   { barrier: 'cycle_barrier', wheelchair: 'no' },
   { ford: 'stepping_stones' },
   { highway: 'steps' },
+  { highway: 'elevator', wheelchair: 'no' },
   { stile: 'squeezer' },
   { obstacle: 'fallen_tree' },
   { barrier: 'gate', 'maxwidth:physical': '0.4' },

@@ -7,7 +7,7 @@ import { groupChunksByKey } from './spillFile.mjs';
 
 // Batches are small enough to keep each worker's heap small, and to keep all workers busy.
 const NODE_BLOBS_PER_TASK = 4;
-const WAY_BLOBS_PER_TASK = 1;
+const WAY_BLOBS_PER_TASK = 2;
 const RELATIONS_PER_TASK = 250;
 /** The latest edits of two parts of one download can be this far apart. */
 const LATEST_EDIT_ERROR_S = 14 * 24 * 3600;

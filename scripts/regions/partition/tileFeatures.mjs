@@ -2,7 +2,7 @@
 import flatMap from 'lodash/flatMap.js';
 import { listTileIdsE6 } from '../../../functions/regions/tileGrid.js';
 import { isGazetteerTagKey, isSearchable } from '../../gazetteer/searchableTags.mjs';
-import { getGreenKind } from '../greenTags.mjs';
+import { getGreenKind, hasMinGreenArea } from '../greenTags.mjs';
 import { isRestrictedArea } from '../groundsTags.mjs';
 import { isPassageNode } from '../nodeAccess.mjs';
 import { assembleShape, closeRing, splitShapeByTile } from './areaShapes.mjs';
@@ -118,6 +118,8 @@ export function addElementFeatures(writer, element) {
     // A closed way that lacks nodes still encloses what lies between the others.
     const isRing = type === 'way' && isClosed && !isLinear;
     const shape = assembleShape(isRing ? [{ points: closeRing(points) }] : parts, { isLinear });
+    const isNeededAtAnySize = feature.isPartial || kind === 'excluded' || isRestrictedArea(tags);
+    if (!isNeededAtAnySize && !hasMinGreenArea(shape)) return;
     for (const [tileId, tileShape] of splitShapeByTile(shape, TILE_MARGIN_M)) {
       writer.add([tileId], { layer: 'areas', ...feature, areaM2: shape.areaM2, ...tileShape });
     }
