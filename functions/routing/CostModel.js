@@ -59,7 +59,12 @@ export class CostModel {
   getArcCost(arc) {
     const edge = getEdge(arc);
     if (this.edgeCosts === null) return this.computeEdgeCost(edge);
-    if (this.edgeCosts[edge] === 0) this.edgeCosts[edge] = this.computeEdgeCost(edge);
+    return this.edgeCosts[edge] || this.#memoizeEdgeCost(edge);
+  }
+
+  /** Returns the stored value, whose precision is lower than that of the computed one. */
+  #memoizeEdgeCost(edge) {
+    this.edgeCosts[edge] = this.computeEdgeCost(edge);
     return this.edgeCosts[edge];
   }
 

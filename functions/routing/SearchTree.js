@@ -56,6 +56,7 @@ export class SearchTree {
     const { graph, excludedArcFlags } = costModel;
     const { nodeArcOffsets, outgoingArcs, neighborNodes, arcHeadings, arcFlags } = graph;
     const { costs, lengthsM, parentArcs } = this;
+    const { costs: goalCosts, lengthsM: goalLengthsM } = goalTree ?? {};
     const settledNodes = this.#settledNodes;
     const marks = this.#marks;
     const bucketsPerCost = 1 / costModel.costResolution;
@@ -79,27 +80,27 @@ export class SearchTree {
       const nodeLengthM = lengthsM[node];
       const nodeCost = costs[node];
       if (nodeLengthM >= maxLengthM) continue;
-      if (goalTree && goalTree.lengthsM[node] < goalClearanceM) continue;
+      if (goalTree && goalLengthsM[node] < goalClearanceM) continue;
 
       const backwardArc = reverseArc(parentArcs[node]);
       const heading = graph.getArrivalHeading(parentArcs[node]);
       for (let i = nodeArcOffsets[node], end = nodeArcOffsets[node + 1]; i < end; i++) {
         const head = neighborNodes[i];
-        if (marks[head] === settledMark) continue;
+        if (marks[head] === settledMark || (goalTree && !goalTree.hasNode(head))) continue;
         const arc = outgoingArcs[i];
         if (arc === backwardArc || arcFlags[arc] & excludedArcFlags) continue;
 
         const arcLengthM = costModel.getEffectiveLengthM(arc);
         const lengthM = nodeLengthM + arcLengthM;
-        if (goalTree && !goalTree.isWithinLength(head, maxLengthM - lengthM)) continue;
+        const missingM = maxLengthM - lengthM - (goalTree ? goalLengthsM[head] : 0);
+        if (goalTree && missingM < 0) continue;
         let cost = nodeCost + costModel.getArcCost(arc);
         cost += costModel.getTurnCost(heading, arcHeadings[arc]);
         if (usage) cost += usage.getCost(arc, arcLengthM);
         if (!this.#relaxArc(node, arc, head, lengthM, cost)) continue;
 
-        const missingM = maxLengthM - lengthM - (goalTree ? goalTree.lengthsM[head] : 0);
         let priority = cost;
-        if (goalTree) priority += goalTree.costs[head];
+        if (goalTree) priority += goalCosts[head];
         if (missingM > 0) priority += missingCostPerM * missingM;
         if (estimateCost) priority += estimateCost(head);
         queue.push(head, priority * bucketsPerCost);

@@ -37,7 +37,7 @@ function closesNewLoop({ rootTree, legTree }, node) {
 
 /**
  * Searches a leg from `prefix`. Each node that it shares with `rootTree` closes a loop whose length
- * and cost are known without building it. Lists those near the target, best estimated score first.
+ * and cost are known without building it. Lists the best near the target, by estimated score.
  */
 function findClosings(context, { prefix, costModel, usage, goalClearanceM }) {
   const { graph, request, rootTree, legTree } = context;
@@ -49,7 +49,6 @@ function findClosings(context, { prefix, costModel, usage, goalClearanceM }) {
   const legStart = graph.arcHeadNodes[prefix.sources[0].arc];
   const missingCostPerM = rootTree.costs[legStart] / rootTree.lengthsM[legStart] || 0;
   const closings = [];
-  let bestEstimate = Infinity;
   let maxCost = Infinity;
 
   const addClosing = (node, cost, lengthM) => {
@@ -58,11 +57,14 @@ function findClosings(context, { prefix, costModel, usage, goalClearanceM }) {
       graph.arcHeadings[reverseArc(rootTree.parentArcs[node])],
     );
     const lengthPenalty = getLengthPenalty(lengthM, targetM);
+    const maxEstimate = closings[MAX_MEASURED_CLOSING_COUNT - 1]?.estimate ?? Infinity;
+    // The usage cost is a sum over the whole return path, so it is computed last.
+    if ((cost + turnCost) / lengthM + lengthPenalty >= maxEstimate) return;
     const estimate = (cost + turnCost + getReturnUsageCost(node)) / lengthM + lengthPenalty;
-    closings.push({ node, estimate, lengthPenalty });
-    if (estimate >= bestEstimate) return;
-    bestEstimate = estimate;
-    maxCost = cost + SEARCH_MARGIN_SHARE * (estimate * targetM - cost);
+    if (estimate >= maxEstimate) return;
+    const index = closings.findLastIndex((closing) => closing.estimate <= estimate) + 1;
+    closings.splice(index, 0, { node, estimate, lengthPenalty });
+    if (index === 0) maxCost = cost + SEARCH_MARGIN_SHARE * (estimate * targetM - cost);
   };
 
   legTree.search({
@@ -82,7 +84,7 @@ function findClosings(context, { prefix, costModel, usage, goalClearanceM }) {
       return cost + missingCostPerM * (targetM - lengthM) > maxCost;
     },
   });
-  return closings.sort((a, b) => a.estimate - b.estimate);
+  return closings.slice(0, MAX_MEASURED_CLOSING_COUNT);
 }
 
 function createLoopCandidate(context, { snap, prefix }, { node, lengthPenalty }) {
@@ -96,7 +98,7 @@ function createLoopCandidate(context, { snap, prefix }, { node, lengthPenalty })
 
 function chooseLoop(context, { snap, prefix }, closings) {
   const loops = [];
-  for (const closing of closings.slice(0, MAX_MEASURED_CLOSING_COUNT)) {
+  for (const closing of closings) {
     const candidate = createLoopCandidate(context, { snap, prefix }, closing);
     if (candidate.retraceShare > MAX_RETRACE_SHARE || !meetsTarget(context, candidate)) continue;
     loops.push({ candidate, estimate: closing.estimate });
