@@ -116,6 +116,7 @@ for (const tags of [
   { barrier: 'gate', access: 'customers' },
   { military: 'checkpoint' },
   { ladder: 'yes' },
+  { access: 'private' },
   { entrance: 'yes', access: 'private' },
 ]) {
   test(`a node with ${formatTags(tags)} blocks its way`, async () => {
