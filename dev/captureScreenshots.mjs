@@ -39,7 +39,7 @@ async function preparePlan(page) {
 }
 
 async function openRouteAtCleanerHour(page) {
-  await clickControl(page, /^Cleaner at /);
+  await clickControl(page, /Cleaner (today )?at /);
   await getRouteCards(page).first().getByText('AQI', { exact: true }).click();
 }
 

@@ -115,6 +115,8 @@ function getSuggestedHour(alternative, activity) {
  * @typedef {import('./activity').ActivityEstimate} ActivityRecommendation With these fields too:
  * @property {boolean} isRecommendable The selected start itself may be called a good or best one.
  * @property {object | null} currentHour A start now, when a later selection would hide its bad air.
+ * @property {boolean} isCurrentHourLeading A start now is `stayIndoors` and the selected one is
+ *   not, so the advice leads with `currentHour`.
  * @property {object | null} cleanerHour The next cleaner hour that may be recommended.
  * @property {object | null} outlook Only if `unrestricted`: `{ code: 'stable' | 'incomplete' }` or
  *   `{ code: 'deteriorating', untilMs, category, categoryStartMs }`. `untilMs` is the first start
@@ -153,6 +155,7 @@ export function getActivityRecommendation({
     lookaheadHourCount: tier === 'plus' ? FORECAST_HOUR_COUNT : VISIBLE_HOUR_COUNT,
     isRecommendable: activity.hasAcceptableAqi && Boolean(findHour(hours, startMs)?.isEligibleTime),
     currentHour: needsCurrentWarning(hours[0], activity) ? hours[0] : null,
+    isCurrentHourLeading: hours[0].code === 'stayIndoors' && activity.code !== 'stayIndoors',
     cleanerHour,
     outlook: isUnrestricted ? getOutlook(hours, activity) : null,
     alternative,

@@ -138,14 +138,17 @@
  * @property {Estimate} estimate [rankCandidates] That of the selected start.
  * @property {number | null} estAqi
  * @property {string | null} category
+ * @property {object | null} directComparison The result of `compareWithDirectRoute`.
  * @property {{ normAqi, distanceFit, timeFit }} scoreTerms [rankRoutes]
  * @property {number} rankScore
+ * @property {boolean} isOnTarget The length is within the tolerance of the target.
  * @property {boolean} hasGreenOverride
  * @property {number} rank [explainRanking] From 1.
  * @property {object} reason Codes and numbers, which `locales/routeText.js` words.
+ * @property {{ aqi, length, timing }} rankFactors A reason for each, or null.
  * @property {import('./activity').ActivityEstimate} activity [assessRoutes]
  * @property {'meets' | 'near' | 'above' | null} targetFit
- * @property {object[]} warnings
+ * @property {object} warnings The result of `getRouteWarnings`.
  * @property {boolean} isBestChoice
  * @property {Freshness} freshness [selectPlanView]
  */

@@ -7,13 +7,11 @@ export function formatAqi(estAqi) {
   return estAqi === null ? '–' : String(estAqi);
 }
 
-export function formatCategory(category) {
-  return t(category ? `aqi.category.${category}` : 'aqi.noEstimate');
-}
-
-/** A category's name, shortened where it would not fit a card. */
-export function formatShortCategory(category) {
-  return category ? t(`aqi.category.${category}`, { context: 'short' }) : formatCategory(null);
+/** An uncertain figure gets no category's name. `isShort` shortens a name to fit a card. */
+export function formatCategory(category, { isUncertain, isShort } = {}) {
+  if (!category) return t('aqi.noEstimate');
+  if (isUncertain) return t('hours.limited');
+  return t(`aqi.category.${category}`, { context: isShort ? 'short' : undefined });
 }
 
 /** "Mainly ozone", or null for an estimate without a value. */
@@ -21,10 +19,10 @@ export function formatPollutant({ estAqi, dominantPollutant }) {
   return estAqi !== null && dominantPollutant ? t(`aqi.pollutant.${dominantPollutant}`) : null;
 }
 
-/** "Estimated AQI 42, Good", for screen readers. */
-export function formatAqiDescription(estAqi, category) {
+/** "Estimated AQI 42, Good", for screen readers. `options` are those of `formatCategory`. */
+export function formatAqiDescription(estAqi, category, options) {
   if (estAqi === null) return t('aqi.noEstimate');
-  return t('aqi.description', { aqi: estAqi, category: formatCategory(category) });
+  return t('aqi.description', { aqi: estAqi, category: formatCategory(category, options) });
 }
 
 function formatFreshnessDetail({ ageMs, isUpdating }) {

@@ -11,6 +11,8 @@ function getWordingKey({ code, peakCategory }, isSensitiveGroup) {
   return concernsOthers ? 'sensitiveGroups' : code;
 }
 
+const joinSentences = (sentences) => sentences.filter(Boolean).join(' ');
+
 function getPeakValues({ peakAqi, peakCategory }) {
   return { aqi: peakAqi, category: formatCategory(peakCategory) };
 }
@@ -51,11 +53,15 @@ function listDeteriorationSentences({ outlook, isNow }, { formatter, nowMs }) {
   const { untilMs, category, categoryStartMs } = outlook;
   return [
     // For a start now, the title gives `untilMs`.
-    !isNow && untilMs && t('recommendation.until', { time: formatTime(untilMs) }),
+    !isNow &&
+      untilMs &&
+      untilMs < categoryStartMs &&
+      t('recommendation.until', { time: formatTime(untilMs) }),
     t('recommendation.categoryBy', {
       category: formatCategory(category),
       time: formatTime(categoryStartMs),
     }),
+    !untilMs && t('recommendation.gapsBefore'),
   ];
 }
 
@@ -115,8 +121,15 @@ export function formatActivityRecommendation(recommendation, formatter) {
   };
   const listSentences =
     recommendation.code === 'unrestricted' ? listUnrestrictedSentences : listRestrictedSentences;
+  const title = formatTitle(recommendation, context);
+  if (!recommendation.isCurrentHourLeading) {
+    return { title, detail: joinSentences(listSentences(recommendation, context)) };
+  }
   return {
-    title: formatTitle(recommendation, context),
-    detail: listSentences(recommendation, context).filter(Boolean).join(' '),
+    title: t('recommendation.titleStayIndoorsNow'),
+    detail: joinSentences([
+      t('recommendation.aqi', getPeakValues(recommendation.currentHour)),
+      t('recommendation.titleSentence', { title }),
+    ]),
   };
 }

@@ -63,7 +63,9 @@ export function formatRouteLabel(route, formatter) {
     t('plan.routeNumber', { rank: route.rank }),
     formatRouteTitle(route),
     route.isBestChoice && t('route.bestChoice'),
-    formatAqiDescription(route.estAqi, route.category),
+    formatAqiDescription(route.estAqi, route.category, {
+      isUncertain: !route.activity.isStartKnown,
+    }),
     formatRouteSize(route, formatter, 'spoken'),
     route.targetFit && t(`aqi.targetFit.${route.targetFit}`),
     formatFreshness(route.freshness),

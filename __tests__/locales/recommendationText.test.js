@@ -12,13 +12,13 @@ test.each([
     name: 'a clean day',
     scenario: { defaultAqi: 30 },
     title: 'Good to go',
-    detail: 'The air is good. No bad air expected for 24 hours.',
+    detail: 'Good air all the way. No bad air expected for 24 hours.',
   },
   {
     name: 'a clean hour before a gap',
     scenario: { defaultAqi: null, aqiByTime: { '10:00': 30 } },
     title: 'Good to go',
-    detail: 'The air is good.',
+    detail: 'Good air all the way.',
   },
   {
     name: 'arriving smoke',
@@ -40,6 +40,23 @@ test.each([
     },
     title: 'Good to go tomorrow at 07:00',
     detail: 'For now, sensitive groups should ease off: AQI 127.',
+  },
+  {
+    name: 'a clean window tomorrow while the air now is Very Unhealthy',
+    scenario: {
+      now: '20:00',
+      start: '2027-01-08T07:00',
+      defaultAqi: 30,
+      aqiByTime: { '20:00': 250 },
+    },
+    title: 'Stay in for now',
+    detail: 'Very Unhealthy: AQI 250. Good to go tomorrow at 07:00.',
+  },
+  {
+    name: 'smoke after a gap',
+    scenario: { defaultAqi: 44, windows: [], aqiByTime: { '13:00': null, '18:00': 153 } },
+    title: 'Good to go',
+    detail: 'Unhealthy by 18:00. Some hours before that have no data.',
   },
   {
     name: 'a smoky window tomorrow after a clean evening',

@@ -48,6 +48,7 @@ test('formatRouteLabel has every fact of the card', () => {
     ascentM: 40,
     rank: 1,
     isBestChoice: true,
+    activity: { isStartKnown: true },
     estAqi: 47,
     category: 'good',
     targetFit: 'near',

@@ -79,6 +79,14 @@ describe('place picker', () => {
     expect(getHeading(heading)).toBeOnTheScreen();
   });
 
+  test('says that a shortened link holds no position', async () => {
+    await openPicker();
+
+    await enterSearchText('https://maps.example/abc');
+
+    expect(screen.getByText(/^This link doesn’t say where the place is/)).toBeOnTheScreen();
+  });
+
   test('marks a result without routes as "Air only"', async () => {
     await openPicker();
 

@@ -26,6 +26,14 @@ test('chips give the age of the forecast, not of the reply', async () => {
   expectChips('Forecast · 5 h old');
 });
 
+test('a card does not call a 30 h old figure Good', async () => {
+  const fetchedAt = createLocalTime('00:00', { dayOffset: -1 }).toISOString();
+  await planFromPocitos((api) => api.setAqi(24, { fetchedAt }));
+
+  expect(getRouteCard('Park loop')).toHaveTextContent(/24.*Limited data/);
+  expect(getRouteCard('Park loop')).not.toHaveTextContent(/Good/);
+});
+
 test('the sheet says when monitors corrected a forecast', async () => {
   await planFromPocitos((api) => api.setAqi(40, { isMonitorAdjusted: true }));
 

@@ -27,6 +27,15 @@ test('the header repeats the card for the hour chosen on Plan', async () => {
   expect(getHeading('Why it ranks #2')).toBeOnTheScreen();
 });
 
+test('a start outside any window is not said to fit the usual times', async () => {
+  const outdoorWindow = { weekday: 6, start: '07:00', end: '08:00' };
+  await renderApp({ tier: 'plus', outdoorWindow });
+
+  await openRoute('Park loop');
+
+  expect(screen.queryByText(/^Fits your usual times/)).toBeNull();
+});
+
 test('varied AQI colours the polyline by band', async () => {
   await openParkLoop({ getAqi: ({ northM }) => (northM > 400 ? 80 : 30) });
 

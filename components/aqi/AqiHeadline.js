@@ -11,7 +11,11 @@ import { Column, Row } from '../common/Stack';
 export function AqiHeadline({ estAqi, isUncertain, overline, detail }) {
   const { t } = useTranslation();
   const category = getAqiCategory(estAqi);
-  const label = joinLabel(overline, formatAqiDescription(estAqi, category), detail);
+  const label = joinLabel(
+    overline,
+    formatAqiDescription(estAqi, category, { isUncertain }),
+    detail,
+  );
   return (
     <Row accessible aria-label={label} gap={14}>
       <AqiBadge estAqi={estAqi} isUncertain={isUncertain} size="large" caption={t('aqi.unit')} />
@@ -19,7 +23,7 @@ export function AqiHeadline({ estAqi, isUncertain, overline, detail }) {
         <AppText variant="caption" tone="textSecondary">
           {overline}
         </AppText>
-        <AppText variant="title">{formatCategory(category)}</AppText>
+        <AppText variant="title">{formatCategory(category, { isUncertain })}</AppText>
         {detail && (
           <AppText variant="caption" tone="textSecondary">
             {detail}

@@ -37,10 +37,11 @@ function getBannerColors({ code, peakCategory }, colors) {
  * suggests another hour, and passes that hour.
  */
 export function RecommendationBanner({ recommendation, onSelectHour }) {
-  const bannerColors = getBannerColors(recommendation, useTheme().colors);
+  const { isCurrentHourLeading, currentHour, suggestedHour } = recommendation;
+  const { code, peakCategory } = isCurrentHourLeading ? currentHour : recommendation;
+  const bannerColors = getBannerColors({ code, peakCategory }, useTheme().colors);
   const { title, detail } = formatActivityRecommendation(recommendation, useFormatter());
-  const { code, suggestedHour } = recommendation;
-  const isPressable = Boolean(onSelectHour && suggestedHour);
+  const isPressable = Boolean(onSelectHour && suggestedHour) && !isCurrentHourLeading;
   const Container = isPressable ? Touchable : View;
   const textStyle = { color: bannerColors.text };
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinLabel } from '../../locales/formatter';
-import { MAX_QUERY_LENGTH } from '../../store/places/search';
+import { containsLink, MAX_QUERY_LENGTH } from '../../store/places/search';
 import { getDistanceM } from '../../utils/geo';
 import { ListGroup, ListRow } from '../common/List';
 import { MessageCard } from '../common/MessageCard';
@@ -56,7 +56,11 @@ export function SearchResults({ search, center, onSelect, onDropPin }) {
       <MessageCard
         icon="search-outline"
         title={t('picker.noResultsTitle')}
-        message={t('picker.noResultsMessage', { query: resultQuery })}
+        message={
+          containsLink(resultQuery)
+            ? t('picker.noPositionInLinkMessage')
+            : t('picker.noResultsMessage', { query: resultQuery })
+        }
         actionLabel={t('picker.dropPin')}
         onAction={onDropPin}
       />

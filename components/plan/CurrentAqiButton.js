@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { COMPACT_FONT_SCALE_LIMIT, MIN_TARGET_SIZE } from '../../constants/layout';
 import { usePlanActions } from '../../hooks/usePlanActions';
 import { useStyles } from '../../hooks/useTheme';
-import { formatAqiDescription, formatShortCategory } from '../../locales/aqiText';
+import { formatAqiDescription, formatCategory } from '../../locales/aqiText';
 import { joinLabel } from '../../locales/formatter';
 import { AqiBadge } from '../aqi/AqiBadge';
 import { AppText } from '../common/AppText';
@@ -34,7 +34,7 @@ export function CurrentAqiButton({ view }) {
         <AppText {...textProps} tone="textSecondary">
           {t('plan.currentAqi')}
         </AppText>
-        <AppText {...textProps}>{formatShortCategory(category)}</AppText>
+        <AppText {...textProps}>{formatCategory(category, { isShort: true })}</AppText>
       </Column>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { RouteThumbnail } from './RouteThumbnail';
 import { MIN_TARGET_SIZE } from '../../constants/layout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useStyles } from '../../hooks/useTheme';
-import { formatShortCategory } from '../../locales/aqiText';
+import { formatCategory } from '../../locales/aqiText';
 import {
   formatDetour,
   formatMainRoadTime,
@@ -62,6 +62,7 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
   const formatter = useFormatter();
   const explainFreshness = useFreshnessSheet();
   const title = formatRouteTitle(route);
+  const isUncertain = !route.activity.isStartKnown;
   const selectLabel = t('plan.showOnMap', { title });
 
   // VoiceOver cannot focus the buttons inside the card, so it offers them as actions.
@@ -104,7 +105,7 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
             </AppText>
             <AqiBadge
               estAqi={route.estAqi}
-              isUncertain={!route.activity.isStartKnown}
+              isUncertain={isUncertain}
               size="medium"
               caption={t('aqi.unit')}
             />
@@ -113,7 +114,9 @@ export function RouteCard({ route, isSelected, onOpen, onSelect }) {
             <AppText variant="caption" tone="textSecondary">
               {formatRouteSize(route, formatter)}
             </AppText>
-            <AppText variant="footnoteStrong">{formatShortCategory(route.category)}</AppText>
+            <AppText variant="footnoteStrong">
+              {formatCategory(route.category, { isUncertain, isShort: true })}
+            </AppText>
           </Row>
         </Column>
       </Row>

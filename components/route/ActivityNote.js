@@ -22,8 +22,8 @@ export function ActivityNote({ view, onSelectHour }) {
     suggestedHour &&
       t('activityNote.suggestedHour', {
         time,
-        aqi: suggestedHour.estAqi,
-        category: formatCategory(suggestedHour.category),
+        aqi: suggestedHour.peakAqi,
+        category: formatCategory(suggestedHour.peakCategory),
       }),
   ];
   return (

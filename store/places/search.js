@@ -7,6 +7,8 @@ const MAX_LINK_QUERY_LENGTH = 2000;
 /** About 1 km, which is as much as a search needs to know. */
 const BIAS_DECIMAL_COUNT = 2;
 
+export const containsLink = (query) => /https?:\/\//i.test(query);
+
 /**
  * Resolves to `{ places, failureCause }`. After a failure, `places` is null and the cause is
  * 'tooLong', 'offline' or 'server'. An empty `query` lists the covered regions. Places near the
@@ -14,7 +16,7 @@ const BIAS_DECIMAL_COUNT = 2;
  */
 export function searchPlaces(query, position) {
   return async (dispatch) => {
-    const maxLength = /https?:\/\//i.test(query) ? MAX_LINK_QUERY_LENGTH : MAX_QUERY_LENGTH;
+    const maxLength = containsLink(query) ? MAX_LINK_QUERY_LENGTH : MAX_QUERY_LENGTH;
     if (query.length > maxLength) return { places: null, failureCause: 'tooLong' };
     const bias = position && { biasPosition: roundPosition(position, BIAS_DECIMAL_COUNT) };
     const { data, failureCause } = await dispatch(
