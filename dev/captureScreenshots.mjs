@@ -31,16 +31,19 @@ function convertToPalettePng(pngBuffer) {
 /** Plans from Pocitos with a window from 08:00 to 09:00. */
 async function preparePlan(page) {
   await planFromPocitos(page);
+  await clickControl(page, 'Today', 'tab');
   await clickControl(page, 'Set your usual time');
   await page.locator('input[type="time"]').first().fill('08:00');
+  await page.locator('input[type="time"]').last().fill('09:00');
   await clickControl(page, 'Save');
   await clickControl(page, 'Back');
+  await clickControl(page, 'Plan', 'tab');
   await page.getByText('Window saved.').waitFor({ state: 'hidden' });
 }
 
 async function openRouteAtCleanerHour(page) {
   await clickControl(page, /Cleaner (today )?at /);
-  await getRouteCards(page).first().getByText('AQI', { exact: true }).click();
+  await getRouteCards(page).last().getByText('AQI', { exact: true }).click();
 }
 
 async function openTodayWithTwoPlaces(page) {
@@ -57,9 +60,10 @@ async function openTodayWithTwoPlaces(page) {
 const SCREENSHOTS = [
   { name: 'plan', colorScheme: 'dark' },
   {
-    name: 'routes-by-hours',
+    name: 'smoke',
     colorScheme: 'light',
-    openScreen: (page) => clickControl(page, 'Compare'),
+    openScreen: (page) =>
+      selectMenuOptions(page, { 'Simulated air': 'Smoke', 'Smoke stage': 'At its worst' }),
   },
   { name: 'route-detail', colorScheme: 'dark', openScreen: openRouteAtCleanerHour },
   { name: 'today', colorScheme: 'light', openScreen: openTodayWithTwoPlaces },

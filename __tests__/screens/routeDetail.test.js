@@ -28,12 +28,18 @@ test('the header repeats the card for the hour chosen on Plan', async () => {
 });
 
 test('a start outside any window is not said to fit the usual times', async () => {
-  const outdoorWindow = { weekday: 6, start: '07:00', end: '08:00' };
+  const outdoorWindow = { weekday: null, start: '07:00', end: '08:00', isEnabled: false };
   await renderApp({ tier: 'plus', outdoorWindow });
 
   await openRoute('Park loop');
 
   expect(screen.queryByText(/^Fits your usual times/)).toBeNull();
+});
+
+test('a waterfront beside traffic counts as water although it is not green', async () => {
+  await openParkLoop({ park: { greenShare: 0, waterfrontShare: 0.27 } });
+
+  expect(screen.getByText('27%')).toBeOnTheScreen();
 });
 
 test('varied AQI colours the polyline by band', async () => {
@@ -59,7 +65,7 @@ test('uniform air is called about the same all the way', async () => {
   await openParkLoop();
 
   expect(screen.getByText('The air is about the same all the way.')).toBeOnTheScreen();
-  expect(screen.queryByText('Highest stretch')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Highest-AQI stretch')).not.toBeOnTheScreen();
 });
 
 test('lists the streets in order', async () => {
